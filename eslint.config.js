@@ -1,0 +1,79 @@
+import js from '@eslint/js';
+import prettier from 'eslint-config-prettier';
+import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
+import { importX } from 'eslint-plugin-import-x';
+import vue from 'eslint-plugin-vue';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import ts from 'typescript-eslint';
+
+const TESTS = ['**/*.test.ts', '**/testing/**', 'e2e/**', 'bench/**'];
+
+/** Which of the app's other folders each folder may import. */
+const APP_IMPORTS = {
+  router: ['views', 'services', 'interfaces'],
+  views: ['services', 'directives', 'pipes', 'interfaces'],
+  services: ['pipes', 'interfaces'],
+  directives: ['pipes', 'interfaces'],
+  pipes: ['interfaces'],
+  interfaces: [],
+};
+const appFoldersBut = (allowed) =>
+  Object.keys(APP_IMPORTS)
+    .filter((folder) => !allowed.includes(folder))
+    .map((folder) => `./src/${folder}`);
+
+const zones = [
+  ...Object.entries(APP_IMPORTS).map(([folder, allowed]) => ({
+    target: `./src/${folder}`,
+    from: appFoldersBut([folder, ...allowed]),
+  })),
+  { target: './src', from: ['./server', './cli', './stand-ins'] },
+  { target: './server', from: [...appFoldersBut(['interfaces', 'pipes']), './cli', './stand-ins'] },
+  { target: './cli', from: './src' },
+];
+
+export default defineConfig(
+  globalIgnores(['dist', 'android', 'ios', '.cache', '.data', 'test-results']),
+  js.configs.recommended,
+  ts.configs.strictTypeChecked,
+  vue.configs['flat/recommended'],
+  prettier,
+  {
+    languageOptions: {
+      parserOptions: { parser: ts.parser, projectService: true, extraFileExtensions: ['.vue'] },
+    },
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': ['.ts', '.vue'],
+      'import-x/ignore': ['node_modules'],
+      'import-x/resolver-next': [
+        createTypeScriptImportResolver({ project: 'tsconfig.app.json', extensions: ['.ts', '.phone.ts', '.js'] }),
+      ],
+    },
+    rules: {
+      eqeqeq: 'error',
+      // The type checker does this job, and knows each side's globals.
+      'no-undef': 'off',
+      // Device and server logs outlive the app's control, and could hold an A-Number.
+      'no-console': 'error',
+      'import-x/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
+      '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+      '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'vue/no-deprecated-slot-attribute': 'off',
+      'vue/no-v-html': 'error',
+      'vue/require-default-prop': 'off',
+      'vue/multi-word-component-names': ['error', { ignores: ['App'] }],
+    },
+  },
+  { files: ['src/services/**'], rules: { 'import-x/no-cycle': ['error', { ignoreExternal: true }] } },
+  { files: ['src/**/*.vue'], rules: { 'vue/no-bare-strings-in-template': 'error' } },
+  // Only vue-tsc knows the type of an imported component.
+  { files: ['src/main.ts', 'src/router/**', '**/*.vue'], rules: { '@typescript-eslint/no-unsafe-argument': 'off' } },
+  { files: ['cli/**', 'scripts/**', 'bench/**'], rules: { 'no-console': 'off' } },
+  { files: [...TESTS, '**/*.js'], extends: [ts.configs.disableTypeChecked] },
+  {
+    files: TESTS,
+    rules: { 'import-x/no-restricted-paths': 'off', '@typescript-eslint/no-non-null-assertion': 'off' },
+  },
+);

@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config';
+import { appResolution } from './scripts/aliases.ts';
+
+export default defineConfig({
+  resolve: appResolution('phone'),
+  test: {
+    include: ['{src,server,cli,stand-ins,scripts}/**/*.test.ts'],
+    setupFiles: ['scripts/testing/seed-properties.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+  },
+});
