@@ -68,8 +68,6 @@ export default defineConfig(
   },
   { files: ['src/services/**'], rules: { 'import-x/no-cycle': ['error', { ignoreExternal: true }] } },
   { files: ['src/**/*.vue'], rules: { 'vue/no-bare-strings-in-template': 'error' } },
-  // Only vue-tsc knows the type of an imported component.
-  { files: ['src/main.ts', 'src/router/**', '**/*.vue'], rules: { '@typescript-eslint/no-unsafe-argument': 'off' } },
   { files: ['cli/**', 'scripts/**', 'bench/**'], rules: { 'no-console': 'off' } },
   { files: [...TESTS, '**/*.js'], extends: [ts.configs.disableTypeChecked] },
   {

@@ -1,6 +1,9 @@
 export const LANGUAGES = ['es', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
+/** Each in its own words, as a reader looks for it. */
+export const LANGUAGE_NAMES: Record<Language, string> = { es: 'Español', en: 'English' };
+
 /** The shape of the message files, which the language service merges in. */
 // eslint-disable-next-line @typescript-eslint/no-empty-object-type
 export interface Messages {}

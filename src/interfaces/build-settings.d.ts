@@ -1,0 +1,5 @@
+interface ImportMetaEnv {
+  readonly VITE_API_URL: string;
+  readonly VITE_COURT_SITE_URL?: string;
+  readonly VITE_COURT_API_URL?: string;
+}

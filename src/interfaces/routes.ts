@@ -1,0 +1,28 @@
+/** The name of each screen's route, and so what a view may link to. */
+export const ROUTES = {
+  welcome: 'welcome',
+  signIn: 'signIn',
+  court: 'court',
+  addCourtCase: 'addCourtCase',
+  courtCase: 'courtCase',
+  editCourtCase: 'editCourtCase',
+  noticeHearing: 'noticeHearing',
+  uscis: 'uscis',
+  addUscisCase: 'addUscisCase',
+  uscisCase: 'uscisCase',
+  editUscisCase: 'editUscisCase',
+  judges: 'judges',
+  judgeRates: 'judgeRates',
+  courtRates: 'courtRates',
+  learn: 'learn',
+  article: 'article',
+  consultation: 'consultation',
+  account: 'account',
+  paywall: 'paywall',
+} as const;
+
+/** What a tapped reminder or push is about. With no case, it leads to that kind's list. */
+export interface NotificationTarget {
+  type: 'court' | 'uscis';
+  caseId?: string;
+}

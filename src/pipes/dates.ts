@@ -1,0 +1,36 @@
+import type { Translate } from '@/interfaces/language';
+import { dateFormat } from './formatters';
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** A calendar day (`2027-06-15`), which is the same in every zone: "June 15, 2027", unless options say otherwise. */
+export function calendarDay(
+  day: string,
+  locale: string,
+  options: Intl.DateTimeFormatOptions = { dateStyle: 'long' },
+): string {
+  return dateFormat(locale, { ...options, timeZone: 'UTC' }).format(new Date(day));
+}
+
+/** An instant as the clock in that zone showed it: "Jan 5, 2027, 3:04 PM". */
+export function dateAndTime(instant: string, locale: string, timeZone: string): string {
+  return dateFormat(locale, { dateStyle: 'medium', timeStyle: 'short', timeZone }).format(new Date(instant));
+}
+
+/** "3 days ago". */
+export function timeAgo(instant: string, now: number, t: Translate): string {
+  const age = now - Date.parse(instant);
+  if (age >= DAY) return t('common.ago.days', { count: Math.floor(age / DAY) });
+  if (age >= HOUR) return t('common.ago.hours', { count: Math.floor(age / HOUR) });
+  return age >= MINUTE ? t('common.ago.minutes', { count: Math.floor(age / MINUTE) }) : t('common.ago.now');
+}
+
+/** The calendar day (`2027-06-15`) that it is in a zone at an instant. */
+export function dayIn(timeZone: string, instant: number): string {
+  const [month, day, year] = dateFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' })
+    .format(instant)
+    .split('/');
+  return [year, month, day].join('-');
+}

@@ -1,0 +1,19 @@
+import { watch } from 'vue';
+import type { Router } from 'vue-router';
+import { ROUTES } from '@/interfaces/routes';
+import { tappedTarget } from '@/services/app/navigation-state';
+
+const SCREENS = {
+  court: { list: ROUTES.court, detail: ROUTES.courtCase },
+  uscis: { list: ROUTES.uscis, detail: ROUTES.uscisCase },
+};
+
+export function followTappedNotifications(router: Router): void {
+  watch(tappedTarget, async (target) => {
+    if (!target) return;
+    tappedTarget.value = null;
+    const { list, detail } = SCREENS[target.type];
+    await router.isReady();
+    await router.push(target.caseId ? { name: detail, params: { id: target.caseId } } : { name: list });
+  });
+}

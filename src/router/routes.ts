@@ -1,0 +1,18 @@
+import type { RouteRecordRaw } from 'vue-router';
+import { ROUTES } from '@/interfaces/routes';
+import CourtListPage from '@/views/court/CourtListPage.vue';
+import HomeTabs from '@/views/shared/HomeTabs.vue';
+
+// Only the court list is in the start-up script. Screens below a tab cover the tab bar, so any screen can link to any other.
+export const routes: RouteRecordRaw[] = [
+  { path: '/welcome', name: ROUTES.welcome, component: () => import('@/views/welcome/WelcomePage.vue') },
+  {
+    path: '/home/',
+    component: HomeTabs,
+    children: [
+      { path: '', redirect: { name: ROUTES.court } },
+      { path: 'court', name: ROUTES.court, component: CourtListPage },
+    ],
+  },
+  { path: '/:unknown(.*)', redirect: '/home/court' },
+];

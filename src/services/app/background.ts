@@ -1,0 +1,8 @@
+import { reportFault } from './faults';
+
+/** Each subject's work that can wait until the first screen shows. One failing does not stop the others. */
+const STARTERS: (() => Promise<unknown>)[] = [];
+
+export async function startBackground(): Promise<void> {
+  await Promise.all(STARTERS.map((start) => start().catch(reportFault)));
+}

@@ -1,0 +1,89 @@
+import { CapacitorSQLite } from '@capacitor-community/sqlite';
+import type { SqlValue, Statement } from '@/interfaces/storage';
+import { oneAtATime } from '@/services/app/one-at-a-time';
+import { MIGRATIONS } from './migrations';
+import { readPreference, writePreference } from './preferences';
+import { sqlitePlatform } from './sqlite-platform';
+
+// The plugin cannot rename a file, so one is set aside by moving on to the next number.
+const FILE_NUMBER = 'databaseFile';
+const fileName = (number: number) => `tracker${number}`;
+const currentFile = async () => (await readPreference<number>(FILE_NUMBER)) ?? 1;
+
+// There is one connection, and a read must not see half of a transaction.
+const inTurn = oneAtATime();
+let openName: string | undefined;
+
+async function select<Row>(database: string, statement: string, values: SqlValue[]): Promise<Row[]> {
+  const rows = ((await CapacitorSQLite.query({ database, statement, values })).values ?? []) as object[];
+  // iOS puts the column names in a row of their own.
+  return rows.filter((row) => !('ios_columns' in row)) as Row[];
+}
+
+async function migrate(database: string): Promise<void> {
+  const [row] = await select<{ user_version: number }>(database, 'PRAGMA user_version', []);
+  const version = row?.user_version ?? 0;
+  if (version > MIGRATIONS.length) throw new Error('The database was written by a newer version of the app.');
+  if (version === MIGRATIONS.length) return;
+  const steps = [...MIGRATIONS.slice(version).flat(), `PRAGMA user_version = ${MIGRATIONS.length}`];
+  await CapacitorSQLite.execute({ database, statements: `${steps.join(';\n')};`, transaction: true });
+  await sqlitePlatform.persist(database);
+}
+
+async function connect(database: string): Promise<void> {
+  const { encrypted } = sqlitePlatform;
+  await CapacitorSQLite.createConnection({
+    database,
+    encrypted,
+    mode: encrypted ? 'secret' : 'no-encryption',
+    version: 1,
+  });
+}
+
+// With an empty list, this closes every connection, also those that outlived a reload of the web view.
+const closeConnections = () => CapacitorSQLite.checkConnectionsConsistency({ dbNames: [], openModes: [] });
+
+async function open(): Promise<string> {
+  if (openName) return openName;
+  const database = fileName(await currentFile());
+  await sqlitePlatform.prepare(database);
+  await closeConnections();
+  await connect(database);
+  await CapacitorSQLite.open({ database });
+  await migrate(database);
+  return (openName = database);
+}
+
+/** Like `write`, this opens the database on first use, and tries again on the next use if that fails. */
+export function query<Row>(statement: string, values: SqlValue[] = []): Promise<Row[]> {
+  return inTurn(async () => select<Row>(await open(), statement, values));
+}
+
+/** Runs the statements in one transaction. */
+export function write(set: Statement[]): Promise<void> {
+  return inTurn(async () => {
+    if (set.length === 0) return;
+    const database = await open();
+    await CapacitorSQLite.executeSet({ database, set, transaction: true });
+    await sqlitePlatform.persist(database);
+  });
+}
+
+/** Leaves the present file untouched, and begins an empty one. */
+export function setDatabaseAside(): Promise<void> {
+  return inTurn(async () => {
+    await writePreference(FILE_NUMBER, (await currentFile()) + 1);
+    openName = undefined;
+  });
+}
+
+/** Deletes the database and its key. Without the key, files that were set aside can never be read either. */
+export function eraseDatabase(): Promise<void> {
+  return inTurn(async () => {
+    const database = await open();
+    openName = undefined;
+    await CapacitorSQLite.deleteDatabase({ database });
+    await closeConnections();
+    await sqlitePlatform.forgetKey();
+  });
+}

@@ -1,0 +1,12 @@
+/** Step N takes the database from version N to N + 1. A released step never changes: add another. */
+export const MIGRATIONS: string[][] = [
+  [
+    'CREATE TABLE court_cases (id TEXT PRIMARY KEY NOT NULL, sealed TEXT NOT NULL)',
+    `CREATE TABLE hearing_changes (
+      id TEXT PRIMARY KEY NOT NULL, court_case_id TEXT NOT NULL, seen INTEGER NOT NULL, json TEXT NOT NULL
+    )`,
+    'CREATE INDEX hearing_changes_by_case ON hearing_changes (court_case_id)',
+    'CREATE TABLE stored_values (name TEXT PRIMARY KEY NOT NULL, sealed TEXT NOT NULL)',
+    'CREATE TABLE article_cache (id TEXT PRIMARY KEY NOT NULL, json TEXT NOT NULL, fetched_at TEXT NOT NULL)',
+  ],
+];

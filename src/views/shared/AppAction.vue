@@ -1,0 +1,16 @@
+<script setup lang="ts">
+import { RouterLink, type RouteLocationRaw } from 'vue-router';
+import { t } from '@/services/language/language';
+
+/** Something to tap: a link to a screen with `to`, a link out of the app with `href`, or else a button. */
+defineProps<{ to?: RouteLocationRaw; href?: string; type?: 'button' | 'submit' }>();
+</script>
+
+<template>
+  <RouterLink v-if="to" :to="to"><slot /></RouterLink>
+  <a v-else-if="href?.startsWith('http')" :href="href" target="_blank" rel="noreferrer">
+    <slot /><span class="visually-hidden">{{ t('common.opensOutside') }}</span>
+  </a>
+  <a v-else-if="href" :href="href"><slot /></a>
+  <button v-else :type="type ?? 'button'"><slot /></button>
+</template>

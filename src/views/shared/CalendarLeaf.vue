@@ -1,0 +1,43 @@
+<script setup lang="ts">
+defineProps<{ month: string; day: string; faded?: boolean }>();
+</script>
+
+<template>
+  <span class="leaf" :class="{ faded }" aria-hidden="true">
+    <span class="month">{{ month }}</span>
+    <span class="day">{{ day }}</span>
+  </span>
+</template>
+
+<style scoped>
+.leaf {
+  --band: var(--accent);
+  display: flex;
+  flex: none;
+  flex-direction: column;
+  width: 72px;
+  overflow: hidden;
+  border: 2px solid var(--band);
+  border-radius: var(--control-radius);
+  background: var(--sheet);
+  font-family: var(--heading-font);
+  font-weight: 800;
+  text-align: center;
+}
+.faded {
+  --band: var(--ink-soft);
+  color: var(--ink-soft);
+}
+.month {
+  background: var(--band);
+  color: var(--sheet);
+  font-size: 16px;
+  line-height: 24px;
+  letter-spacing: 0.06em;
+  text-transform: uppercase;
+}
+.day {
+  font-size: 38px;
+  line-height: 50px;
+}
+</style>

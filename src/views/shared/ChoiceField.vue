@@ -1,0 +1,62 @@
+<script setup lang="ts" generic="Value extends string">
+import { useId } from 'vue';
+
+/** A few choices side by side, of which one is on. */
+defineProps<{ label: string; hideLabel?: boolean; options: { value: Value; label: string; lang?: string }[] }>();
+const chosen = defineModel<Value>({ required: true });
+const name = useId();
+</script>
+
+<template>
+  <fieldset>
+    <legend class="strong" :class="{ 'visually-hidden': hideLabel }">{{ label }}</legend>
+    <div class="choices">
+      <label v-for="option in options" :key="option.value" class="pressable" :lang="option.lang">
+        <input v-model="chosen" type="radio" :name="name" :value="option.value" />{{ option.label }}
+      </label>
+    </div>
+  </fieldset>
+</template>
+
+<style scoped>
+legend {
+  padding: 0 0 4px;
+}
+.choices {
+  display: flex;
+  flex-wrap: wrap;
+  overflow: hidden;
+  border-radius: var(--control-radius);
+  background: var(--accent-wash);
+}
+label {
+  position: relative;
+  display: grid;
+  flex: 1 1 auto;
+  place-items: center;
+  min-height: var(--target);
+  padding: 6px 10px;
+  border-radius: var(--control-radius);
+  color: var(--accent);
+  font-weight: 600;
+  text-align: center;
+}
+label:has(:checked) {
+  background: var(--accent);
+  color: var(--on-accent);
+}
+input {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+  margin: 0;
+  border-radius: inherit;
+  appearance: none;
+  cursor: pointer;
+}
+input:focus-visible {
+  outline-color: currentcolor;
+  outline-offset: -6px;
+}
+</style>

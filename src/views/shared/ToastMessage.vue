@@ -1,0 +1,26 @@
+<script setup lang="ts">
+import { toast } from '@/services/app/toast';
+</script>
+
+<template>
+  <div class="place" role="status">
+    <p v-if="toast">{{ toast }}</p>
+  </div>
+</template>
+
+<style scoped>
+.place {
+  position: fixed;
+  inset: auto 16px calc(72px + var(--ion-safe-area-bottom, 0px));
+  z-index: 1000;
+  pointer-events: none;
+}
+p {
+  max-width: 480px;
+  margin-inline: auto;
+  padding: 12px 16px;
+  border-radius: var(--control-radius);
+  background: var(--ink);
+  color: var(--ground);
+}
+</style>

@@ -1,0 +1,61 @@
+<script setup lang="ts">
+import { useRouter } from 'vue-router';
+import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@/interfaces/language';
+import { ROUTES } from '@/interfaces/routes';
+import { calendarDay, dayIn } from '@/pipes/dates';
+import { now, phoneZone } from '@/services/app/clock';
+import { chooseLanguage, locale, t } from '@/services/language/language';
+import AppButton from '@/views/shared/AppButton.vue';
+import AppPage from '@/views/shared/AppPage.vue';
+import CalendarLeaf from '@/views/shared/CalendarLeaf.vue';
+import { useNavigation } from '@/views/shared/use-page';
+
+// Asked in both languages at once, since the reader's is not known yet.
+const PROMPTS: Record<Language, string> = { es: 'Elija su idioma', en: 'Choose your language' };
+
+const router = useRouter();
+const navigation = useNavigation();
+const today = dayIn(phoneZone.value, now.value);
+
+async function choose(language: Language) {
+  await chooseLanguage(language);
+  navigation.home({ name: router.hasRoute(ROUTES.signIn) ? ROUTES.signIn : ROUTES.court });
+}
+</script>
+
+<template>
+  <AppPage :title="t('common.appName')">
+    <div class="intro">
+      <CalendarLeaf
+        :month="calendarDay(today, locale, { month: 'short' })"
+        :day="calendarDay(today, locale, { day: 'numeric' })"
+      />
+      <p>{{ t('common.promise') }}</p>
+    </div>
+    <section class="sheet stack">
+      <h2 class="stack tight">
+        <span v-for="language in LANGUAGES" :key="language" :lang="language">{{ PROMPTS[language] }}</span>
+      </h2>
+      <AppButton v-for="language in LANGUAGES" :key="language" :lang="language" @click="choose(language)">
+        {{ LANGUAGE_NAMES[language] }}
+      </AppButton>
+    </section>
+    <p class="soft">{{ t('common.notGovernment') }}</p>
+  </AppPage>
+</template>
+
+<style scoped>
+.intro {
+  display: flex;
+  align-items: center;
+  gap: 16px;
+  padding-block: 16px;
+  font-size: 1.125rem;
+}
+.intro p {
+  min-width: 0;
+}
+h2 {
+  text-align: center;
+}
+</style>

@@ -1,0 +1,50 @@
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import vueI18n from '@intlify/unplugin-vue-i18n/vite';
+import vue from '@vitejs/plugin-vue';
+import { defineConfig, type Plugin } from 'vite';
+import { appResolution } from './scripts/aliases.ts';
+import { findMessageGaps } from './scripts/message-gaps.ts';
+
+const path = (relative: string) => fileURLToPath(new URL(relative, import.meta.url));
+
+const completeMessages: Plugin = {
+  name: 'complete-messages',
+  buildStart() {
+    const gaps = findMessageGaps(path('src'));
+    if (gaps.length > 0) this.error(gaps.join('\n'));
+  },
+};
+
+// jeep-sqlite fetches its engine from this fixed address.
+const browserSqlite: Plugin = {
+  name: 'browser-sqlite',
+  generateBundle() {
+    const source = readFileSync(path('node_modules/sql.js/dist/sql-wasm.wasm'));
+    this.emitFile({ type: 'asset', fileName: 'assets/sql-wasm.wasm', source });
+  },
+};
+
+export default defineConfig(({ mode }) => {
+  if (mode !== 'phone' && mode !== 'demo') throw new Error('Build with --mode phone or --mode demo.');
+  return {
+    resolve: appResolution(mode),
+    plugins: [
+      completeMessages,
+      vue({
+        features: { optionsAPI: true },
+        template: { compilerOptions: { isCustomElement: (tag) => tag.startsWith('ion-') } },
+      }),
+      vueI18n({ include: path('src/services/language/messages/**'), dropMessageCompiler: true, fullInstall: false }),
+      mode === 'demo' && browserSqlite,
+    ],
+    build: {
+      outDir: `dist/${mode}`,
+      target: ['chrome111', 'ios16.4'],
+      rolldownOptions: {
+        // Otherwise every Ionic component is bundled, used or not.
+        treeshake: { moduleSideEffects: (id) => (id.includes('@ionic/core/components') ? false : undefined) },
+      },
+    },
+  };
+});
