@@ -1,0 +1,74 @@
+import { DateTime } from 'luxon';
+import { z } from 'zod';
+import { ARTICLE_KINDS } from '../../src/interfaces/article';
+import { cleanText } from '../../src/interfaces/clean-text';
+import { LANGUAGES } from '../../src/interfaces/language';
+import { foldText } from '../../src/interfaces/typed-text';
+
+export const LONGEST_BODY = 20_000;
+const DEEPEST_NESTING = 12;
+const LONGEST_PARAGRAPH_MARKS = 300;
+
+const typed = (missing: string) => z.string(missing).overwrite(cleanText).min(1, missing);
+
+const atMost = (length: number) => `Use at most ${length.toLocaleString('en')} characters.`;
+
+const line = (missing: string, longest: number) =>
+  typed(missing)
+    .overwrite((text) => text.replace(/\s+/g, ' '))
+    .max(longest, { error: atMost(longest), abort: true });
+
+/** The Markdown parser recurses on nesting, and is slow on long runs of unmatched marks. Every phone would pay. */
+function isPlainEnough(markdown: string): boolean {
+  const nesting = (text: string) => /^(?:[\s>*+-]|\d+[.)])*/.exec(text)?.[0].match(/>|\S\s|\s{4}/g)?.length ?? 0;
+  const marks = (text: string) => text.match(/[*_~`[\]]/g)?.length ?? 0;
+  return (
+    markdown.split('\n').every((text) => nesting(text) <= DEEPEST_NESTING) &&
+    markdown.split(/\n\s*\n/).every((text) => marks(text) <= LONGEST_PARAGRAPH_MARKS)
+  );
+}
+const TOO_INTRICATE = `Nest lists and quotes at most ${DEEPEST_NESTING} deep, and use at most ${LONGEST_PARAGRAPH_MARKS} formatting marks in a paragraph.`;
+
+const choice = <const Choices extends readonly string[]>(choices: Choices) => {
+  const message = `Choose one of: ${choices.join(', ')}.`;
+  return typed(message)
+    .toLowerCase()
+    .pipe(z.enum(choices, message) as z.ZodType<Choices[number], string>);
+};
+
+export const toSlug = (text: string) =>
+  foldText(text)
+    .replace(/[^a-z0-9]+/g, '-')
+    .replace(/^-|-$/g, '');
+
+const WRITE_A_DAY = 'Write the day as year-month-day, such as 2026-03-08.';
+
+/** What an editor writes, whether in the console or in a file of the starting library. */
+export const articleContentSchema = z.object({
+  slug: line('Give the article a link name.', 120).overwrite(toSlug).min(1, 'Use letters or digits.'),
+  language: choice(LANGUAGES),
+  kind: choice(ARTICLE_KINDS),
+  topic: line('Give the article a topic.', 60),
+  position: z.preprocess(
+    (value) => (value === '' || value === null ? undefined : value),
+    z.coerce
+      .number('Use a whole number.')
+      .int('Use a whole number.')
+      .min(0, 'Use 0 or more.')
+      .max(9999, 'Use at most 9999.')
+      .default(1000),
+  ),
+  title: line('Give the article a title.', 120),
+  summary: line('Say in a sentence what the article is about.', 200),
+  bodyMarkdown: typed('Write the article.')
+    .max(LONGEST_BODY, { error: atMost(LONGEST_BODY), abort: true })
+    .refine(isPlainEnough, TOO_INTRICATE),
+  sources: z
+    .array(line('Write each source on one line.', 500).refine(isPlainEnough, TOO_INTRICATE), 'List the sources.')
+    .min(1, 'Give at least one source.')
+    .max(20, 'Give at most 20 sources.'),
+  asOf: typed(WRITE_A_DAY)
+    .regex(/^(19|2\d)\d\d-\d\d-\d\d$/, { error: WRITE_A_DAY, abort: true })
+    .refine((day) => DateTime.fromISO(day).isValid, WRITE_A_DAY),
+});
+export type ArticleContent = z.infer<typeof articleContentSchema>;

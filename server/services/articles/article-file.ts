@@ -1,0 +1,35 @@
+import { parse, YAMLParseError } from 'yaml';
+import { type ArticleContent, articleContentSchema } from '../../interfaces/article-content';
+
+const FILE_NAME = /^(?<slug>.+)\.(?<language>[a-z]{2})\.md$/i;
+const FRONT_MATTER = /^\s*---[ \t]*\n(?<fields>.*?\n)---[ \t]*(?:\n|$)(?<bodyMarkdown>.*)/s;
+const LARGEST_FILE = 100_000;
+
+const fileFields = articleContentSchema.strict();
+
+/** Reads `<slug>.<language>.md`: YAML fields between two lines of `---`, then the article in Markdown. */
+export function readArticleFile(name: string, bytes: Uint8Array): ArticleContent {
+  const refuse = (reason: string) => new Error(`Article file ${name}: ${reason}`);
+
+  const named = FILE_NAME.exec(name)?.groups;
+  if (!named) throw refuse('name it like appeals.es.md.');
+  if (bytes.length > LARGEST_FILE) throw refuse(`keep it under ${LARGEST_FILE} bytes.`);
+
+  const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
+  if (/[\0\ufffd]/.test(text)) throw refuse('save it as UTF-8.');
+
+  const { fields, bodyMarkdown } = FRONT_MATTER.exec(text)?.groups ?? {};
+  if (fields === undefined) throw refuse('start it with its fields between two lines of "---".');
+
+  let header: unknown;
+  try {
+    // Every value is text in the failsafe schema, so a title such as "2026" or "No" stays as it was written.
+    header = parse(fields, { schema: 'failsafe', logLevel: 'error' });
+  } catch (error) {
+    throw refuse(error instanceof YAMLParseError ? error.message : 'its fields are not plain YAML.');
+  }
+
+  const read = fileFields.safeParse({ ...(header as object), ...named, bodyMarkdown });
+  if (read.success) return read.data;
+  throw refuse(read.error.issues.map(({ path, message }) => `${path.join('.')} - ${message}`).join(' '));
+}

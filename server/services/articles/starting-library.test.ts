@@ -1,0 +1,38 @@
+import { describe, expect, it } from 'vitest';
+import { LINKED_GUIDES } from '../../../src/interfaces/article';
+import { readStartingLibrary } from './starting-library';
+
+const library = await readStartingLibrary('data/articles');
+const written = (language) => library.filter((article) => article.language === language);
+const links = ({ bodyMarkdown }) => [...bodyMarkdown.matchAll(/\]\((.+?)\)/g)].map((match) => match[1]);
+
+describe.each(['es', 'en'])('the starting library in %s', (language) => {
+  const articles = written(language);
+  const slugs = articles.map(({ slug }) => slug);
+
+  it('has ten guides, eight decisions and five news items', () => {
+    const count = (kind) => articles.filter((article) => article.kind === kind).length;
+    expect([count('guide'), count('decision'), count('news')]).toEqual([10, 8, 5]);
+  });
+
+  it('has every article that a screen or another article links to', () => {
+    const linked = articles.flatMap(links).filter((link) => link.startsWith('article:'));
+    expect(slugs).toEqual(expect.arrayContaining([...LINKED_GUIDES, ...linked.map((link) => link.slice(8))]));
+  });
+
+  it('prints no fee amount', () => {
+    expect(articles.filter((article) => /\$\s?\d|\d\s+(dollars|dólares)/.test(JSON.stringify(article)))).toEqual([]);
+  });
+});
+
+it.each(written('en'))('$slug has the same figures, links and dates in both languages', (english) => {
+  const facts = (article) => ({
+    kind: article.kind,
+    asOf: article.asOf,
+    position: article.position,
+    sources: article.sources.length,
+    figures: `${article.title} ${article.summary} ${article.bodyMarkdown}`.match(/\d+/g)?.sort(),
+    links: links(article).map((link) => link.replace(/\/e[ns]\/$/, '')),
+  });
+  expect(facts(written('es').find(({ slug }) => slug === english.slug))).toEqual(facts(english));
+});

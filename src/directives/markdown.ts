@@ -1,0 +1,50 @@
+import DOMPurify from 'dompurify';
+import type { Directive } from 'vue';
+import { ARTICLE_MARKUP } from '@/interfaces/article';
+import { articleHtml } from '@/pipes/article-html';
+
+export interface MarkdownBinding {
+  source: string;
+  /** The in-app address for a link written as `article:slug`. */
+  articleHref: (slug: string) => string;
+  openArticle: (slug: string) => void;
+}
+
+function render(element: HTMLElement, { source, articleHref, openArticle }: MarkdownBinding) {
+  const content = DOMPurify.sanitize(articleHtml(source), {
+    ALLOWED_TAGS: ARTICLE_MARKUP.tags,
+    ALLOWED_ATTR: ARTICLE_MARKUP.attributes,
+    ALLOWED_URI_REGEXP: new RegExp(`^(?:${ARTICLE_MARKUP.schemes.join('|')}):`, 'i'),
+    ADD_URI_SAFE_ATTR: ['start'],
+    RETURN_DOM_FRAGMENT: true,
+  });
+
+  for (const link of content.querySelectorAll('a')) {
+    const address = link.getAttribute('href');
+    const slug = address && /^article:(.*)/i.exec(address)?.[1];
+    if (address === null) {
+      link.replaceWith(...link.childNodes);
+    } else if (slug) {
+      link.href = articleHref(slug);
+      link.addEventListener('click', (event) => {
+        event.preventDefault();
+        openArticle(slug);
+      });
+    } else {
+      // Capacitor hands such links to the phone's browser, dialler or mail app.
+      link.target = '_blank';
+      link.rel = 'noopener noreferrer';
+    }
+  }
+  // A wide table scrolls sideways, which a keyboard can do only if it takes focus.
+  for (const table of content.querySelectorAll('table')) table.tabIndex = 0;
+  element.replaceChildren(content);
+}
+
+/** The only way that HTML enters a page. */
+export const vMarkdown: Directive<HTMLElement, MarkdownBinding> = {
+  mounted: (element, { value }) => render(element, value),
+  updated(element, { value, oldValue }) {
+    if (value.source !== oldValue?.source) render(element, value);
+  },
+};

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { ARTICLE_KINDS } from '../article';
+import { ARTICLES_PER_DOWNLOAD, SHELVES } from '../article-shelves';
+import { LANGUAGES } from '../language';
+
+export const articleSchema = z.object({
+  id: z.uuid(),
+  revision: z.int(),
+  slug: z.string(),
+  language: z.enum(LANGUAGES),
+  kind: z.enum(ARTICLE_KINDS),
+  topic: z.string(),
+  position: z.int(),
+  title: z.string(),
+  summary: z.string(),
+  bodyMarkdown: z.string(),
+  /** One line of Markdown each. */
+  sources: z.array(z.string()),
+  asOf: z.iso.date(),
+  publishedAt: z.iso.datetime(),
+});
+export type Article = z.infer<typeof articleSchema>;
+
+export const articleListSchema = z.array(articleSchema);
+
+const numberList = (least: number, most: number) =>
+  z
+    .string()
+    .regex(
+      new RegExp(`^\\d{1,15}(,\\d{1,15}){${least - 1},${most - 1}}$`),
+      `Give ${least === most ? most : `up to ${most}`} whole numbers, separated by commas`,
+    )
+    .transform((list) => list.split(',').map(Number));
+
+export const articleChangesQuerySchema = z.object({
+  sums: numberList(SHELVES, SHELVES)
+    .optional()
+    .describe(`For each remainder modulo ${SHELVES}, the sum of the revisions held. Leave out when none is held.`),
+});
+export const articleChangesSchema = z.object({ shelves: z.array(z.int()), revisions: z.array(z.int()) });
+
+export const articlesQuerySchema = z.object({
+  revisions: numberList(1, ARTICLES_PER_DOWNLOAD)
+    .optional()
+    .describe(`The revisions to download. Without it, the first ${ARTICLES_PER_DOWNLOAD} published articles.`),
+});
