@@ -1,0 +1,40 @@
+import type { CapacitorConfig } from '@capacitor/cli';
+
+const config: CapacitorConfig = {
+  appId: 'org.immigrationcasetracker.app',
+  appName: 'Case Tracker',
+  webDir: 'dist/phone',
+  // By default a debug build logs every plugin call's arguments, A-Numbers and the database's secret among them.
+  loggingBehavior: 'none',
+  zoomEnabled: true,
+  // Agrees with `build.target` in vite.config.ts. An older web view gets `errorPath` instead of a blank screen.
+  android: { minWebViewVersion: 111 },
+  server: { errorPath: 'update-web-view.html' },
+  plugins: {
+    CapacitorSQLite: {
+      androidIsEncryption: true,
+      iosIsEncryption: true,
+      iosKeychainPrefix: 'immigration-case-tracker',
+      // The plugin keeps a folder of its own out of iCloud backups; its default, Documents, is backed up.
+      iosDatabaseLocation: 'Library/CapacitorDatabase',
+    },
+    // While the app is open it shows its own banner.
+    FirebaseMessaging: { presentationOptions: [] },
+    LocalNotifications: { smallIcon: 'ic_stat_hearing', iconColor: '#563490' },
+    Keyboard: { resize: 'native' },
+    SystemBars: { insetsHandling: 'css' },
+  },
+  experimental: {
+    ios: {
+      spm: {
+        // Each plugin's folder has the name of a Firebase package that it depends on, which Swift's resolver confuses.
+        packageOptions: {
+          '@capacitor-firebase/crashlytics': { symlink: true },
+          '@capacitor-firebase/messaging': { symlink: true },
+        },
+      },
+    },
+  },
+};
+
+export default config;
