@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { instantField, languageField } from './fields';
+
+/** `GET /profile`. `DELETE /profile` deletes the account and gives 204. */
+export const profileSchema = z.object({
+  userId: z.uuid(),
+  email: z.string(),
+  language: languageField,
+  uscisAlerts: z.boolean(),
+  isPlus: z.boolean(),
+  /** When Plus ends or ended. Null for an account that never had it. */
+  plusUntil: instantField.nullable(),
+  createdAt: instantField,
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+/** `PATCH /profile`, which gives the profile. */
+export const profileChangeSchema = profileSchema.pick({ language: true, uscisAlerts: true }).partial();
+export type ProfileChange = z.infer<typeof profileChangeSchema>;
+
+/** `PUT /device` stores this session's push token, and `DELETE /device` removes it, as signing out does. */
+export const deviceSchema = z.object({ token: z.string().regex(/^[\x21-\x7e]{1,1024}$/, 'notToken') });
+
+/** The Android channel that pushes name. The app creates it. */
+export const PUSH_CHANNEL = 'case-updates';
+
+/** `GET /features`, with no sign-in: what this server has the keys for. */
+export const featuresSchema = z.object({ liveStatus: z.boolean(), push: z.boolean() });
+export type Features = z.infer<typeof featuresSchema>;

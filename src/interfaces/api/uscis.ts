@@ -1,0 +1,123 @@
+import { z } from 'zod';
+import { readReceipt } from '../receipt';
+import { freeTextField, instantField } from './fields';
+
+export const LABEL_MAX_LENGTH = 60;
+/** With Plus too. Past it the server answers `too_many_cases`. */
+export const MOST_USCIS_CASES = 200;
+
+/** What a status asks of the person. No action never means that nothing is required. */
+export const STATUS_ACTIONS = [
+  'respond',
+  'attend',
+  'fix_delivery',
+  'refile',
+  'read_decision',
+  'contact_uscis',
+  'check_court',
+] as const;
+export type StatusAction = (typeof STATUS_ACTIONS)[number];
+
+/**
+ * - `pending`: USCIS has not answered yet.
+ * - `notFound`: USCIS shows nothing, which is also what it says of a protected case.
+ * - `refused`: USCIS does not accept the number's form.
+ */
+export const CHECK_STATES = ['pending', 'found', 'notFound', 'refused'] as const;
+export type CheckState = (typeof CHECK_STATES)[number];
+
+/** Problems: those of `ReceiptProblem`. */
+export const receiptField = z.string().transform((typed, context) => {
+  const reading = readReceipt(typed);
+  if ('receiptNumber' in reading) return reading.receiptNumber;
+  context.addIssue({ code: 'custom', message: reading.problem });
+  return z.NEVER;
+});
+
+/** Problems: `empty`, `tooLong`, `aNumber`. */
+export const labelField = freeTextField(LABEL_MAX_LENGTH).min(1, 'empty');
+
+/** `POST /uscis-cases` gives the detail: 201 when new, 200 when the receipt was saved already, 402 past the limit. */
+export const newUscisCaseSchema = z.object({
+  label: labelField,
+  receiptNumber: receiptField,
+  alertsOn: z.boolean().optional(),
+});
+export type NewUscisCase = z.infer<typeof newUscisCaseSchema>;
+
+/** `PATCH /uscis-cases/:id` gives the detail. A different receipt starts a new history. */
+export const uscisCaseChangeSchema = newUscisCaseSchema
+  .extend({
+    /** The banner for this event was shown: clears `alertEventId`. */
+    announcedEventId: z.uuid(),
+    /** The person opened the case: clears `unseenEventId` and `alertEventId`, unless a newer event has come. */
+    seenEventId: z.uuid(),
+  })
+  .partial();
+export type UscisCaseChange = z.infer<typeof uscisCaseChangeSchema>;
+
+const dayField = z.iso.date();
+
+/** `GET /uscis-cases` gives these, oldest first. Titles are text; bodies are sanitised HTML. Spanish may be missing. */
+export const uscisCaseSchema = z.object({
+  id: z.uuid(),
+  userId: z.uuid(),
+  label: z.string(),
+  receiptNumber: z.string(),
+  formType: z.string().nullable(),
+  checkState: z.enum(CHECK_STATES),
+  statusTitle: z.string().nullable(),
+  statusTitleEs: z.string().nullable(),
+  statusBody: z.string().nullable(),
+  statusBodyEs: z.string().nullable(),
+  /** The calendar day that USCIS gives for the status. Prefer it to `statusChangedAt`, which is when we saw it. */
+  statusDate: dayField.nullable(),
+  statusChangedAt: instantField.nullable(),
+  action: z.enum(STATUS_ACTIONS).nullable(),
+  /** The last check that gave a status. */
+  lastCheckedAt: instantField.nullable(),
+  alertsOn: z.boolean(),
+  /** The newest change, until the person opens the case. */
+  unseenEventId: z.uuid().nullable(),
+  /** The change that still needs its banner. Null while either switch is off. */
+  alertEventId: z.uuid().nullable(),
+  /** Set while the case is past the free limit, and so is not checked. */
+  pausedSince: instantField.nullable(),
+  createdAt: instantField,
+});
+export type UscisCase = z.infer<typeof uscisCaseSchema>;
+
+export const uscisEventSchema = z.object({
+  id: z.uuid(),
+  uscisCaseId: z.uuid(),
+  title: z.string(),
+  titleEs: z.string().nullable(),
+  body: z.string(),
+  bodyEs: z.string().nullable(),
+  statusDate: dayField.nullable(),
+  seenAt: instantField,
+});
+export type UscisEvent = z.infer<typeof uscisEventSchema>;
+
+/** A step, in plain text: one of our events, or a line of USCIS's own history when `eventId` is null. */
+export const timelineStepSchema = z.object({
+  date: dayField,
+  text: z.string(),
+  textEs: z.string().nullable(),
+  eventId: z.uuid().nullable(),
+});
+export type TimelineStep = z.infer<typeof timelineStepSchema>;
+
+/** `GET /uscis-cases/:id`. Both lists are newest first. */
+export const uscisCaseDetailSchema = uscisCaseSchema.extend({
+  events: z.array(uscisEventSchema),
+  timeline: z.array(timelineStepSchema),
+});
+export type UscisCaseDetail = z.infer<typeof uscisCaseDetailSchema>;
+
+/** The `data` of a push. */
+export interface UscisPushData {
+  type: 'uscis';
+  caseId: string;
+  eventId: string;
+}

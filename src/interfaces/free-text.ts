@@ -1,0 +1,64 @@
+/**
+ * - `saved`: holds one of this phone's A-Numbers. Never send it.
+ * - `plain`: plainly holds an A-Number. The app and the server both refuse it.
+ * - `doubtful`: holds a long run of digits that could be one. Ask the person.
+ */
+export type FreeTextVerdict = 'saved' | 'plain' | 'doubtful' | 'fine';
+
+const GAP = String.raw`[\s.,_/-]{0,3}`;
+const digits = (count: string) => String.raw`\d(?:${GAP}\d){${count}}(?!\d)`;
+const WORD_START = String.raw`(?<![\p{L}\d])`;
+
+const RECEIPT = new RegExp(String.raw`${WORD_START}[a-z]{3}${GAP}[\d*]${GAP}${digits('8')}`, 'giu');
+
+/** A lone "a" before a space is a Spanish word ("llame a 5555 1234"), so it takes more than that to mark a number. */
+const MARKED = [
+  new RegExp(String.raw`${WORD_START}a(?:\s?[#:.-][\s#:.-]{0,3})?${digits('7,8')}`, 'iu'),
+  new RegExp(String.raw`${WORD_START}A\s{1,3}(?:\d{2,3}${GAP}\d{3}[\s.-]\d{3}|\d{9})(?!${GAP}\d)`, 'u'),
+  new RegExp(
+    String.raw`${WORD_START}(?:a[\s-]?(?:number|num|no)|alien(?: registration)?(?: number| no)?|n[uú]mero (?:a|de extranjero))(?: is| es)?[\s#:.-]{0,4}(?:\d{2,3}${GAP}\d{3}${GAP}\d{3})(?!${GAP}\d)`,
+    'iu',
+  ),
+];
+
+const INTERNATIONAL_PHONE = /\+\s?[1-9](?:[\s().-]{0,2}\d){9,13}(?!\d)/g;
+const NINE_BARE_DIGITS = /(?<!\d)\d{9}(?!\d)/;
+
+const EVERYDAY_NUMBERS = [
+  /(?<!\d)(?:(?:19|20)\d\d([/.-])[01]?\d\1[0-3]?\d|[0-3]?\d([/. -])[0-3]?\d\2(?:19|20)\d\d)(?!\d)/g, // dates
+  /(?<!\d)\d{5}-\d{4}(?!\d)/g, // ZIP+4
+  /(?<!\d)(?:1[\s.-]?)?\(?[2-9]\d\d\)?[\s.-]{0,2}\d{3}[\s.-]?\d{4}(?!\d)/g, // US phones
+  /(?<!\d)\d{4}[\s-]\d{4}(?![\s-]?\d)/g, // Central American phones
+];
+const LONG_RUN = new RegExp(String.raw`\d(?:${GAP}\d){7}`);
+
+const MASK = ' x ';
+
+function plainCharacters(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[\p{Pd}\u2212]/gu, '-');
+}
+
+function holdsSaved(text: string, aNumber: string): boolean {
+  const joined = (part: string) => part.replace(/[^\p{L}\d]/gu, '');
+  // Without its leading zeros a number is short enough to turn up inside a receipt by chance.
+  const short = aNumber.replace(/^0{1,2}/, '');
+  return joined(text).includes(aNumber) || joined(text.replace(RECEIPT, MASK)).includes(short);
+}
+
+/** Whether text that is about to leave the phone carries an A-Number. `savedANumbers` have nine digits each. */
+export function judgeFreeText(typed: string, savedANumbers: readonly string[] = []): FreeTextVerdict {
+  const text = plainCharacters(typed);
+  if (savedANumbers.some((aNumber) => holdsSaved(text, aNumber))) return 'saved';
+  if (MARKED.some((pattern) => pattern.test(text))) return 'plain';
+
+  const rest = text.replace(INTERNATIONAL_PHONE, MASK).replace(RECEIPT, (found) =>
+    // "son 012345678 2" has a receipt's letters and digits only by accident.
+    /\s\d{9}\D+\d$/.test(found) ? found : MASK,
+  );
+  if (NINE_BARE_DIGITS.test(rest)) return 'plain';
+  const unexplained = EVERYDAY_NUMBERS.reduce((left, pattern) => left.replace(pattern, MASK), rest);
+  return LONG_RUN.test(unexplained) ? 'doubtful' : 'fine';
+}

@@ -1,0 +1,2 @@
+/** How many cases of each kind, court and USCIS, an account follows without Plus. */
+export const FREE_CASE_LIMIT = 3;
