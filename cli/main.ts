@@ -1,0 +1,34 @@
+#!/usr/bin/env node
+import { program } from 'commander';
+import { description, name, version } from '../package.json';
+import { OperatorError } from '../server/services/errors';
+
+// Each command loads its own code, so `serve` never loads a stand-in.
+program.name(name).description(description).version(version).showHelpAfterError();
+
+program
+  .command('demo')
+  .description('run the app, the server and stand-ins for every outside service, on this computer only')
+  .addHelpText(
+    'after',
+    `
+Environment:
+  PORT          the app and the API (8100); the stand-ins take the next port
+  DATA_DIR      where the data is kept (.data)
+  DATABASE_URL  a PostgreSQL database to use instead of the embedded one`,
+  )
+  .action(async () => (await import('./commands/demo')).demo());
+
+program
+  .command('serve')
+  .description('run the production server')
+  .addHelpText('after', '\nIt is set up by the environment, and names each missing setting. See docs/production.md.')
+  .action(async () => (await import('./commands/serve')).serve());
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof OperatorError)) throw error;
+  console.error(error.message);
+  process.exit(1);
+}

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+export const wholeNumber = (least: number, most = Number.MAX_SAFE_INTEGER) =>
+  z.coerce.number('must be a number').int('must be a whole number').min(least).max(most);
+
+export const webAddress = z
+  .url({ protocol: /^https?$/, error: 'must be an http or https address' })
+  .transform((address) => address.replace(/\/+$/, ''));
+
+export const commaList = <Item extends z.ZodType<unknown, string>>(item: Item) =>
+  z
+    .string()
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(item))
+    .default([]);
+
+/** The key file that Firebase issues, as JSON text. */
+export const serviceAccount = z
+  .string()
+  .transform((text, context): unknown => {
+    try {
+      return JSON.parse(text);
+    } catch {
+      context.addIssue({ code: 'custom', message: "must be the JSON text of a service account's key" });
+      return z.NEVER;
+    }
+  })
+  .pipe(
+    z.object({
+      project_id: z.string(),
+      client_email: z.string(),
+      private_key: z.string().includes('PRIVATE KEY'),
+      token_uri: webAddress,
+    }),
+  );
+export type ServiceAccount = z.infer<typeof serviceAccount>;

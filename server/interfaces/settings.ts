@@ -1,0 +1,49 @@
+import { IANAZone } from 'luxon';
+import { z } from 'zod';
+import { commaList, serviceAccount, webAddress, wholeNumber } from './setting-kinds';
+
+/** Every environment variable that the server reads. docs/production.md explains each. */
+export const settingsSchema = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: wholeNumber(0, 65_535).default(8100),
+  TRUSTED_PROXIES: commaList(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list addresses or ranges')),
+  CORS_ORIGINS: commaList(webAddress),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  SECRET: z.string().min(32, 'must have 32 characters or more'),
+
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
+  DATABASE_CONNECTIONS: wholeNumber(2).default(10),
+  DATA_DIR: z.string().default('.data'),
+
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }),
+  MAIL_FROM: z.string().includes('@', 'must hold an e-mail address'),
+
+  REQUESTS_PER_IP_PER_MINUTE: wholeNumber(1).default(1200),
+  CODES_PER_IP_PER_HOUR: wholeNumber(1).default(100),
+  CODES_PER_HOUR: wholeNumber(1).default(5000),
+
+  JOB_RETRY_SECONDS: wholeNumber(1, 3600).default(60),
+  JOB_LEASE_SECONDS: wholeNumber(1, 3600).default(120),
+
+  USCIS_URL: webAddress.optional(),
+  USCIS_CLIENT_ID: z.string().optional(),
+  USCIS_CLIENT_SECRET: z.string().optional(),
+  USCIS_DEMO_ID: z.string().regex(/^\d+$/, 'must be digits').optional(),
+  USCIS_CHECK_HOURS: z.coerce.number('must be a number').positive().max(720).default(6),
+  USCIS_CALLS_PER_SECOND: wholeNumber(1).default(10),
+  USCIS_CALLS_PER_DAY: wholeNumber(1, 1e9).default(10_000),
+  USCIS_ACCOUNT_SHARE_PERCENT: wholeNumber(1, 100).default(5),
+  USCIS_QUOTA_ZONE: z
+    .string()
+    .refine((zone) => IANAZone.isValidZone(zone), 'must be a time zone, such as America/New_York')
+    .default('UTC'),
+
+  FCM_SERVICE_ACCOUNT: serviceAccount.optional(),
+  FCM_URL: webAddress.default('https://fcm.googleapis.com'),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** Optional settings that make sense only all together. */
+export const SETTING_GROUPS: (keyof Settings)[][] = [['USCIS_URL', 'USCIS_CLIENT_ID', 'USCIS_CLIENT_SECRET']];
+
+export type Environment = Record<string, string | undefined>;

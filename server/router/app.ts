@@ -1,0 +1,80 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import view from '@fastify/view';
+import { Eta } from 'eta';
+import fastify, { type FastifyError } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { version } from '../../package.json';
+import type { App } from '../interfaces/http';
+import { Refusal } from '../services/errors';
+import { packageFile } from '../services/package-files';
+import { takeOrRefuse } from '../services/rate-limit';
+import type { Services } from '../services/service-list';
+import { replyWithError } from './error-replies';
+import { ROUTES } from './route-list';
+
+const BODY_LIMIT_BYTES = 16 * 1024;
+const PHONE_ORIGINS = ['capacitor://localhost', 'https://localhost'];
+
+function readJsonBodies(app: App) {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+    // Many clients name the type on every call, also on a DELETE with no body.
+    if (body === '') done(null);
+    else void parse(request, body, done);
+  });
+}
+
+export async function createApp(services: Services): Promise<App> {
+  const { settings, log } = services;
+  // Fastify gets no logger, because its own lines quote addresses. Ours name only the route's pattern.
+  const app: App = fastify({
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: 30_000,
+    trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
+    return503OnClosing: false,
+    frameworkErrors: (error, _request, reply) => replyWithError(error, reply, log),
+  }).withTypeProvider();
+  app.addHook('onResponse', (request, reply, done) => {
+    const { method, routeOptions } = request;
+    log.info(
+      { method, route: routeOptions.url, status: reply.statusCode, ms: Math.round(reply.elapsedTime) },
+      'request',
+    );
+    done();
+  });
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler<FastifyError>((error, _request, reply) => replyWithError(error, reply, log));
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found', 'There is nothing here.');
+  });
+  readJsonBodies(app);
+
+  await app.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
+  await app.register(cors, {
+    origin: [...PHONE_ORIGINS, ...settings.CORS_ORIGINS],
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    maxAge: 7200,
+  });
+  const perIp = new RateLimiterMemory({ points: settings.REQUESTS_PER_IP_PER_MINUTE, duration: 60 });
+  app.addHook('onRequest', (request) => takeOrRefuse(perIp, request.ip));
+
+  await app.register(view, { engine: { eta: new Eta() }, root: packageFile('server/views'), production: true });
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Immigration Case Tracker', version },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  // Each subject gets a scope of its own, so its hooks and plugins reach no other.
+  for (const routes of ROUTES) app.register(async (scope: App) => routes(scope, services));
+  return app;
+}

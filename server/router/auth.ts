@@ -1,0 +1,40 @@
+import {
+  CODE_MINUTES,
+  codeRequestSchema,
+  codeSentSchema,
+  refreshRequestSchema,
+  sessionSchema,
+  verifyRequestSchema,
+} from '../../src/interfaces/api/auth';
+import type { App } from '../interfaces/http';
+import type { Services } from '../services/service-list';
+import { requestLanguage } from './request-language';
+
+export function authRoutes(app: App, { codes, accounts, sessions }: Services): void {
+  app.post(
+    '/auth/code',
+    { schema: { body: codeRequestSchema, response: { 200: codeSentSchema } } },
+    async (request) => {
+      const { email, language = requestLanguage(request) } = request.body;
+      await codes.send({ purpose: 'signIn', email, language, ip: request.ip });
+      return { expiresInSeconds: CODE_MINUTES * 60 };
+    },
+  );
+
+  const response = { 200: sessionSchema };
+
+  app.post('/auth/verify', { schema: { body: verifyRequestSchema, response } }, async (request) => {
+    const { email, code, language = requestLanguage(request) } = request.body;
+    await codes.redeem({ purpose: 'signIn', email, code });
+    return sessions.start(await accounts.findOrCreate(email, language));
+  });
+
+  app.post('/auth/refresh', { schema: { body: refreshRequestSchema, response } }, ({ body }) =>
+    sessions.refresh(body.refreshToken),
+  );
+
+  app.post('/auth/sign-out', { schema: { body: refreshRequestSchema } }, async ({ body }, reply) => {
+    await sessions.end(body.refreshToken);
+    return reply.code(204).send();
+  });
+}

@@ -1,0 +1,11 @@
+import type { App } from '../interfaces/http';
+import type { Services } from '../services/service-list';
+import { authRoutes } from './auth';
+import { profileRoutes } from './profile';
+import { statusRoutes } from './status';
+
+export const ROUTES: ((app: App, services: Services) => void | Promise<void>)[] = [
+  statusRoutes,
+  authRoutes,
+  profileRoutes,
+];

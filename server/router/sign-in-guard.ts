@@ -1,0 +1,14 @@
+import type { App } from '../interfaces/http';
+import type { Services } from '../services/service-list';
+
+/** Every route of this scope needs a live session, and finds it in `request.caller`. */
+export function requireSignIn(app: App, { sessions }: Services): void {
+  app.decorateRequest('caller');
+  app.addHook('onRoute', (route) => {
+    route.schema = { ...route.schema, security: [{ bearer: [] }] };
+  });
+  app.addHook('onRequest', async (request) => {
+    request.caller = await sessions.identify(request.headers.authorization);
+    if (!request.routeOptions.config.confirmsSession) await sessions.confirm(request.caller);
+  });
+}

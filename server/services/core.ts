@@ -1,0 +1,20 @@
+import { createHmac } from 'node:crypto';
+import type { Logger } from 'pino';
+import type { Core, OpenDatabase } from '../interfaces/core';
+import type { Settings } from '../interfaces/settings';
+import { createMailer } from './mail';
+import { createRateLimits } from './rate-limit';
+
+export function createCore(settings: Settings, log: Logger, { db, query }: OpenDatabase): Core {
+  const digest = (purpose: string, value = '') =>
+    createHmac('sha256', settings.SECRET).update(`${purpose}\n${value}`).digest('base64url');
+  return {
+    settings,
+    log,
+    db,
+    query,
+    digest,
+    sendMail: createMailer(settings, log),
+    rateLimit: createRateLimits(query, digest),
+  };
+}

@@ -1,0 +1,51 @@
+import { bigint, boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { LANGUAGES } from '../../../../src/interfaces/language';
+import { instant } from '../columns';
+
+export const profiles = pgTable('profiles', {
+  userId: uuid().primaryKey().defaultRandom(),
+  email: text().notNull().unique(),
+  language: text({ enum: LANGUAGES }).notNull(),
+  uscisAlerts: boolean().notNull().default(true),
+  /** When Plus ends. After a lapse it stays, as the date since when the extra cases are paused. */
+  plusUntil: instant(),
+  createdAt: instant().notNull().defaultNow(),
+});
+
+/** The column of a row that belongs to an account, and goes when the account does. */
+export const owner = () =>
+  uuid()
+    .notNull()
+    .references(() => profiles.userId, { onDelete: 'cascade' });
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: owner(),
+    refreshTokenHash: text().notNull().unique('sessions_refresh_token_hash_unique'),
+    expiresAt: instant().notNull(),
+    /** A session is one device. Its pushes outlast its expiry, since a case can be quiet for months. */
+    pushToken: text().unique('sessions_push_token_unique'),
+  },
+  (table) => [index('sessions_user').on(table.userId)],
+);
+
+export const emailCodes = pgTable(
+  'email_codes',
+  {
+    addressHash: text().notNull(),
+    purpose: text().notNull(),
+    codeHash: text().notNull(),
+    attempts: integer().notNull().default(0),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ name: 'email_codes_pk', columns: [table.addressHash, table.purpose] })],
+);
+
+/** The columns, and their order, are rate-limiter-flexible's. */
+export const rateLimits = pgTable('rate_limits', {
+  key: text().primaryKey(),
+  points: integer().notNull().default(0),
+  expire: bigint({ mode: 'number' }),
+});

@@ -1,0 +1,33 @@
+import { pino, type DestinationStream, type Logger } from 'pino';
+import { OperatorError, rootCause } from './errors';
+
+/** Messages are left out: Drizzle's quote the bound values, and SMTP's quote the address. */
+function describeError(error: unknown) {
+  const cause = rootCause(error);
+  const afterMessage = cause.stack?.split(cause.message || '\0').at(-1) ?? '';
+  return {
+    type: cause.constructor.name,
+    code: cause.code,
+    constraint: cause.constraint,
+    message: error instanceof OperatorError ? error.message : undefined,
+    frames: afterMessage.match(/(?<=^ {4}at ).*:\d+:\d+\)?$/gm)?.slice(0, 6),
+  };
+}
+
+export function createLog(level: string, destination?: DestinationStream): Logger {
+  return pino(
+    {
+      level,
+      serializers: { err: describeError },
+      hooks: {
+        logMethod(args, write) {
+          // Given an error and no message, pino would use the error's own.
+          const [first] = args;
+          if (args.length === 1 && typeof first === 'object') write.call(this, first, '');
+          else write.apply(this, args);
+        },
+      },
+    },
+    destination,
+  );
+}

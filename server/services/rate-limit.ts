@@ -1,0 +1,34 @@
+import { RateLimiterPostgres, RateLimiterRes, type RateLimiterAbstract } from 'rate-limiter-flexible';
+import type { Core, RawQuery } from '../interfaces/core';
+import { Refusal } from './errors';
+
+export async function takeOrRefuse(limiter: RateLimiterAbstract, key: string): Promise<void> {
+  try {
+    await limiter.consume(key);
+  } catch (reason) {
+    if (!(reason instanceof RateLimiterRes)) throw reason;
+    const retryAfterSeconds = Math.ceil(reason.msBeforeNext / 1000);
+    throw new Refusal('rate_limited', 'Too many attempts. Try again later.', { retryAfterSeconds });
+  }
+}
+
+export function createRateLimits(query: RawQuery, digest: Core['digest']): Core['rateLimit'] {
+  return (name, { uses, perSeconds }) => {
+    const limiter = new RateLimiterPostgres({
+      storeClient: { query },
+      storeType: 'pool',
+      tableName: 'rate_limits',
+      tableCreated: true,
+      clearExpiredByTimeout: false,
+      keyPrefix: name,
+      points: uses,
+      duration: perSeconds,
+    });
+    return {
+      take: (key) => takeOrRefuse(limiter, digest(name, key)),
+      async giveBack(key) {
+        await limiter.reward(digest(name, key));
+      },
+    };
+  };
+}

@@ -1,0 +1,5 @@
+import { mailStandIn } from './mail';
+import type { StandInSetup } from './stand-in';
+
+/** In the order of the control page. */
+export const STAND_INS: StandInSetup[] = [mailStandIn];
