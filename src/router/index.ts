@@ -2,9 +2,12 @@ import { createRouter, createWebHashHistory } from '@ionic/vue-router';
 import { languageGuard } from './language-guard';
 import { followTappedNotifications } from './notification-targets';
 import { routes } from './routes';
+import { followLostSession, signInGuard } from './sign-in-guard';
 
 // Hash addresses never reach a server, and cannot collide with the API's paths in the demo.
 export const router = createRouter({ history: createWebHashHistory(), routes });
 
 router.beforeEach(languageGuard);
+router.beforeEach(signInGuard);
+followLostSession(router);
 followTappedNotifications(router);

@@ -1,10 +1,12 @@
 import type common from './messages/common.en.json';
 import type demo from './messages/demo.en.json';
+import type api from './messages/api.en.json';
 
 // One line a subject, so that `t` accepts only keys that exist.
 declare module '@/interfaces/language' {
   interface Messages {
     common: typeof common;
     demo: typeof demo;
+    api: typeof api;
   }
 }

@@ -1,0 +1,34 @@
+import { watch } from 'vue';
+import type { NavigationGuard, Router } from 'vue-router';
+import { ROUTES } from '@/interfaces/routes';
+import { isFirstScreenShown } from '@/services/app/navigation-state';
+
+declare module 'vue-router' {
+  interface RouteMeta {
+    /** `needed`: signing in comes first. `shown`: the screen shows an account's data, and explains itself without one. */
+    account?: 'needed' | 'shown';
+  }
+}
+
+const sessionService = () => import('@/services/session/session');
+
+/** Sends a person to sign in first where a screen needs an account, and names that screen as the `next` one. */
+export const signInGuard: NavigationGuard = async (to) => {
+  if (!to.meta.account && to.name !== ROUTES.signIn) return true;
+  const { loadSession, userId } = await sessionService();
+  await loadSession();
+  if (to.name === ROUTES.signIn) return !userId.value || { name: ROUTES.court };
+  return to.meta.account === 'shown' || !!userId.value || { name: ROUTES.signIn, query: { next: to.fullPath } };
+};
+
+/** A lost session opens Sign-in over a screen that uses the account, and never over a hearing. */
+export function followLostSession(router: Router): void {
+  watch(isFirstScreenShown, async () => {
+    const { sessionState } = await sessionService();
+    watch(sessionState, (state, before) => {
+      if (state === 'lost' && before === 'signedIn' && router.currentRoute.value.meta.account) {
+        void router.push({ name: ROUTES.signIn });
+      }
+    });
+  });
+}

@@ -1,0 +1,52 @@
+import type { ApiCall } from '@/interfaces/api-call';
+import { sessionSchema } from '@/interfaces/api/auth';
+import { loadSession, loseSession, refreshToken } from '@/services/session/session';
+import { ApiFailure, failedWith } from './api-failure';
+import { send } from './send';
+
+interface Access {
+  session: string;
+  token: Promise<string>;
+}
+
+/** Kept in memory only. Calls made together wait for the same renewal. */
+let access: Access | undefined;
+
+async function renew(session: string): Promise<string> {
+  try {
+    const body = { refreshToken: session };
+    return (await send({ method: 'POST', path: '/auth/refresh', body, reply: sessionSchema })).accessToken;
+  } catch (error) {
+    access = undefined;
+    // Only this refusal ends a session. After a timeout or a 5xx, the next call simply renews again.
+    if (!failedWith(error, 'unauthorized')) throw error;
+    await loseSession(session);
+    throw new ApiFailure('signedOut');
+  }
+}
+
+function accessFor(session: string, expired?: Access): Access {
+  if (access?.session !== session || access === expired) access = { session, token: renew(session) };
+  return access;
+}
+
+/** A call that no account is tied to: it carries no token and no cookie, also while signed in. */
+export function callWithoutAccount<Reply = void>(call: ApiCall<Reply>): Promise<Reply> {
+  return send(call);
+}
+
+/** A call as the signed-in account. It rejects with an `ApiFailure`. */
+export async function callWithAccount<Reply = void>(call: ApiCall<Reply>): Promise<Reply> {
+  await loadSession();
+  const session = refreshToken.value;
+  if (!session) throw new ApiFailure('signedOut');
+
+  const first = accessFor(session);
+  const reply = await send(call, await first.token).catch(async (error: unknown) => {
+    if (!failedWith(error, 'unauthorized')) throw error;
+    return send(call, await accessFor(session, first).token);
+  });
+  // A reply that comes after a sign-out must not reach the next account's screens.
+  if (refreshToken.value !== session) throw new ApiFailure('signedOut');
+  return reply;
+}

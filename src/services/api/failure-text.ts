@@ -1,0 +1,14 @@
+import { reportFault } from '@/services/app/faults';
+import { isOnline } from '@/services/app/network';
+import { t } from '@/services/language/language';
+import { ApiFailure } from './api-failure';
+
+/** What to tell the person about a call that failed. Anything else that was thrown is also reported as a fault. */
+export function explainFailure(error: unknown): string {
+  if (!(error instanceof ApiFailure)) {
+    reportFault(error);
+    return t('common.failed');
+  }
+  if (error.kind === 'unreachable' && !isOnline.value) return t('api.offline');
+  return t(`api.${error.kind}`);
+}

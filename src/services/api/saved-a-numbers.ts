@@ -1,0 +1,3 @@
+export function savedANumbers(): Promise<string[]> {
+  return Promise.resolve([]);
+}

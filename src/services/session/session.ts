@@ -1,0 +1,73 @@
+import { computed, shallowRef } from 'vue';
+import type { Profile } from '@/interfaces/api/profile';
+import { ACCOUNT_VALUES, type SavedSession, type SessionState } from '@/interfaces/session';
+import { reportFault } from '@/services/app/faults';
+import { oneAtATime } from '@/services/app/one-at-a-time';
+import { readStored, removeStored, writeStored } from '@/services/storage/stored-values';
+
+const NAME = 'session';
+const SIGNED_OUT: SavedSession = { state: 'signedOut' };
+
+const saved = shallowRef<SavedSession>();
+const inTurn = oneAtATime();
+let isSettled = false;
+
+export const sessionState = computed<SessionState>(() => saved.value?.state ?? 'loading');
+const active = computed(() => (saved.value?.state === 'signedIn' ? saved.value : null));
+export const profile = computed(() => active.value?.profile ?? null);
+export const userId = computed(() => profile.value?.userId ?? null);
+export const refreshToken = computed(() => active.value?.refreshToken ?? null);
+/** The address whose session the server ended, so that signing in again needs no typing. */
+export const lostEmail = computed(() => (saved.value?.state === 'lost' ? saved.value.email : null));
+
+/** Reads the saved session, once. While the database will not open, the app acts signed out and reads again next time. */
+export function loadSession(): Promise<void> {
+  return inTurn(async () => {
+    if (isSettled) return;
+    try {
+      saved.value = (await readStored<SavedSession>(NAME)) ?? SIGNED_OUT;
+      isSettled = true;
+    } catch (error) {
+      reportFault(error);
+      saved.value = SIGNED_OUT;
+    }
+  });
+}
+
+function show(session: SavedSession): void {
+  isSettled = true;
+  saved.value = session;
+}
+
+// On a full phone the change still holds until the app closes.
+function keep(session: SavedSession): Promise<void> {
+  show(session);
+  return writeStored(NAME, session).catch(reportFault);
+}
+
+export function beginSession(refreshToken: string, profile: Profile): Promise<void> {
+  return inTurn(() => keep({ state: 'signedIn', refreshToken, profile }));
+}
+
+export function keepProfile(profile: Profile): Promise<void> {
+  return inTurn(async () => {
+    if (active.value?.profile.userId === profile.userId) await keep({ ...active.value, profile });
+  });
+}
+
+/** For when the server refuses this refresh token. */
+export function loseSession(refused: string): Promise<void> {
+  return inTurn(async () => {
+    if (active.value?.refreshToken !== refused) return;
+    await keep({ state: 'lost', email: active.value.profile.email });
+    await removeStored(...ACCOUNT_VALUES).catch(reportFault);
+  });
+}
+
+/** Forgets the account and all that was cached for it. Rejects, still signed in, when storage refuses. */
+export function endSession(): Promise<void> {
+  return inTurn(async () => {
+    await removeStored(NAME, ...ACCOUNT_VALUES);
+    show(SIGNED_OUT);
+  });
+}
