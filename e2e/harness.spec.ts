@@ -1,0 +1,105 @@
+import { API_URL, COURT_API_URL, COURT_SITE_URL, courtPageOf, expect, test } from './harness';
+
+// A check that cannot fail proves nothing, so these plant what the other tests must notice.
+
+const A_NUMBER = '012345678';
+const DAY = 86_400_000;
+
+const callNative = (page, plugin, method, options = {}) =>
+  page.evaluate((call) => window.Capacitor.nativePromise(...call), [plugin, method, options]);
+
+test.beforeEach(async ({ phone, page }) => {
+  await phone.setClock('2030-03-01T12:00:00Z');
+  await phone.launch();
+  await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+});
+
+test('the app runs as the platform, on its clock and in its zone, also after a relaunch', async ({ phone, page }) => {
+  await phone.setZone('America/Denver');
+  await phone.passTime(40 * DAY);
+  await phone.relaunch();
+  await expect(page.locator('html')).toHaveClass(phone.platform === 'ios' ? /\bios\b/ : /\bmd\b/);
+  expect(await page.evaluate(() => window.Capacitor.getPlatform())).toBe(phone.platform);
+  expect(await page.evaluate(() => new Date().toString())).toMatch(/Apr 10 2030 06:0\d:\d\d GMT-0600/);
+});
+
+test('airplane mode cuts the page and native requests, but not the app itself', async ({ phone, page }) => {
+  const reach = (url) => page.evaluate((address) => fetch(address).then(({ ok }) => ok, String), url);
+  expect(await reach(`${API_URL}/health`)).toBe(true);
+
+  await phone.network.setAirplaneMode(true);
+  await phone.relaunch();
+  await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+  expect(await reach(`${API_URL}/health`)).toContain('Failed to fetch');
+  await expect(callNative(page, 'CapacitorHttp', 'get', { url: `${API_URL}/health` })).rejects.toThrow();
+});
+
+test('the privacy check finds a planted leak, wherever and however it is written', async ({ phone, page, leaks }) => {
+  await callNative(page, 'CapacitorHttp', 'get', {
+    url: `${COURT_API_URL}/api/Case/GetCaseInfo`,
+    params: { alienNumber: A_NUMBER },
+  });
+  expect(leaks.find(A_NUMBER)).toEqual([]);
+
+  await callNative(page, 'Preferences', 'set', { key: 'planted', value: 'A 012-345-678' });
+  await callNative(page, 'CapacitorHttp', 'get', { url: `${API_URL}/health?a=012%20345%20678` });
+  await callNative(page, 'CapacitorSQLite', 'createConnection', { database: 'plain', encrypted: false });
+  await callNative(page, 'CapacitorSQLite', 'open', { database: 'plain' });
+  await callNative(page, 'CapacitorSQLite', 'run', { database: 'plain', statement: 'SELECT ?', values: [A_NUMBER] });
+  await callNative(page, 'CapgoInAppBrowser', 'openWebView', { url: `${COURT_SITE_URL}/en/` });
+  await (await phone.browser.shownPage()).evaluate(() => window.mobileApp.postMessage({ number: 'a12345678' }));
+  await page.evaluate(async (api) => {
+    await fetch(`${api}/health`, { method: 'POST', body: btoa('case 012345678') });
+    // eslint-disable-next-line no-console -- The planted leak.
+    console.info('012.345.678');
+    localStorage.setItem('planted', '012345678');
+    history.replaceState(history.state, '', '?012345678');
+  }, API_URL);
+  await leaks.recordWebStorage(page);
+
+  const places = () => leaks.find(A_NUMBER).map((leak) => leak.split(':')[0]);
+  await expect
+    .poll(places)
+    .toEqual(
+      expect.arrayContaining([
+        'Preferences.set',
+        'CapacitorHttp.get',
+        'CapacitorSQLite.run',
+        'device log',
+        'request',
+        'console',
+        'web storage',
+        'URL',
+      ]),
+    );
+});
+
+test('a kill in the middle of a transaction leaves none of it', async ({ phone, page }) => {
+  const sql = (method, options = {}) => callNative(page, 'CapacitorSQLite', method, { database: 'trial', ...options });
+  const insert = (value) => ({ statement: 'INSERT INTO trial VALUES (?)', values: [value] });
+  // The app closes every connection when it opens its own.
+  await phone.kill();
+  await page.route('**/assets/*.js', (route) => route.abort());
+  await phone.launch();
+  await sql('createConnection');
+  await sql('open');
+  await sql('execute', { statements: 'CREATE TABLE trial (value);\nINSERT INTO trial VALUES (1);' });
+
+  const killed = phone.database.killAtStatement(2);
+  void sql('executeSet', { set: [insert(2), insert(3)] }).catch(() => undefined);
+  await killed;
+  expect(phone.database.select('SELECT value FROM trial')).toEqual([{ value: 1 }]);
+});
+
+test("the in-app browser carries the court's page, with its API and check on other hosts", async ({ phone, page }) => {
+  await callNative(page, 'CapgoInAppBrowser', 'openWebView', { url: `${COURT_SITE_URL}/en/` });
+  const person = courtPageOf(await phone.browser.shownPage());
+  await person.acceptDisclaimer();
+  await person.type('000000002', 'VE');
+  await person.complete();
+  await expect(person.page.getByText('Name: EXAMPLE, BRUNO')).toBeVisible();
+  expect(await phone.browser.leftoverData()).toHaveLength(1);
+
+  await callNative(page, 'CapgoInAppBrowser', 'clearAllBrowsingData');
+  expect(await phone.browser.leftoverData()).toEqual([]);
+});

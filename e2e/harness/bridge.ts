@@ -1,0 +1,148 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import type { Page } from '@playwright/test';
+import { APP_URL } from './addresses';
+import type { Platform } from './browser-options';
+import type { LeakFinder } from './leaks';
+import type { NativeError, NativePlugin, Options } from './plugin';
+
+export interface Call {
+  callbackId: string;
+  pluginId: string;
+  methodName: string;
+  options: Options;
+}
+
+type Interceptor = (options: Options, proceed: () => Promise<unknown>) => unknown;
+
+const NATIVE_BRIDGE: Record<Platform, string> = {
+  android: '@capacitor/android/capacitor/src/main/assets/native-bridge.js',
+  ios: '@capacitor/ios/Capacitor/Capacitor/assets/native-bridge.js',
+};
+
+const TRANSPORT: Record<Platform, string> = {
+  android: 'window.androidBridge = { postMessage: send };',
+  // iOS asks through prompt() whether to patch cookies and fetch.
+  ios: `window.webkit = { messageHandlers: { bridge: { postMessage: (call) => send(JSON.stringify(call)) } } };
+        window.prompt = () => 'false';`,
+};
+
+const header = ({ name, methods }: NativePlugin) => ({
+  name,
+  methods: [
+    ...[...Object.keys(methods), 'removeAllListeners'].map((method) => ({ name: method, rtype: 'promise' })),
+    { name: 'addListener' },
+    { name: 'removeListener' },
+  ],
+});
+
+/** The native end of Capacitor's bridge. The page's end is Capacitor's own script. */
+export class Bridge {
+  readonly calls: Call[] = [];
+  private plugins: NativePlugin[] = [];
+  private listeners: Call[] = [];
+  private retained: { pluginId: string; eventName: string; data: unknown }[] = [];
+  private readonly interceptors = new Map<string, Interceptor>();
+  private isConnected = false;
+
+  constructor(
+    private readonly page: Page,
+    private readonly platform: Platform,
+    private readonly leaks: LeakFinder,
+  ) {}
+
+  async install(plugins: NativePlugin[]) {
+    this.plugins = plugins;
+    this.page.on('request', (request) => {
+      if (!request.isNavigationRequest() || !request.url().startsWith(APP_URL)) return;
+      this.listeners = [];
+      this.isConnected = true;
+    });
+    await this.page.exposeFunction('callNative', (json: string) => this.answer(JSON.parse(json)));
+    await this.page.addInitScript(`if (location.origin === '${APP_URL}') {
+      const send = (json) => callNative(json).then((replies) => replies.forEach((reply) => Capacitor.fromNative(reply)));
+      ${TRANSPORT[this.platform]}
+      window.Capacitor = { DEBUG: false, isLoggingEnabled: false, Plugins: {} };
+      window.Capacitor.PluginHeaders = ${JSON.stringify(plugins.map(header))};
+      ${readFileSync(createRequire(import.meta.url).resolve(NATIVE_BRIDGE[this.platform]), 'utf8')}
+    }`);
+  }
+
+  /** The app's process has ended: whatever its page still asks goes unheard. */
+  disconnect() {
+    this.isConnected = false;
+    this.listeners = [];
+    for (const plugin of this.plugins) plugin.onKill?.();
+  }
+
+  /** Puts a function in front of one method, to fail, delay or change it. Returns the way to remove it. */
+  intercept(pluginId: string, methodName: string, interceptor: Interceptor) {
+    this.interceptors.set(`${pluginId}.${methodName}`, interceptor);
+    return () => void this.interceptors.delete(`${pluginId}.${methodName}`);
+  }
+
+  hasListener(pluginId: string, eventName: string) {
+    return this.listenersOf(pluginId, eventName).length > 0;
+  }
+
+  /** With `retain`, an event that nobody hears waits for the first listener, as the tap that starts the app does. */
+  async emit(pluginId: string, eventName: string, data: unknown = {}, { retain = false } = {}) {
+    this.leaks.record(`${pluginId} event ${eventName}`, data);
+    const listeners = this.listenersOf(pluginId, eventName);
+    if (listeners.length === 0 && retain) this.retained.push({ pluginId, eventName, data });
+    for (const listener of listeners) await this.run(`Capacitor.fromNative(${JSON.stringify(event(listener, data))})`);
+  }
+
+  /** Like a web view, says nothing when the page has gone meanwhile. */
+  async run(script: string) {
+    if (this.isConnected) await this.page.evaluate(script).catch(() => undefined);
+  }
+
+  private listenersOf(pluginId: string, eventName: string) {
+    return this.listeners.filter((call) => call.pluginId === pluginId && call.options.eventName === eventName);
+  }
+
+  private async answer(call: Call) {
+    const { callbackId, pluginId, methodName, options = {} } = call;
+    const plugin = this.plugins.find(({ name }) => name === pluginId);
+    if (!plugin || !this.isConnected) return [];
+    this.calls.push(call);
+    if (methodName === 'addListener') return this.addListener(call);
+    if (methodName === 'removeListener') {
+      this.listeners = this.listeners.filter((listener) => listener.callbackId !== options.callbackId);
+      return [];
+    }
+
+    const name = `${pluginId}.${methodName}`;
+    const isPrivate = plugin.mayHoldANumber?.(methodName, options);
+    if (!isPrivate) this.leaks.record(name, options);
+    const proceed = async () => {
+      if (methodName !== 'removeAllListeners') return plugin.methods[methodName]!(options);
+      this.listeners = this.listeners.filter((listener) => listener.pluginId !== pluginId);
+      return undefined;
+    };
+    let outcome;
+    try {
+      const interceptor = this.interceptors.get(name);
+      outcome = { success: true, data: await (interceptor ? interceptor(options, proceed) : proceed()) };
+    } catch (error) {
+      const { message, code, data } = error as NativeError;
+      outcome = { success: false, error: { message, code, data } };
+    }
+    if (!isPrivate) this.leaks.record(`${name} result`, outcome);
+    return this.isConnected ? [{ callbackId, pluginId, methodName, ...outcome }] : [];
+  }
+
+  private addListener(call: Call) {
+    this.listeners.push(call);
+    const waiting = this.retained.filter(
+      ({ pluginId, eventName }) => pluginId === call.pluginId && eventName === call.options.eventName,
+    );
+    this.retained = this.retained.filter((retained) => !waiting.includes(retained));
+    return waiting.map(({ data }) => event(call, data));
+  }
+}
+
+function event({ callbackId, pluginId, methodName }: Call, data: unknown) {
+  return { callbackId, pluginId, methodName, success: true, save: true, data };
+}

@@ -1,0 +1,47 @@
+import { expect, type Page } from '@playwright/test';
+
+/** What a person does on the stand-in of the court's page. */
+export function courtPageOf(page: Page) {
+  const digits = page.locator('.react-code-input input');
+  const nationality = page.locator('[class$="-singleValue"]');
+  const submitButton = page.locator('#btn_submit');
+
+  const person = {
+    page,
+
+    async expectFilledWith(aNumber: string, nationalityCode: string) {
+      const typed = () => digits.evaluateAll((boxes: HTMLInputElement[]) => boxes.map(({ value }) => value).join(''));
+      await expect.poll(typed, { message: "The A-Number in the court's form" }).toBe(aNumber);
+      await expect(nationality).toContainText(`(${nationalityCode})`);
+    },
+
+    /** The page remembers an accepted disclaimer, so there may be none. */
+    async acceptDisclaimer() {
+      await submitButton.waitFor();
+      const accept = page.locator('.ReactModal__Overlay button');
+      if (await accept.isVisible()) await accept.click();
+    },
+
+    async type(aNumber: string, nationalityCode: string) {
+      for (const [place, digit] of [...aNumber].entries()) await digits.nth(place).fill(digit);
+      await page.getByRole('combobox').fill(`(${nationalityCode})`);
+      await page.getByRole('listbox').getByText(`(${nationalityCode})`).click();
+    },
+
+    submit: () => submitButton.click(),
+
+    async passCheck() {
+      await page.frameLocator('iframe').getByRole('button').click();
+    },
+
+    /** Accepts the disclaimer, waits for the form to be filled in, submits it and passes the check. */
+    async complete() {
+      await person.acceptDisclaimer();
+      await expect(digits.last()).not.toHaveValue('');
+      await expect(nationality).not.toBeEmpty();
+      await person.submit();
+      await person.passCheck();
+    },
+  };
+  return person;
+}

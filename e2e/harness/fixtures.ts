@@ -1,0 +1,73 @@
+import { test as base, expect } from '@playwright/test';
+import samples from '../../data/sample-court-cases.json' with { type: 'json' };
+import { COURT_API_URL } from './addresses';
+import { startBackend, type Backend } from './backend';
+import { launchOptions, type Platform } from './browser-options';
+import { bundleFolder } from './bundles';
+import { courtControl, type Court } from './court';
+import { LeakFinder } from './leaks';
+import { createPhone, type Phone } from './phone';
+
+interface TestFixtures {
+  phone: Phone;
+  court: Court;
+  leaks: LeakFinder;
+  /** A test fails if any is left here when it ends. */
+  pageErrors: Error[];
+}
+
+export const test = base.extend<TestFixtures, { backend: Backend }>({
+  backend: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, use, { project }) => {
+      const backend = await startBackend(project.name === 'demo' ? bundleFolder('demo') : undefined);
+      await use(backend);
+      await backend.stop();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  launchOptions: [({ backend }, use) => use(launchOptions(backend)), { scope: 'worker' }],
+
+  baseURL: ({ backend }, use) => use(backend.url),
+
+  pageErrors: [
+    async ({ context }, use) => {
+      const errors: Error[] = [];
+      context.on('weberror', (failure) => errors.push(failure.error()));
+      await use(errors);
+      expect(errors, 'Uncaught errors in the page').toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  leaks: [
+    async ({ page, backend }, use) => {
+      const leaks = new LeakFinder([COURT_API_URL, backend.standInsUrl]);
+      for (const { aNumber } of samples) leaks.aNumbers.add(aNumber);
+      leaks.watch(page.context());
+      const stopReading = backend.onLog((line) => leaks.record("server's log", line));
+      await use(leaks);
+      await leaks.recordWebStorage(page);
+      stopReading();
+      expect(leaks.find(), 'Places that an A-Number reached').toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  court: [
+    async ({ backend, leaks }, use) => {
+      const court = courtControl(backend, leaks);
+      await court.reset();
+      await use(court);
+    },
+    { auto: true },
+  ],
+
+  phone: async ({ page, backend, leaks }, use, { project }) => {
+    const platform = project.name as Platform;
+    const phone = await createPhone({ page, platform, bundle: bundleFolder('phone'), servers: backend, leaks });
+    await use(phone);
+    await phone.switchOff();
+  },
+});
