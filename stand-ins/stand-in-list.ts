@@ -1,5 +1,6 @@
+import { courtStandIn } from './court/court';
 import { mailStandIn } from './mail';
 import type { StandInSetup } from './stand-in';
 
 /** In the order of the control page. */
-export const STAND_INS: StandInSetup[] = [mailStandIn];
+export const STAND_INS: StandInSetup[] = [mailStandIn, courtStandIn];

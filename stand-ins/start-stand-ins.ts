@@ -10,7 +10,7 @@ import type { StandIn, StandInContext } from './stand-in';
 import { STAND_INS } from './stand-in-list';
 
 export const LOOPBACK = '127.0.0.1';
-const LOCAL_ORIGIN = /^(https?|capacitor):\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
+const LOCAL_ORIGIN = /^(https?|capacitor):\/\/((acis\.)?localhost|127\.0\.0\.1)(:\d+)?$/;
 
 export async function startStandIns(port: number, given: Omit<StandInContext, 'url'>) {
   const context = { ...given, url: `http://${LOOPBACK}:${port}` };

@@ -43,6 +43,8 @@ export interface CaseOptions {
   /** As the court writes it: `LAST, FIRST`. */
   name?: string;
   court?: typeof COURTS.newYork;
+  /** The day that the answer's dates are counted from. */
+  today?: DateTime<true>;
 }
 
 export interface HearingOptions extends CaseOptions {
@@ -57,10 +59,10 @@ export interface HearingOptions extends CaseOptions {
   calendar?: string | null;
 }
 
-export const dayFromToday = (days: number) => DateTime.utc().plus({ days }).toISODate();
+export const dayFromToday = (days: number, today = DateTime.utc()) => today.plus({ days }).toISODate();
 
 const midnight = (day: string) => `${day}T00:00:00`;
-const daysAgo = (days: number) => midnight(dayFromToday(-days));
+const daysAgo = (days: number, options?: CaseOptions) => midnight(dayFromToday(-days, options?.today));
 
 /** The court sends every field of every section, as null when it has no value. */
 const blank = <Field extends string>(...fields: Field[]) =>
@@ -77,8 +79,8 @@ export function noHearingAnswer(options: CaseOptions = {}) {
       ValidAlienNumber: true,
       AlienName: name,
       CaseID: 90_000_000 + (Number(aNumber) % 1000),
-      OSC_Date: daysAgo(673),
-      DocketDate: daysAgo(671),
+      OSC_Date: daysAgo(673, options),
+      DocketDate: daysAgo(671, options),
       ClockStatus: 'R',
       ElapsedDays: '400',
       CaseContactInfo: court.contact,
@@ -128,7 +130,7 @@ export const amended = (answer: CourtAnswer, changes: Sections): CourtAnswer => 
 });
 
 export function hearingAnswer(options: HearingOptions = {}) {
-  const { day = dayFromToday(45), time = '8:30 AM', medium = 'P', calendar = 'M' } = options;
+  const { day = dayFromToday(45, options.today), time = '8:30 AM', medium = 'P', calendar = 'M' } = options;
   const { court = COURTS.newYork, judge = JUDGES.example } = options;
   const answer = noHearingAnswer(options);
   return amended(answer, {
@@ -155,7 +157,12 @@ export function decidedAnswer(decision: Sections['Proceeding'], options: CaseOpt
   const answer = noHearingAnswer(options);
   return amended(answer, {
     Data: { ClockStatus: 'X' },
-    Proceeding: { CompDate: daysAgo(21), OtherComp: '', ContactAddress: answer.Data.CaseContactInfo, ...decision },
+    Proceeding: {
+      CompDate: daysAgo(21, options),
+      OtherComp: '',
+      ContactAddress: answer.Data.CaseContactInfo,
+      ...decision,
+    },
   });
 }
 
@@ -165,30 +172,33 @@ export const closedAnswer = (options?: CaseOptions) => decidedAnswer({ OtherComp
 
 /** With a motion to reopen that was granted long ago, whose flag the court never lowers. */
 export const removalOrderedAnswer = (options?: CaseOptions) =>
-  amended(decidedAnswer({ DecisionCode: 'X', DateAppealDue: daysAgo(-9), Generation: '97' }, options), {
+  amended(decidedAnswer({ DecisionCode: 'X', DateAppealDue: daysAgo(-9, options), Generation: '97' }, options), {
     Data: { ReopenExists: true },
-    Reopen: { MotionReceivedDate: daysAgo(428), CompDate: daysAgo(411), Decision: 'G' },
+    Reopen: { MotionReceivedDate: daysAgo(428, options), CompDate: daysAgo(411, options), Decision: 'G' },
   });
 
 export const appealPendingAnswer = (options?: CaseOptions) =>
-  amended(decidedAnswer({ DecisionCode: 'X', CompDate: daysAgo(126), DateAppealDue: daysAgo(96) }, options), {
-    Data: { AppealFiled: true, CaseAppealExists: true, PendingAtBIA: true },
-    Appeal: {
-      AppealType: 'Case Appeal',
-      FiledDate: daysAgo(118),
-      AlienBriefDue: daysAgo(-28),
-      DHSBriefDue: daysAgo(-28),
+  amended(
+    decidedAnswer({ DecisionCode: 'X', CompDate: daysAgo(126, options), DateAppealDue: daysAgo(96, options) }, options),
+    {
+      Data: { AppealFiled: true, CaseAppealExists: true, PendingAtBIA: true },
+      Appeal: {
+        AppealType: 'Case Appeal',
+        FiledDate: daysAgo(118, options),
+        AlienBriefDue: daysAgo(-28, options),
+        DHSBriefDue: daysAgo(-28, options),
+      },
     },
-  });
+  );
 
 export const appealDismissedAnswer = (options?: CaseOptions) =>
   amended(appealPendingAnswer(options), {
     Data: { PendingAtBIA: false },
     Appeal: {
-      AlienBriefDue: daysAgo(64),
-      DHSBriefDue: daysAgo(64),
-      AlienBriefFiled: daysAgo(69),
+      AlienBriefDue: daysAgo(64, options),
+      DHSBriefDue: daysAgo(64, options),
+      AlienBriefFiled: daysAgo(69, options),
       BIADecision: 'DIS',
-      BIADecisionDate: daysAgo(18),
+      BIADecisionDate: daysAgo(18, options),
     },
   });
