@@ -4,7 +4,7 @@ import { appResolution } from './scripts/aliases.ts';
 export default defineConfig({
   resolve: appResolution('phone'),
   test: {
-    include: ['{src,server,cli,stand-ins,scripts}/**/*.test.ts'],
+    include: ['{src,server,cli,stand-ins,scripts,e2e}/**/*.test.ts'],
     setupFiles: ['scripts/testing/seed-properties.ts'],
     testTimeout: 60_000,
     hookTimeout: 120_000,

@@ -1,0 +1,170 @@
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { execFileSync } from 'node:child_process';
+import { JSDOM } from 'jsdom';
+import { describe, expect, it } from 'vitest';
+import config from '../capacitor.config';
+import manifest from '../package.json';
+
+const read = (path) => readFileSync(path, 'utf8');
+const xml = (path) => new JSDOM(read(path), { contentType: 'text/xml' }).window.document;
+const attributes = (document, selector, name) =>
+  [...document.querySelectorAll(selector)].map((e) => e.getAttribute(name));
+
+const plugins = Object.keys(manifest.devDependencies).filter(
+  (name) => JSON.parse(read(`node_modules/${name}/package.json`)).capacitor,
+);
+const [, chromeTarget, iosTarget] = /target: \['chrome(\d+)', 'ios([\d.]+)'\]/.exec(read('vite.config.ts'));
+
+describe('both projects', () => {
+  it('link every plugin that is installed', () => {
+    expect(plugins).toContain('@capacitor-community/sqlite');
+    const linked = [...read('android/capacitor.settings.gradle').matchAll(/node_modules\/(.+)\/android'/g)];
+    expect(linked.map(([, name]) => name).sort()).toEqual(plugins.toSorted());
+    expect(read('ios/App/CapApp-SPM/Package.swift').match(/\.package\(name:/g)).toHaveLength(plugins.length);
+  });
+
+  it("keep plugin calls and requests out of the phone's log, and encrypt the database", () => {
+    expect(config.loggingBehavior).toBe('none');
+    expect(config.plugins.CapacitorHttp?.enabled).toBeFalsy();
+    expect(config.plugins.CapacitorSQLite).toMatchObject({ androidIsEncryption: true, iosIsEncryption: true });
+  });
+
+  it('run only where the bundle can', () => {
+    expect(config.android.minWebViewVersion).toBe(Number(chromeTarget));
+    expect(existsSync(`public/${config.server.errorPath}`)).toBe(true);
+    const targets = read('ios/App/App.xcodeproj/project.pbxproj').match(/(?<=IPHONEOS_DEPLOYMENT_TARGET = )[\d.]+/g);
+    expect(new Set(targets)).toEqual(new Set([iosTarget]));
+  });
+
+  it("have the package's version and the app's id", () => {
+    const gradle = read('android/app/build.gradle');
+    const xcode = read('ios/App/App.xcodeproj/project.pbxproj');
+    expect(gradle).toContain(`versionName "${manifest.version}"`);
+    expect(gradle).toContain(`applicationId "${config.appId}"`);
+    expect(xcode).toContain(`MARKETING_VERSION = ${manifest.version};`);
+    expect(xcode).toContain(`PRODUCT_BUNDLE_IDENTIFIER = ${config.appId};`);
+  });
+
+  it.runIf(existsSync('.git'))('hold no link and no path of the machine that made them', () => {
+    const entries = execFileSync('git', ['ls-files', '--stage', 'android', 'ios'], { encoding: 'utf8' })
+      .trim()
+      .split('\n');
+    expect(entries.filter((entry) => entry.startsWith('120000'))).toEqual([]);
+    const paths = entries.map((entry) => entry.split('\t')[1]);
+    expect(paths.filter((path) => /["'= ]\/(Users|home|root|tmp)\//.test(read(path)))).toEqual([]);
+  });
+});
+
+describe('Android', () => {
+  const RESOURCES = 'android/app/src/main/res';
+  const app = xml('android/app/src/main/AndroidManifest.xml');
+
+  it('ends up with only the permissions that the app uses', () => {
+    const requests = [app, ...plugins.map((name) => xml(`node_modules/${name}/android/src/main/AndroidManifest.xml`))]
+      .flatMap((document) => [...document.querySelectorAll('uses-permission')])
+      .map((element) => ({ name: element.getAttribute('android:name'), removed: element.hasAttribute('tools:node') }));
+    const kept = requests.filter(({ name }) => !requests.some((other) => other.name === name && other.removed));
+    expect([...new Set(kept.map(({ name }) => name.replace('android.permission.', '')))].sort()).toEqual([
+      'ACCESS_NETWORK_STATE',
+      'INTERNET',
+      'POST_NOTIFICATIONS',
+      'READ_CALENDAR',
+      'RECEIVE_BOOT_COMPLETED',
+      'SCHEDULE_EXACT_ALARM',
+      'WAKE_LOCK',
+      'WRITE_CALENDAR',
+    ]);
+  });
+
+  it('is neither backed up nor copied to a new phone', () => {
+    expect(attributes(app, 'application', 'android:allowBackup')).toEqual(['false']);
+    expect(attributes(app, 'application', 'android:fullBackupContent')).toEqual(['false']);
+    expect(attributes(app, 'application', 'android:dataExtractionRules')).toEqual(['@xml/data_extraction_rules']);
+    const rules = xml(`${RESOURCES}/xml/data_extraction_rules.xml`);
+    for (const way of ['cloud-backup', 'device-transfer']) {
+      expect(attributes(rules, `${way} exclude`, 'domain')).toEqual(expect.arrayContaining(['database', 'sharedpref']));
+    }
+  });
+
+  it('keeps a purchase alive while the person visits their bank', () => {
+    expect(attributes(app, 'activity', 'android:launchMode')).toEqual(['singleTop']);
+  });
+
+  it("applies Firebase's Gradle plugins", () => {
+    expect(read('android/build.gradle')).toMatch(/google-services:[\s\S]*firebase-crashlytics-gradle:/);
+    expect(read('android/app/build.gradle')).toMatch(/'com.google.gms.google-services'\n.*firebase.crashlytics'/);
+  });
+
+  it('gives reminders and pushes the same white icon', () => {
+    const { smallIcon } = config.plugins.LocalNotifications;
+    expect(attributes(app, 'meta-data', 'android:resource')).toContain(`@drawable/${smallIcon}`);
+    expect(new Set(read(`${RESOURCES}/drawable/${smallIcon}.xml`).match(/#\w+/g))).toEqual(new Set(['#FFFFFF']));
+  });
+
+  it('has every resource that it refers to', () => {
+    const files = readdirSync(RESOURCES, { recursive: true }).filter((path) => path.endsWith('.xml'));
+    const defined = files.flatMap((path) => {
+      const { children } = xml(`${RESOURCES}/${path}`).documentElement;
+      return path.startsWith('values')
+        ? [...children].map((value) => `@${value.tagName}/${value.getAttribute('name')}`)
+        : `@${path.replace(/(-.*)?\//, '/').replace('.xml', '')}`;
+    });
+    const used = ['../AndroidManifest.xml', ...files].flatMap(
+      (path) => read(`${RESOURCES}/${path}`).match(/@(color|drawable|mipmap|string|style|xml)\/[\w.]+/g) ?? [],
+    );
+    expect(used).toContain('@drawable/ic_leaf');
+    expect(used.filter((name) => !defined.includes(name))).toEqual([]);
+  });
+});
+
+describe('iOS', () => {
+  const APP = 'ios/App/App';
+  const project = read('ios/App/App.xcodeproj/project.pbxproj');
+  const purposes = [...xml(`${APP}/Info.plist`).querySelectorAll('key')]
+    .map((key) => key.textContent)
+    .filter((key) => key.endsWith('UsageDescription'));
+  const strings = (language) =>
+    Object.fromEntries(
+      [...read(`${APP}/${language}.lproj/InfoPlist.strings`).matchAll(/^"(\w+)" = "(.+)";$/gm)].map((m) => m.slice(1)),
+    );
+
+  it('asks only for the calendar, and says why in both languages', () => {
+    expect(purposes).toEqual([
+      'NSCalendarsUsageDescription',
+      'NSCalendarsFullAccessUsageDescription',
+      'NSCalendarsWriteOnlyAccessUsageDescription',
+    ]);
+    for (const purpose of purposes) {
+      expect(strings('en')[purpose]).toContain('hearing');
+      expect(strings('es')[purpose]).toContain('audiencia');
+    }
+    expect(project).toContain('path = es.lproj/InfoPlist.strings');
+  });
+
+  it('bundles its strings, its privacy manifest and the settings of Firebase', () => {
+    const [resources] = /isa = PBXResourcesBuildPhase;[^)]+/.exec(project);
+    for (const file of ['InfoPlist.strings', 'PrivacyInfo.xcprivacy', 'GoogleService-Info.plist']) {
+      expect(resources).toContain(`${file} in Resources`);
+    }
+    const defined = project.match(/(?<=^\t\t)[\dA-F]{24}(?=.* = \{)/gm);
+    expect(project.match(/\b[\dA-F]{24}\b/g).filter((id) => !defined.includes(id))).toEqual([]);
+  });
+
+  it('keeps the database out of Documents, which is backed up', () => {
+    expect(config.plugins.CapacitorSQLite.iosDatabaseLocation).toMatch(/^Library\//);
+  });
+
+  it('is set up for pushes, and leaves the banner of an open app to the app', () => {
+    expect(project.match(/CODE_SIGN_ENTITLEMENTS = App\/App.entitlements/g)).toHaveLength(2);
+    expect(read(`${APP}/App.entitlements`)).toContain('aps-environment');
+    expect(read(`${APP}/AppDelegate.swift`)).toContain('.capacitorDidRegisterForRemoteNotifications');
+    expect(read(`${APP}/AppDelegate.swift`)).toContain('.capacitorDidFailToRegisterForRemoteNotifications');
+    expect(config.plugins.FirebaseMessaging.presentationOptions).toEqual([]);
+  });
+
+  it('has an icon of the size that the App Store takes, without transparency', () => {
+    const png = readFileSync(`${APP}/Assets.xcassets/AppIcon.appiconset/AppIcon-512@2x.png`);
+    const RGB = 2;
+    expect([png.readUInt32BE(16), png.readUInt32BE(20), png[25]]).toEqual([1024, 1024, RGB]);
+  });
+});
