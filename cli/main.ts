@@ -25,6 +25,15 @@ program
   .addHelpText('after', '\nIt is set up by the environment, and names each missing setting. See docs/production.md.')
   .action(async () => (await import('./commands/serve')).serve());
 
+program
+  .command('import-rates')
+  .description("count asylum decisions in EOIR's case data, and publish the grant rates")
+  .option('--file <zip>', 'read a local archive instead of downloading one')
+  .option('--print', 'store nothing, and write the counts to standard output as CSV')
+  .option('--force', 'publish even a release that is known, older or much smaller')
+  .addHelpText('after', '\nIt stores in DATABASE_URL, or else in DATA_DIR (.data). See docs/grant-rates.md.')
+  .action(async (options: object) => (await import('./commands/import-rates')).importRatesCommand(options));
+
 try {
   await program.parseAsync();
 } catch (error) {

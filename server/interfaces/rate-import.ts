@@ -71,6 +71,17 @@ export interface ImportProgress {
 
 export type OnProgress = (progress: ImportProgress) => void;
 
+export interface ImportOptions {
+  /** A local archive to read instead of downloading one. */
+  file?: string;
+  /** Publishes even a release that is known, older or much smaller. */
+  force?: boolean;
+  onProgress?: OnProgress;
+  /** Is told why an address was passed over. */
+  onNote?: (note: string) => void;
+  signal?: AbortSignal;
+}
+
 /** What the counting process sends to the one that started it. */
 export type CountMessage =
   | { progress: ImportProgress }

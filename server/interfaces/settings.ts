@@ -40,6 +40,12 @@ export const settingsSchema = z.object({
 
   FCM_SERVICE_ACCOUNT: serviceAccount.optional(),
   FCM_URL: webAddress.default('https://fcm.googleapis.com'),
+
+  RATES_IMPORT_DAYS: wholeNumber(0, 366).default(28),
+  DATA_GOV_URL: webAddress.default('https://api.gsa.gov/technology/datagov/v4/search'),
+  DATA_GOV_KEY: z.string().default('DEMO_KEY'),
+  EOIR_ARCHIVE_URL: webAddress.default('https://fileshare.eoir.justice.gov/EOIR%20Case%20Data.zip'),
+  RATES_ALLOWED_HOSTS: commaList(z.string().toLowerCase()).default(['justice.gov']),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

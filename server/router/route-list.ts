@@ -1,6 +1,7 @@
 import type { App } from '../interfaces/http';
 import type { Services } from '../services/service-list';
 import { authRoutes } from './auth';
+import { grantRateRoutes } from './grant-rates';
 import { profileRoutes } from './profile';
 import { statusRoutes } from './status';
 
@@ -8,4 +9,5 @@ export const ROUTES: ((app: App, services: Services) => void | Promise<void>)[] 
   statusRoutes,
   authRoutes,
   profileRoutes,
+  grantRateRoutes,
 ];

@@ -2,6 +2,7 @@ import type { Core, DeletionStep } from '../interfaces/core';
 import { createAccounts } from './accounts/accounts';
 import { createEmailCodes } from './accounts/email-codes';
 import { createSessions } from './accounts/sessions';
+import { createRates } from './rates/rates';
 
 export function createServices(core: Core) {
   const codes = createEmailCodes(core);
@@ -15,6 +16,7 @@ export function createServices(core: Core) {
     codes,
     sessions,
     accounts,
+    rates: createRates(core),
   };
 }
 

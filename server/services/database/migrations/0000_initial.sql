@@ -33,5 +33,36 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_push_token_unique" UNIQUE("push_token")
 );
 --> statement-breakpoint
+CREATE TABLE "grant_rates" (
+	"import_id" integer NOT NULL,
+	"line" integer NOT NULL,
+	"judge" text NOT NULL,
+	"court" text NOT NULL,
+	"country" text NOT NULL,
+	"fiscal_year" smallint NOT NULL,
+	"decisions" integer NOT NULL,
+	"grants" integer NOT NULL,
+	CONSTRAINT "grant_rates_pk" PRIMARY KEY("import_id","line")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_imports" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "rate_imports_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"through" date NOT NULL,
+	"first_year" smallint NOT NULL,
+	"last_year" smallint NOT NULL,
+	"names" jsonb NOT NULL,
+	"report" jsonb NOT NULL,
+	"published_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "rate_schedule" (
+	"only_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"due_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_versions" (
+	"version" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_profiles_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");

@@ -1,16 +1,16 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { extname } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import type { CountedArchive, CountMessage, OnProgress, RateCount } from '../../../interfaces/rate-import';
+import { packageFile } from '../../package-files';
 import { ImportRefused } from './import-refused';
 
-const extension = extname(import.meta.url);
-const PROGRAM = fileURLToPath(new URL(`count-process${extension}`, import.meta.url));
+const [PROGRAM, NODE_OPTIONS] = import.meta.url.endsWith('.ts')
+  ? ['server/services/rates/import/count-process.ts', ['--import', 'tsx']]
+  : ['dist/cli/count-process.js', []];
 
 /** Counts in a process of its own, which cannot stall the API, and gives its memory back when it ends. */
 export async function countApart(path: string, onProgress?: OnProgress, signal?: AbortSignal): Promise<CountedArchive> {
-  const child = fork(PROGRAM, [path], { execArgv: extension === '.ts' ? ['--import', 'tsx'] : [], signal });
+  const child = fork(packageFile(PROGRAM), [path], { execArgv: NODE_OPTIONS, signal });
   const counts: RateCount[] = [];
   const outcome = new Promise<CountedArchive>((resolve, reject) => {
     child.on('message', (message: CountMessage) => {

@@ -1,0 +1,60 @@
+import { Presets, SingleBar } from 'cli-progress';
+import type { ImportProgress } from '../../server/interfaces/rate-import';
+import { openDatabase } from '../../server/services/database/open-database';
+import { createLog } from '../../server/services/log';
+import { countsAsCsv, describeImport } from '../../server/services/rates/import/describe-import';
+import { importRates, importSettingsSchema } from '../../server/services/rates/import/import-rates';
+import { readSettings } from '../../server/services/read-settings';
+
+const STEPS = { download: 'Downloading', read: 'Counting   ', publish: 'Publishing ' };
+
+/** One bar for each step, on standard error. A log file gets a line every ten seconds instead. */
+function progressBar() {
+  const bar = new SingleBar(
+    { format: '{step} {bar} {percentage}%, {eta_formatted} left', noTTYOutput: true, notTTYSchedule: 10_000 },
+    Presets.shades_classic,
+  );
+  let current: ImportProgress['step'] | undefined;
+  const stop = () => {
+    bar.stop();
+    current = undefined;
+  };
+  const show = ({ step, done, total }: ImportProgress) => {
+    if (step !== current) {
+      stop();
+      current = step;
+      bar.start(total, done, { step: STEPS[step] });
+    }
+    bar.setTotal(total);
+    bar.update(done);
+  };
+  return { show, stop };
+}
+
+export async function importRatesCommand({ print, ...options }: { file?: string; print?: boolean; force?: boolean }) {
+  const settings = readSettings(importSettingsSchema, process.env);
+  const database = print ? undefined : await openDatabase(settings, createLog('warn', process.stderr));
+  const bar = progressBar();
+  const onNote = (note: string) => {
+    bar.stop();
+    console.error(note);
+  };
+
+  const archive = await importRates(settings, database?.db, { ...options, onNote, onProgress: bar.show }).finally(
+    () => {
+      bar.stop();
+      return database?.close();
+    },
+  );
+
+  if (!archive) {
+    console.log('There is no new release. The published figures stay.');
+  } else if (print) {
+    console.error(describeImport(archive.report));
+    // A reader such as `head` may leave early.
+    process.stdout.on('error', (error: NodeJS.ErrnoException) => process.exit(error.code === 'EPIPE' ? 0 : 1));
+    process.stdout.write(countsAsCsv(archive.counts));
+  } else {
+    console.log(`${describeImport(archive.report)}\nPublished the figures up to ${archive.through}.`);
+  }
+}
