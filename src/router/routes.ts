@@ -2,6 +2,7 @@ import type { RouteRecordRaw } from 'vue-router';
 import { ROUTES } from '@/interfaces/routes';
 import CourtListPage from '@/views/court/CourtListPage.vue';
 import HomeTabs from '@/views/shared/HomeTabs.vue';
+import { judgesTab, rateRoutes } from './judge-routes';
 
 // Only the court list is in the start-up script. Screens below a tab cover the tab bar, so any screen can link to any other.
 export const routes: RouteRecordRaw[] = [
@@ -12,7 +13,9 @@ export const routes: RouteRecordRaw[] = [
     children: [
       { path: '', redirect: { name: ROUTES.court } },
       { path: 'court', name: ROUTES.court, component: CourtListPage },
+      judgesTab,
     ],
   },
+  ...rateRoutes,
   { path: '/:unknown(.*)', redirect: '/home/court' },
 ];

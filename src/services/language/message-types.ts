@@ -1,6 +1,7 @@
 import type common from './messages/common.en.json';
 import type demo from './messages/demo.en.json';
 import type api from './messages/api.en.json';
+import type judges from './messages/judges.en.json';
 
 // One line a subject, so that `t` accepts only keys that exist.
 declare module '@/interfaces/language' {
@@ -8,5 +9,6 @@ declare module '@/interfaces/language' {
     common: typeof common;
     demo: typeof demo;
     api: typeof api;
+    judges: typeof judges;
   }
 }

@@ -1,0 +1,54 @@
+import { computed, shallowRef, watch } from 'vue';
+import type { ZodType } from 'zod';
+import { rateDetailSchema, rateListSchema, type RateContext } from '@/interfaces/api/grant-rates';
+import { filtersAsQuery, type RateFilters, type RateSubjectKind } from '@/interfaces/grant-rate';
+import { callWithoutAccount } from '@/services/api/client';
+import { isOnline } from '@/services/app/network';
+import { keepSeen, readSeen } from './rate-cache';
+
+/** The figures for the present filters: at once those seen before, if any, and then the server's. */
+function useRates<Reply extends RateContext>(path: string, schema: ZodType<Reply>, filters: () => RateFilters) {
+  const rates = shallowRef<Reply>();
+  /** The last reply for any filters, which keeps the filters' choices on screen while the next loads. */
+  const context = shallowRef<RateContext>();
+  const failure = shallowRef<unknown>();
+  const key = computed(() => JSON.stringify([path, filtersAsQuery(filters())]));
+
+  function show(wanted: string, reply: Reply) {
+    if (wanted === key.value) rates.value = context.value = reply;
+  }
+
+  async function load(): Promise<void> {
+    const wanted = key.value;
+    failure.value = undefined;
+    const saved = rates.value ?? readSeen<Reply>(wanted).then((seen) => seen && !rates.value && show(wanted, seen));
+    try {
+      const reply = await callWithoutAccount({ path, query: filtersAsQuery(filters()), reply: schema });
+      show(wanted, reply);
+      void keepSeen(wanted, reply);
+    } catch (error) {
+      await saved;
+      if (wanted === key.value) failure.value = error;
+    }
+  }
+
+  watch(
+    key,
+    () => {
+      // One country's figures must never stand under another's name.
+      rates.value = undefined;
+      void load();
+    },
+    { immediate: true },
+  );
+  watch(isOnline, (online) => online && load());
+  return { rates, context, failure, load };
+}
+
+export function useRateList(filters: () => RateFilters) {
+  return useRates('/grant-rates', rateListSchema, filters);
+}
+
+export function useRateDetail(kind: RateSubjectKind, code: string, filters: () => RateFilters) {
+  return useRates(`/grant-rates/${kind}/${encodeURIComponent(code)}`, rateDetailSchema, filters);
+}
