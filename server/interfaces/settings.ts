@@ -18,6 +18,9 @@ export const settingsSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }),
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address'),
 
+  OPERATOR_NAME: z.string().max(200),
+  OPERATOR_CONTACT: z.email('must be an e-mail address'),
+
   REQUESTS_PER_IP_PER_MINUTE: wholeNumber(1).default(1200),
   CODES_PER_IP_PER_HOUR: wholeNumber(1).default(100),
   CODES_PER_HOUR: wholeNumber(1).default(5000),
@@ -41,6 +44,10 @@ export const settingsSchema = z.object({
   FCM_SERVICE_ACCOUNT: serviceAccount.optional(),
   FCM_URL: webAddress.default('https://fcm.googleapis.com'),
 
+  REVENUECAT_SECRET_KEY: z.string().startsWith('sk_', 'must be a secret key, which begins with sk_').optional(),
+  REVENUECAT_WEBHOOK_AUTHORIZATION: z.string().min(16, 'must have 16 characters or more').optional(),
+  REVENUECAT_URL: webAddress.default('https://api.revenuecat.com'),
+
   RATES_IMPORT_DAYS: wholeNumber(0, 366).default(28),
   DATA_GOV_URL: webAddress.default('https://api.gsa.gov/technology/datagov/v4/search'),
   DATA_GOV_KEY: z.string().default('DEMO_KEY'),
@@ -50,6 +57,9 @@ export const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>;
 
 /** Optional settings that make sense only all together. */
-export const SETTING_GROUPS: (keyof Settings)[][] = [['USCIS_URL', 'USCIS_CLIENT_ID', 'USCIS_CLIENT_SECRET']];
+export const SETTING_GROUPS: (keyof Settings)[][] = [
+  ['USCIS_URL', 'USCIS_CLIENT_ID', 'USCIS_CLIENT_SECRET'],
+  ['REVENUECAT_SECRET_KEY', 'REVENUECAT_WEBHOOK_AUTHORIZATION'],
+];
 
 export type Environment = Record<string, string | undefined>;

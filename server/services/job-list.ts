@@ -4,5 +4,11 @@ import { rateImportJob, rateRefreshJob } from './rates/rate-jobs';
 import type { Services } from './service-list';
 
 export function listJobs(services: Services): Job[] {
-  return [housekeepingJob(services), rateRefreshJob(services.rates), rateImportJob(services)];
+  return [
+    housekeepingJob(services),
+    { name: 'subscriptions', everySeconds: 15, run: services.subscriptions.refreshDue },
+    { name: 'customer-erasure', everySeconds: 30, run: services.customerErasure.eraseDue },
+    rateRefreshJob(services.rates),
+    rateImportJob(services),
+  ];
 }

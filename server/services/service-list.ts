@@ -2,13 +2,19 @@ import type { Core, DeletionStep } from '../interfaces/core';
 import { createAccounts } from './accounts/accounts';
 import { createEmailCodes } from './accounts/email-codes';
 import { createSessions } from './accounts/sessions';
+import { createCustomerErasure } from './billing/customer-erasure';
+import { createRevenueCat } from './billing/revenuecat';
+import { createSubscriptions } from './billing/subscriptions';
 import { createRates } from './rates/rates';
 
 export function createServices(core: Core) {
   const codes = createEmailCodes(core);
   const sessions = createSessions(core);
+  const revenueCat = createRevenueCat(core.settings);
+  const subscriptions = createSubscriptions(core, revenueCat);
+  const customerErasure = createCustomerErasure(core, revenueCat);
 
-  const deletionSteps: DeletionStep[] = [codes.forgetAccount];
+  const deletionSteps: DeletionStep[] = [codes.forgetAccount, customerErasure.queue];
   const accounts = createAccounts(core, deletionSteps);
 
   return {
@@ -16,6 +22,8 @@ export function createServices(core: Core) {
     codes,
     sessions,
     accounts,
+    subscriptions,
+    customerErasure,
     rates: createRates(core),
   };
 }

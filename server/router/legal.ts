@@ -1,0 +1,14 @@
+import { FREE_CASE_LIMIT } from '../../src/interfaces/plan';
+import type { App } from '../interfaces/http';
+import type { Services } from '../services/service-list';
+import { requestLanguage } from './request-language';
+
+export function legalRoutes(app: App, { settings }: Services): void {
+  const facts = { operator: settings.OPERATOR_NAME, contact: settings.OPERATOR_CONTACT, limit: FREE_CASE_LIMIT };
+
+  for (const page of ['privacy', 'terms']) {
+    app.get(`/${page}`, { schema: { hide: true } }, (request, reply) =>
+      reply.header('vary', 'accept-language').viewAsync(`legal/${page}.${requestLanguage(request)}.eta`, facts),
+    );
+  }
+}

@@ -1,0 +1,108 @@
+import { ENTITLEMENT } from '../../src/interfaces/subscription';
+import { DAY } from '../../src/pipes/dates';
+
+export const PRODUCTS = {
+  plus_monthly: { slot: 'monthly', period: 'P1M', days: 30, price: 4.99 },
+  plus_yearly: { slot: 'annual', period: 'P1Y', days: 365, price: 39.99 },
+} as const;
+export type ProductId = keyof typeof PRODUCTS;
+
+/** Times are epoch milliseconds. */
+export interface Purchase {
+  productId: ProductId;
+  /** The Apple or Google account that pays. */
+  storeAccount: string;
+  purchasedAt: number;
+  expiresAt: number;
+  unsubscribedAt?: number;
+  billingIssueAt?: number;
+  graceEndsAt?: number;
+  refundedAt?: number;
+}
+
+export interface Customer {
+  firstSeen: number;
+  purchase?: Purchase;
+  /** A purchase whose payment awaits approval. */
+  pending?: Pick<Purchase, 'productId' | 'storeAccount'>;
+}
+
+const MANAGEMENT_URL = 'https://play.google.com/store/account/subscriptions';
+
+const iso = (time?: number) => (time === undefined ? null : new Date(time).toISOString());
+
+export const isActive = (purchase: Purchase | undefined, now: number) =>
+  !!purchase && Math.max(purchase.expiresAt, purchase.graceEndsAt ?? 0) > now;
+
+export function newPurchase({ productId, storeAccount }: NonNullable<Customer['pending']>, now: number): Purchase {
+  return { productId, storeAccount, purchasedAt: now, expiresAt: now + PRODUCTS[productId].days * DAY };
+}
+
+/** The reply of `GET /v1/subscribers/:id`, which the server reads. */
+export function subscriberReply(id: string, { firstSeen, purchase }: Customer, now: number) {
+  const dates = purchase && {
+    expires_date: iso(purchase.expiresAt),
+    grace_period_expires_date: iso(purchase.graceEndsAt),
+    purchase_date: iso(purchase.purchasedAt),
+  };
+  return {
+    request_date: iso(now),
+    request_date_ms: now,
+    subscriber: {
+      entitlements: purchase ? { [ENTITLEMENT]: { ...dates, product_identifier: purchase.productId } } : {},
+      subscriptions: purchase
+        ? {
+            [purchase.productId]: {
+              ...dates,
+              billing_issues_detected_at: iso(purchase.billingIssueAt),
+              refunded_at: iso(purchase.refundedAt),
+              unsubscribe_detected_at: iso(purchase.unsubscribedAt),
+              is_sandbox: true,
+              store: 'play_store',
+            },
+          }
+        : {},
+      first_seen: iso(firstSeen),
+      management_url: isActive(purchase, now) ? MANAGEMENT_URL : null,
+      original_app_user_id: id,
+    },
+  };
+}
+
+/** The same customer as the phone's plugin describes them. */
+export function customerInfo(id: string, { firstSeen, purchase }: Customer, now: number) {
+  const plus = purchase && {
+    identifier: ENTITLEMENT,
+    isActive: isActive(purchase, now),
+    willRenew: !purchase.unsubscribedAt && !purchase.billingIssueAt,
+    latestPurchaseDate: iso(purchase.purchasedAt),
+    expirationDate: iso(purchase.expiresAt),
+    productIdentifier: purchase.productId,
+    productPlanIdentifier: null,
+    unsubscribeDetectedAt: iso(purchase.unsubscribedAt),
+    billingIssueDetectedAt: iso(purchase.billingIssueAt),
+  };
+  const all = plus ? { [ENTITLEMENT]: plus } : {};
+  return {
+    entitlements: { all, active: plus?.isActive ? all : {} },
+    subscriptionsByProductIdentifier: purchase
+      ? { [purchase.productId]: { gracePeriodExpiresDate: iso(purchase.graceEndsAt) } }
+      : {},
+    managementURL: plus?.isActive ? MANAGEMENT_URL : null,
+    originalAppUserId: id,
+    firstSeen: iso(firstSeen),
+    requestDate: iso(now),
+  };
+}
+
+export function offerings() {
+  const packages = Object.entries(PRODUCTS).map(([identifier, { slot, period, price }]) => ({
+    identifier: `$rc_${slot}`,
+    packageType: slot.toUpperCase(),
+    presentedOfferingContext: { offeringIdentifier: 'default', placementIdentifier: null, targetingContext: null },
+    product: { identifier, price, priceString: `$${price}`, currencyCode: 'USD', subscriptionPeriod: period },
+  }));
+  const [monthly, annual] = packages;
+  const current = { identifier: 'default', availablePackages: packages, monthly, annual };
+  return { all: { default: current }, current };
+}
