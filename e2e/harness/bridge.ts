@@ -27,10 +27,11 @@ const TRANSPORT: Record<Platform, string> = {
         window.prompt = () => 'false';`,
 };
 
-const header = ({ name, methods }: NativePlugin) => ({
+const header = ({ name, methods, callbacks = [] }: NativePlugin) => ({
   name,
   methods: [
     ...[...Object.keys(methods), 'removeAllListeners'].map((method) => ({ name: method, rtype: 'promise' })),
+    ...callbacks.map((method) => ({ name: method, rtype: 'callback' })),
     { name: 'addListener' },
     { name: 'removeListener' },
   ],
@@ -108,6 +109,8 @@ export class Bridge {
     if (!plugin || !this.isConnected) return [];
     this.calls.push(call);
     if (methodName === 'addListener') return this.addListener(call);
+    if (plugin.callbacks?.includes(methodName))
+      return this.addListener({ ...call, options: { eventName: methodName } });
     if (methodName === 'removeListener') {
       this.listeners = this.listeners.filter((listener) => listener.callbackId !== options.callbackId);
       return [];

@@ -18,6 +18,7 @@ export async function viteBuild(args: string[], env = {}) {
 
 export async function buildBundle(mode: 'phone' | 'demo', folder = bundleFolder(mode)) {
   const addresses = { VITE_API_URL: API_URL, VITE_COURT_SITE_URL: COURT_SITE_URL, VITE_COURT_API_URL: COURT_API_URL };
-  await viteBuild(['--mode', mode, '--outDir', folder], mode === 'phone' ? addresses : {});
+  const keys = { VITE_REVENUECAT_APPLE_KEY: 'appl_invented', VITE_REVENUECAT_GOOGLE_KEY: 'goog_invented' };
+  await viteBuild(['--mode', mode, '--outDir', folder], mode === 'phone' ? { ...addresses, ...keys } : {});
   return folder;
 }

@@ -12,6 +12,8 @@ export interface NativePlugin {
   name: string;
   /** What a method returns resolves the call, and what it throws rejects it. A method left out is UNIMPLEMENTED. */
   methods: Record<string, (options: Options) => unknown>;
+  /** Methods that take a listener. Each hears the event that has its name. */
+  callbacks?: string[];
   /** Exempts one call and its result from the search for leaks. */
   mayHoldANumber?(methodName: string, options: Options): boolean;
   /** Forgets what lives in the app's process. */

@@ -17,5 +17,11 @@ export const routes: RouteRecordRaw[] = [
     ],
   },
   ...rateRoutes,
+  {
+    path: '/plus',
+    name: ROUTES.paywall,
+    component: () => import('@/views/account/PaywallPage.vue'),
+    meta: { account: 'shown' },
+  },
   { path: '/:unknown(.*)', redirect: '/home/court' },
 ];

@@ -1,5 +1,4 @@
-import { DAY } from '../../src/pipes/dates';
-import { newPurchase, type Purchase } from './customers';
+import { DAY, newPurchase, type Purchase } from './customers';
 
 const GRACE_DAYS = 16;
 

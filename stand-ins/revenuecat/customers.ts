@@ -1,5 +1,6 @@
 import { ENTITLEMENT } from '../../src/interfaces/subscription';
-import { DAY } from '../../src/pipes/dates';
+
+export const DAY = 86_400_000;
 
 export const PRODUCTS = {
   plus_monthly: { slot: 'monthly', period: 'P1M', days: 30, price: 4.99 },

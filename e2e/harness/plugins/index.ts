@@ -7,6 +7,7 @@ import { keyboard } from './keyboard';
 import { localNotifications } from './local-notifications';
 import { network } from './network';
 import { preferences } from './preferences';
+import { purchases } from './purchases';
 import { sqlite } from './sqlite';
 import { systemBars } from './system-bars';
 
@@ -21,5 +22,6 @@ export const createPlugins = (device: Device) => ({
   network: network(device),
   notifications: localNotifications(device),
   preferences: preferences(),
+  purchases: purchases(device),
   systemBars: systemBars(device),
 });

@@ -1,5 +1,4 @@
 import { and, eq, gt, inArray, lt, lte, sql } from 'drizzle-orm';
-import { DAY } from '../../../src/pipes/dates';
 import type { Core } from '../../interfaces/core';
 import { NOW, secondsFromNow } from '../database/columns';
 import { profiles } from '../database/schema/accounts';
@@ -7,8 +6,9 @@ import { subscribers } from '../database/schema/subscribers';
 import { Refusal } from '../errors';
 import type { RevenueCat, Subscriber } from './revenuecat';
 
+const DAY_SECONDS = 86_400;
 /** How long Plus outlasts an end that RevenueCat has not confirmed. Its own plugin allows the same. */
-const HOLD_SECONDS = 3 * 86_400;
+const HOLD_SECONDS = 3 * DAY_SECONDS;
 /** Longer than the job's rest, so that the hold is in place before the end comes. */
 const HOLD_AHEAD_SECONDS = 60;
 const BATCH = 5;
@@ -22,7 +22,7 @@ const CLAIM = { userId: subscribers.userId, prompts: subscribers.prompts };
 /** A running Plus is asked after when it ends, and daily, in case a refund's webhook was lost. */
 function nextFetch({ endsAt, answeredAt }: Subscriber) {
   if (!endsAt || endsAt <= answeredAt) return null;
-  return secondsFromNow(Math.min(endsAt.getTime() - answeredAt.getTime(), DAY) / 1000);
+  return secondsFromNow(Math.min((endsAt.getTime() - answeredAt.getTime()) / 1000, DAY_SECONDS));
 }
 
 /** Keeps each profile's `plusUntil` in step with RevenueCat. Nothing else writes that column. */

@@ -1,7 +1,9 @@
 import { reportFault } from './faults';
 
 /** Each subject's work that can wait until the first screen shows. One failing does not stop the others. */
-const STARTERS: (() => Promise<unknown>)[] = [];
+const STARTERS: (() => Promise<unknown>)[] = [
+  () => import('@/services/billing/subscription').then((billing) => billing.followSubscription()),
+];
 
 export async function startBackground(): Promise<void> {
   await Promise.all(STARTERS.map((start) => start().catch(reportFault)));

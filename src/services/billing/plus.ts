@@ -1,4 +1,4 @@
-import { computed, ref } from 'vue';
+import { computed, readonly, ref } from 'vue';
 import { now, readClock } from '@/services/app/clock';
 import { readPreference, writePreference } from '@/services/storage/preferences';
 
@@ -7,6 +7,7 @@ const KEY = 'plusUntil';
 
 const until = ref<string | null>(null);
 
+export const plusUntil = readonly(until);
 export const hasPlus = computed(() => until.value !== null && Date.parse(until.value) > now.value);
 
 /** When Plus ended, or null while it is active and for someone who never had it. */

@@ -1,3 +1,5 @@
+import type billing from './messages/billing.en.json';
+import type demoBilling from './messages/demoBilling.en.json';
 import type common from './messages/common.en.json';
 import type demo from './messages/demo.en.json';
 import type api from './messages/api.en.json';
@@ -6,6 +8,8 @@ import type judges from './messages/judges.en.json';
 // One line a subject, so that `t` accepts only keys that exist.
 declare module '@/interfaces/language' {
   interface Messages {
+    billing: typeof billing;
+    demoBilling: typeof demoBilling;
     common: typeof common;
     demo: typeof demo;
     api: typeof api;

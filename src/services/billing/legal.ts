@@ -1,0 +1,6 @@
+import { apiUrl } from '@/services/app/addresses';
+import { language } from '@/services/language/language';
+
+export function legalUrl(page: 'privacy' | 'terms'): string {
+  return `${apiUrl}/${page}?lang=${language.value}`;
+}

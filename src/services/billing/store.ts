@@ -1,0 +1,74 @@
+import type { PurchasesPackage } from '@revenuecat/purchases-capacitor';
+import { PERIODS, type Offer, type Period, type PurchaseOutcome, type Subscription } from '@/interfaces/subscription';
+import { readClock } from '@/services/app/clock';
+import { apiKey, purchases } from './purchases';
+import { readCustomer } from './read-customer';
+
+/** By RevenueCat's error code. A declined card is 2, 3 or 4, depending on the store. */
+const FAILURES: Record<string, PurchaseOutcome> = {
+  1: 'cancelled',
+  2: 'refused',
+  3: 'refused',
+  4: 'refused',
+  6: 'alreadyOwned',
+  7: 'otherAccount',
+  10: 'offline',
+  13: 'otherAccount',
+  15: 'pending',
+  20: 'pending',
+  35: 'offline',
+  42: 'refused',
+};
+
+let isConfigured = false;
+let loggedInAs: string | null = null;
+// Never in Vue's state: given a reactive proxy, the plugin neither buys nor fails.
+let packages: Partial<Record<Period, PurchasesPackage | null>> = {};
+
+export function failureOf(error: unknown): PurchaseOutcome {
+  return FAILURES[(error as { code?: string }).code ?? ''] ?? 'unavailable';
+}
+
+/** With no id, the plugin goes on as the customer that it last knew, or as an anonymous one. */
+export async function enterStore(customerId: string | null, onChange: () => unknown): Promise<void> {
+  if (!apiKey) throw new Error('This build has no RevenueCat key.');
+  if (!isConfigured) {
+    await purchases.configure({ apiKey, appUserID: customerId, automaticDeviceIdentifierCollectionEnabled: false });
+    isConfigured = true;
+    await purchases.addCustomerInfoUpdateListener(() => void onChange());
+  }
+  if (!customerId || loggedInAs === customerId) return;
+  await purchases.logIn({ appUserID: customerId });
+  loggedInAs = customerId;
+}
+
+/** Otherwise the plugin would go on asking after the account, and so bring an erased customer back. */
+export async function leaveStore(): Promise<void> {
+  loggedInAs = null;
+  if (isConfigured) await purchases.logOut();
+}
+
+export async function fetchOffers(): Promise<Offer[]> {
+  const { current } = await purchases.getOfferings();
+  packages = { monthly: current?.monthly, yearly: current?.annual };
+  return PERIODS.flatMap((period) => {
+    const price = packages[period]?.product.priceString;
+    return price ? [{ period, price }] : [];
+  });
+}
+
+/** The plugin answers from a cache of up to five minutes, which is also all that it has without a network. */
+export async function fetchSubscription({ fresh }: { fresh: boolean }): Promise<Subscription | null> {
+  if (fresh) await purchases.invalidateCustomerInfoCache();
+  return readCustomer((await purchases.getCustomerInfo()).customerInfo, readClock());
+}
+
+export async function purchase(period: Period): Promise<Subscription | null> {
+  const aPackage = packages[period];
+  if (!aPackage) throw new Error('That plan is not on offer.');
+  return readCustomer((await purchases.purchasePackage({ aPackage })).customerInfo, readClock());
+}
+
+export async function restore(): Promise<Subscription | null> {
+  return readCustomer((await purchases.restorePurchases()).customerInfo, readClock());
+}

@@ -1,0 +1,74 @@
+<script setup lang="ts">
+import { computed, ref, watch } from 'vue';
+import { useRoute, useRouter } from 'vue-router';
+import { FREE_CASE_LIMIT } from '@/interfaces/plan';
+import { ROUTES } from '@/interfaces/routes';
+import { showToast } from '@/services/app/toast';
+import { hasPlus } from '@/services/billing/plus';
+import { refreshSubscription } from '@/services/billing/subscription';
+import { t } from '@/services/language/language';
+import { profile } from '@/services/session/session';
+import AppButton from '@/views/shared/AppButton.vue';
+import AppPage from '@/views/shared/AppPage.vue';
+import LegalLinks from '@/views/shared/LegalLinks.vue';
+import NoticeBox from '@/views/shared/NoticeBox.vue';
+import { useIsInFront, useNavigation } from '@/views/shared/use-page';
+import PlusOffer from './PlusOffer.vue';
+import SubscriptionRow from './SubscriptionRow.vue';
+
+const KINDS: Record<string, 'court' | 'uscis'> = { [ROUTES.addCourtCase]: 'court', [ROUTES.addUscisCase]: 'uscis' };
+
+const router = useRouter();
+const navigation = useNavigation();
+const isInFront = useIsInFront();
+
+/** The form that the limit stopped, if one did. */
+const form = router.resolve(String(useRoute().query.next ?? '/'));
+const kind = KINDS[String(form.name)];
+const back = { name: kind ? ROUTES[kind] : ROUTES.account };
+const count = FREE_CASE_LIMIT;
+
+/** By buying or restoring, but also by signing in, or when a pending payment is approved. */
+const isGained = ref(false);
+const isServerBehind = computed(() => !isGained.value && kind === 'uscis' && profile.value?.isPlus === false);
+
+/** A form that was refused on saving is still behind this screen, with what was typed. */
+function goOn() {
+  if (!kind || router.options.history.state.back === form.fullPath) navigation.back(back);
+  else navigation.replace(form.fullPath);
+}
+
+watch(hasPlus, (isActive) => (isGained.value = isActive));
+watch(
+  () => isGained.value && isInFront.value,
+  () => {
+    showToast(t('billing.outcome.active'));
+    goOn();
+  },
+  { once: true },
+);
+void refreshSubscription({ fresh: true });
+</script>
+
+<template>
+  <AppPage :title="t('billing.title')" :back="back">
+    <template v-if="hasPlus">
+      <SubscriptionRow />
+      <NoticeBox v-if="isServerBehind" role="status">{{ t('billing.serverBehind') }}</NoticeBox>
+      <AppButton v-if="kind" @click="goOn">{{ t('billing.continue') }}</AppButton>
+    </template>
+    <template v-else>
+      <NoticeBox v-if="kind">{{ t(`billing.limitReached.${kind}`, { count }) }}</NoticeBox>
+      <PlusOffer />
+    </template>
+
+    <section class="stack">
+      <h2>{{ t('billing.freeWays.title') }}</h2>
+      <p>{{ t('billing.freeWays.text') }}</p>
+    </section>
+
+    <p class="soft">{{ t('billing.freeStays', { count }) }}</p>
+    <p class="soft">{{ t('billing.practice') }}</p>
+    <LegalLinks />
+  </AppPage>
+</template>

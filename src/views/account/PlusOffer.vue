@@ -1,0 +1,73 @@
+<script setup lang="ts">
+import { computed, ref, shallowRef, watch } from 'vue';
+import { vReveal } from '@/directives/reveal';
+import { ROUTES } from '@/interfaces/routes';
+import type { Period, PurchaseOutcome } from '@/interfaces/subscription';
+import { planPrice } from '@/pipes/plan';
+import { isOnline } from '@/services/app/network';
+import { buy, loadOffers, restorePurchase } from '@/services/billing/subscription';
+import { t } from '@/services/language/language';
+import { userId } from '@/services/session/session';
+import AppButton from '@/views/shared/AppButton.vue';
+import FailureNotice from '@/views/shared/FailureNotice.vue';
+import LoadingState from '@/views/shared/LoadingState.vue';
+import NoticeBox from '@/views/shared/NoticeBox.vue';
+import { useNavigation } from '@/views/shared/use-page';
+import PlanChoice from './PlanChoice.vue';
+
+const FAILURES: PurchaseOutcome[] = ['refused', 'offline', 'unavailable'];
+
+const navigation = useNavigation();
+const offers = shallowRef<Awaited<ReturnType<typeof loadOffers>>>();
+const period = ref<Period>('monthly');
+const working = ref<'buy' | 'restore'>();
+const outcome = ref<PurchaseOutcome>();
+
+const plans = computed(() => (Array.isArray(offers.value) ? offers.value : []));
+const chosen = computed(() => plans.value.find((offer) => offer.period === period.value));
+
+async function load() {
+  offers.value = undefined;
+  offers.value = await loadOffers();
+  if (!chosen.value && plans.value[0]) period.value = plans.value[0].period;
+}
+
+async function act(action: 'buy' | 'restore') {
+  if (working.value) return;
+  if (!userId.value) {
+    navigation.push({ name: ROUTES.signIn });
+    return;
+  }
+  outcome.value = undefined;
+  working.value = action;
+  outcome.value = await (action === 'buy' ? buy(period.value) : restorePurchase());
+  working.value = undefined;
+}
+
+void load();
+watch(isOnline, (online) => online && !chosen.value && load());
+</script>
+
+<template>
+  <section class="sheet stack">
+    <h2>{{ t('billing.headline') }}</h2>
+    <p>{{ t('billing.pitch') }}</p>
+
+    <LoadingState v-if="!offers" />
+    <FailureNotice v-else-if="typeof offers === 'string'" @retry="load">
+      {{ t(`billing.offersFailed.${offers}`) }}
+    </FailureNotice>
+    <template v-else-if="chosen">
+      <PlanChoice v-model="period" :offers="offers" />
+      <AppButton :busy="working === 'buy'" @click="act('buy')">
+        {{ userId ? t('billing.subscribe', { price: planPrice(chosen, t) }) : t('billing.signIn') }}
+      </AppButton>
+    </template>
+
+    <NoticeBox v-if="outcome" v-reveal role="alert" :danger="FAILURES.includes(outcome)">
+      {{ t(`billing.outcome.${outcome}`) }}
+    </NoticeBox>
+    <AppButton kind="soft" :busy="working === 'restore'" @click="act('restore')">{{ t('billing.restore') }}</AppButton>
+    <p class="soft">{{ t('billing.renewalTerms') }}</p>
+  </section>
+</template>
