@@ -64,5 +64,21 @@ CREATE TABLE "rate_versions" (
 	"version" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "customer_erasures" (
+	"customer_id" uuid PRIMARY KEY NOT NULL,
+	"due_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "subscribers" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"ends_at" timestamp with time zone,
+	"answered_at" timestamp with time zone,
+	"due_at" timestamp with time zone,
+	"prompts" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_profiles_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");
+ALTER TABLE "subscribers" ADD CONSTRAINT "subscribers_user_id_profiles_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscribers_due" ON "subscribers" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "subscribers_end" ON "subscribers" USING btree ("ends_at");
