@@ -1,6 +1,11 @@
+import { z } from 'zod';
 import type { App } from '../server/interfaces/http';
 import type { Environment } from '../server/interfaces/settings';
 import type { Html } from './html';
+
+/** A reply that a control route sets. */
+export const replySchema = z.object({ status: z.int().min(200).max(599).default(200), body: z.unknown().optional() });
+export type Reply = z.infer<typeof replySchema>;
 
 export interface StandInContext {
   /** The stand-ins' own address. */

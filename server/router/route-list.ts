@@ -1,11 +1,13 @@
 import type { App } from '../interfaces/http';
 import type { Services } from '../services/service-list';
 import { authRoutes } from './auth';
+import { deleteAccountRoutes } from './delete-account';
 import { grantRateRoutes } from './grant-rates';
 import { legalRoutes } from './legal';
 import { profileRoutes } from './profile';
 import { statusRoutes } from './status';
 import { revenueCatRoutes, subscriptionRoutes } from './subscription';
+import { uscisRoutes } from './uscis';
 
 export const ROUTES: ((app: App, services: Services) => void | Promise<void>)[] = [
   statusRoutes,
@@ -14,5 +16,7 @@ export const ROUTES: ((app: App, services: Services) => void | Promise<void>)[] 
   subscriptionRoutes,
   revenueCatRoutes,
   legalRoutes,
+  deleteAccountRoutes,
+  uscisRoutes,
   grantRateRoutes,
 ];

@@ -10,5 +10,7 @@ export function listJobs(services: Services): Job[] {
     { name: 'customer-erasure', everySeconds: 30, run: services.customerErasure.eraseDue },
     rateRefreshJob(services.rates),
     rateImportJob(services),
+    services.uscisChecks.job,
+    services.outbox.job,
   ];
 }

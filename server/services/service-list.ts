@@ -5,7 +5,11 @@ import { createSessions } from './accounts/sessions';
 import { createCustomerErasure } from './billing/customer-erasure';
 import { createRevenueCat } from './billing/revenuecat';
 import { createSubscriptions } from './billing/subscriptions';
+import { createOutbox } from './push/outbox';
 import { createRates } from './rates/rates';
+import { createUscisCases } from './uscis/cases';
+import { createUscisChecks } from './uscis/checks';
+import { createReceiptQueue } from './uscis/receipt-queue';
 
 export function createServices(core: Core) {
   const codes = createEmailCodes(core);
@@ -13,8 +17,12 @@ export function createServices(core: Core) {
   const revenueCat = createRevenueCat(core.settings);
   const subscriptions = createSubscriptions(core, revenueCat);
   const customerErasure = createCustomerErasure(core, revenueCat);
+  const outbox = createOutbox(core);
+  const receiptQueue = createReceiptQueue(core);
+  const uscisChecks = createUscisChecks(core, receiptQueue, outbox);
+  const uscisCases = createUscisCases(core, receiptQueue, uscisChecks);
 
-  const deletionSteps: DeletionStep[] = [codes.forgetAccount, customerErasure.queue];
+  const deletionSteps: DeletionStep[] = [codes.forgetAccount, uscisCases.forgetAccount, customerErasure.queue];
   const accounts = createAccounts(core, deletionSteps);
 
   return {
@@ -24,6 +32,9 @@ export function createServices(core: Core) {
     accounts,
     subscriptions,
     customerErasure,
+    outbox,
+    uscisChecks,
+    uscisCases,
     rates: createRates(core),
   };
 }

@@ -31,7 +31,7 @@ export const receiptField = z.string().transform((typed, context) => {
   const reading = readReceipt(typed);
   if ('receiptNumber' in reading) return reading.receiptNumber;
   context.addIssue({ code: 'custom', message: reading.problem });
-  return z.NEVER;
+  return typed;
 });
 
 /** Problems: `empty`, `tooLong`, `aNumber`. */

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { idParams } from '../../src/interfaces/api/fields';
+import {
+  newUscisCaseSchema,
+  uscisCaseChangeSchema,
+  uscisCaseDetailSchema,
+  uscisCaseSchema,
+} from '../../src/interfaces/api/uscis';
+import type { App } from '../interfaces/http';
+import { Refusal } from '../services/errors';
+import type { Services } from '../services/service-list';
+import { requireSignIn } from './sign-in-guard';
+
+export function uscisRoutes(app: App, services: Services): void {
+  const { uscisCases, subscriptions } = services;
+  const response = { 200: uscisCaseDetailSchema };
+  requireSignIn(app, services);
+
+  // Fastify sends a string that has a JSON type as it is. The schema only describes it.
+  const listSchema: object = { response: { 200: z.array(uscisCaseSchema) } };
+  app.get('/uscis-cases', { schema: listSchema, config: { confirmsSession: true } }, ({ caller }, reply) => {
+    reply.type('application/json; charset=utf-8');
+    return uscisCases.listAsJson(caller);
+  });
+
+  app.post(
+    '/uscis-cases',
+    { schema: { body: newUscisCaseSchema, response: { ...response, 201: uscisCaseDetailSchema } } },
+    async ({ caller, body }, reply) => {
+      const add = () => uscisCases.add(caller.userId, body);
+      const { isNew, detail } = await add().catch(async (error: unknown) => {
+        const isAtLimit = error instanceof Refusal && error.code === 'limit_reached';
+        // The store may know of a purchase whose webhook has not come yet.
+        if (isAtLimit && (await subscriptions.refreshBeforeRefusing(caller.userId))) return add();
+        throw error;
+      });
+      return reply.code(isNew ? 201 : 200).send(detail);
+    },
+  );
+
+  app.get('/uscis-cases/:id', { schema: { params: idParams, response } }, ({ caller, params }) =>
+    uscisCases.detail(caller.userId, params.id),
+  );
+
+  app.patch(
+    '/uscis-cases/:id',
+    { schema: { params: idParams, body: uscisCaseChangeSchema, response } },
+    ({ caller, params, body }) => uscisCases.change(caller.userId, params.id, body),
+  );
+
+  app.delete('/uscis-cases/:id', { schema: { params: idParams } }, async ({ caller, params }, reply) => {
+    await uscisCases.remove(caller.userId, params.id);
+    return reply.code(204).send();
+  });
+}

@@ -1,0 +1,140 @@
+import { eq, sql } from 'drizzle-orm';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { MOST_USCIS_CASES, type NewUscisCase, type UscisCaseChange } from '../../../src/interfaces/api/uscis';
+import { FREE_CASE_LIMIT } from '../../../src/interfaces/plan';
+import type { Core, Database } from '../../interfaces/core';
+import { hasPlus } from '../accounts/accounts';
+import { signedOut } from '../accounts/sessions';
+import { onlyRow, secondsFromNow } from '../database/columns';
+import { profiles } from '../database/schema/accounts';
+import { uscisCases, uscisEvents } from '../database/schema/uscis';
+import { Refusal } from '../errors';
+import { createCaseReader, noSuchCase } from './case-reader';
+import type { UscisChecks } from './checks';
+import type { ReceiptQueue } from './receipt-queue';
+
+/** How long a reply waits for the first check, which goes on without it. */
+const FIRST_CHECK_WAIT_MS = 5000;
+/** Bounds the quiet when a server dies during the first check. */
+const FIRST_CHECK_SECONDS = 60;
+
+const UNCHECKED = {
+  checkState: 'pending' as const,
+  quietUntil: secondsFromNow(FIRST_CHECK_SECONDS),
+  formType: null,
+  statusTitle: null,
+  statusTitleEs: null,
+  statusBody: null,
+  statusBodyEs: null,
+  statusDate: null,
+  action: null,
+  history: [],
+  statusChangedAt: null,
+  lastCheckedAt: null,
+  unseenEventId: null,
+  alertEventId: null,
+};
+
+/** An account's changes take turns on its profile's lock, which is what holds the limit against simultaneous adds. */
+async function lockAccount(tx: Database, userId: string) {
+  const [profile] = await tx.select().from(profiles).where(eq(profiles.userId, userId)).for('no key update');
+  if (!profile) throw signedOut();
+  const saved = await tx
+    .select({ id: uscisCases.id, receiptNumber: uscisCases.receiptNumber })
+    .from(uscisCases)
+    .where(eq(uscisCases.userId, userId));
+  return {
+    saved,
+    isPlus: hasPlus(profile.plusUntil),
+    following: (receiptNumber: string) => saved.find((one) => one.receiptNumber === receiptNumber),
+    own(id: string) {
+      const found = saved.find((one) => one.id === id.toLowerCase());
+      if (!found) throw noSuchCase();
+      return found;
+    },
+  };
+}
+
+export function createUscisCases(core: Core, queue: ReceiptQueue, checks: UscisChecks) {
+  const { db, log } = core;
+  const reader = createCaseReader(core);
+
+  async function afterFirstCheck(userId: string, id: string) {
+    const unchecked = await reader.detail(userId, id);
+    if (unchecked.pausedSince) return unchecked;
+    await Promise.race([
+      checks.checkFirst(unchecked).catch((err: unknown) => log.error({ err }, 'first check failed')),
+      sleep(FIRST_CHECK_WAIT_MS, undefined, { ref: false }),
+    ]);
+    return reader.detail(userId, id);
+  }
+
+  return {
+    ...reader,
+
+    /** A receipt that is saved already leads to its case, also at the limit. */
+    async add(userId: string, fields: NewUscisCase) {
+      const { id, isNew } = await db.transaction(async (tx) => {
+        const { saved, isPlus, following } = await lockAccount(tx, userId);
+        const existing = following(fields.receiptNumber);
+        if (existing) return { id: existing.id, isNew: false };
+        if (!isPlus && saved.length >= FREE_CASE_LIMIT) {
+          throw new Refusal('limit_reached', `The free plan follows ${FREE_CASE_LIMIT} USCIS cases.`);
+        }
+        if (saved.length >= MOST_USCIS_CASES) {
+          throw new Refusal('too_many_cases', `An account follows at most ${MOST_USCIS_CASES} USCIS cases.`);
+        }
+        const added = await queue.whileLocked(tx, [fields.receiptNumber], () =>
+          tx
+            .insert(uscisCases)
+            .values({ ...fields, ...UNCHECKED, userId })
+            .returning({ id: uscisCases.id }),
+        );
+        return { id: onlyRow(added).id, isNew: true };
+      });
+      return { isNew, detail: await (isNew ? afterFirstCheck(userId, id) : reader.detail(userId, id)) };
+    },
+
+    async change(userId: string, id: string, change: UscisCaseChange) {
+      const { label, alertsOn, receiptNumber, seenEventId = null, announcedEventId = null } = change;
+      const thisCase = eq(uscisCases.id, id);
+
+      const hasNewReceipt = await db.transaction(async (tx) => {
+        const account = await lockAccount(tx, userId);
+        const before = account.own(id).receiptNumber;
+        if (receiptNumber === undefined || receiptNumber === before) {
+          const unseenEventId = sql`nullif(${uscisCases.unseenEventId}, ${seenEventId})`;
+          const alertEventId = sql`nullif(nullif(${uscisCases.alertEventId}, ${seenEventId}), ${announcedEventId})`;
+          await tx.update(uscisCases).set({ label, alertsOn, unseenEventId, alertEventId }).where(thisCase);
+          return false;
+        }
+
+        const other = account.following(receiptNumber);
+        if (other) throw new Refusal('duplicate_receipt', 'Another case has this receipt.', { caseId: other.id });
+        await queue.whileLocked(tx, [before, receiptNumber], async () => {
+          await tx.delete(uscisEvents).where(eq(uscisEvents.uscisCaseId, id));
+          await tx
+            .update(uscisCases)
+            .set({ ...UNCHECKED, label, alertsOn, receiptNumber })
+            .where(thisCase);
+        });
+        return true;
+      });
+      return hasNewReceipt ? afterFirstCheck(userId, id) : reader.detail(userId, id);
+    },
+
+    async remove(userId: string, id: string): Promise<void> {
+      await db.transaction(async (tx) => {
+        const { receiptNumber } = (await lockAccount(tx, userId)).own(id);
+        await queue.whileLocked(tx, [receiptNumber], () => tx.delete(uscisCases).where(eq(uscisCases.id, id)));
+      });
+    },
+
+    /** The cases would go with the profile anyway, but their receipts would stay in the queue. */
+    forgetAccount: async (tx: Database, userId: string) => {
+      const receipts = (await lockAccount(tx, userId)).saved.map(({ receiptNumber }) => receiptNumber);
+      if (receipts.length === 0) return;
+      await queue.whileLocked(tx, receipts, () => tx.delete(uscisCases).where(eq(uscisCases.userId, userId)));
+    },
+  };
+}

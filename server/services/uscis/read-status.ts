@@ -1,0 +1,87 @@
+import { DateTime } from 'luxon';
+import sanitizeHtml from 'sanitize-html';
+import { z } from 'zod';
+import type { HistoryEntry, UscisStatus } from '../../interfaces/uscis';
+
+const storable = (most: number) =>
+  z
+    .string()
+    .max(most)
+    .transform((text) => text.replace(/[^\P{Cc}\s]|\p{Cs}/gu, ''));
+
+const ENTITIES: Record<string, string> = { '&lt;': '<', '&gt;': '>', '&quot;': '"', '&amp;': '&' };
+
+export function plainText(markup: string): string {
+  return sanitizeHtml(markup.replace(/<(?:br|\/p)\b/gi, ' $&'), { allowedTags: [] })
+    .replace(/&(?:lt|gt|quot|amp);/g, (entity) => ENTITIES[entity] ?? entity)
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+function safeHtml(markup: string): string {
+  return sanitizeHtml(markup, {
+    allowedTags: ['a', 'br', 'p', 'b', 'strong', 'i', 'em', 'ul', 'ol', 'li'],
+    allowedAttributes: { a: ['href'] },
+    // A relative link would lead into the app itself.
+    transformTags: {
+      a: (tagName, { href = '' }) => ({ tagName: /^https?:\/\//i.test(href) ? tagName : 'span', attribs: { href } }),
+    },
+  }).trim();
+}
+
+const text = storable(2000).transform(plainText);
+const markup = storable(20_000).transform(safeHtml);
+const orNull = (field: z.ZodType<string>) => field.nullish().transform((value) => value || null);
+
+const replySchema = z.object({
+  case_status: z.object({
+    receiptNumber: z.string().nullish(),
+    formType: orNull(text),
+    current_case_status_text_en: text.refine(Boolean),
+    current_case_status_text_es: orNull(text),
+    current_case_status_desc_en: markup,
+    current_case_status_desc_es: orNull(markup),
+    hist_case_status: z.array(z.unknown()).max(500).nullish(),
+  }),
+});
+const entrySchema = z.object({
+  date: z.string(),
+  completed_text_en: text.refine(Boolean),
+  completed_text_es: orNull(text),
+});
+
+function readDay(written: string, formats: string[]): string | null {
+  const days = formats.map((format) => DateTime.fromFormat(written, format, { locale: 'en-US', zone: 'utc' }));
+  return days.find((day) => day.isValid && day.year >= 1900)?.toISODate() ?? null;
+}
+
+/** The date in a body's "On May 4, 2026," or "As of May 4, 2026,". */
+function openingDate(body: string): string | null {
+  const [, opener, month, day, year, sentence = ''] =
+    /^(on|as of) (\p{L}+)\.? (\d{1,2}),? (\d{4})\b([^.]*)/iu.exec(plainText(body)) ?? [];
+  // The date of a running day count is merely today's.
+  if (!opener || (/as of/i.test(opener) && /pending.*\d days?\b/i.test(sentence))) return null;
+  return readDay([month?.slice(0, 3), day, year].join(' '), ['LLL d yyyy']);
+}
+
+/** One odd line of history is no reason to miss a new status, so it is left out. */
+function readEntry(raw: unknown): HistoryEntry[] {
+  const entry = entrySchema.safeParse(raw).data;
+  const date = entry && readDay(entry.date.trim().slice(0, 10), ['yyyy-MM-dd', 'MM-dd-yyyy']);
+  return date ? [{ date, text: entry.completed_text_en, textEs: entry.completed_text_es }] : [];
+}
+
+/** Reads the body of USCIS's 200. Gives nothing when it is malformed, or is about another receipt. */
+export function readStatus(body: unknown, receiptNumber: string): UscisStatus | undefined {
+  const status = replySchema.safeParse(body).data?.case_status;
+  if (!status || (status.receiptNumber ?? receiptNumber).trim().toUpperCase() !== receiptNumber) return undefined;
+  return {
+    formType: status.formType,
+    title: status.current_case_status_text_en,
+    titleEs: status.current_case_status_text_es,
+    body: status.current_case_status_desc_en,
+    bodyEs: status.current_case_status_desc_es,
+    openingDate: openingDate(status.current_case_status_desc_en),
+    history: (status.hist_case_status ?? []).flatMap(readEntry),
+  };
+}

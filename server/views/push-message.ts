@@ -1,0 +1,24 @@
+import { PUSH_CHANNEL } from '../../src/interfaces/api/profile';
+import type { UscisPushData } from '../../src/interfaces/api/uscis';
+import type { Language } from '../../src/interfaces/language';
+
+/** A locked phone shows these words, so they hold no name, receipt or status. */
+const NOTIFICATIONS: Record<Language, { title: string; body: string }> = {
+  es: { title: 'Hay una novedad en un caso', body: 'Abra la aplicación para verla.' },
+  en: { title: 'There is news on a case', body: 'Open the app to see it.' },
+};
+
+/** FCM's `message`. A repeat replaces the notification of the same case. */
+export function pushMessage(token: string, language: Language, data: UscisPushData) {
+  return {
+    token,
+    notification: NOTIFICATIONS[language],
+    data,
+    android: { priority: 'high', notification: { tag: data.caseId, channel_id: PUSH_CHANNEL } },
+    apns: {
+      headers: { 'apns-push-type': 'alert', 'apns-priority': '10', 'apns-collapse-id': data.caseId },
+      payload: { aps: { sound: 'default' } },
+    },
+  };
+}
+export type PushMessage = ReturnType<typeof pushMessage>;
