@@ -20,7 +20,8 @@ export function searchable(subjects: SubjectRate[]): (query: string) => SubjectR
 
   return (query) => {
     // Alone, such a word may be the start of a name, as "Corte" is of "Cortes".
-    const words = foldText(query).replace(TITLES, '').trim() || foldText(query);
+    const typed = foldText(query).replace(/['’]/g, '');
+    const words = typed.replace(TITLES, '').trim() || typed;
     return entries.filter(({ text }) => !words || matchesSearch(text, words)).map(({ subject }) => subject);
   };
 }

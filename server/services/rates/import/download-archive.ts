@@ -1,8 +1,6 @@
 import { createHash } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
-import { appendFile, mkdir, readdir, rm, stat } from 'node:fs/promises';
+import { appendFile, mkdir, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import { setTimeout as wait } from 'node:timers/promises';
 import type { OnProgress } from '../../../interfaces/rate-import';
 import { ImportRefused, reasonOf } from './import-refused';
@@ -96,7 +94,7 @@ export async function downloadArchive(url: string, options: DownloadOptions): Pr
           yield chunk;
         }
       };
-      await pipeline(counted(reply.body), createWriteStream(path, { flags: done > 0 ? 'a' : 'w' }), { signal });
+      await writeFile(path, counted(reply.body), { flag: done > 0 ? 'a' : 'w', signal });
       if (done < total) throw new Error('the connection ended early');
       return { path, version };
     } finally {
