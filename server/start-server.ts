@@ -2,6 +2,7 @@ import type { DestinationStream } from 'pino';
 import type { App } from './interfaces/http';
 import type { Settings } from './interfaces/settings';
 import { createApp } from './router/app';
+import { loadStartingLibrary } from './services/articles/starting-library';
 import { createCore } from './services/core';
 import { openDatabase } from './services/database/open-database';
 import { listJobs } from './services/job-list';
@@ -26,6 +27,7 @@ export async function startServer(settings: Settings, { logTo, runJobs = true, p
   const log = createLog(settings.LOG_LEVEL, logTo);
   const database = await openDatabase(settings, log);
   try {
+    await loadStartingLibrary(database.db);
     const services = createServices(createCore(settings, log, database));
     const jobs = createJobRunner(listJobs(services), log);
     const app = await createApp(services);

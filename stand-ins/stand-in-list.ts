@@ -1,6 +1,7 @@
 import { courtStandIn } from './court/court';
 import { dataGovStandIn } from './eoir/data-gov';
 import { fcmStandIn } from './fcm';
+import { editorsStandIn } from './editors';
 import { mailStandIn } from './mail';
 import { revenueCatStandIn } from './revenuecat/revenuecat';
 import type { StandInSetup } from './stand-in';
@@ -14,4 +15,5 @@ export const STAND_INS: StandInSetup[] = [
   fcmStandIn,
   revenueCatStandIn,
   dataGovStandIn,
+  editorsStandIn,
 ];

@@ -5,7 +5,9 @@ import { cleanText } from '../../src/interfaces/clean-text';
 import { LANGUAGES } from '../../src/interfaces/language';
 import { foldText } from '../../src/interfaces/typed-text';
 
-export const LONGEST_BODY = 20_000;
+/** The position of a guide that was given none: after the others. */
+export const UNORDERED = 1000;
+const LONGEST_BODY = 20_000;
 const DEEPEST_NESTING = 12;
 const LONGEST_PARAGRAPH_MARKS = 300;
 
@@ -56,7 +58,7 @@ export const articleContentSchema = z.object({
       .int('Use a whole number.')
       .min(0, 'Use 0 or more.')
       .max(9999, 'Use at most 9999.')
-      .default(1000),
+      .default(UNORDERED),
   ),
   title: line('Give the article a title.', 120),
   summary: line('Say in a sentence what the article is about.', 200),

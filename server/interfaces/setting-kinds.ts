@@ -1,3 +1,4 @@
+import { IANAZone } from 'luxon';
 import { z } from 'zod';
 
 export const wholeNumber = (least: number, most = Number.MAX_SAFE_INTEGER) =>
@@ -6,6 +7,10 @@ export const wholeNumber = (least: number, most = Number.MAX_SAFE_INTEGER) =>
 export const webAddress = z
   .url({ protocol: /^https?$/, error: 'must be an http or https address' })
   .transform((address) => address.replace(/\/+$/, ''));
+
+export const timeZone = z
+  .string()
+  .refine((zone) => IANAZone.isValidZone(zone), 'must be a time zone, such as America/New_York');
 
 export const commaList = <Item extends z.ZodType<unknown, string>>(item: Item) =>
   z

@@ -1,6 +1,5 @@
-import { IANAZone } from 'luxon';
 import { z } from 'zod';
-import { commaList, serviceAccount, webAddress, wholeNumber } from './setting-kinds';
+import { commaList, serviceAccount, timeZone, webAddress, wholeNumber } from './setting-kinds';
 
 /** Every environment variable that the server reads. docs/production.md explains each. */
 export const settingsSchema = z.object({
@@ -36,10 +35,7 @@ export const settingsSchema = z.object({
   USCIS_CALLS_PER_SECOND: wholeNumber(1).default(10),
   USCIS_CALLS_PER_DAY: wholeNumber(1, 1e9).default(10_000),
   USCIS_ACCOUNT_SHARE_PERCENT: wholeNumber(1, 100).default(5),
-  USCIS_QUOTA_ZONE: z
-    .string()
-    .refine((zone) => IANAZone.isValidZone(zone), 'must be a time zone, such as America/New_York')
-    .default('UTC'),
+  USCIS_QUOTA_ZONE: timeZone.default('UTC'),
 
   FCM_SERVICE_ACCOUNT: serviceAccount.optional(),
   FCM_URL: webAddress.default('https://fcm.googleapis.com'),
@@ -53,6 +49,10 @@ export const settingsSchema = z.object({
   DATA_GOV_KEY: z.string().default('DEMO_KEY'),
   EOIR_ARCHIVE_URL: webAddress.default('https://fileshare.eoir.justice.gov/EOIR%20Case%20Data.zip'),
   RATES_ALLOWED_HOSTS: commaList(z.string().toLowerCase()).default(['justice.gov']),
+
+  EDITOR_EMAILS: commaList(z.email('must list e-mail addresses').toLowerCase()),
+  EDITOR_TIME_ZONE: timeZone.default('America/New_York'),
+  CONSULTATION_CONTACT_NAME: z.string().trim().max(200).optional(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -33,12 +33,19 @@ function asRefusal(error: FastifyError): Refusal {
     : new Refusal('internal', 'Something went wrong on the server.');
 }
 
-/** Gives every failure one shape. Other errors' own messages can quote the input, so they are never sent. */
-export function replyWithError(error: FastifyError, reply: FastifyReply, log: Logger): void {
+/** Sets the status and headers, and logs a fault. The body is left to the caller. */
+export function startErrorReply(error: FastifyError, reply: FastifyReply, log: Logger): Refusal {
   const refusal = asRefusal(error);
   const status = ERROR_STATUS[refusal.code];
   if (status >= 500) log.error({ err: error, route: reply.request.routeOptions.url }, 'request failed');
   if (refusal.details.retryAfterSeconds) reply.header('retry-after', refusal.details.retryAfterSeconds);
+  reply.code(status);
+  return refusal;
+}
+
+/** Gives every failure one shape. Other errors' own messages can quote the input, so they are never sent. */
+export function replyWithError(error: FastifyError, reply: FastifyReply, log: Logger): void {
+  const refusal = startErrorReply(error, reply, log);
   const body: ApiErrorBody = { code: refusal.code, message: refusal.message, ...refusal.details };
-  reply.code(status).type('application/json').send(JSON.stringify(body));
+  reply.type('application/json').send(JSON.stringify(body));
 }

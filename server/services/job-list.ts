@@ -1,4 +1,5 @@
 import type { Job } from '../interfaces/core';
+import { announceRequestsJob } from './consultations/announce-requests';
 import { housekeepingJob } from './jobs/housekeeping';
 import { rateImportJob, rateRefreshJob } from './rates/rate-jobs';
 import type { Services } from './service-list';
@@ -12,5 +13,6 @@ export function listJobs(services: Services): Job[] {
     rateImportJob(services),
     services.uscisChecks.job,
     services.outbox.job,
+    announceRequestsJob(services),
   ];
 }

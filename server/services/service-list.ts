@@ -10,6 +10,11 @@ import { createRates } from './rates/rates';
 import { createUscisCases } from './uscis/cases';
 import { createUscisChecks } from './uscis/checks';
 import { createReceiptQueue } from './uscis/receipt-queue';
+import { createArticleEditing } from './articles/article-editing';
+import { createPublishedArticles } from './articles/published-articles';
+import { createConsultations } from './consultations/consultations';
+import { createRequestDesk } from './consultations/request-desk';
+import { createEditors } from './editors/editors';
 
 export function createServices(core: Core) {
   const codes = createEmailCodes(core);
@@ -36,6 +41,11 @@ export function createServices(core: Core) {
     uscisChecks,
     uscisCases,
     rates: createRates(core),
+    publishedArticles: createPublishedArticles(core),
+    articleEditing: createArticleEditing(core),
+    consultations: createConsultations(core),
+    requestDesk: createRequestDesk(core),
+    editors: createEditors(core, codes),
   };
 }
 

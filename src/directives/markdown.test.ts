@@ -35,7 +35,7 @@ const UNSAFE = [
 describe('v-markdown', () => {
   it('formats text under the title, and follows a change', async () => {
     const { element, source } = show('# Plazo\n\n3. **30** días');
-    expect(element.innerHTML).toMatch(/<h2>Plazo<\/h2>\s*<ol start="3">\s*<li><strong>30<\/strong> días/);
+    expect(element.innerHTML).toMatch(/<h3>Plazo<\/h3>\s*<ol start="3">\s*<li><strong>30<\/strong> días/);
     source.value = 'Deadline';
     await nextTick();
     expect(element.textContent.trim()).toBe('Deadline');

@@ -11,13 +11,14 @@ export interface MarkdownBinding {
 }
 
 function render(element: HTMLElement, { source, articleHref, openArticle }: MarkdownBinding) {
-  const content = DOMPurify.sanitize(articleHtml(source), {
-    ALLOWED_TAGS: ARTICLE_MARKUP.tags,
-    ALLOWED_ATTR: ARTICLE_MARKUP.attributes,
-    ALLOWED_URI_REGEXP: new RegExp(`^(?:${ARTICLE_MARKUP.schemes.join('|')}):`, 'i'),
-    ADD_URI_SAFE_ATTR: ['start'],
-    RETURN_DOM_FRAGMENT: true,
-  });
+  const content =
+    DOMPurify.sanitize(articleHtml(source), {
+      ALLOWED_TAGS: ARTICLE_MARKUP.tags,
+      ALLOWED_ATTR: ARTICLE_MARKUP.attributes,
+      ALLOWED_URI_REGEXP: ARTICLE_MARKUP.links,
+      ADD_URI_SAFE_ATTR: ['start'],
+      RETURN_DOM_FRAGMENT: true,
+    }) ?? new DocumentFragment();
 
   for (const link of content.querySelectorAll('a')) {
     const address = link.getAttribute('href');

@@ -13,6 +13,10 @@ export const LINKED_GUIDES = [
   'free-help',
 ] as const;
 
+export function isLinkedGuide(slug: string): slug is (typeof LINKED_GUIDES)[number] {
+  return LINKED_GUIDES.some((guide) => guide === slug);
+}
+
 /** What a list needs of an article. The two languages of one article share a slug. */
 export interface ArticleCard {
   slug: string;
@@ -29,7 +33,7 @@ export interface ArticleCard {
 
 /** All the HTML that an article may hold, in the app and in the editors' preview. None of it loads or runs anything. */
 export const ARTICLE_MARKUP = {
-  tags: 'p br hr h2 h3 h4 strong em del code pre blockquote ul ol li a table thead tbody tr th td'.split(' '),
+  tags: 'p br hr h3 h4 strong em del code pre blockquote ul ol li a table thead tbody tr th td'.split(' '),
   attributes: ['href', 'start'],
-  schemes: ['https', 'http', 'mailto', 'tel', 'article'],
+  links: /^(?:https?|mailto|tel|article):/i,
 };

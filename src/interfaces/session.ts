@@ -9,5 +9,5 @@ export type SavedSession =
 export type SessionState = SavedSession['state'] | 'loading';
 
 /** The stored values that leave the phone with the session. */
-export const ACCOUNT_VALUES = ['uscisCases'] as const;
+export const ACCOUNT_VALUES = ['uscisCases', 'consultationDraft'] as const;
 export type AccountValue = (typeof ACCOUNT_VALUES)[number];

@@ -11,8 +11,8 @@ const markdown = new Marked({
     image: ({ text }) => escapeHtml(text),
     checkbox: ({ checked }) => (checked ? '☑ ' : '☐ '),
     heading({ tokens, depth }) {
-      // The article's title is the page's one h1.
-      const level = Math.min(Math.max(depth, 2), 4);
+      // The article's title is an h2.
+      const level = depth > 2 ? 4 : 3;
       return `<h${level}>${this.parser.parseInline(tokens)}</h${level}>\n`;
     },
   },

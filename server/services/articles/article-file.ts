@@ -1,5 +1,6 @@
 import { parse, YAMLParseError } from 'yaml';
 import { type ArticleContent, articleContentSchema } from '../../interfaces/article-content';
+import { OperatorError } from '../errors';
 
 const FILE_NAME = /^(?<slug>.+)\.(?<language>[a-z]{2})\.md$/i;
 const FRONT_MATTER = /^\s*---[ \t]*\n(?<fields>.*?\n)---[ \t]*(?:\n|$)(?<bodyMarkdown>.*)/s;
@@ -9,7 +10,7 @@ const fileFields = articleContentSchema.strict();
 
 /** Reads `<slug>.<language>.md`: YAML fields between two lines of `---`, then the article in Markdown. */
 export function readArticleFile(name: string, bytes: Uint8Array): ArticleContent {
-  const refuse = (reason: string) => new Error(`Article file ${name}: ${reason}`);
+  const refuse = (reason: string) => new OperatorError(`Article file ${name}: ${reason}`);
 
   const named = FILE_NAME.exec(name)?.groups;
   if (!named) throw refuse('name it like appeals.es.md.');

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { LINKED_GUIDES } from '../../../src/interfaces/article';
 import { readStartingLibrary } from './starting-library';
 
-const library = await readStartingLibrary('data/articles');
+const library = await readStartingLibrary();
 const written = (language) => library.filter((article) => article.language === language);
 const links = ({ bodyMarkdown }) => [...bodyMarkdown.matchAll(/\]\((.+?)\)/g)].map((match) => match[1]);
 

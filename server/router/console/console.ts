@@ -1,0 +1,84 @@
+import cookie from '@fastify/cookie';
+import csrf from '@fastify/csrf-protection';
+import formbody from '@fastify/formbody';
+import type { FastifyError, FastifyReply } from 'fastify';
+import { readFile } from 'node:fs/promises';
+import type { App } from '../../interfaces/http';
+import { packageFile } from '../../services/package-files';
+import type { Services } from '../../services/service-list';
+import { consoleHelpers } from '../../views/console/helpers';
+import { CLOSED, errorMessage, SESSION_ENDED } from '../../views/console/messages';
+import { startErrorReply } from '../error-replies';
+import { articlePages } from './articles';
+import { requestPages } from './requests';
+import { COOKIE_OPTIONS, SESSION_COOKIE, signInPages } from './sign-in';
+
+/** No script runs, and nothing loads from elsewhere. */
+const CONTENT_POLICY =
+  "default-src 'none'; style-src 'self'; img-src data:; form-action 'self'; frame-ancestors 'none'; base-uri 'none'";
+
+function requireEditor(app: App) {
+  app.addHook('onRequest', async (request, reply) => {
+    if (request.editor) return undefined;
+    // A redirect would throw away the article that was being saved.
+    if (request.method === 'POST') return reply.code(401).send(await reply.consolePage('message', SESSION_ENDED));
+    return reply.redirect('/admin/sign-in');
+  });
+}
+
+/** The editors' console: the admin view of articles and consultation requests, and of no other table. */
+export async function consoleRoutes(app: App, services: Services): Promise<void> {
+  const { settings, editors, digest, log } = services;
+  const helpers = consoleHelpers(settings.EDITOR_TIME_ZONE);
+  const styles = await readFile(packageFile('server/views/console/console.css'));
+
+  app.addHook('onRoute', (route) => {
+    route.schema = { ...route.schema, hide: true };
+  });
+  await app.register(formbody);
+  await app.register(cookie, { secret: digest('console-cookie') });
+  await app.register(csrf, { cookieKey: '__Host-csrf', cookieOpts: { ...COOKIE_OPTIONS, signed: true } });
+
+  app.decorateRequest('editor');
+  app.decorateReply('consolePage', function (this: FastifyReply, template: string, data?: object) {
+    this.type('text/html; charset=utf-8').headers({
+      'cache-control': 'no-store',
+      'content-security-policy': CONTENT_POLICY,
+    });
+    // An error page can come before the cookies are read, and then has no editor and no form.
+    const csrfToken = template === 'message' && !this.request.editor ? '' : this.generateCsrf();
+    return this.viewAsync(`console/${template}.eta`, {
+      ...helpers,
+      editor: this.request.editor,
+      csrfToken,
+      errors: {},
+      ...data,
+    });
+  });
+  app.setErrorHandler<FastifyError>((error, _request, reply) =>
+    reply.consolePage('message', errorMessage(startErrorReply(error, reply, log).code)),
+  );
+
+  app.get('/admin/console.css', (_request, reply) => reply.type('text/css; charset=utf-8').send(styles));
+
+  await app.register(async (pages: App) => {
+    pages.addHook('onRequest', async (request, reply) => {
+      if (settings.EDITOR_EMAILS.length === 0) return reply.code(404).send(await reply.consolePage('message', CLOSED));
+      request.editor = await editors.identify(request.cookies[SESSION_COOKIE]);
+      return undefined;
+    });
+    pages.addHook('preValidation', (request, reply, done) =>
+      request.method === 'POST' ? pages.csrfProtection(request, reply, done) : done(),
+    );
+    signInPages(pages, services);
+
+    await pages.register((tables: App, _options, done) => {
+      requireEditor(tables);
+      for (const path of ['/admin', '/admin/'])
+        tables.get(path, (_request, reply) => reply.redirect('/admin/articles'));
+      articlePages(tables, services);
+      requestPages(tables, services);
+      done();
+    });
+  });
+}

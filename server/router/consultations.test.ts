@@ -1,0 +1,112 @@
+import { eq, sql } from 'drizzle-orm';
+import { describe, expect, it } from 'vitest';
+import { SAMPLE_EDITOR } from '../../stand-ins/editors';
+import { announceRequestsJob } from '../services/consultations/announce-requests';
+import { consultationRequests as requests } from '../services/database/schema/consultations';
+import { sampleConsultation } from '../testing/sample-library';
+import { startTestServer } from '../testing/test-server';
+
+const { api, db, signIn, jobs, mailTo, logLines, services } = await startTestServer();
+
+const rowsOf = ({ userId }) => db.select().from(requests).where(eq(requests.userId, userId));
+const statuses = (replies) => replies.map(({ status }) => status).sort();
+
+describe('asking for a consultation', () => {
+  it('stores a new request with whom the person agreed to, and when', async () => {
+    const rosa = await signIn();
+    const { contactName } = (await api.get('/consultations/terms')).body;
+    const reply = await rosa.post('/consultations', sampleConsultation({ contactName, status: 'closed' }));
+
+    expect(reply).toMatchObject({ status: 201, body: { status: 'new' } });
+    const [row] = await rowsOf(rosa);
+    expect(row).toMatchObject({ phone: '+13055550123', email: null, consent: true, contactName: 'Demo Legal Aid' });
+    expect(row.consentedAt).toEqual(row.createdAt);
+    expect(logLines.join()).not.toMatch(/Rosa|5550123|Necesito/);
+  });
+
+  it.each([
+    [{ consent: false }, { consent: 'noConsent' }],
+    [{ phone: '' }, { phone: 'noContact' }],
+    [{ message: 'Mi número es A-123-456-789' }, { message: 'aNumber' }],
+  ])('refuses %o', async (typed, fields) => {
+    const rosa = await signIn();
+    expect(await rosa.post('/consultations', sampleConsultation(typed))).toMatchObject({
+      status: 400,
+      body: { fields },
+    });
+    expect(await rowsOf(rosa)).toEqual([]);
+  });
+
+  it('refuses a consent that names someone else, and a caller with no account', async () => {
+    const reply = await (await signIn()).post('/consultations', sampleConsultation({ contactName: 'The last office' }));
+    expect(reply.body.code).toBe('terms_changed');
+    expect((await api.post('/consultations', sampleConsultation())).status).toBe(401);
+  });
+
+  it('makes one row of double taps, and a late retry does not reopen it', async () => {
+    const [rosa, request] = [await signIn(), sampleConsultation()];
+    const replies = await Promise.all([1, 2, 3, 4, 5].map(() => rosa.post('/consultations', request)));
+    expect(statuses(replies)).toEqual([201, 201, 201, 201, 201]);
+
+    await services.requestDesk.mark(request.id, 'contacted');
+    await rosa.post('/consultations', request);
+    expect(await rowsOf(rosa)).toMatchObject([{ status: 'contacted' }]);
+  });
+
+  it('keeps a correction that comes with a retry', async () => {
+    const [rosa, request] = [await signIn(), sampleConsultation()];
+    await rosa.post('/consultations', request);
+    await rosa.post('/consultations', { ...request, phone: '305 555 0199' });
+    expect(await rowsOf(rosa)).toMatchObject([{ phone: '+13055550199' }]);
+  });
+
+  it("leaves another account's request alone", async () => {
+    const [rosa, luis, request] = [await signIn(), await signIn(), sampleConsultation()];
+    await rosa.post('/consultations', request);
+    expect((await luis.post('/consultations', { ...request, name: 'Luis' })).body.code).toBe('conflict');
+    expect(await rowsOf(rosa)).toMatchObject([{ name: 'Rosa Inventada' }]);
+  });
+
+  it('takes three a day from an account, also when they come at once', async () => {
+    const rosa = await signIn();
+    const replies = await Promise.all([1, 2, 3, 4, 5].map(() => rosa.post('/consultations', sampleConsultation())));
+    expect(statuses(replies)).toEqual([201, 201, 201, 429, 429]);
+
+    await db.update(requests).set({ createdAt: sql`now() - interval '25 hours'` });
+    expect((await rosa.post('/consultations', sampleConsultation())).status).toBe(201);
+  });
+
+  it('forgets the requests of a deleted account, and no others', async () => {
+    const [rosa, luis] = [await signIn(), await signIn()];
+    for (const person of [rosa, luis]) await person.post('/consultations', sampleConsultation());
+    await rosa.delete('/profile');
+    expect([(await rowsOf(rosa)).length, (await rowsOf(luis)).length]).toEqual([0, 1]);
+  });
+});
+
+describe("the editors' e-mail", () => {
+  async function mailAfter(action) {
+    await jobs.runNow('announce-requests');
+    const before = (await mailTo(SAMPLE_EDITOR)).length;
+    const rosa = await signIn();
+    await rosa.post('/consultations', sampleConsultation({ email: 'rosa@example.org' }));
+    await action();
+    return (await mailTo(SAMPLE_EDITOR)).slice(before);
+  }
+  const run = (changes = {}) => announceRequestsJob({ ...services, ...changes }).run(new AbortController().signal);
+
+  it('is sent once among several servers, and holds nothing about the person', async () => {
+    const mail = await mailAfter(() => Promise.all([run(), run(), run()]));
+    expect(mail).toMatchObject([{ subject: 'A new consultation request' }]);
+    expect(JSON.stringify(mail)).not.toMatch(/rosa|0123|Necesito|asylum/i);
+  });
+
+  it('is sent later when mail is down', async () => {
+    const mail = await mailAfter(async () => {
+      const settings = { ...services.settings, JOB_LEASE_SECONDS: 0 };
+      await expect(run({ settings, sendMail: () => Promise.reject(new Error('down')) })).rejects.toThrow('down');
+      await run();
+    });
+    expect(mail).toHaveLength(1);
+  });
+});

@@ -1,0 +1,24 @@
+import {
+  consultationReceiptSchema,
+  consultationSchema,
+  consultationTermsSchema,
+} from '../../src/interfaces/api/consultations';
+import type { App } from '../interfaces/http';
+import type { Services } from '../services/service-list';
+import { requireSignIn } from './sign-in-guard';
+
+export function consultationTermsRoutes(app: App, { consultations }: Services): void {
+  app.get('/consultations/terms', { schema: { response: { 200: consultationTermsSchema } } }, () =>
+    consultations.terms(),
+  );
+}
+
+export function consultationRoutes(app: App, services: Services): void {
+  requireSignIn(app, services);
+
+  app.post(
+    '/consultations',
+    { schema: { body: consultationSchema, response: { 201: consultationReceiptSchema } } },
+    async ({ caller, body }, reply) => reply.code(201).send(await services.consultations.request(caller.userId, body)),
+  );
+}

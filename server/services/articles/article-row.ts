@@ -1,0 +1,15 @@
+import { randomInt } from 'node:crypto';
+import { REVISION_RANGE } from '../../../src/interfaces/article-shelves';
+import { foldText } from '../../../src/interfaces/typed-text';
+import type { ArticleContent } from '../../interfaces/article-content';
+import { NOW } from '../database/columns';
+
+/** The columns that every write of an article sets. */
+export function articleRow(content: ArticleContent) {
+  return {
+    ...content,
+    revision: randomInt(REVISION_RANGE.min, REVISION_RANGE.max),
+    searchText: foldText(`${content.title} ${content.topic} ${content.slug}`),
+    updatedAt: NOW,
+  };
+}

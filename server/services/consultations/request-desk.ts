@@ -1,0 +1,40 @@
+import { and, asc, desc, eq, gt, lt, type SQL } from 'drizzle-orm';
+import type { RequestStatus } from '../../../src/interfaces/consultation';
+import { ROWS_PER_PAGE, type RequestListQuery } from '../../interfaces/console';
+import type { Core } from '../../interfaces/core';
+import { consultationRequests as requests } from '../database/schema/consultations';
+
+/** The editors' side of consultation requests. */
+export function createRequestDesk({ db }: Core) {
+  const { id, number, name, caseType, language, status, createdAt } = requests;
+
+  return {
+    /** Newest first. Pages start from a row, so the last is as quick as the first, and marking a request skips none. */
+    async list({ status: wanted, olderThan, newerThan }: RequestListQuery) {
+      const find = (range: SQL | undefined, order: typeof asc, most: number) =>
+        db
+          .select({ id, number, name, caseType, language, status, createdAt })
+          .from(requests)
+          .where(and(wanted === 'all' ? undefined : eq(status, wanted), range))
+          .orderBy(order(number))
+          .limit(most);
+
+      const rows = newerThan
+        ? (await find(gt(number, newerThan), asc, ROWS_PER_PAGE)).reverse()
+        : await find(olderThan ? lt(number, olderThan) : undefined, desc, ROWS_PER_PAGE);
+      const [newest, oldest] = [rows.at(0)?.number, rows.at(-1)?.number];
+      const [newer] = newest ? await find(gt(number, newest), asc, 1) : [];
+      const [older] = oldest ? await find(lt(number, oldest), desc, 1) : [];
+      return { rows, newerThan: newer && newest, olderThan: older && oldest };
+    },
+
+    async find(requestId: string) {
+      const [row] = await db.select().from(requests).where(eq(id, requestId));
+      return row;
+    },
+
+    async mark(requestId: string, marked: RequestStatus): Promise<void> {
+      await db.update(requests).set({ status: marked }).where(eq(id, requestId));
+    },
+  };
+}

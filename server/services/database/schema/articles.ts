@@ -1,0 +1,34 @@
+import { bigint, date, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { ARTICLE_KINDS } from '../../../../src/interfaces/article';
+import { LANGUAGES } from '../../../../src/interfaces/language';
+import { instant } from '../columns';
+
+export const ONE_PER_LANGUAGE = 'articles_one_per_language';
+
+export const articles = pgTable(
+  'articles',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** New at every save. Phones compare it to find changes, and the console to notice another editor's save. */
+    revision: bigint({ mode: 'number' }).notNull().unique(),
+    slug: text().notNull(),
+    language: text({ enum: LANGUAGES }).notNull(),
+    kind: text({ enum: ARTICLE_KINDS }).notNull(),
+    topic: text().notNull(),
+    position: integer().notNull(),
+    title: text().notNull(),
+    summary: text().notNull(),
+    bodyMarkdown: text().notNull(),
+    sources: text().array().notNull(),
+    asOf: date().notNull(),
+    /** The title, topic and slug without accents. */
+    searchText: text().notNull(),
+    /** Empty for a draft or a withdrawn article, and in the future for a scheduled one. */
+    publishedAt: instant(),
+    updatedAt: instant().notNull().defaultNow(),
+  },
+  (table) => [unique(ONE_PER_LANGUAGE).on(table.slug, table.language)],
+);
+
+/** The starting articles that were ever loaded, so that none comes back after an editor changed or deleted it. */
+export const loadedArticles = pgTable('loaded_articles', { name: text().primaryKey() });

@@ -1,0 +1,42 @@
+import { and, eq, gt, lt } from 'drizzle-orm';
+import { randomBytes } from 'node:crypto';
+import type { Core } from '../../interfaces/core';
+import type { createEmailCodes } from '../accounts/email-codes';
+import { NOW, secondsFromNow } from '../database/columns';
+import { editorSessions } from '../database/schema/editors';
+
+export const EDITOR_SESSION_SECONDS = 12 * 3600;
+
+/** Who may use the console. The list is checked at every request, so taking an address off it ends its sessions. */
+export function createEditors({ db, settings, digest }: Core, codes: ReturnType<typeof createEmailCodes>) {
+  const isEditor = (email: string) => settings.EDITOR_EMAILS.includes(email);
+  const hash = (token: string) => digest('editor-session', token);
+
+  return {
+    sendCode: (email: string, ip: string) =>
+      codes.send({ purpose: 'editor', email, language: 'en', ip, deliver: isEditor(email) }),
+
+    /** Gives the new session's token. */
+    async signIn(email: string, code: string): Promise<string> {
+      await codes.redeem({ purpose: 'editor', email, code });
+      await db.delete(editorSessions).where(lt(editorSessions.expiresAt, NOW));
+      const token = randomBytes(32).toString('base64url');
+      const expiresAt = secondsFromNow(EDITOR_SESSION_SECONDS);
+      await db.insert(editorSessions).values({ tokenHash: hash(token), email, expiresAt });
+      return token;
+    },
+
+    async identify(token: string | undefined): Promise<string | undefined> {
+      if (!token) return undefined;
+      const [session] = await db
+        .select()
+        .from(editorSessions)
+        .where(and(eq(editorSessions.tokenHash, hash(token)), gt(editorSessions.expiresAt, NOW)));
+      return session && isEditor(session.email) ? session.email : undefined;
+    },
+
+    async signOut(token = ''): Promise<void> {
+      await db.delete(editorSessions).where(eq(editorSessions.tokenHash, hash(token)));
+    },
+  };
+}

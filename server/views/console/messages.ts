@@ -1,0 +1,50 @@
+import type { ErrorCode } from '../../../src/interfaces/api/errors';
+
+export const CLOSED = {
+  title: 'The console is closed',
+  text: 'No editor is listed. Whoever runs this server can list them in the EDITOR_EMAILS setting.',
+};
+
+export const SESSION_ENDED = {
+  title: 'You are signed out',
+  text: 'Nothing was saved. Keep this tab open and sign in again in a new one. Then reload this tab to send the form again.',
+  link: { href: '/admin/sign-in', text: 'Sign in in a new tab', newTab: true },
+};
+
+const ERRORS: Partial<Record<ErrorCode, [title: string, text: string]>> = {
+  not_found: [
+    'This is not here',
+    'It may have been deleted. A request also goes when its sender deletes their account.',
+  ],
+  invalid_input: ['This address or form is not right', 'Start again from the list.'],
+  forbidden: [
+    'This form is out of date',
+    'Nothing was saved. Go back, copy what you typed, reload the page and try again. The console needs cookies and an https address.',
+  ],
+  too_large: ['This is too long', 'Nothing was saved. Go back and shorten it.'],
+  rate_limited: ['Too many attempts', 'Wait a while, and try again.'],
+  mail_unavailable: ['The code could not be sent', 'Try again in a few minutes.'],
+};
+
+export function errorMessage(code: ErrorCode) {
+  const [title, text] = ERRORS[code] ?? [
+    'Something went wrong',
+    'Keep this tab open, and reload it in a minute to try again.',
+  ];
+  return { title, text, link: { href: '/admin', text: 'Back to the console' } };
+}
+
+export const SAVED = {
+  draft: 'Saved as a draft. Readers do not see it, and phones drop it when they next connect.',
+  scheduled: 'Saved. Readers will see it from the time shown above.',
+  published: 'Saved and published. Phones get it when they next open Learn.',
+};
+
+export const NOT_SAVED = {
+  invalid: 'Nothing was saved. Correct the fields marked below.',
+  changed:
+    'Not saved: another editor changed this article while you were working. Compare your text with their version, and bring over what should stay.',
+  deleted:
+    'Not saved: another editor deleted this article while you were working. Saving now makes it again, as a new article.',
+  slugTaken: 'Another article in this language has this link name. Choose another.',
+};

@@ -1,0 +1,57 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { z } from 'zod';
+import { CASE_TYPES, LONGEST_MESSAGE, REQUEST_STATUSES } from '../consultation';
+import { emailField, freeTextField, instantField, languageField } from './fields';
+
+/** A US number unless it starts with a way of dialling abroad. Gives it as `+13055550123`. */
+function readPhoneNumber(typed: string): string | undefined {
+  const dialled = typed
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[\s\p{Pd}\u2212]+/gu, ' ')
+    .replace(/^([^\d+]*)00/, '$1+')
+    // WhatsApp still shows Mexico's mobile numbers with the 1 that was dropped in 2019.
+    .replace(/\+ ?52[ )]*1(?=(?:\D*\d){10}\D*$)/, '+52');
+  const phone = parsePhoneNumberFromString(dialled, 'US');
+  return phone?.isValid() && !phone.ext ? phone.number : undefined;
+}
+
+const phoneField = z.string().max(50, 'notPhone').transform(readPhoneNumber).pipe(z.string('notPhone'));
+
+const isBlank = (value: unknown) => typeof value === 'string' && /^[\s\p{Cf}]*$/u.test(value);
+const orNothing = <Field extends z.ZodType>(field: Field) =>
+  z.preprocess((value) => (isBlank(value) ? null : value), field.nullable().default(null));
+
+/** `POST /consultations`, and the app's form. Each error message names a ConsultationProblem. */
+export const consultationSchema = z
+  .object({
+    /** Chosen by the phone, so that sending again makes no second row. */
+    id: z.uuid(),
+    name: freeTextField(100)
+      .overwrite((name) => name.replace(/\s+/g, ' '))
+      .regex(/\p{L}/u, 'noName'),
+    phone: orNothing(phoneField),
+    email: orNothing(emailField),
+    language: languageField,
+    caseType: z.enum(CASE_TYPES),
+    message: freeTextField(LONGEST_MESSAGE).default(''),
+    consent: z.literal(true, 'noConsent'),
+    /** The name that the consent showed. */
+    contactName: z.string().max(200),
+  })
+  .refine(({ phone, email }) => phone !== null || email !== null, {
+    path: ['phone'],
+    error: 'noContact',
+    // Also when other fields are wrong, so that the form shows every problem at once.
+    when: ({ issues }) => issues.every(({ path }) => path?.length && path[0] !== 'phone'),
+  });
+export type Consultation = z.infer<typeof consultationSchema>;
+
+export const consultationReceiptSchema = z.object({
+  id: z.uuid(),
+  status: z.enum(REQUEST_STATUSES),
+  createdAt: instantField,
+});
+
+/** `GET /consultations/terms`. With no name, the operator takes no requests. */
+export const consultationTermsSchema = z.object({ contactName: z.string().nullable() });
