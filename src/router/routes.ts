@@ -3,6 +3,7 @@ import { ROUTES } from '@/interfaces/routes';
 import CourtListPage from '@/views/court/CourtListPage.vue';
 import HomeTabs from '@/views/shared/HomeTabs.vue';
 import { judgesTab, rateRoutes } from './judge-routes';
+import { learnRoutes, learnTab } from './learn-routes';
 
 // Only the court list is in the start-up script. Screens below a tab cover the tab bar, so any screen can link to any other.
 export const routes: RouteRecordRaw[] = [
@@ -14,9 +15,11 @@ export const routes: RouteRecordRaw[] = [
       { path: '', redirect: { name: ROUTES.court } },
       { path: 'court', name: ROUTES.court, component: CourtListPage },
       judgesTab,
+      learnTab,
     ],
   },
   ...rateRoutes,
+  ...learnRoutes,
   {
     path: '/plus',
     name: ROUTES.paywall,

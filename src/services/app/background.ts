@@ -3,6 +3,7 @@ import { reportFault } from './faults';
 /** Each subject's work that can wait until the first screen shows. One failing does not stop the others. */
 const STARTERS: (() => Promise<unknown>)[] = [
   () => import('@/services/billing/subscription').then((billing) => billing.followSubscription()),
+  () => import('@/services/articles/library').then((library) => library.keepLibraryFresh()),
 ];
 
 export async function startBackground(): Promise<void> {

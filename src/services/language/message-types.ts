@@ -4,6 +4,8 @@ import type common from './messages/common.en.json';
 import type demo from './messages/demo.en.json';
 import type api from './messages/api.en.json';
 import type judges from './messages/judges.en.json';
+import type consultation from './messages/consultation.en.json';
+import type learn from './messages/learn.en.json';
 
 // One line a subject, so that `t` accepts only keys that exist.
 declare module '@/interfaces/language' {
@@ -14,5 +16,7 @@ declare module '@/interfaces/language' {
     demo: typeof demo;
     api: typeof api;
     judges: typeof judges;
+    consultation: typeof consultation;
+    learn: typeof learn;
   }
 }

@@ -7,6 +7,11 @@ export const MIGRATIONS: string[][] = [
     )`,
     'CREATE INDEX hearing_changes_by_case ON hearing_changes (court_case_id)',
     'CREATE TABLE stored_values (name TEXT PRIMARY KEY NOT NULL, sealed TEXT NOT NULL)',
-    'CREATE TABLE article_cache (id TEXT PRIMARY KEY NOT NULL, json TEXT NOT NULL, fetched_at TEXT NOT NULL)',
+    `CREATE TABLE article_cache (
+      id TEXT PRIMARY KEY NOT NULL, revision TEXT NOT NULL, slug TEXT NOT NULL, language TEXT NOT NULL,
+      fetched_at TEXT NOT NULL, card TEXT NOT NULL, words TEXT NOT NULL, json TEXT NOT NULL
+    )`,
+    'CREATE INDEX article_cache_by_revision ON article_cache (revision)',
+    'CREATE INDEX article_cache_by_slug ON article_cache (slug)',
   ],
 ];

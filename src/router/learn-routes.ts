@@ -1,0 +1,18 @@
+import type { RouteRecordRaw } from 'vue-router';
+import { ROUTES } from '@/interfaces/routes';
+
+export const learnTab: RouteRecordRaw = {
+  path: 'learn',
+  name: ROUTES.learn,
+  component: () => import('@/views/learn/LearnPage.vue'),
+};
+
+export const learnRoutes: RouteRecordRaw[] = [
+  { path: '/learn/:slug', name: ROUTES.article, component: () => import('@/views/learn/ArticlePage.vue'), props: true },
+  {
+    path: '/consultation',
+    name: ROUTES.consultation,
+    component: () => import('@/views/learn/ConsultationPage.vue'),
+    meta: { account: 'shown' },
+  },
+];

@@ -1,0 +1,59 @@
+import type { Article } from '@/interfaces/api/articles';
+import type { ArticleCard } from '@/interfaces/article';
+import type { Language } from '@/interfaces/language';
+import { query, write } from '@/services/storage/database';
+import { searchWords } from './arrange-articles';
+
+// Each article is kept three ways, so that a list or a search never has to carry the full texts across the bridge.
+
+export async function cachedRevisions(): Promise<number[]> {
+  const rows = await query<{ revision: string }>('SELECT revision FROM article_cache');
+  return rows.map(({ revision }) => Number(revision));
+}
+
+export async function cachedCards(): Promise<ArticleCard[]> {
+  const rows = await query<{ card: string }>('SELECT card FROM article_cache');
+  return rows.map(({ card }) => JSON.parse(card) as ArticleCard);
+}
+
+/** The article in the reader's language, or else in the other. */
+export async function cachedArticle(slug: string, language: Language): Promise<Article | null> {
+  const [row] = await query<{ json: string }>(
+    'SELECT json FROM article_cache WHERE slug = ? ORDER BY language = ? DESC, fetched_at DESC LIMIT 1',
+    [slug, language],
+  );
+  return row ? (JSON.parse(row.json) as Article) : null;
+}
+
+/** The articles that hold every word in either language, since people type English terms from their notices. */
+export async function cachedSlugsMatching(search: string): Promise<Set<string>> {
+  const words = searchWords(search);
+  const conditions = ['1', ...words.map(() => 'instr(words, ?) > 0')].join(' AND ');
+  const rows = await query<{ slug: string }>(`SELECT slug FROM article_cache WHERE ${conditions}`, words);
+  return new Set(rows.map(({ slug }) => slug));
+}
+
+export function cacheArticles(articles: Article[], fetchedAt: string): Promise<void> {
+  return write(
+    articles.map((article) => {
+      const { id, revision, slug, language, kind, topic, position, title, summary, asOf, bodyMarkdown } = article;
+      const card: ArticleCard = { slug, language, kind, topic, position, title, summary, asOf };
+      const words = searchWords(`${title} ${summary} ${topic} ${bodyMarkdown.replace(/\]\([^()\s]*\)/g, '')}`).join(
+        ' ',
+      );
+      return {
+        statement: `INSERT OR REPLACE INTO article_cache (id, revision, slug, language, fetched_at, card, words, json) VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
+        values: [id, String(revision), slug, language, fetchedAt, JSON.stringify(card), words, JSON.stringify(article)],
+      };
+    }),
+  );
+}
+
+export function uncacheRevisions(revisions: number[]): Promise<void> {
+  return write(
+    revisions.map((revision) => ({
+      statement: 'DELETE FROM article_cache WHERE revision = ?',
+      values: [String(revision)],
+    })),
+  );
+}

@@ -1,0 +1,33 @@
+import { computed, ref, shallowRef, watch } from 'vue';
+import type { Article } from '@/interfaces/api/articles';
+import { language } from '@/services/language/language';
+import { cachedArticle } from './article-cache';
+import { cacheVersion, updateState } from './library';
+
+/** One article, following the reader's language and every download. Reading it tells the server nothing. */
+export function useArticle(slug: () => string) {
+  const article = shallowRef<Article | null>(null);
+  const reading = ref<'running' | 'done' | 'failed'>('running');
+
+  watch(
+    [slug, language, cacheVersion],
+    async (_now, _before, onStale) => {
+      const stale = new AbortController();
+      onStale(() => stale.abort());
+      reading.value = 'running';
+      const found = await cachedArticle(slug(), language.value).catch(() => undefined);
+      if (stale.signal.aborted) return;
+      reading.value = found === undefined ? 'failed' : 'done';
+      article.value = found ?? null;
+    },
+    { immediate: true },
+  );
+
+  /** Why there is no article to show. */
+  const absence = computed(() => {
+    const steps = [reading.value, updateState.value];
+    if (steps.includes('running')) return 'loading';
+    return steps.includes('failed') ? 'unreachable' : 'withdrawn';
+  });
+  return { article, absence };
+}

@@ -1,0 +1,102 @@
+import { computed, ref, shallowRef, watch } from 'vue';
+import {
+  consultationReceiptSchema,
+  consultationSchema,
+  consultationTermsSchema,
+  type Consultation,
+} from '@/interfaces/api/consultations';
+import type { ConsultationProblem } from '@/interfaces/consultation';
+import { failedWith } from '@/services/api/api-failure';
+import { callWithAccount, callWithoutAccount } from '@/services/api/client';
+import { explainFailure } from '@/services/api/failure-text';
+import { stopANumbers } from '@/services/api/outgoing-text';
+import { isOnline } from '@/services/app/network';
+import { t } from '@/services/language/language';
+import { userId } from '@/services/session/session';
+import { useDraft } from './use-draft';
+
+type FieldErrors = Partial<Record<keyof Consultation, string>>;
+
+const wording = (problem: ConsultationProblem) =>
+  problem === 'aNumber' ? t('api.holdsANumber') : t(`consultation.problems.${problem}`);
+
+export function useConsultation() {
+  const { draft, isLoaded, keep, discard } = useDraft();
+  /** Who would make contact: undefined until known, and null when nobody takes requests. */
+  const contactName = ref<string | null>();
+  const termsFailed = ref(false);
+  const consent = ref(false);
+  const wasSubmitted = ref(false);
+  const stopped = ref<FieldErrors | null>(null);
+  const failure = ref<string>();
+  const isSending = ref(false);
+  const sent = shallowRef<Consultation>();
+
+  async function loadTerms() {
+    termsFailed.value = false;
+    try {
+      const terms = await callWithoutAccount({ path: '/consultations/terms', reply: consultationTermsSchema });
+      contactName.value = terms.contactName;
+    } catch {
+      termsFailed.value = true;
+    }
+  }
+  watch(isOnline, loadTerms, { immediate: true });
+  watch(contactName, () => (consent.value = false));
+  watch(draft, () => (stopped.value = null), { deep: true });
+
+  const reading = computed(() =>
+    consultationSchema.safeParse({ ...draft.value, consent: consent.value, contactName: contactName.value ?? '' }),
+  );
+  const errors = computed<FieldErrors>(() => {
+    const issues = (wasSubmitted.value && reading.value.error?.issues) || [];
+    const problems = issues.map(({ path, message }) => [path[0], wording(message as ConsultationProblem)]);
+    return { ...(Object.fromEntries(problems.reverse()) as FieldErrors), ...stopped.value };
+  });
+
+  async function explain(error: unknown): Promise<string> {
+    if (failedWith(error, 'terms_changed')) {
+      await loadTerms();
+      return t('consultation.failures.contactChanged');
+    }
+    // Another account on this phone sent this draft.
+    if (failedWith(error, 'conflict')) draft.value.id = crypto.randomUUID();
+    if (failedWith(error, 'too_many_consultations')) return t('consultation.failures.tooMany');
+    return `${explainFailure(error)} ${t('consultation.failures.kept')}`;
+  }
+
+  async function send(request: Consultation) {
+    const { name, message, phone, email } = draft.value;
+    stopped.value = await stopANumbers({ name, message }, { phone, email });
+    if (stopped.value) return;
+    await callWithAccount({ method: 'POST', path: '/consultations', body: request, reply: consultationReceiptSchema });
+    await discard();
+    sent.value = request;
+  }
+
+  /** Sends the form if it is right. Says so when signing in has to come first. */
+  async function submit(): Promise<'signIn' | undefined> {
+    wasSubmitted.value = true;
+    const request = reading.value.data;
+    if (!request || isSending.value) return undefined;
+    isSending.value = true;
+    failure.value = undefined;
+    try {
+      // With its id, so that a retry after the app was closed is still the same request.
+      await keep();
+      if (!userId.value) return 'signIn';
+      await send(request);
+      return undefined;
+    } catch (error) {
+      // A lost session takes the stored draft with it.
+      await keep();
+      if (failedWith(error, 'signedOut')) return undefined;
+      failure.value = await explain(error);
+      return undefined;
+    } finally {
+      isSending.value = false;
+    }
+  }
+
+  return { draft, isLoaded, contactName, termsFailed, loadTerms, consent, errors, failure, isSending, sent, submit };
+}

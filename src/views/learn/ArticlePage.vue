@@ -1,0 +1,74 @@
+<script setup lang="ts">
+import chatIcon from '@icons/chatbubbles-outline.svg';
+import languageIcon from '@icons/language.svg';
+import { ROUTES } from '@/interfaces/routes';
+import { sourcesMarkdown } from '@/pipes/article-html';
+import { calendarDay } from '@/pipes/dates';
+import { readingTime } from '@/pipes/reading-time';
+import { updateLibrary } from '@/services/articles/library';
+import { useArticle } from '@/services/articles/use-article';
+import { language, locale, t } from '@/services/language/language';
+import AppPage from '@/views/shared/AppPage.vue';
+import LinkRow from '@/views/shared/LinkRow.vue';
+import NoticeBox from '@/views/shared/NoticeBox.vue';
+import OfflineNotice from '@/views/shared/OfflineNotice.vue';
+import { onShown } from '@/views/shared/use-page';
+import ArticleAbsence from './ArticleAbsence.vue';
+import ArticleText from './ArticleText.vue';
+
+const { slug } = defineProps<{ slug: string }>();
+const { article, absence } = useArticle(() => slug);
+
+onShown(updateLibrary);
+</script>
+
+<template>
+  <AppPage :title="article ? t(`learn.kinds.${article.kind}`) : t('common.tabs.learn')" :back="{ name: ROUTES.learn }">
+    <template v-if="article">
+      <OfflineNotice />
+      <NoticeBox
+        v-if="article.language !== language"
+        :icon="languageIcon"
+        :title="t(`learn.onlyIn.${article.language}`)"
+      >
+        {{ t('learn.untranslated') }}
+      </NoticeBox>
+
+      <article class="sheet stack loose">
+        <div class="heading stack">
+          <h2 :lang="article.language">{{ article.title }}</h2>
+          <p class="soft">
+            {{ t('learn.asOf', { day: calendarDay(article.asOf, locale) }) }}<br />
+            {{ readingTime(article.bodyMarkdown, t) }}
+          </p>
+        </div>
+        <ArticleText class="body" :lang="article.language" :source="article.bodyMarkdown" />
+      </article>
+
+      <NoticeBox>{{ t('learn.disclaimer') }}</NoticeBox>
+      <section class="sheet stack">
+        <h3>{{ t('learn.sources') }}</h3>
+        <ArticleText class="soft" :lang="article.language" :source="sourcesMarkdown(article.sources)" />
+      </section>
+      <div class="sheet rows">
+        <LinkRow :icon="chatIcon" :to="{ name: ROUTES.consultation }" :hint="t('consultation.offerHint')">
+          {{ t('consultation.offer') }}
+        </LinkRow>
+      </div>
+    </template>
+    <ArticleAbsence v-else :slug="slug" :absence="absence" />
+  </AppPage>
+</template>
+
+<style scoped>
+.heading {
+  padding-bottom: 16px;
+  border-bottom: 1px solid var(--line);
+}
+h2 {
+  font-size: 1.5rem;
+}
+.body {
+  font-size: 1.0625rem;
+}
+</style>

@@ -1,0 +1,86 @@
+<script setup lang="ts">
+import sentIcon from '@icons/checkmark-circle-outline.svg';
+import chatIcon from '@icons/chatbubbles-outline.svg';
+import { computed } from 'vue';
+import { vFocusFirstError } from '@/directives/reveal';
+import { ROUTES } from '@/interfaces/routes';
+import { phoneNumber } from '@/pipes/phone-number';
+import { isOnline } from '@/services/app/network';
+import { useConsultation } from '@/services/consultations/use-consultation';
+import { t } from '@/services/language/language';
+import { userId } from '@/services/session/session';
+import AppButton from '@/views/shared/AppButton.vue';
+import AppPage from '@/views/shared/AppPage.vue';
+import CheckField from '@/views/shared/CheckField.vue';
+import EmptyState from '@/views/shared/EmptyState.vue';
+import FailureNotice from '@/views/shared/FailureNotice.vue';
+import LoadingState from '@/views/shared/LoadingState.vue';
+import NoticeBox from '@/views/shared/NoticeBox.vue';
+import OfflineNotice from '@/views/shared/OfflineNotice.vue';
+import { useNavigation } from '@/views/shared/use-page';
+import ConsultationFields from './ConsultationFields.vue';
+
+const LEARN = { name: ROUTES.learn };
+const FREE_HELP = { name: ROUTES.article, params: { slug: 'free-help' } };
+
+const navigation = useNavigation();
+const { draft, isLoaded, contactName, termsFailed, loadTerms, consent, errors, failure, isSending, sent, submit } =
+  useConsultation();
+
+const confirmation = computed(() => {
+  if (!sent.value) return undefined;
+  const { phone, email } = sent.value;
+  return t('consultation.sent.text', {
+    contactName: sent.value.contactName,
+    contact: phone ? phoneNumber(phone) : (email ?? ''),
+  });
+});
+
+async function sendOrSignIn() {
+  if ((await submit()) === 'signIn') navigation.push({ name: ROUTES.signIn });
+}
+</script>
+
+<template>
+  <AppPage :title="t('consultation.title')" :back="LEARN">
+    <p class="visually-hidden" role="status">{{ sent && t('consultation.sent.announcement') }}</p>
+    <template v-if="sent">
+      <EmptyState :icon="sentIcon" :title="t('consultation.sent.title')" :text="confirmation">
+        <AppButton @click="navigation.back(LEARN)">{{ t('consultation.sent.done') }}</AppButton>
+        <AppButton kind="plain" @click="navigation.replace(FREE_HELP)">{{ t('consultation.freeHelp') }}</AppButton>
+      </EmptyState>
+      <NoticeBox>{{ t('consultation.notALawyer') }}</NoticeBox>
+    </template>
+
+    <EmptyState v-else-if="contactName === null" :icon="chatIcon" :title="t('consultation.closed')">
+      <AppButton :to="FREE_HELP">{{ t('consultation.freeHelp') }}</AppButton>
+    </EmptyState>
+
+    <form v-else-if="isLoaded" v-focus-first-error class="stack loose" novalidate @submit.prevent="sendOrSignIn">
+      <OfflineNotice>{{ t('consultation.offline') }}</OfflineNotice>
+      <p>{{ t('consultation.intro') }}</p>
+      <ConsultationFields v-model="draft" :errors="errors" />
+      <NoticeBox>{{ t('consultation.notALawyer') }}</NoticeBox>
+
+      <template v-if="contactName">
+        <CheckField v-model="consent" :error="errors.consent">{{
+          t('consultation.consent', { contactName })
+        }}</CheckField>
+        <FailureNotice v-if="failure">{{ failure }}</FailureNotice>
+        <p v-if="!userId" class="soft">{{ t('consultation.signInHint') }}</p>
+        <AppButton type="submit" :busy="isSending">
+          {{ userId ? t('consultation.send') : t('consultation.signInAndSend') }}
+        </AppButton>
+      </template>
+      <p v-else-if="!isOnline" class="soft">{{ t('consultation.connectToSend') }}</p>
+      <NoticeBox v-else-if="termsFailed" danger role="alert">
+        {{ t('consultation.termsFailed') }}
+        <template #actions
+          ><AppButton kind="soft" @click="loadTerms">{{ t('common.retry') }}</AppButton></template
+        >
+      </NoticeBox>
+      <LoadingState v-else />
+    </form>
+    <LoadingState v-else />
+  </AppPage>
+</template>

@@ -1,0 +1,71 @@
+<script setup lang="ts">
+import bookIcon from '@icons/book-outline.svg';
+import { computed, ref } from 'vue';
+import { ARTICLE_KINDS, type ArticleKind } from '@/interfaces/article';
+import { ROUTES } from '@/interfaces/routes';
+import { isOnline } from '@/services/app/network';
+import { updateLibrary, updateState } from '@/services/articles/library';
+import { useArticleList } from '@/services/articles/use-article-list';
+import { t } from '@/services/language/language';
+import AppButton from '@/views/shared/AppButton.vue';
+import AppPage from '@/views/shared/AppPage.vue';
+import ChoiceField from '@/views/shared/ChoiceField.vue';
+import EmptyState from '@/views/shared/EmptyState.vue';
+import FailureNotice from '@/views/shared/FailureNotice.vue';
+import LoadingState from '@/views/shared/LoadingState.vue';
+import OfflineNotice from '@/views/shared/OfflineNotice.vue';
+import SearchField from '@/views/shared/SearchField.vue';
+import { onShown } from '@/views/shared/use-page';
+import ArticleList from './ArticleList.vue';
+
+const kind = ref<ArticleKind>('guide');
+const search = ref('');
+const { list, isSearching, held } = useArticleList(kind, search);
+const tabs = computed(() => ARTICLE_KINDS.map((value) => ({ value, label: t(`learn.tabs.${value}`) })));
+
+onShown(updateLibrary);
+</script>
+
+<template>
+  <AppPage :title="t('common.tabs.learn')" :refresh="updateLibrary">
+    <template #actions>
+      <AppButton class="offer" kind="soft" :to="{ name: ROUTES.consultation }">{{ t('consultation.title') }}</AppButton>
+    </template>
+
+    <OfflineNotice>{{ held ? t('common.offline') : t('learn.offlineAndEmpty') }}</OfflineNotice>
+    <FailureNotice v-if="isOnline && updateState === 'failed'" @retry="updateLibrary">
+      {{ held ? t('learn.updateFailed') : t('learn.downloadFailed') }}
+    </FailureNotice>
+
+    <template v-if="held">
+      <SearchField v-model="search" :label="t('learn.search')" />
+      <p :class="isSearching ? 'soft' : 'visually-hidden'" role="status">
+        <template v-if="isSearching">
+          {{ list.length ? t('learn.matches', { count: list.length }) : t('common.noMatches') }}
+        </template>
+      </p>
+      <ChoiceField v-if="!isSearching" v-model="kind" hide-label :label="t('learn.show')" :options="tabs" />
+      <ArticleList
+        v-if="list.length"
+        :key="isSearching ? 'search' : kind"
+        :cards="list"
+        :by-topic="!isSearching && kind === 'guide'"
+      />
+      <EmptyState v-else-if="!isSearching" :icon="bookIcon" :title="t('learn.empty')" :text="t('learn.emptyHint')" />
+    </template>
+    <LoadingState v-else-if="held === null || updateState === 'running'" />
+    <EmptyState
+      v-else-if="updateState === 'done'"
+      :icon="bookIcon"
+      :title="t('learn.empty')"
+      :text="t('learn.emptyHint')"
+    />
+  </AppPage>
+</template>
+
+<style scoped>
+.offer {
+  flex: 0 1 auto;
+  width: auto;
+}
+</style>
