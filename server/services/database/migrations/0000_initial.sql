@@ -33,6 +33,55 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_push_token_unique" UNIQUE("push_token")
 );
 --> statement-breakpoint
+CREATE TABLE "articles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"revision" bigint NOT NULL,
+	"slug" text NOT NULL,
+	"language" text NOT NULL,
+	"kind" text NOT NULL,
+	"topic" text NOT NULL,
+	"position" integer NOT NULL,
+	"title" text NOT NULL,
+	"summary" text NOT NULL,
+	"body_markdown" text NOT NULL,
+	"sources" text[] NOT NULL,
+	"as_of" date NOT NULL,
+	"search_text" text NOT NULL,
+	"published_at" timestamp with time zone,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "articles_revision_unique" UNIQUE("revision"),
+	CONSTRAINT "articles_one_per_language" UNIQUE("slug","language")
+);
+--> statement-breakpoint
+CREATE TABLE "loaded_articles" (
+	"name" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "consultation_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "consultation_requests_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"phone" text,
+	"email" text,
+	"language" text NOT NULL,
+	"case_type" text NOT NULL,
+	"message" text NOT NULL,
+	"consent" boolean NOT NULL,
+	"contact_name" text NOT NULL,
+	"consented_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"status" text DEFAULT 'new' NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"announce_at" timestamp with time zone DEFAULT now(),
+	CONSTRAINT "consultation_requests_number_unique" UNIQUE("number")
+);
+--> statement-breakpoint
+CREATE TABLE "editor_sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "grant_rates" (
 	"import_id" integer NOT NULL,
 	"line" integer NOT NULL,
@@ -145,6 +194,7 @@ CREATE TABLE "uscis_usage" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_profiles_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "consultation_requests" ADD CONSTRAINT "consultation_requests_user_id_profiles_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscribers" ADD CONSTRAINT "subscribers_user_id_profiles_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_outbox" ADD CONSTRAINT "push_outbox_event_id_uscis_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."uscis_events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_outbox" ADD CONSTRAINT "push_outbox_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -153,6 +203,9 @@ ALTER TABLE "uscis_cases" ADD CONSTRAINT "uscis_cases_receipt_number_uscis_recei
 ALTER TABLE "uscis_events" ADD CONSTRAINT "uscis_events_uscis_case_id_uscis_cases_id_fk" FOREIGN KEY ("uscis_case_id") REFERENCES "public"."uscis_cases"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uscis_usage" ADD CONSTRAINT "uscis_usage_user_id_profiles_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "consultation_requests_user" ON "consultation_requests" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "consultation_requests_status" ON "consultation_requests" USING btree ("status","number");--> statement-breakpoint
+CREATE INDEX "consultation_requests_unannounced" ON "consultation_requests" USING btree ("announce_at") WHERE "consultation_requests"."announce_at" is not null;--> statement-breakpoint
 CREATE INDEX "subscribers_due" ON "subscribers" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "subscribers_end" ON "subscribers" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "push_outbox_due" ON "push_outbox" USING btree ("held_until");--> statement-breakpoint
