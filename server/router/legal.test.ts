@@ -1,0 +1,55 @@
+import { expect, it } from 'vitest';
+import { startTestServer } from '../testing/test-server';
+
+const { api } = await startTestServer({ OPERATOR_NAME: 'Ruiz & <b>Hijas</b>', OPERATOR_CONTACT: 'ayuda@example.org' });
+
+const read = async (path: string, headers = {}): Promise<string> => (await api.get(path, undefined, headers)).body;
+const outline = (page: string) => page.match(/<(h\d|p|li)\b/g);
+
+it.each(['/privacy', '/terms'])(
+  '%s names the operator, as text, and has the same parts in both languages',
+  async (path) => {
+    const [es, en] = [await read(`${path}?lang=es`), await read(`${path}?lang=en`)];
+    expect(es).toContain('<html lang="es">');
+    expect(en).toContain('<html lang="en">');
+    expect(outline(es)).toEqual(outline(en));
+    for (const page of [es, en]) {
+      expect(page).toContain('Ruiz &amp; &lt;b&gt;Hijas&lt;/b&gt;');
+      expect(page).toContain('href="mailto:ayuda@example.org"');
+      expect(page).not.toContain('undefined');
+    }
+  },
+);
+
+it('follows the browser’s language when the address has none of ours', async () => {
+  expect(await read('/privacy?lang=fr', { 'accept-language': 'en-US' })).toContain('<h1>Privacy policy');
+  expect(await read('/privacy', { 'accept-language': 'es-MX' })).toContain('<h1>Política de privacidad');
+});
+
+it('states all that USCIS requires of a privacy policy, and covers consultations', async () => {
+  const policy = await read('/privacy?lang=en');
+  for (const subject of [
+    'What we collect, and why',
+    'Who receives it',
+    'We do not sell',
+    'without your consent',
+    'If there is a breach',
+    'an account that you stop using',
+    'How to delete it',
+    'California',
+    'If we are sold',
+    'If this policy changes',
+    'A consultation request',
+  ]) {
+    expect(policy).toContain(subject);
+  }
+});
+
+it('links only to pages of ours that exist', async () => {
+  const pages = await Promise.all(
+    ['/privacy?lang=es', '/privacy?lang=en', '/terms?lang=es', '/terms?lang=en'].map((path) => read(path)),
+  );
+  const links = new Set(pages.join().match(/(?<=href=")\/[^"]*/g));
+  expect(links.size).toBeGreaterThan(4);
+  for (const link of links) expect((await api.get(link)).status, link).toBe(200);
+});

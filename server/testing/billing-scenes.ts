@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+import { eq, sql } from 'drizzle-orm';
+import { subscribers } from '../services/database/schema/subscribers';
+import type { startTestServer } from './test-server';
+
+export const DAY = 86_400_000;
+
+/** RevenueCat's reply about a subscriber, with times in epoch milliseconds. */
+export function subscriberBody({ at = Date.now(), expires = undefined as number | null | undefined, grace = 0 } = {}) {
+  const iso = (time?: number | null) => (time ? new Date(time).toISOString().replace('.000', '') : null);
+  const plus = {
+    expires_date: iso(expires),
+    grace_period_expires_date: iso(grace),
+    product_identifier: 'plus_monthly',
+  };
+  return {
+    request_date: iso(at),
+    request_date_ms: at,
+    subscriber: { entitlements: expires === undefined ? {} : { plus }, subscriptions: {}, management_url: null },
+  };
+}
+
+/** The steps that tests of Plus share. */
+export function billingScenes({ api, standIns, environment, db, jobs }: Awaited<ReturnType<typeof startTestServer>>) {
+  return {
+    buy: ({ userId }, storeAccount: string = randomUUID()) =>
+      standIns.post('/store/purchase', { customerId: userId, storeAccount, productId: 'plus_monthly' }),
+
+    change: ({ userId }, change: string) => standIns.post('/control/subscriptions', { customerId: userId, change }),
+
+    /** Fixes what RevenueCat answers about this account. Null gives it back to the stand-in. */
+    answer: ({ userId }, body: unknown, status = 200) =>
+      standIns.put(`/control/revenuecat/${userId}`, body === null ? null : { status, body }),
+
+    webhook: (event: unknown, authorization = environment.REVENUECAT_WEBHOOK_AUTHORIZATION!) =>
+      api.post('/webhooks/revenuecat', { api_version: '1.0', event }, { authorization }),
+
+    async withoutWebhooks(action: () => Promise<unknown>) {
+      await standIns.put('/control/webhooks', { areLost: true });
+      await action();
+      await standIns.put('/control/webhooks', { areLost: false });
+    },
+
+    async plan(user) {
+      const { isPlus, plusUntil } = (await user.get('/profile')).body;
+      return { isPlus, until: plusUntil && Date.parse(plusUntil) };
+    },
+
+    customers: async () => Object.keys((await standIns.get('/control/subscriptions')).body),
+
+    /** Runs the job as if the wait for this account's next fetch, if it has one, were over. */
+    async runJobLater({ userId }) {
+      const dueAt = sql`${subscribers.dueAt} - interval '1 day'`;
+      await db.update(subscribers).set({ dueAt }).where(eq(subscribers.userId, userId));
+      await jobs.runNow('subscriptions');
+    },
+  };
+}
