@@ -18,6 +18,7 @@ export const ROUTES = {
   article: 'article',
   consultation: 'consultation',
   account: 'account',
+  deleteAccount: 'deleteAccount',
   paywall: 'paywall',
 } as const;
 

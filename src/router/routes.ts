@@ -2,8 +2,10 @@ import type { RouteRecordRaw } from 'vue-router';
 import { ROUTES } from '@/interfaces/routes';
 import CourtListPage from '@/views/court/CourtListPage.vue';
 import HomeTabs from '@/views/shared/HomeTabs.vue';
+import { accountRoutes, accountTab } from './account-routes';
 import { judgesTab, rateRoutes } from './judge-routes';
 import { learnRoutes, learnTab } from './learn-routes';
+import { uscisRoutes, uscisTab } from './uscis-routes';
 
 // Only the court list is in the start-up script. Screens below a tab cover the tab bar, so any screen can link to any other.
 export const routes: RouteRecordRaw[] = [
@@ -14,11 +16,15 @@ export const routes: RouteRecordRaw[] = [
     children: [
       { path: '', redirect: { name: ROUTES.court } },
       { path: 'court', name: ROUTES.court, component: CourtListPage },
+      uscisTab,
       judgesTab,
+      accountTab,
       learnTab,
     ],
   },
+  ...uscisRoutes,
   ...rateRoutes,
+  ...accountRoutes,
   ...learnRoutes,
   {
     path: '/plus',

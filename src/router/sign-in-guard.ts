@@ -2,6 +2,8 @@ import { watch } from 'vue';
 import type { NavigationGuard, Router } from 'vue-router';
 import { ROUTES } from '@/interfaces/routes';
 import { isFirstScreenShown } from '@/services/app/navigation-state';
+import { showToast } from '@/services/app/toast';
+import { t } from '@/services/language/language';
 
 declare module 'vue-router' {
   interface RouteMeta {
@@ -24,11 +26,11 @@ export const signInGuard: NavigationGuard = async (to) => {
 /** A lost session opens Sign-in over a screen that uses the account, and never over a hearing. */
 export function followLostSession(router: Router): void {
   watch(isFirstScreenShown, async () => {
-    const { sessionState } = await sessionService();
+    const { isDeletionUnfinished, sessionState } = await sessionService();
     watch(sessionState, (state, before) => {
-      if (state === 'lost' && before === 'signedIn' && router.currentRoute.value.meta.account) {
-        void router.push({ name: ROUTES.signIn });
-      }
+      if (state !== 'lost' || before !== 'signedIn' || isDeletionUnfinished.value) return;
+      if (router.currentRoute.value.meta.account) void router.push({ name: ROUTES.signIn });
+      else showToast(t('account.lost.toast'));
     });
   });
 }

@@ -1,4 +1,5 @@
 import type { ApiErrorBody, ErrorCode } from '@/interfaces/api/errors';
+import { reportFault } from '@/services/app/faults';
 
 export type FailureKind =
   /** No reply came: no network, or none in time. The server may still have done what was asked. */
@@ -29,4 +30,9 @@ export class ApiFailure extends Error {
 /** Whether a call failed in this way: a kind, or the server's own code. */
 export function failedWith(error: unknown, reason: FailureKind | ErrorCode): boolean {
   return error instanceof ApiFailure && (error.kind === reason || error.body?.code === reason);
+}
+
+/** For work that nobody waits for and that is tried again later: a failed call is expected, anything else is a fault. */
+export function reportUnexpected(error: unknown): void {
+  if (!(error instanceof ApiFailure)) reportFault(error);
 }

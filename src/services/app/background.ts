@@ -4,6 +4,9 @@ import { reportFault } from './faults';
 const STARTERS: (() => Promise<unknown>)[] = [
   () => import('@/services/billing/subscription').then((billing) => billing.followSubscription()),
   () => import('@/services/articles/library').then((library) => library.keepLibraryFresh()),
+  () => import('@/services/uscis/alerts').then((uscis) => uscis.startAlerts()),
+  () => import('@/services/account/upkeep').then((account) => account.startAccountUpkeep()),
+  () => import('@/services/crash-reports/crash-reports').then((reports) => reports.startCrashReports()),
 ];
 
 export async function startBackground(): Promise<void> {

@@ -11,6 +11,7 @@ const SIGNED_OUT: SavedSession = { state: 'signedOut' };
 const saved = shallowRef<SavedSession>();
 const inTurn = oneAtATime();
 let isSettled = false;
+let hasStorage = false;
 
 export const sessionState = computed<SessionState>(() => saved.value?.state ?? 'loading');
 const active = computed(() => (saved.value?.state === 'signedIn' ? saved.value : null));
@@ -19,6 +20,7 @@ export const userId = computed(() => profile.value?.userId ?? null);
 export const refreshToken = computed(() => active.value?.refreshToken ?? null);
 /** The address whose session the server ended, so that signing in again needs no typing. */
 export const lostEmail = computed(() => (saved.value?.state === 'lost' ? saved.value.email : null));
+export const isDeletionUnfinished = computed(() => saved.value?.state === 'lost' && !!saved.value.deletionAsked);
 
 /** Reads the saved session, once. While the database will not open, the app acts signed out and reads again next time. */
 export function loadSession(): Promise<void> {
@@ -26,7 +28,7 @@ export function loadSession(): Promise<void> {
     if (isSettled) return;
     try {
       saved.value = (await readStored<SavedSession>(NAME)) ?? SIGNED_OUT;
-      isSettled = true;
+      isSettled = hasStorage = true;
     } catch (error) {
       reportFault(error);
       saved.value = SIGNED_OUT;
@@ -40,9 +42,9 @@ function show(session: SavedSession): void {
 }
 
 // On a full phone the change still holds until the app closes.
-function keep(session: SavedSession): Promise<void> {
+async function keep(session: SavedSession): Promise<void> {
   show(session);
-  return writeStored(NAME, session).catch(reportFault);
+  await writeStored(NAME, session).then(() => (hasStorage = true), reportFault);
 }
 
 export function beginSession(refreshToken: string, profile: Profile): Promise<void> {
@@ -51,7 +53,15 @@ export function beginSession(refreshToken: string, profile: Profile): Promise<vo
 
 export function keepProfile(profile: Profile): Promise<void> {
   return inTurn(async () => {
-    if (active.value?.profile.userId === profile.userId) await keep({ ...active.value, profile });
+    // A fresh profile also shows that no deletion went through.
+    if (active.value?.profile.userId === profile.userId) await keep({ ...active.value, profile, deletionAsked: false });
+  });
+}
+
+/** Noted before the server is asked, in case its reply is lost or the app is closed. */
+export function noteDeletionAsked(): Promise<void> {
+  return inTurn(async () => {
+    if (active.value) await keep({ ...active.value, deletionAsked: true });
   });
 }
 
@@ -59,7 +69,8 @@ export function keepProfile(profile: Profile): Promise<void> {
 export function loseSession(refused: string): Promise<void> {
   return inTurn(async () => {
     if (active.value?.refreshToken !== refused) return;
-    await keep({ state: 'lost', email: active.value.profile.email });
+    const { profile, deletionAsked } = active.value;
+    await keep({ state: 'lost', email: profile.email, deletionAsked });
     await removeStored(...ACCOUNT_VALUES).catch(reportFault);
   });
 }
@@ -67,7 +78,7 @@ export function loseSession(refused: string): Promise<void> {
 /** Forgets the account and all that was cached for it. Rejects, still signed in, when storage refuses. */
 export function endSession(): Promise<void> {
   return inTurn(async () => {
-    await removeStored(NAME, ...ACCOUNT_VALUES);
+    if (hasStorage) await removeStored(NAME, ...ACCOUNT_VALUES);
     show(SIGNED_OUT);
   });
 }

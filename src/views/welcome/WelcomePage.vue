@@ -1,5 +1,4 @@
 <script setup lang="ts">
-import { useRouter } from 'vue-router';
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@/interfaces/language';
 import { ROUTES } from '@/interfaces/routes';
 import { calendarDay, dayIn } from '@/pipes/dates';
@@ -13,13 +12,12 @@ import { useNavigation } from '@/views/shared/use-page';
 // Asked in both languages at once, since the reader's is not known yet.
 const PROMPTS: Record<Language, string> = { es: 'Elija su idioma', en: 'Choose your language' };
 
-const router = useRouter();
 const navigation = useNavigation();
 const today = dayIn(phoneZone.value, now.value);
 
 async function choose(language: Language) {
   await chooseLanguage(language);
-  navigation.home({ name: router.hasRoute(ROUTES.signIn) ? ROUTES.signIn : ROUTES.court });
+  navigation.home({ name: ROUTES.signIn });
 }
 </script>
 

@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import { expect, type Page } from '@playwright/test';
+import type { Backend } from '../harness';
+
+export const newEmail = () => `rosa.${randomUUID().slice(0, 13)}@example.org`;
+
+export async function mailTo(backend: Backend, email: string): Promise<{ subject: string; text: string }[]> {
+  return (await backend.control('GET', '/control/mail')).filter(({ to }) => to === email);
+}
+
+export const lastCode = async (backend: Backend, email: string) =>
+  /\d{6}/.exec((await mailTo(backend, email)).at(-1)!.text)![0];
+
+export const openTab = (page: Page, name: string | RegExp) => page.getByRole('tab', { name }).click();
+
+export const emailField = (page: Page) => page.getByRole('textbox', { name: /^(E-mail|Correo electrónico)$/ });
+export const codeField = (page: Page) => page.getByRole('textbox', { name: /^(Code|Código)$/ });
+
+/** On the Sign-in screen, in either language. Gives the address. */
+export async function completeSignIn(page: Page, backend: Backend, email = newEmail()) {
+  await emailField(page).fill(email);
+  await emailField(page).press('Enter');
+  await codeField(page).waitFor();
+  await codeField(page).fill(await lastCode(backend, email));
+  await codeField(page).press('Enter');
+  await expect(codeField(page)).toBeHidden();
+  return email;
+}
+
+/** From any tab of the running app, and ends on the Account tab. Gives the address. */
+export async function signIn(page: Page, backend: Backend, email = newEmail()) {
+  await openTab(page, /^(Account|Cuenta)$/);
+  await page.getByRole('link', { name: /^(Sign in|Iniciar sesión)$/ }).click();
+  return completeSignIn(page, backend, email);
+}
+
+/** The same account on another device, which talks to the API directly. */
+export async function otherDevice(backend: Backend, email: string) {
+  async function call(method: string, path: string, body?: unknown, token?: string) {
+    const headers = {
+      ...(body !== undefined && { 'content-type': 'application/json' }),
+      ...(token && { authorization: `Bearer ${token}` }),
+    };
+    const response = await fetch(backend.url + path, { method, headers, body: JSON.stringify(body) });
+    const text = await response.text();
+    if (!response.ok) throw new Error(`${method} ${path} gave ${response.status}: ${text}`);
+    return text ? JSON.parse(text) : undefined;
+  }
+  await call('POST', '/auth/code', { email });
+  const { accessToken, userId } = await call('POST', '/auth/verify', { email, code: await lastCode(backend, email) });
+  return {
+    userId: userId as string,
+    call: (method: string, path: string, body?: unknown) => call(method, path, body, accessToken),
+  };
+}

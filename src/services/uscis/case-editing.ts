@@ -1,0 +1,47 @@
+import { uscisCaseDetailSchema, type NewUscisCase, type UscisCaseChange } from '@/interfaces/api/uscis';
+import { failedWith } from '@/services/api/api-failure';
+import { callWithAccount } from '@/services/api/client';
+import { dropCase, findUscisCase, keepCase } from './cases';
+
+const reply = uscisCaseDetailSchema;
+const pathOf = (id: string) => `/uscis-cases/${encodeURIComponent(id)}`;
+
+/** For a receipt that is followed already, the server gives the saved case. */
+export async function addUscisCase(body: NewUscisCase): Promise<{ id: string; isNew: boolean }> {
+  const saved = await callWithAccount({ method: 'POST', path: '/uscis-cases', body, reply });
+  const isNew = !findUscisCase(saved.id) && saved.label === body.label;
+  await keepCase(saved);
+  return { id: saved.id, isNew };
+}
+
+export async function changeUscisCase(id: string, body: UscisCaseChange): Promise<void> {
+  await keepCase(await callWithAccount({ method: 'PATCH', path: pathOf(id), body, reply }));
+}
+
+// Another phone may have deleted it, or an earlier reply was lost.
+function dropIfGone(id: string, error: unknown): Promise<void> {
+  if (!failedWith(error, 'not_found')) throw error;
+  return dropCase(id);
+}
+
+export function deleteUscisCase(id: string): Promise<void> {
+  return callWithAccount({ method: 'DELETE', path: pathOf(id) }).then(
+    () => dropCase(id),
+    (error: unknown) => dropIfGone(id, error),
+  );
+}
+
+/** Fetches a case with its timeline, and tells the server that the person has seen its newest change. */
+export async function readUscisCase(id: string): Promise<void> {
+  try {
+    const detail = await callWithAccount({ path: pathOf(id), reply });
+    await keepCase(detail);
+    if (detail.unseenEventId) await changeUscisCase(id, { seenEventId: detail.unseenEventId });
+  } catch (error) {
+    await dropIfGone(id, error);
+  }
+}
+
+export async function markAnnounced(id: string, announcedEventId: string): Promise<void> {
+  await callWithAccount({ method: 'PATCH', path: pathOf(id), body: { announcedEventId }, reply });
+}

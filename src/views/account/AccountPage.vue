@@ -1,0 +1,48 @@
+<script setup lang="ts">
+import signOutIcon from '@icons/log-out-outline.svg';
+import deleteIcon from '@icons/trash-outline.svg';
+import { LANGUAGE_NAMES, LANGUAGES } from '@/interfaces/language';
+import { ROUTES } from '@/interfaces/routes';
+import { offerToSignOut } from '@/services/account/sign-out';
+import { loadFeatures } from '@/services/api/features';
+import { chooseLanguage, language, t } from '@/services/language/language';
+import { profile } from '@/services/session/session';
+import AppPage from '@/views/shared/AppPage.vue';
+import ChoiceField from '@/views/shared/ChoiceField.vue';
+import LegalLinks from '@/views/shared/LegalLinks.vue';
+import LinkRow from '@/views/shared/LinkRow.vue';
+import { onShown } from '@/views/shared/use-page';
+import AlertSettings from './AlertSettings.vue';
+import SignInInvitation from './SignInInvitation.vue';
+import SubscriptionRow from './SubscriptionRow.vue';
+
+const languages = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value], lang: value }));
+
+onShown(() => profile.value && loadFeatures());
+</script>
+
+<template>
+  <AppPage :title="t('common.tabs.account')">
+    <p v-if="profile" class="stack tight">
+      <span class="soft">{{ t('account.signedInAs') }}</span>
+      <strong>{{ profile.email }}</strong>
+    </p>
+    <section class="sheet">
+      <ChoiceField
+        :model-value="language"
+        :label="t('account.language')"
+        :options="languages"
+        @update:model-value="chooseLanguage"
+      />
+    </section>
+    <AlertSettings v-if="profile" />
+    <SignInInvitation v-else />
+    <SubscriptionRow />
+    <div v-if="profile" class="sheet rows">
+      <LinkRow :icon="signOutIcon" @click="offerToSignOut">{{ t('account.signOut.action') }}</LinkRow>
+      <LinkRow :icon="deleteIcon" :to="{ name: ROUTES.deleteAccount }">{{ t('account.deletion.title') }}</LinkRow>
+    </div>
+    <p class="soft">{{ t('common.notGovernment') }}</p>
+    <LegalLinks />
+  </AppPage>
+</template>

@@ -1,0 +1,78 @@
+<script setup lang="ts">
+import { ref } from 'vue';
+import { vAutofocus } from '@/directives/autofocus';
+import { vFocusFirstError } from '@/directives/reveal';
+import { CODE_MINUTES, codeField } from '@/interfaces/api/auth';
+import { askForCode, signIn } from '@/services/account/sign-in';
+import { explainSignInFailure } from '@/services/account/sign-in-failure';
+import { failedWith } from '@/services/api/api-failure';
+import { showToast } from '@/services/app/toast';
+import { t } from '@/services/language/language';
+import AppButton from '@/views/shared/AppButton.vue';
+import FailureNotice from '@/views/shared/FailureNotice.vue';
+import TextField from '@/views/shared/TextField.vue';
+import { useAttempt } from '@/views/shared/use-attempt';
+
+const { email } = defineProps<{ email: string }>();
+const emit = defineEmits<{ signedIn: []; changeEmail: [] }>();
+
+const typed = ref('');
+const error = ref('');
+const { isBusy, failure, attempt } = useAttempt(explainSignInFailure);
+
+async function verify() {
+  const code = codeField.safeParse(typed.value).data;
+  error.value = code ? '' : t('account.signIn.notCode');
+  if (!code) return;
+  try {
+    await signIn(email, code);
+    emit('signedIn');
+  } catch (problem) {
+    if (!failedWith(problem, 'wrong_code')) throw problem;
+    error.value = t('account.signIn.wrongCode');
+  }
+}
+
+async function resend() {
+  await askForCode(email);
+  typed.value = error.value = '';
+  showToast(t('account.signIn.resent'));
+}
+</script>
+
+<template>
+  <form v-autofocus v-focus-first-error class="stack loose" novalidate @submit.prevent="attempt(verify)">
+    <p>
+      {{ t('account.signIn.sentTo') }} <strong>{{ email }}</strong>
+    </p>
+    <slot />
+    <div class="sheet stack">
+      <TextField
+        v-model="typed"
+        class="code"
+        :label="t('account.signIn.code')"
+        :hint="t('account.signIn.codeHint', { minutes: CODE_MINUTES })"
+        :error="error"
+        inputmode="numeric"
+        autocomplete="one-time-code"
+        enterkeyhint="done"
+        maxlength="30"
+      />
+      <FailureNotice v-if="failure">{{ failure }}</FailureNotice>
+      <div class="stack tight">
+        <AppButton type="submit" :busy="isBusy">{{ t('account.signIn.title') }}</AppButton>
+        <AppButton kind="plain" @click="attempt(resend)">{{ t('account.signIn.resend') }}</AppButton>
+        <AppButton kind="plain" @click="emit('changeEmail')">{{ t('account.signIn.otherEmail') }}</AppButton>
+      </div>
+    </div>
+  </form>
+</template>
+
+<style scoped>
+:deep(.code) {
+  font-size: 1.5rem;
+  font-weight: 600;
+  letter-spacing: 0.2em;
+  text-align: center;
+}
+</style>

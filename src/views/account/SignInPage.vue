@@ -1,0 +1,49 @@
+<script setup lang="ts">
+import { useIonRouter } from '@ionic/vue';
+import { defineAsyncComponent, ref } from 'vue';
+import { ROUTES } from '@/interfaces/routes';
+import { t } from '@/services/language/language';
+import { lostEmail } from '@/services/session/session';
+import AppButton from '@/views/shared/AppButton.vue';
+import AppPage from '@/views/shared/AppPage.vue';
+import LegalLinks from '@/views/shared/LegalLinks.vue';
+import NoticeBox from '@/views/shared/NoticeBox.vue';
+import { useNavigation } from '@/views/shared/use-page';
+import SignInCodeForm from './SignInCodeForm.vue';
+import SignInEmailForm from './SignInEmailForm.vue';
+
+const { next } = defineProps<{
+  /** Where to go on to. Without it, the person goes back to the screen that they came from. */
+  next?: string;
+}>();
+
+const DemoCodeHint = import.meta.env.MODE === 'demo' && defineAsyncComponent(() => import('./DemoCodeHint.vue'));
+const HOME = { name: ROUTES.court };
+
+const navigation = useNavigation();
+const hasScreenBehind = useIonRouter().canGoBack();
+const wasLost = lostEmail.value !== null;
+const email = ref(lostEmail.value ?? '');
+const awaitsCode = ref(false);
+
+const leave = () => (hasScreenBehind ? navigation.back(HOME) : navigation.home(HOME));
+const goOn = () => (next ? navigation.replace(next) : leave());
+</script>
+
+<template>
+  <AppPage :title="t('account.signIn.title')" :back="hasScreenBehind ? HOME : undefined">
+    <SignInCodeForm v-if="awaitsCode" :email="email" @signed-in="goOn" @change-email="awaitsCode = false">
+      <component :is="DemoCodeHint" v-if="DemoCodeHint" />
+    </SignInCodeForm>
+    <template v-else>
+      <NoticeBox v-if="wasLost" :title="t('account.lost.title')">{{ t('account.lost.text') }}</NoticeBox>
+      <p v-else>{{ t('account.signIn.why') }}</p>
+      <SignInEmailForm v-model="email" @done="awaitsCode = true" />
+    </template>
+    <div class="stack tight">
+      <AppButton kind="soft" @click="leave">{{ t('account.signIn.without') }}</AppButton>
+      <p class="soft">{{ t('account.signIn.withoutHint') }}</p>
+    </div>
+    <LegalLinks />
+  </AppPage>
+</template>

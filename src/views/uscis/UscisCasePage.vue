@@ -1,0 +1,95 @@
+<script setup lang="ts">
+import editIcon from '@icons/create-outline.svg';
+import deleteIcon from '@icons/trash-outline.svg';
+import { ROUTES } from '@/interfaces/routes';
+import { isOnline } from '@/services/app/network';
+import { ask } from '@/services/app/questions';
+import { t } from '@/services/language/language';
+import { userId } from '@/services/session/session';
+import { dismissBanner } from '@/services/uscis/banner';
+import { deleteUscisCase } from '@/services/uscis/case-editing';
+import SignInInvitation from '@/views/account/SignInInvitation.vue';
+import AppButton from '@/views/shared/AppButton.vue';
+import AppPage from '@/views/shared/AppPage.vue';
+import FailureNotice from '@/views/shared/FailureNotice.vue';
+import IconButton from '@/views/shared/IconButton.vue';
+import LoadingState from '@/views/shared/LoadingState.vue';
+import { useAttempt } from '@/views/shared/use-attempt';
+import { onShown, useIsInFront, useNavigation } from '@/views/shared/use-page';
+import CaseAlerts from './CaseAlerts.vue';
+import LastCheck from './LastCheck.vue';
+import MissingCase from './MissingCase.vue';
+import OfficialUscis from './OfficialUscis.vue';
+import PausedNotice from './PausedNotice.vue';
+import ReceiptNumber from './ReceiptNumber.vue';
+import ServerNotices from './ServerNotices.vue';
+import StatusMessage from './StatusMessage.vue';
+import StatusSummary from './StatusSummary.vue';
+import StatusTimeline from './StatusTimeline.vue';
+import { useUscisCase } from './use-uscis-case';
+import WhatToDo from './WhatToDo.vue';
+
+const { id } = defineProps<{ id: string }>();
+
+const LIST = { name: ROUTES.uscis };
+const navigation = useNavigation();
+const inFront = useIsInFront();
+const { uscisCase, failure, isMissing, read } = useUscisCase(id);
+const { isBusy: isDeleting, failure: deletionFailure, attempt } = useAttempt();
+
+onShown(() => dismissBanner(id));
+
+async function remove(label: string) {
+  const isSure = await ask({
+    title: t('uscis.remove.title', { label }),
+    lines: [t('uscis.remove.text')],
+    choices: [{ value: 'delete', label: t('common.delete'), kind: 'danger' }],
+  });
+  if (isSure) await attempt(() => deleteUscisCase(id).then(() => navigation.back(LIST)));
+}
+</script>
+
+<template>
+  <AppPage :title="uscisCase?.label ?? t('uscis.title')" :back="LIST" :refresh="read">
+    <template #actions>
+      <IconButton
+        v-if="uscisCase"
+        :icon="editIcon"
+        :label="t('common.edit')"
+        :to="{ name: ROUTES.editUscisCase, params: { id } }"
+      />
+    </template>
+    <SignInInvitation v-if="!userId" />
+    <ServerNotices v-else :failure="failure" :has-saved-copy="!!uscisCase" :retry="read" />
+
+    <template v-if="uscisCase">
+      <section class="sheet stack">
+        <p class="row spread soft">
+          <ReceiptNumber :receipt="uscisCase.receiptNumber" />
+          <span v-if="uscisCase.formType">{{ t('uscis.formType', { form: uscisCase.formType }) }}</span>
+        </p>
+        <StatusSummary :uscis-case="uscisCase" />
+        <WhatToDo :action="uscisCase.action" />
+        <LastCheck v-if="uscisCase.lastCheckedAt" :at="uscisCase.lastCheckedAt" />
+        <PausedNotice v-if="uscisCase.pausedSince" :since="uscisCase.pausedSince" />
+      </section>
+      <StatusMessage v-if="uscisCase.statusBody" :english="uscisCase.statusBody" :spanish="uscisCase.statusBodyEs" />
+      <section v-if="uscisCase.statusTitle" class="sheet stack">
+        <h2>{{ t('uscis.history.title') }}</h2>
+        <StatusTimeline v-if="uscisCase.timeline" :steps="uscisCase.timeline" />
+        <p v-else-if="failure" class="soft">{{ t('uscis.history.offline') }}</p>
+        <LoadingState v-else />
+      </section>
+      <CaseAlerts :uscis-case="uscisCase" />
+      <OfficialUscis v-if="!uscisCase.pausedSince" class="sheet" />
+      <FailureNotice v-if="deletionFailure">{{ deletionFailure }}</FailureNotice>
+      <AppButton kind="plain" :icon="deleteIcon" :busy="isDeleting" @click="remove(uscisCase.label)">
+        {{ t('uscis.remove.action') }}
+      </AppButton>
+    </template>
+    <template v-else-if="userId && inFront && !isDeleting">
+      <MissingCase v-if="isMissing" />
+      <LoadingState v-else-if="isOnline && !failure" />
+    </template>
+  </AppPage>
+</template>

@@ -1,0 +1,134 @@
+<script setup lang="ts">
+import { computed, defineAsyncComponent, reactive, ref, watch } from 'vue';
+import { useRoute } from 'vue-router';
+import { groupReceipt } from '@/directives/receipt-groups';
+import { vFocusFirstError } from '@/directives/reveal';
+import type { NewUscisCase } from '@/interfaces/api/uscis';
+import { ROUTES } from '@/interfaces/routes';
+import { failedWith } from '@/services/api/api-failure';
+import { ask } from '@/services/app/questions';
+import { showToast } from '@/services/app/toast';
+import { t } from '@/services/language/language';
+import { offerPush } from '@/services/push/push';
+import { userId } from '@/services/session/session';
+import { addUscisCase, changeUscisCase } from '@/services/uscis/case-editing';
+import { explainSaveFailure, readUscisForm, type UscisFormErrors } from '@/services/uscis/case-form';
+import { findUscisCase, isListKnown, listFailure } from '@/services/uscis/cases';
+import SignInInvitation from '@/views/account/SignInInvitation.vue';
+import AppButton from '@/views/shared/AppButton.vue';
+import AppPage from '@/views/shared/AppPage.vue';
+import FailureNotice from '@/views/shared/FailureNotice.vue';
+import LoadingState from '@/views/shared/LoadingState.vue';
+import OfflineNotice from '@/views/shared/OfflineNotice.vue';
+import TextField from '@/views/shared/TextField.vue';
+import { useAttempt } from '@/views/shared/use-attempt';
+import { useNavigation } from '@/views/shared/use-page';
+import MissingCase from './MissingCase.vue';
+
+/** With an id it edits that case, and without one it adds a case. */
+const { id } = defineProps<{ id?: string }>();
+
+const DemoReceipts = import.meta.env.MODE === 'demo' && defineAsyncComponent(() => import('./DemoReceipts.vue'));
+
+const ownPath = useRoute().fullPath;
+const navigation = useNavigation();
+const { isBusy, failure, attempt } = useAttempt(explainSaveFailure);
+
+const saved = computed(() => findUscisCase(id));
+const before = computed(() => ({
+  label: saved.value?.label ?? '',
+  receiptNumber: groupReceipt(saved.value?.receiptNumber ?? ''),
+}));
+const typed = reactive({ ...before.value });
+const errors = ref<UscisFormErrors>({});
+const isUnsaved = computed(
+  () => typed.label !== before.value.label || typed.receiptNumber !== before.value.receiptNumber,
+);
+const casePage = (caseId: string) => ({ name: ROUTES.uscisCase, params: { id: caseId } });
+
+// The case may load after the screen opens.
+if (id && !saved.value) watch(saved, () => Object.assign(typed, before.value), { once: true });
+
+async function add(fields: NewUscisCase) {
+  try {
+    const added = await addUscisCase(fields);
+    if (!added.isNew) showToast(t('uscis.form.alreadySaved'));
+    navigation.replace(casePage(added.id));
+    offerPush();
+  } catch (error) {
+    if (!failedWith(error, 'limit_reached')) throw error;
+    navigation.push({ name: ROUTES.paywall, query: { next: ownPath } });
+  }
+}
+
+const mayEraseHistory = () =>
+  ask({
+    title: t('uscis.form.newHistory.title'),
+    lines: [t('uscis.form.newHistory.text')],
+    choices: [{ value: 'change', label: t('uscis.form.newHistory.yes') }],
+  });
+
+async function change(caseId: string, fields: NewUscisCase) {
+  const erasesHistory = saved.value?.statusTitle && saved.value.receiptNumber !== fields.receiptNumber;
+  if (erasesHistory && !(await mayEraseHistory())) return;
+  await changeUscisCase(caseId, fields);
+  navigation.back(casePage(caseId));
+}
+
+async function save() {
+  const form = await readUscisForm(typed);
+  errors.value = 'errors' in form ? form.errors : {};
+  if ('fields' in form) await (id ? change(id, form.fields) : add(form.fields));
+}
+
+function fill(label: string, receipt: string) {
+  Object.assign(typed, { label, receiptNumber: groupReceipt(receipt) });
+  errors.value = {};
+}
+</script>
+
+<template>
+  <AppPage
+    :title="t(id ? 'uscis.form.editTitle' : 'uscis.add')"
+    :back="id ? casePage(id) : { name: ROUTES.uscis }"
+    :unsaved="isUnsaved"
+  >
+    <SignInInvitation v-if="!userId" />
+    <template v-else-if="id && !saved">
+      <MissingCase v-if="isListKnown" />
+      <FailureNotice v-else-if="listFailure">{{ listFailure }}</FailureNotice>
+      <LoadingState v-else />
+    </template>
+    <template v-else>
+      <OfflineNotice>{{ t('api.offline') }}</OfflineNotice>
+      <component :is="DemoReceipts" v-if="DemoReceipts && !id" @choose="fill" />
+      <form v-focus-first-error class="sheet stack loose" novalidate @submit.prevent="attempt(save)">
+        <TextField
+          v-model="typed.label"
+          :label="t('uscis.form.label')"
+          :hint="t('uscis.form.labelHint')"
+          :error="errors.label"
+          autocomplete="off"
+          autocapitalize="words"
+          maxlength="200"
+        />
+        <TextField
+          v-model="typed.receiptNumber"
+          :label="t('uscis.receipt')"
+          :hint="t('uscis.form.receiptHint')"
+          :error="errors.receiptNumber"
+          :grouping="groupReceipt"
+          autocomplete="off"
+          autocapitalize="characters"
+          autocorrect="off"
+          spellcheck="false"
+          enterkeyhint="done"
+          maxlength="60"
+        />
+        <FailureNotice v-if="failure">{{ failure }}</FailureNotice>
+        <AppButton type="submit" :busy="isBusy">{{ t('common.save') }}</AppButton>
+      </form>
+      <p class="soft">{{ t('uscis.form.privacy') }}</p>
+    </template>
+  </AppPage>
+</template>
