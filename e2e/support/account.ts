@@ -53,3 +53,10 @@ export async function otherDevice(backend: Backend, email: string) {
     call: (method: string, path: string, body?: unknown) => call(method, path, body, accessToken),
   };
 }
+
+/** While one screen slides over another, both have the button. */
+export async function goBack(page: Page) {
+  const back = page.getByRole('button', { name: /^(Back|Atrás|Volver)$/ });
+  await expect(back).toHaveCount(1);
+  await back.click();
+}

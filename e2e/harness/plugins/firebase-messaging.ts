@@ -5,6 +5,7 @@ export interface Push {
   token: string;
   notification: { title: string; body: string };
   data: Record<string, string>;
+  android: { notification: { channel_id: string } };
 }
 
 /** A phone has one permission for notifications, so this shares the one of the local reminders. */

@@ -1,0 +1,213 @@
+import { REFUSALS, statusReply } from '../stand-ins/uscis/replies';
+import { API_URL, expect, expectAccessible, test } from './harness';
+import { completeSignIn, goBack, openTab, otherDevice, signIn } from './support/account';
+import {
+  APPROVED,
+  card,
+  changeStatus,
+  EVIDENCE,
+  fillCaseForm,
+  launchWithCases,
+  newReceipt,
+  openCaseForm,
+  RECEIVED,
+  returnToApp,
+  setStatus,
+  title,
+} from './support/uscis';
+
+test('Acceptance check 7: Receipt number validation', async ({ phone, page, backend }) => {
+  await setStatus(backend, 'IOE0912345678', RECEIVED);
+  await phone.launch();
+  const account = await otherDevice(backend, await signIn(page, backend));
+  await openCaseForm(page);
+
+  await fillCaseForm(page, 'Ana', 'abc123');
+  await expect(page.getByRole('alert')).toContainText('A receipt number has 3 letters and 10 digits');
+  expect(await account.call('GET', '/uscis-cases')).toEqual([]);
+  await expectAccessible(page);
+
+  await fillCaseForm(page, 'Ana', 'IOE 0912345678');
+  await expect(title(page, 'Ana')).toBeVisible();
+  await goBack(page);
+  await expect(card(page, 'Ana')).toContainText('IOE0912345678');
+  expect(await account.call('GET', '/uscis-cases')).toMatchObject([{ receiptNumber: 'IOE0912345678' }]);
+  await expectAccessible(page);
+});
+
+test('a receipt is grouped as it is typed, and adding it twice leads to the saved case', async ({
+  phone,
+  page,
+  backend,
+}) => {
+  const { receipt, account } = await launchWithCases(phone, backend, 'Ana');
+  await openCaseForm(page);
+  const field = page.getByRole('textbox', { name: 'Receipt number' });
+  await field.pressSequentially('abc*123456789');
+  await expect(field).toHaveValue('ABC *12 345 6789');
+
+  await fillCaseForm(page, 'Ana again', receipt.toLowerCase().replace(/(...)(...)(...)/, '$1-$2-$3-'));
+  await expect(title(page, 'Ana')).toBeVisible();
+  await expect(page.getByText('You already follow this receipt number')).toBeVisible();
+  expect(await account.call('GET', '/uscis-cases')).toHaveLength(1);
+});
+
+test("a request for evidence says what to do, with its history, in USCIS's own Spanish too", async ({
+  phone,
+  page,
+  backend,
+}) => {
+  const { receipt } = await launchWithCases(phone, backend, 'Ana');
+  await setStatus(backend, receipt, EVIDENCE, [RECEIVED, ['biometrics', '2026-04-10']]);
+  await backend.control('POST', '/control/check-now');
+  await card(page, 'Ana').click();
+
+  await expect(page.getByRole('listitem')).toHaveText([/October 6, 2026/, /April 10, 2026/, /March 2, 2026/]);
+  await expect(page.getByText('answer before the deadline').filter({ visible: true })).toBeVisible();
+  await expect(page.getByRole('link', { name: 'What USCIS statuses mean' })).toHaveAttribute('href', /uscis-statuses/);
+  await expectAccessible(page);
+
+  phone.preferences.values.set('language', '"es"');
+  await phone.relaunch({ path: new URL(page.url()).hash.slice(1) });
+  await expect(page.getByText('Se Envió Una Solicitud De Evidencia Adicional').first()).toBeVisible();
+  await expect(page.getByText('El 06 de octubre de 2026, enviamos')).toBeVisible();
+});
+
+test("USCIS's markup stays text and web links", async ({ phone, page, backend }) => {
+  const { receipt } = await launchWithCases(phone, backend, '<b>Ana</b>');
+  const reply = statusReply(receipt, APPROVED);
+  reply.body.case_status.current_case_status_desc_en +=
+    '<img src=x onerror="alert(1)"><a href="javascript:alert(1)">Tap here</a>';
+  await backend.control('PUT', `/control/uscis/${receipt}`, reply);
+  await backend.control('POST', '/control/check-now');
+  await card(page, '<b>Ana</b>').click();
+
+  await expect(page.getByText('Tap here')).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Tap here' })).toHaveCount(0);
+  await expect(page.locator('img')).toHaveCount(0);
+  await expect(page.getByRole('link', { name: 'www.uscis.gov/addresschange' })).toHaveAttribute('target', '_blank');
+});
+
+test('a case that USCIS does not show is kept, and its number is never called wrong', async ({
+  phone,
+  page,
+  backend,
+}) => {
+  const receipt = newReceipt();
+  await backend.control('PUT', `/control/uscis/${receipt}`, REFUSALS.notFound);
+  await launchWithCases(phone, backend);
+  await openCaseForm(page);
+  await fillCaseForm(page, 'Luz', receipt);
+  await expect(page.getByRole('link', { name: '1-800-375-5283' })).toHaveAttribute('href', 'tel:+1-800-375-5283');
+  await goBack(page);
+  await expect(card(page, 'Luz')).toContainText('protected ones such as VAWA');
+  await expect(card(page, 'Luz')).not.toContainText(/wrong|invalid/i);
+});
+
+test('editing the receipt asks first and starts a new history; deleting asks too', async ({ phone, page, backend }) => {
+  const { account } = await launchWithCases(phone, backend, 'Ana');
+  const other = newReceipt();
+  await setStatus(backend, other, APPROVED);
+  await card(page, 'Ana').click();
+  await page.getByRole('link', { name: 'Edit' }).click();
+  await fillCaseForm(page, 'Ana María', other);
+  await page.getByRole('button', { name: 'Change it' }).click();
+  await expect(title(page, 'Ana María')).toBeVisible();
+  await expect(page.getByRole('listitem')).toHaveText([/Case Was Approved/]);
+
+  await page.getByRole('button', { name: 'Delete this case' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(page.getByText('Add your first receipt number')).toBeVisible();
+  expect(await account.call('GET', '/uscis-cases')).toEqual([]);
+});
+
+test('the list and an opened case work offline, and say how old they are', async ({ phone, page, backend }) => {
+  await phone.setClock(Date.now());
+  await launchWithCases(phone, backend, 'Ana');
+  await card(page, 'Ana').click();
+  await expect(page.getByRole('listitem')).toHaveCount(1);
+  await expect.poll(() => JSON.stringify(phone.database.select('SELECT * FROM stored_values'))).toContain('timeline');
+
+  await phone.kill();
+  await phone.network.setAirplaneMode(true);
+  await phone.setClock(Date.now() + 3.5 * 86_400_000);
+  await phone.launch({ path: '/home/uscis' });
+  await expect(page.getByText('You are offline')).toBeVisible();
+  await expect(card(page, 'Ana')).toContainText('Last checked with USCIS 3 days ago. It may have changed since.');
+  await card(page, 'Ana').click();
+  await expect(page.getByRole('listitem')).toHaveText([/March 2, 2026/]);
+});
+
+test('a failed save keeps what was typed, and a lost reply saves the case once', async ({ phone, page, backend }) => {
+  const { account } = await launchWithCases(phone, backend);
+  const receipt = newReceipt();
+  await setStatus(backend, receipt, RECEIVED);
+  await openCaseForm(page);
+  await page.route(`${API_URL}/uscis-cases`, async (route) => {
+    if (route.request().method() === 'POST') await account.call('POST', '/uscis-cases', route.request().postDataJSON());
+    await route.abort();
+  });
+  await fillCaseForm(page, 'Ana', receipt);
+  await expect(page.getByRole('alert')).toContainText('could not reach our server');
+
+  await page.unroute(`${API_URL}/uscis-cases`);
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(title(page, 'Ana')).toBeVisible();
+  expect(await account.call('GET', '/uscis-cases')).toHaveLength(1);
+});
+
+test('a refusal at the free limit opens the paywall, and keeps what was typed', async ({ phone, page, backend }) => {
+  const { account } = await launchWithCases(phone, backend, 'Ana', 'Beto');
+  await openCaseForm(page);
+  await page.getByRole('textbox', { name: 'Name' }).waitFor();
+  await account.call('POST', '/uscis-cases', { label: 'From the other phone', receiptNumber: newReceipt() });
+  await fillCaseForm(page, 'Dora', newReceipt());
+  await expect(page).toHaveURL(/#\/plus/);
+  await expect(page.getByRole('textbox', { name: 'Name' })).toBeHidden();
+  await goBack(page);
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Dora');
+});
+
+test("a paused case says since when, and gives USCIS's own ways to check", async ({ phone, page, backend }) => {
+  const { account } = await launchWithCases(phone, backend, 'Ana', 'Beto', 'Carla');
+  const setPlusUntil = (instant) =>
+    backend.services.db.execute(`update profiles set plus_until = '${instant}' where user_id = '${account.userId}'`);
+  await setPlusUntil('2099-01-01T00:00:00Z');
+  await account.call('POST', '/uscis-cases', { label: 'Dora', receiptNumber: newReceipt() });
+  await setPlusUntil('2026-12-01T17:00:00Z');
+  await returnToApp(phone);
+
+  await expect(card(page, 'Dora')).toContainText('Paused since December 1, 2026');
+  await expect(card(page, 'Dora').getByRole('link', { name: 'official site' })).toHaveAttribute(
+    'href',
+    'https://egov.uscis.gov/',
+  );
+  await expect(card(page, 'Dora').getByRole('link', { name: '1-800-375-5283' })).toBeVisible();
+  await expect(card(page, 'Carla')).not.toContainText('Paused');
+  await expectAccessible(page);
+});
+
+test('a server without keys is said to have no live status and no push yet', async ({ phone, page, backend }) => {
+  await page.route(`${API_URL}/features`, (route) => route.fulfill({ json: { liveStatus: false, push: false } }));
+  await launchWithCases(phone, backend, 'Ana');
+  await expect(page.getByText('Live status from USCIS is not available yet')).toBeVisible();
+  await expect(page.getByText('Notifications are not available yet').filter({ visible: true })).toBeVisible();
+});
+
+test('a screen that needs an account asks for sign-in, and then opens', async ({ phone, page, backend }) => {
+  await phone.launch({ path: '/uscis/add' });
+  await completeSignIn(page, backend);
+  await expect(title(page, 'Add a USCIS case')).toBeVisible();
+});
+
+test("another account's case is not shown, even by its address", async ({ phone, page, backend }) => {
+  const { account, receipt } = await launchWithCases(phone, backend, 'Ana');
+  const [{ id }] = await account.call('GET', '/uscis-cases');
+  await changeStatus(backend, receipt, APPROVED);
+  await openTab(page, 'Account');
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await signIn(page, backend);
+  await phone.relaunch({ path: `/uscis/${id}` });
+  await expect(page.getByText('This case is not in your account')).toBeVisible();
+});
