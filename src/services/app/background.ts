@@ -2,6 +2,9 @@ import { reportFault } from './faults';
 
 /** Each subject's work that can wait until the first screen shows. One failing does not stop the others. */
 const STARTERS: (() => Promise<unknown>)[] = [
+  async () => (await import('@/services/reminders/reminders')).startReminders(),
+  async () => (await import('@/services/court/automatic-checks')).startAutomaticChecks(),
+
   () => import('@/services/billing/subscription').then((billing) => billing.followSubscription()),
   () => import('@/services/articles/library').then((library) => library.keepLibraryFresh()),
   () => import('@/services/uscis/alerts').then((uscis) => uscis.startAlerts()),

@@ -33,7 +33,9 @@ describe('searching', () => {
       const parts = judge.name.split(/[ ,]+/);
       return fc.tuple(fc.constant(judge), fc.shuffledSubarray(parts, { minLength: 1 }));
     });
-    fc.assert(fc.property(words, ([judge, parts]) => searchable(JUDGES)(parts.join(' ').toUpperCase()).includes(judge)));
+    fc.assert(
+      fc.property(words, ([judge, parts]) => searchable(JUDGES)(parts.join(' ').toUpperCase()).includes(judge)),
+    );
   });
 });
 
@@ -49,10 +51,17 @@ describe("matching a hearing's judge", () => {
     ['Twin, Sam B', 'Twin, Sam B.'],
   ])('takes "%s" for "%s"', (name, listed) => expect(matchJudge(name, JUDGES)?.name).toBe(listed));
 
-  it.each(['Twin, Sam', 'Example, Pat R.', 'Example, P.', 'Example', 'Example, Patricia', 'Pat, Example', 'Cortes, Ana', 'Visiting Judge 1', ''])(
-    'links "%s" to nobody',
-    (name) => expect(matchJudge(name, JUDGES)).toBeUndefined(),
-  );
+  it.each([
+    'Twin, Sam',
+    'Example, Pat R.',
+    'Example, P.',
+    'Example',
+    'Example, Patricia',
+    'Pat, Example',
+    'Cortes, Ana',
+    'Visiting Judge 1',
+    '',
+  ])('links "%s" to nobody', (name) => expect(matchJudge(name, JUDGES)).toBeUndefined());
 
   it('links to nobody when one name has two codes', () => {
     expect(matchJudge('Example, Pat Q.', [...JUDGES, { name: 'Example, Pat Q' }])).toBeUndefined();

@@ -1,6 +1,9 @@
 import type billing from './messages/billing.en.json';
 import type demoBilling from './messages/demoBilling.en.json';
 import type common from './messages/common.en.json';
+import type court from './messages/court.en.json';
+import type courtCase from './messages/courtCase.en.json';
+import type reminders from './messages/reminders.en.json';
 import type demo from './messages/demo.en.json';
 import type api from './messages/api.en.json';
 import type judges from './messages/judges.en.json';
@@ -16,6 +19,9 @@ declare module '@/interfaces/language' {
     billing: typeof billing;
     demoBilling: typeof demoBilling;
     common: typeof common;
+    court: typeof court;
+    courtCase: typeof courtCase;
+    reminders: typeof reminders;
     demo: typeof demo;
     api: typeof api;
     judges: typeof judges;

@@ -69,20 +69,24 @@ export function write(set: Statement[]): Promise<void> {
   });
 }
 
+async function moveToNextFile(): Promise<void> {
+  await writePreference(FILE_NUMBER, (await currentFile()) + 1);
+  openName = undefined;
+}
+
 /** Leaves the present file untouched, and begins an empty one. */
 export function setDatabaseAside(): Promise<void> {
-  return inTurn(async () => {
-    await writePreference(FILE_NUMBER, (await currentFile()) + 1);
-    openName = undefined;
-  });
+  return inTurn(moveToNextFile);
 }
 
 /** Deletes the database and its key. Without the key, files that were set aside can never be read either. */
 export function eraseDatabase(): Promise<void> {
   return inTurn(async () => {
-    const database = await open();
+    // The plugin cannot delete a file that it cannot open.
+    await open()
+      .then((database) => CapacitorSQLite.deleteDatabase({ database }))
+      .catch(moveToNextFile);
     openName = undefined;
-    await CapacitorSQLite.deleteDatabase({ database });
     await closeConnections();
     await sqlitePlatform.forgetKey();
   });

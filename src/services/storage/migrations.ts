@@ -2,10 +2,7 @@
 export const MIGRATIONS: string[][] = [
   [
     'CREATE TABLE court_cases (id TEXT PRIMARY KEY NOT NULL, sealed TEXT NOT NULL)',
-    `CREATE TABLE hearing_changes (
-      id TEXT PRIMARY KEY NOT NULL, court_case_id TEXT NOT NULL, seen INTEGER NOT NULL, json TEXT NOT NULL
-    )`,
-    'CREATE INDEX hearing_changes_by_case ON hearing_changes (court_case_id)',
+    'CREATE TABLE hearing_changes (id TEXT PRIMARY KEY NOT NULL, sealed TEXT NOT NULL)',
     'CREATE TABLE stored_values (name TEXT PRIMARY KEY NOT NULL, sealed TEXT NOT NULL)',
     `CREATE TABLE article_cache (
       id TEXT PRIMARY KEY NOT NULL, revision TEXT NOT NULL, slug TEXT NOT NULL, language TEXT NOT NULL,

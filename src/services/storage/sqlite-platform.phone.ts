@@ -9,7 +9,12 @@ export const sqlitePlatform: SqlitePlatform = {
     if ((await CapacitorSQLite.isSecretStored()).result) return;
     // A locked iPhone hides the key. Making a new one would shut the saved cases away for good.
     if ((await CapacitorSQLite.isDatabase({ database })).result) throw new Error('The database has no key.');
-    await CapacitorSQLite.setEncryptionSecret({ passphrase: crypto.randomUUID() + crypto.randomUUID() });
+    await CapacitorSQLite.setEncryptionSecret({ passphrase: crypto.randomUUID() + crypto.randomUUID() }).catch(
+      async (error: unknown) => {
+        // Android stores the key, and then complains about any file that was set aside.
+        if (!(await CapacitorSQLite.isSecretStored()).result) throw error;
+      },
+    );
   },
   persist: () => Promise.resolve(),
   forgetKey: () => CapacitorSQLite.clearEncryptionSecret(),

@@ -1,0 +1,86 @@
+import { readANumber, type ANumberProblem } from './a-number';
+import type { CaseIdentity } from './court-case';
+import { judgeFreeText } from './free-text';
+import type { CourtZone, HearingMedium } from './hearing';
+import { withoutSeparators } from './typed-text';
+
+// The input rules of the two court forms.
+
+const MOST_CHARACTERS = { label: 60, judge: 100, address: 300 };
+const MOST_YEARS_AHEAD = 15;
+
+export type FormProblem =
+  | ANumberProblem
+  | 'noLabel'
+  | 'tooMuch'
+  | 'holdsANumber'
+  | 'noNationality'
+  | 'noDay'
+  | 'pastDay'
+  | 'farDay'
+  | 'badPhone';
+export type Problems<Form> = Partial<Record<keyof Form, FormProblem>>;
+
+export interface NoticeForm {
+  day: string;
+  time: string;
+  zone: CourtZone | '';
+  medium: HearingMedium;
+  address: string;
+  judge: string;
+  phone: string;
+}
+
+export const tidy = (typed: string) =>
+  typed
+    .trim()
+    .replace(/\s*\n\s*/g, ', ')
+    .replace(/,+/g, ',')
+    .replace(/\s+/g, ' ');
+
+export const phoneDigits = (typed: string) =>
+  /^1?(\d{10})$/.exec(withoutSeparators(typed).replace(/[()+]/g, ''))?.[1] ?? null;
+
+/** These texts go into the calendar, which syncs to other companies' servers. */
+function textProblem(typed: string, most: number, aNumbers: string[]): FormProblem | undefined {
+  if (tidy(typed).length > most) return 'tooMuch';
+  return ['saved', 'plain'].includes(judgeFreeText(typed, aNumbers)) ? 'holdsANumber' : undefined;
+}
+
+export const hasProblems = (problems: Partial<Record<string, FormProblem>>) => Object.values(problems).some(Boolean);
+
+export function readCaseForm(
+  form: CaseIdentity,
+  savedANumbers: string[],
+): { problems: Problems<CaseIdentity>; identity?: CaseIdentity } {
+  const reading = readANumber(form.aNumber);
+  const aNumber = 'aNumber' in reading ? reading.aNumber : '';
+  const label = tidy(form.label);
+  const problems: Problems<CaseIdentity> = {
+    label: label ? textProblem(label, MOST_CHARACTERS.label, [...savedANumbers, aNumber].filter(Boolean)) : 'noLabel',
+    aNumber: 'problem' in reading ? reading.problem : undefined,
+    nationality: form.nationality ? undefined : 'noNationality',
+  };
+  return hasProblems(problems)
+    ? { problems }
+    : { problems, identity: { label, aNumber, nationality: form.nationality } };
+}
+
+function dayProblem(day: string, today: string): FormProblem | undefined {
+  if (!day) return 'noDay';
+  if (parseInt(day) > parseInt(today) + MOST_YEARS_AHEAD) return 'farDay';
+  return day < today ? 'pastDay' : undefined;
+}
+
+/** `today` is the court's. */
+export function noticeProblems(form: NoticeForm, today: string, savedANumbers: string[]): Problems<NoticeForm> {
+  return {
+    day: dayProblem(form.day, today),
+    address: textProblem(form.address, MOST_CHARACTERS.address, savedANumbers),
+    judge: textProblem(form.judge, MOST_CHARACTERS.judge, savedANumbers),
+    phone: form.phone.trim() && !phoneDigits(form.phone) ? 'badPhone' : undefined,
+  };
+}
+
+/** An hour at which no court sits is most likely AM and PM mixed up. */
+export const isOddTime = (time: string) => time !== '' && (time < '07:00' || time >= '19:00');

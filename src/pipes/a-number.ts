@@ -1,0 +1,13 @@
+import { withoutSeparators } from '@/interfaces/typed-text';
+
+const inThrees = (characters: string) => characters.replace(/(.{3})(?=.)/g, '$1-');
+
+export const fullANumber = (aNumber: string) => `A ${inThrees(aNumber)}`;
+
+export const maskedANumber = (aNumber: string) => fullANumber(aNumber.slice(-4).padStart(aNumber.length, '•'));
+
+/** Groups the digits in threes while they are typed. Anything else is left for the form to explain. */
+export function groupedANumber(typed: string): string {
+  const [, digits] = /^(?:a[#:]*)?(\d+)$/i.exec(withoutSeparators(typed)) ?? [];
+  return digits ? inThrees(digits) : typed;
+}

@@ -1,0 +1,15 @@
+import { CapacitorCalendar } from '@ebarooni/capacitor-calendar';
+import type { PhoneCalendar } from '@/interfaces/calendar';
+import { DAY } from '@/pipes/dates';
+
+export const phoneCalendar: PhoneCalendar = {
+  keepsEvents: true,
+  // Replacing an event means reading the calendar, so write-only access is not enough.
+  requestAccess: async () => (await CapacitorCalendar.requestFullCalendarAccess()).result === 'granted',
+  create: async (entry) => (await CapacitorCalendar.createEvent(entry)).id,
+  async eventsAround(day) {
+    const start = Date.parse(day);
+    return (await CapacitorCalendar.listEventsInRange({ from: start - DAY, to: start + 2 * DAY })).result;
+  },
+  remove: (id) => CapacitorCalendar.deleteEvent({ id }),
+};

@@ -1,0 +1,52 @@
+import type { CourtCase, HearingChange } from '@/interfaces/court-case';
+import type { Hearing } from '@/interfaces/hearing';
+import { DAY, HOUR } from '@/pipes/dates';
+import { comingHearings, needsChoice, passedHearing, whenKey } from './coming-hearings';
+import { isPast } from './hearing-phase';
+
+const FRESH_FOR = 7 * DAY;
+
+/** What a calendar event says of a hearing. When this differs, the event is out of date. */
+export const eventStamp = ({ day, time, zone, address, medium, link, judge }: Hearing) =>
+  JSON.stringify([day, time, zone, address, medium, link, judge]);
+
+function isFresh({ record }: CourtCase, now: number): boolean {
+  const age = record ? now - Date.parse(record.confirmedAt) : Infinity;
+  // A confirmation from the future means that the clock was moved, and its age cannot be told.
+  return age > -HOUR && age < FRESH_FOR;
+}
+
+/** All that a card and the detail say about a case at one moment. */
+export function summarizeCase(courtCase: CourtCase, changes: HearingChange[], now: number) {
+  const coming = comingHearings(courtCase, now);
+  const passed = coming.length === 0 ? passedHearing(courtCase, now) : undefined;
+  const unseen = changes.filter(({ seen }) => !seen);
+  const events = courtCase.calendarEvents.filter((event) => !isPast(event, now));
+  const isInCalendar = events.length > 0 && events.map(({ stamp }) => stamp).join() === coming.map(eventStamp).join();
+  return {
+    courtCase,
+    coming,
+    passed,
+    muted: courtCase.hearings.find((hearing) => hearing.choice === 'muted' && !isPast(hearing, now)),
+    unseen,
+    needsChoice: needsChoice(courtCase, coming),
+    needsCheck: !isFresh(courtCase, now) || passed !== undefined,
+    isFresh: isFresh(courtCase, now),
+    /** Whether all that the card shows is the court's own word. */
+    isConfirmed: courtCase.record !== null && !passed && coming.every(({ source }) => source === 'listed'),
+    calendar: isInCalendar ? 'current' : events.length > 0 ? 'outdated' : 'none',
+  } as const;
+}
+export type CaseSummary = ReturnType<typeof summarizeCase>;
+
+/** The list's order: a hearing within two days, then what needs attention, then by date, and no hearing last. */
+export function byUrgency(summaries: CaseSummary[], now: number): CaseSummary[] {
+  const rank = ({ coming: [next], unseen, passed }: CaseSummary) => {
+    const group = next && Date.parse(next.day) - now < 2 * DAY ? 0 : unseen.length > 0 || passed ? 1 : 2;
+    return `${group}${next ? whenKey(next) : '9'}`;
+  };
+  return summaries
+    .map((summary) => ({ summary, key: rank(summary) }))
+    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
+    .map(({ summary }) => summary);
+}

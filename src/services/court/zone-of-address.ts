@@ -1,0 +1,46 @@
+import table from '@data/time-zones.json';
+import type { CourtZone } from '@/interfaces/hearing';
+import { foldText } from '@/interfaces/typed-text';
+
+interface State {
+  names: string[];
+  /** For a state with one zone. */
+  zone?: string;
+  /** For a state with two: its court cities, and each zone's ZIP codes, whole or by their first three digits. */
+  cities?: Record<string, string>;
+  zips?: Record<string, string>;
+}
+
+const STATES: Record<string, State> = table;
+// Longest first, so that "west virginia" is not read as "virginia".
+const NAMES = Object.values(STATES)
+  .flatMap((state) => state.names.map((name) => ({ name, state })))
+  .sort((a, b) => b.name.length - a.name.length);
+
+function findState(place: string, hasZip: boolean): { state: State; before: string } | undefined {
+  const [, before = '', comma, code = ''] = /^(.*?)(,?) ([a-z]{2})$/.exec(place) ?? [];
+  const coded = STATES[code.toUpperCase()];
+  // With neither a ZIP code nor a comma, "Main Ct" is a street. With no ZIP code, "LA" may be Los Angeles.
+  if (coded && (hasZip || (comma && code !== 'la'))) return { state: coded, before };
+  const named = NAMES.find(({ name }) => place.endsWith(`${hasZip ? '' : ','} ${name}`));
+  // "Washington" alone may be the capital.
+  if (!named || (named.name === 'washington' && !hasZip)) return undefined;
+  return { state: named.state, before: place.slice(0, -named.name.length).replace(/,? $/, '') };
+}
+
+/** The zone of a US address, from its state and ZIP code. Null when they do not settle it. */
+export function zoneOfAddress(address: string): CourtZone | null {
+  const text = foldText(address.replace(/[|\n]/g, ','))
+    .replaceAll('.', '')
+    .replace(/ ?,[ ,]*/g, ', ')
+    .replace(/[, ]*(\b(usa?|united states|ee ?uu|estados unidos))?[, ]*$/, '');
+  const [, place = '', zip] = /^(.*?)(?:[, ]*(\d{5})(?:[- ]?\d{4})?)?$/.exec(text) ?? [];
+  const found = findState(` ${place}`, zip !== undefined);
+  if (!found) return null;
+
+  const { zone, zips = {}, cities = {} } = found.state;
+  const isCapital = place.endsWith('washington') && zip?.startsWith('20');
+  const byZip = Object.keys(zips).find((key) => zips[key]?.split(' ').some((start) => zip?.startsWith(start)));
+  const byCity = Object.entries(cities).find(([city]) => ` ${found.before}`.endsWith(` ${city}`))?.[1];
+  return ((isCapital ? 'America/New_York' : zone) ?? byZip ?? byCity ?? null) as CourtZone | null;
+}

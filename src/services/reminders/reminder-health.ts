@@ -1,0 +1,5 @@
+import { ref } from 'vue';
+import type { ReminderHealth } from '@/interfaces/reminder';
+
+/** Apart from the scheduler, so that the court list can show it without loading that. */
+export const reminderHealth = ref<ReminderHealth>('ready');
