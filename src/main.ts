@@ -8,6 +8,8 @@ import { catchStrayFaults, reportFault } from '@/services/app/faults';
 import { isFirstScreenShown } from '@/services/app/navigation-state';
 import { watchNetwork } from '@/services/app/network';
 import { showToast } from '@/services/app/toast';
+import { restorePlus } from '@/services/billing/plus';
+import { loadCases } from '@/services/court/cases';
 import { loadAllMessages, restoreLanguage, t } from '@/services/language/language';
 
 const afterPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
@@ -15,7 +17,7 @@ const afterPaint = () => new Promise((resolve) => requestAnimationFrame(() => se
 async function start() {
   catchStrayFaults();
   startClock();
-  await Promise.all([restoreLanguage(), watchNetwork()]);
+  await Promise.all([loadCases(), restoreLanguage(), restorePlus(), watchNetwork()]);
 
   const app = createApp(App)
     .use(IonicVue, {

@@ -7,6 +7,8 @@ import { judgesTab, rateRoutes } from './judge-routes';
 import { learnRoutes, learnTab } from './learn-routes';
 import { uscisRoutes, uscisTab } from './uscis-routes';
 
+const courtCaseForm = () => import('@/views/court/CourtCaseFormPage.vue');
+
 // Only the court list is in the start-up script. Screens below a tab cover the tab bar, so any screen can link to any other.
 export const routes: RouteRecordRaw[] = [
   { path: '/welcome', name: ROUTES.welcome, component: () => import('@/views/welcome/WelcomePage.vue') },
@@ -31,6 +33,20 @@ export const routes: RouteRecordRaw[] = [
     name: ROUTES.paywall,
     component: () => import('@/views/account/PaywallPage.vue'),
     meta: { account: 'shown' },
+  },
+  { path: '/court/new', name: ROUTES.addCourtCase, component: courtCaseForm },
+  {
+    path: '/court/case/:id',
+    name: ROUTES.courtCase,
+    component: () => import('@/views/court/CourtCasePage.vue'),
+    props: true,
+  },
+  { path: '/court/case/:id/edit', name: ROUTES.editCourtCase, component: courtCaseForm, props: true },
+  {
+    path: '/court/case/:id/notice',
+    name: ROUTES.noticeHearing,
+    component: () => import('@/views/court/NoticeHearingPage.vue'),
+    props: true,
   },
   { path: '/:unknown(.*)', redirect: '/home/court' },
 ];

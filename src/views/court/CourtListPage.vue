@@ -1,9 +1,69 @@
 <script setup lang="ts">
+import addIcon from '@icons/add.svg';
+import calendarIcon from '@icons/calendar-clear-outline.svg';
+import refreshIcon from '@icons/refresh.svg';
+import { computed, defineAsyncComponent } from 'vue';
+import { ROUTES } from '@/interfaces/routes';
+import { now } from '@/services/app/clock';
+import { isFirstScreenShown } from '@/services/app/navigation-state';
+import { byUrgency, summarizeCase } from '@/services/court/case-summary';
+import { caseStorage, changesOf, courtCases, hasUnstoredNews } from '@/services/court/cases';
+import { requestCheck } from '@/services/court/request-check';
 import { t } from '@/services/language/language';
+import { reminderHealth } from '@/services/reminders/reminder-health';
+import AppButton from '@/views/shared/AppButton.vue';
 import AppPage from '@/views/shared/AppPage.vue';
+import EmptyState from '@/views/shared/EmptyState.vue';
+import IconButton from '@/views/shared/IconButton.vue';
+import LoadingState from '@/views/shared/LoadingState.vue';
+import NoticeBox from '@/views/shared/NoticeBox.vue';
 import OfflineNotice from '@/views/shared/OfflineNotice.vue';
+import { useGrowingList } from '@/views/shared/use-growing-list';
+import HearingCard from './HearingCard.vue';
+import OfficialSources from './OfficialSources.vue';
+
+const ReminderNotice = defineAsyncComponent(() => import('./ReminderNotice.vue'));
+const StorageFailure = defineAsyncComponent(() => import('./StorageFailure.vue'));
+
+const ADD = { name: ROUTES.addCourtCase };
+const CARDS_ON_FIRST_SCREEN = 2;
+
+const summaries = computed(() =>
+  byUrgency(
+    courtCases.value.map((courtCase) => summarizeCase(courtCase, changesOf(courtCase.id), now.value)),
+    now.value,
+  ),
+);
+const cards = useGrowingList(summaries, CARDS_ON_FIRST_SCREEN);
+const hasCases = computed(() => caseStorage.value === 'ready' && courtCases.value.length > 0);
+const checkAll = () => requestCheck();
 </script>
 
 <template>
-  <AppPage :title="t('common.tabs.court')"><OfflineNotice /></AppPage>
+  <AppPage :title="t('court.title')" :refresh="checkAll">
+    <template v-if="hasCases" #actions>
+      <IconButton :icon="refreshIcon" :label="t('court.checkAll')" @click="checkAll" />
+      <IconButton :icon="addIcon" :label="t('court.add')" :to="ADD" />
+    </template>
+
+    <OfflineNotice />
+    <NoticeBox v-if="hasUnstoredNews" danger role="alert">{{ t('court.unstored') }}</NoticeBox>
+    <LoadingState v-if="caseStorage === 'loading'" />
+    <StorageFailure v-else-if="caseStorage === 'failed'" />
+    <template v-else-if="hasCases">
+      <!-- The next hearing comes first, and the warning right after it. -->
+      <template v-for="(summary, index) in cards" :key="summary.courtCase.id">
+        <HearingCard :summary="summary" />
+        <ReminderNotice v-if="index === 0 && reminderHealth !== 'ready'" />
+      </template>
+    </template>
+    <EmptyState v-else :icon="calendarIcon" :title="t('court.empty.title')" :text="t('court.empty.text')">
+      <AppButton :to="ADD" :icon="addIcon">{{ t('court.empty.button') }}</AppButton>
+    </EmptyState>
+
+    <template v-if="isFirstScreenShown">
+      <div class="sheet rows"><OfficialSources /></div>
+      <p class="soft">{{ t('common.notGovernment') }}</p>
+    </template>
+  </AppPage>
 </template>

@@ -1,0 +1,15 @@
+<script setup lang="ts">
+import callIcon from '@icons/call-outline.svg';
+import { callLink, phoneNumber } from '@/pipes/court-place';
+import { HOTLINE } from '@/services/court/official-sources';
+import { t } from '@/services/language/language';
+import AppButton from '@/views/shared/AppButton.vue';
+
+defineProps<{ phone?: string | null }>();
+</script>
+
+<template>
+  <AppButton kind="soft" :icon="callIcon" :href="callLink(phone ?? HOTLINE)">
+    {{ t(phone ? 'court.callCourt' : 'court.callHotline', { phone: phoneNumber(phone ?? HOTLINE) }) }}
+  </AppButton>
+</template>

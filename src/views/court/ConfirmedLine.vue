@@ -1,0 +1,29 @@
+<script setup lang="ts">
+import confirmedIcon from '@icons/checkmark-circle-outline.svg';
+import oldIcon from '@icons/time-outline.svg';
+import { computed } from 'vue';
+import { dateAndTime, timeAgo } from '@/pipes/dates';
+import { now, phoneZone } from '@/services/app/clock';
+import { isOnline } from '@/services/app/network';
+import type { CaseSummary } from '@/services/court/case-summary';
+import { locale, t } from '@/services/language/language';
+import FactLine from './FactLine.vue';
+
+const { summary } = defineProps<{ summary: CaseSummary; exact?: boolean }>();
+const confirmedAt = computed(() => summary.courtCase.record?.confirmedAt);
+</script>
+
+<template>
+  <FactLine class="soft" :icon="summary.isConfirmed && summary.isFresh ? confirmedIcon : oldIcon">
+    <template v-if="confirmedAt">
+      <p>
+        {{ t(summary.isConfirmed ? 'court.confirmed' : 'court.lastAnswer', { ago: timeAgo(confirmedAt, now, t) }) }}
+      </p>
+      <p v-if="exact || !isOnline">
+        {{ t('court.lastChecked', { when: dateAndTime(confirmedAt, locale, phoneZone) }) }}
+      </p>
+      <p v-if="!summary.isFresh" class="strong">{{ t('court.stale') }}</p>
+    </template>
+    <p v-else>{{ t('court.neverConfirmed') }}</p>
+  </FactLine>
+</template>

@@ -1,0 +1,96 @@
+<script setup lang="ts">
+import editIcon from '@icons/pencil-outline.svg';
+import { computed, ref, watch } from 'vue';
+import type { HearingChange } from '@/interfaces/court-case';
+import { ROUTES } from '@/interfaces/routes';
+import { now } from '@/services/app/clock';
+import { reportFault } from '@/services/app/faults';
+import { markChangesSeen } from '@/services/court/case-editing';
+import { summarizeCase } from '@/services/court/case-summary';
+import { changesOf, findCase, hasUnstoredNews } from '@/services/court/cases';
+import { isPaused } from '@/services/court/check-state';
+import { unmuteHearing } from '@/services/court/hearing-choices';
+import { requestCheck } from '@/services/court/request-check';
+import { t } from '@/services/language/language';
+import AppButton from '@/views/shared/AppButton.vue';
+import AppPage from '@/views/shared/AppPage.vue';
+import IconButton from '@/views/shared/IconButton.vue';
+import NoticeBox from '@/views/shared/NoticeBox.vue';
+import OfflineNotice from '@/views/shared/OfflineNotice.vue';
+import { useIsInFront } from '@/views/shared/use-page';
+import AsylumClock from './AsylumClock.vue';
+import CalendarAction from './CalendarAction.vue';
+import CaseLinks from './CaseLinks.vue';
+import CaseReminders from './CaseReminders.vue';
+import CaseStatus from './CaseStatus.vue';
+import ChangeHistory from './ChangeHistory.vue';
+import CheckButton from './CheckButton.vue';
+import HearingActions from './HearingActions.vue';
+import MaskedNumber from './MaskedNumber.vue';
+import MissingCase from './MissingCase.vue';
+import ReminderNotice from './ReminderNotice.vue';
+
+const { id } = defineProps<{ id: string }>();
+
+const summary = computed(() => {
+  const courtCase = findCase(id);
+  return courtCase && summarizeCase(courtCase, changesOf(id), now.value);
+});
+const record = computed(() => summary.value?.courtCase.record);
+const hearingType = computed(() => summary.value?.coming.find(({ type }) => type)?.type);
+
+// Opening this screen clears the badge, but what was new stays marked for as long as the person is here.
+const inFront = useIsInFront();
+const newIds = ref(new Set<string>());
+const newChanges = computed<HearingChange[]>(() => changesOf(id).filter((change) => newIds.value.has(change.id)));
+watch(
+  [inFront, () => changesOf(id)],
+  async ([isInFront, changes]) => {
+    const unseen = changes.filter(({ seen }) => !seen);
+    if (!isInFront || unseen.length === 0) return;
+    unseen.forEach((change) => newIds.value.add(change.id));
+    await markChangesSeen(id).catch(reportFault);
+  },
+  { immediate: true },
+);
+</script>
+
+<template>
+  <AppPage
+    :title="summary?.courtCase.label ?? t('court.title')"
+    :back="{ name: ROUTES.court }"
+    :refresh="() => requestCheck([id])"
+  >
+    <template v-if="summary" #actions>
+      <IconButton
+        :icon="editIcon"
+        :label="t('courtCase.form.editTitle')"
+        :to="{ name: ROUTES.editCourtCase, params: { id } }"
+      />
+    </template>
+
+    <template v-if="summary">
+      <OfflineNotice />
+      <NoticeBox v-if="hasUnstoredNews" danger role="alert">{{ t('court.unstored') }}</NoticeBox>
+      <section class="sheet stack">
+        <h2 v-if="hearingType">{{ t(`courtCase.type.${hearingType}`) }}</h2>
+        <MaskedNumber :a-number="summary.courtCase.aNumber" />
+        <CaseStatus :summary="summary" :new-changes="newChanges" exact>
+          <template #hearing="{ hearing }"><HearingActions :summary="summary" :hearing="hearing" /></template>
+        </CaseStatus>
+        <AppButton v-if="summary.muted" kind="soft" @click="unmuteHearing(id)">{{
+          t('courtCase.choice.unmute')
+        }}</AppButton>
+        <CalendarAction :summary="summary" />
+        <CheckButton v-if="!isPaused(id)" :id="id" :kind="summary.needsCheck ? 'primary' : 'soft'" />
+      </section>
+      <ReminderNotice />
+      <CaseLinks :summary="summary" />
+      <ChangeHistory :changes="changesOf(id)" />
+      <CaseReminders :court-case="summary.courtCase" />
+      <AsylumClock v-if="record?.asylumClock" :clock="record.asylumClock" :as-of="record.confirmedAt" />
+      <p class="soft">{{ t('common.notGovernment') }}</p>
+    </template>
+    <MissingCase v-else />
+  </AppPage>
+</template>
