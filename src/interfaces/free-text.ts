@@ -13,7 +13,8 @@ const RECEIPT = new RegExp(String.raw`${WORD_START}[a-z]{3}${GAP}[\d*]${GAP}${di
 
 /** A lone "a" before a space is a Spanish word ("llame a 5555 1234"), so it takes more than that to mark a number. */
 const MARKED = [
-  new RegExp(String.raw`${WORD_START}a(?:\s?[#:.-][\s#:.-]{0,3})?${digits('7,8')}`, 'iu'),
+  new RegExp(String.raw`${WORD_START}a(?:\s?#[\s#:.-]{0,3}|[:.-])?${digits('7,8')}(?!-\d)`, 'iu'),
+  new RegExp(String.raw`${WORD_START}a[\s:.-]{1,3}(?:0\d\d[\s.]\d{3}[\s.]\d{3}|\d{2,3}-\d{3}-\d{3})(?!\d)`, 'iu'),
   new RegExp(String.raw`${WORD_START}A\s{1,3}(?:\d{2,3}${GAP}\d{3}[\s.-]\d{3}|\d{9})(?!${GAP}\d)`, 'u'),
   new RegExp(
     String.raw`${WORD_START}(?:a[\s-]?(?:number|num|no)|alien(?: registration)?(?: number| no)?|n[uú]mero (?:a|de extranjero))(?: is| es)?[\s#:.-]{0,4}(?:\d{2,3}${GAP}\d{3}${GAP}\d{3})(?!${GAP}\d)`,
@@ -21,7 +22,7 @@ const MARKED = [
   ),
 ];
 
-const INTERNATIONAL_PHONE = /\+\s?[1-9](?:[\s().-]{0,2}\d){9,13}(?!\d)/g;
+const INTERNATIONAL_PHONE = /\+\s?(?!1\D*\d{9}(?!\d))[1-9](?:[\s().-]{0,2}\d){9,13}(?!\d)/g;
 const NINE_BARE_DIGITS = /(?<!\d)\d{9}(?!\d)/;
 
 const EVERYDAY_NUMBERS = [

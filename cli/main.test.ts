@@ -1,0 +1,67 @@
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { request } from 'node:http';
+import { createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, expect, it } from 'vitest';
+import { version } from '../package.json';
+import { buildCli, REQUIRED_SETTINGS } from '../server/testing/server-process';
+import { client } from '../server/testing/test-server';
+
+const cli = await buildCli();
+const DATA_DIR = mkdtempSync(join(tmpdir(), 'tracker-cli-'));
+afterAll(async () => {
+  await cli.close();
+  rmSync(DATA_DIR, { recursive: true });
+});
+
+const serveOnce = (settings) => cli.run(['serve'], { ...REQUIRED_SETTINGS, DATA_DIR, PORT: '0', ...settings }).ended;
+
+it('tells its version and its commands', async () => {
+  expect(await cli.run(['--version']).ended).toEqual({ code: 0, output: `${version}\n` });
+  expect((await cli.run(['--help']).ended).output).toMatch(/demo[^]*serve/);
+});
+
+it('names each setting that is missing or wrong, and no value', async () => {
+  const settings = { SECRET: 'hunter2', PORT: 'eighty', USCIS_CLIENT_ID: 'id', FCM_SERVICE_ACCOUNT: '{hunter2', SMTP_URL: ' ' };
+  const { code, output } = await cli.run(['serve'], settings).ended;
+  expect(code).toBe(1);
+  for (const name of ['SECRET', 'PORT', 'SMTP_URL', 'MAIL_FROM', 'USCIS_URL', 'USCIS_CLIENT_SECRET', 'FCM_SERVICE_ACCOUNT']) {
+    expect(output).toContain(`\n  ${name}: `);
+  }
+  expect(output).not.toMatch(/hunter2|\n\s+at /);
+});
+
+it('says plainly that a port is in use', async () => {
+  const other = createServer().listen(0, '127.0.0.1');
+  await once(other, 'listening');
+  const { port } = other.address();
+  const result = await serveOnce({ PORT: String(port) }).finally(() => other.close());
+  expect(result).toEqual({ code: 1, output: expect.stringMatching(`^Port ${port} is in use.*\n$`) });
+});
+
+it('keeps a second process out of the embedded database, until the first is killed', async () => {
+  const first = await cli.serve({ DATA_DIR });
+  expect(await serveOnce()).toEqual({ code: 1, output: expect.stringContaining(`in use by process ${first.child.pid}`) });
+
+  await first.kill();
+  const rivals = await Promise.allSettled([1, 2, 3].map(() => cli.serve({ DATA_DIR })));
+  const winners = rivals.filter(({ status }) => status === 'fulfilled');
+  expect(winners).toHaveLength(1);
+  expect((await client(winners[0].value.url).get('/health')).status).toBe(200);
+  await winners[0].value.kill('SIGTERM');
+});
+
+it('finishes a request in progress before it stops', async () => {
+  const server = await cli.serve({ DATA_DIR });
+  const headers = { 'content-type': 'application/json', expect: '100-continue' };
+  const slow = request(`${server.url}/auth/sign-out`, { method: 'POST', headers });
+  await once(slow, 'continue');
+
+  const ended = server.kill('SIGTERM');
+  await expect.poll(() => fetch(`${server.url}/health`).catch(() => 'closed'), { timeout: 20_000 }).toBe('closed');
+  slow.end('{"refreshToken": "none"}');
+  const [response] = await once(slow, 'response');
+  expect([response.statusCode, (await ended).code]).toEqual([204, 0]);
+});

@@ -1,0 +1,148 @@
+import fc from 'fast-check';
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
+import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
+import { buildCli } from './testing/server-process';
+import { createDatabase, POSTGRES_URL } from './testing/test-database';
+import { client, startTestServer, visitor } from './testing/test-server';
+import { APPROVED, EVIDENCE, newReceipt, uscisScenes } from './testing/uscis-scenes';
+
+const PATIENT = { timeout: 90_000, interval: 200 };
+
+describe.runIf(POSTGRES_URL)('servers that share PostgreSQL', async () => {
+  if (!POSTGRES_URL) return void it.todo('set TEST_DATABASE_URL');
+  const cli = await buildCli();
+  afterAll(cli.close);
+  // This one runs no job. It hosts the stand-ins, and sets the scene.
+  const host = await startTestServer();
+  const { standIns, services } = host;
+  const { phone, follow, setStatus } = uscisScenes(host);
+  const shared = { ...host.environment, PORT: '0' };
+
+  it('migrate an empty database once when they start together', async () => {
+    const database = await createDatabase(POSTGRES_URL);
+    const servers = await Promise.all([1, 2, 3].map(() => cli.serve({ DATABASE_URL: database.url })));
+    const health = await Promise.all(servers.map(({ url }) => client(url).get('/health')));
+    await Promise.all(servers.map((server) => server.kill()));
+    await database.drop();
+    expect(health.map(({ status }) => status)).toEqual([200, 200, 200]);
+  });
+
+  it('record each change once and push it, within the rate, while killed at random', { timeout: 240_000 }, async () => {
+    const cases = [];
+    for (let account = 0; account < 20; account++) {
+      const user = await phone();
+      // Each account also follows a receipt of the one before.
+      for (const receipt of [cases.at(-1)?.receiptNumber, undefined, undefined]) {
+        cases.push({ ...(await follow(user, receipt)), user });
+      }
+    }
+    const receipts = [...new Set(cases.map(({ receiptNumber }) => receiptNumber))];
+    const count = async (from) => (await services.query({ text: `select count(*)::int from ${from}` })).rows[0].count;
+    const callsBefore = (await standIns.get('/control/uscis-calls')).body.length;
+    await standIns.put('/control/uscis-conditions', { failOneIn: 10 });
+    await standIns.put('/control/fcm-conditions', { failOneIn: 10 });
+
+    const settings = { ...shared, USCIS_CALLS_PER_SECOND: '10', JOB_RETRY_SECONDS: '1', JOB_LEASE_SECONDS: '4' };
+    const servers = await Promise.all([1, 2, 3].map(() => cli.serve(settings)));
+    const victims = fc.sample(fc.nat(2), 8);
+
+    for (const [round, step] of [EVIDENCE, APPROVED].entries()) {
+      for (const receipt of receipts) await setStatus(receipt, step);
+      await services.query({ text: 'update uscis_receipts set due_at = now()' });
+      const changed = () => count(`uscis_cases where status_date = '${step[1]}'`);
+
+      // Kills go by progress and not by the clock, so each lands in the middle of the work on any machine.
+      const restarts = [];
+      for (const [turn, victim] of victims.slice(round * 4, round * 4 + 4).entries()) {
+        await expect.poll(changed, PATIENT).toBeGreaterThan(turn * 12);
+        await restarts[victim];
+        await servers[victim].kill('SIGKILL');
+        restarts[victim] = cli.serve(settings).then((server) => (servers[victim] = server));
+      }
+      await Promise.all(restarts);
+      await expect.poll(changed, PATIENT).toBe(cases.length);
+    }
+    await expect.poll(() => count('push_outbox'), PATIENT).toBe(0);
+    await Promise.all(servers.map((server) => server.kill()));
+    await standIns.put('/control/uscis-conditions', {});
+
+    for (const { read, user } of cases) {
+      const { events } = await read();
+      const pushed = (await user.pushes()).map(({ data }) => data.eventId);
+      expect(events.map(({ statusDate }) => statusDate)).toEqual(['2026-12-14', '2026-10-06', '2026-03-02']);
+      expect(events.map(({ id }) => pushed.includes(id))).toEqual([true, true, false]);
+    }
+    const times = (await standIns.get('/control/uscis-calls')).body.slice(callsBefore).map(({ at }) => at);
+    expect(times.length).toBeGreaterThan(receipts.length * 2);
+    const busiestSecond = Math.max(...times.map((from) => times.filter((at) => at >= from && at < from + 1000).length));
+    expect(busiestSecond).toBeLessThanOrEqual(10);
+  });
+
+  /** A relay in front of PostgreSQL, which other tests are using and which so cannot be restarted itself. */
+  async function startRelay(databaseUrl) {
+    const target = new URL(databaseUrl);
+    const sockets = new Set();
+    const relay = createServer((inbound) => {
+      const outbound = connect(Number(target.port || 5432), target.hostname);
+      for (const [from, to] of [
+        [inbound, outbound],
+        [outbound, inbound],
+      ]) {
+        sockets.add(from);
+        from.on('error', () => undefined).on('close', () => to.destroy()).pipe(to);
+      }
+    });
+    const open = (port) => once(relay.listen(port, '127.0.0.1'), 'listening');
+    await open(0);
+    const { port } = relay.address();
+    const cut = () => {
+      relay.close();
+      for (const socket of sockets) socket.destroy();
+    };
+    onTestFinished(cut);
+    return { url: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${port}` }).href, cut, mend: () => open(port) };
+  }
+
+  it('lose no acknowledged write when PostgreSQL goes away under load, and recover', async () => {
+    const relay = await startRelay(shared.DATABASE_URL);
+    const server = await cli.serve({ ...shared, DATABASE_URL: relay.url, DATABASE_CONNECTIONS: '3' });
+    const { signIn, api } = visitor(server.url, host.standInsUrl);
+    const health = async () => (await api.get('/health')).status;
+    const statuses = [];
+    let isLoading = true;
+
+    const load = Array.from({ length: 6 }, async () => {
+      const user = await signIn();
+      const { path } = await follow(user, newReceipt());
+      let acknowledged = 0;
+      return async () => {
+        for (let version = 1; isLoading; version++) {
+          const { status } = await user.patch(path, { label: String(version) });
+          statuses.push(status);
+          if (status === 200) acknowledged = version;
+          const stored = await user.get(path);
+          if (stored.status === 200) expect(Number(stored.body.label) || 0).toBeGreaterThanOrEqual(acknowledged);
+        }
+      };
+    });
+    const running = Promise.all((await Promise.all(load)).map((run) => run()));
+    const moreWrites = async () => {
+      const from = statuses.length;
+      await expect.poll(() => statuses.slice(from).filter((status) => status === 200).length, PATIENT).toBeGreaterThan(10);
+    };
+
+    for (let outage = 0; outage < 8; outage++) {
+      await moreWrites();
+      relay.cut();
+      await expect.poll(health, PATIENT).toBe(503);
+      await relay.mend();
+    }
+    await moreWrites();
+    isLoading = false;
+    await running;
+    expect(new Set(statuses)).toEqual(new Set([200, 503]));
+    // The pool can end only if every connection came back to it.
+    expect((await server.kill('SIGTERM')).code).toBe(0);
+  });
+});

@@ -1,0 +1,92 @@
+import { expect, it } from 'vitest';
+import { watchRoutes } from '../testing/every-route';
+import { everyRow, mentioning } from '../testing/every-row';
+import { client, startTestServer } from '../testing/test-server';
+import { APPROVED, newReceipt, uscisScenes } from '../testing/uscis-scenes';
+
+const routesOf = watchRoutes();
+const server = await startTestServer();
+const { api, app, db, url, signIn } = server;
+const { follow, phone, changeStatus, setPlus } = uscisScenes(server);
+
+const rosa = await phone();
+await setPlus(rosa, 30);
+const hers = await follow(rosa);
+await rosa.patch(hers.path, { label: 'Only Rosa knows' });
+await changeStatus(hers.receiptNumber, APPROVED);
+const { unseenEventId } = await hers.read();
+
+const SECRETS = [rosa.userId, rosa.token, hers.id, hers.receiptNumber, unseenEventId, 'Only Rosa knows'];
+const herRows = async () => mentioning(await everyRow(db), [...SECRETS, rosa.email]);
+
+/**
+ * Every route, with whom it is for, the status that another account gets, and a body to aim at Rosa's rows.
+ * `:id` becomes the id of her case, and her user id goes into every body and query.
+ */
+const ROUTES = {
+  'GET /health': ['anyone', 200],
+  'GET /features': ['anyone', 200],
+  'GET /openapi.json': ['anyone', 200],
+  'POST /auth/code': ['anyone', 200, { email: rosa.email }],
+  'POST /auth/verify': ['anyone', 400, { email: rosa.email, code: '12345x' }],
+  'POST /auth/refresh': ['anyone', 401, { refreshToken: rosa.userId }],
+  'POST /auth/sign-out': ['anyone', 204, { refreshToken: rosa.userId }],
+  'GET /delete-account': ['anyone', 200],
+  'POST /delete-account': ['anyone', 200, { email: rosa.email }],
+  'POST /delete-account/confirm': ['anyone', 400, { email: rosa.email, code: '' }],
+  'GET /profile': ['account', 200],
+  'PATCH /profile': ['account', 200, { uscisAlerts: false, email: rosa.email }],
+  'DELETE /profile': ['account', 204],
+  'PUT /device': ['account', 204, { token: 'another-phone' }],
+  'DELETE /device': ['account', 204],
+  'GET /uscis-cases': ['account', 200],
+  'POST /uscis-cases': ['account', 201, { id: hers.id, label: 'Mine', receiptNumber: newReceipt() }],
+  'GET /uscis-cases/:id': ['account', 404],
+  'PATCH /uscis-cases/:id': ['account', 404, { label: 'Mine', seenEventId: unseenEventId }],
+  'DELETE /uscis-cases/:id': ['account', 404],
+  'POST /subscription/refresh': ['account', 200],
+  'POST /webhooks/revenuecat': ['revenuecat', 401, { event: { type: 'EXPIRATION', app_user_id: rosa.userId } }],
+  'GET /privacy': ['anyone', 200],
+  'GET /terms': ['anyone', 200],
+};
+
+function call(caller, route, body) {
+  const [method, pattern] = route.split(' ');
+  const path = `${pattern.replace(/:\w+/g, hers.id)}?userId=${rosa.userId}`;
+  return caller[method.toLowerCase()](path, method === 'GET' ? undefined : { ...body, userId: rosa.userId });
+}
+
+it('covers every route that the server has', () => {
+  const served = routesOf(app).map(({ name }) => name);
+  expect(served.sort()).toEqual(Object.keys(ROUTES).sort());
+});
+
+it.each(Object.entries(ROUTES))("%s neither shows nor changes another's rows", async (route, [, status, body]) => {
+  const luis = await signIn();
+  const before = await herRows();
+  const reply = await call(luis, route, body);
+
+  expect(reply.status).toBe(status);
+  const unknownToHim = body?.email === rosa.email ? SECRETS : [...SECRETS, rosa.email];
+  expect(mentioning([JSON.stringify(reply.body)], unknownToHim)).toEqual([]);
+  expect(await herRows()).toEqual(before);
+});
+
+const guarded = Object.entries(ROUTES).filter(([, [audience]]) => audience === 'account');
+
+it.each(guarded)('%s refuses a missing, forged or revoked token', async (route, [, , body]) => {
+  const luis = await signIn();
+  await api.post('/auth/sign-out', { refreshToken: luis.refreshToken });
+  const [, claims] = rosa.accessToken.split('.');
+  const [header, , signature] = luis.accessToken.split('.');
+  const unsigned = `${Buffer.from('{"alg":"none"}').toString('base64url')}.${claims}.`;
+  const forgers = [`${header}.${claims}.${signature}`, unsigned, rosa.refreshToken].map((token) =>
+    client(url, { authorization: `Bearer ${token}` }),
+  );
+  for (const caller of [api, luis, ...forgers]) expect((await call(caller, route, body)).status).toBe(401);
+});
+
+it('lets no account give itself Plus', async () => {
+  const { body } = await (await signIn()).patch('/profile', { isPlus: true, plusUntil: '2099-01-01T00:00:00.000Z' });
+  expect(body).toMatchObject({ isPlus: false, plusUntil: null });
+});
