@@ -62,6 +62,8 @@ export default defineConfig(
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'vue/no-deprecated-slot-attribute': 'off',
       'vue/no-v-html': 'error',
+      // Ionic's own elements dispatch these names as they are.
+      'vue/v-on-event-hyphenation': ['error', 'always', { ignore: ['ionChange', 'ionRefresh'] }],
       'vue/require-default-prop': 'off',
       'vue/multi-word-component-names': ['error', { ignores: ['App'] }],
     },

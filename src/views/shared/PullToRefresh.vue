@@ -15,5 +15,5 @@ async function run(event: RefresherCustomEvent) {
 </script>
 
 <template>
-  <ion-refresher slot="fixed" aria-hidden="true" @ion-refresh="run"><ion-refresher-content /></ion-refresher>
+  <ion-refresher slot="fixed" aria-hidden="true" @ionRefresh="run"><ion-refresher-content /></ion-refresher>
 </template>

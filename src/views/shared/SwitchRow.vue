@@ -22,7 +22,7 @@ function change(event: ToggleCustomEvent) {
       enable-on-off-labels
       :checked.prop="modelValue"
       :disabled.prop="disabled"
-      @ion-change="change"
+      @ionChange="change"
     >
       <span class="strong"><slot /></span>
     </ion-toggle>
