@@ -9,5 +9,7 @@ export const router = createRouter({ history: createWebHashHistory(), routes });
 
 router.beforeEach(languageGuard);
 router.beforeEach(signInGuard);
+// Again, because a session can be lost while a screen's code is loading.
+router.beforeResolve(signInGuard);
 followLostSession(router);
 followTappedNotifications(router);

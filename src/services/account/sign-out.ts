@@ -1,5 +1,10 @@
 import { reportUnexpected } from '@/services/api/api-failure';
+import { ask } from '@/services/app/questions';
+import { showToast } from '@/services/app/toast';
 import { leaveBilling } from '@/services/billing/subscription';
+import { eraseCourtCases, offerToRemoveCalendarEvents } from '@/services/court/case-editing';
+import { courtCases } from '@/services/court/cases';
+import { t } from '@/services/language/language';
 import { forgetPushToken } from '@/services/push/push';
 import { endSession, refreshToken } from '@/services/session/session';
 import { queueRevocation, sendRevocations } from './revocations';
@@ -11,11 +16,31 @@ export async function forgetAccount(): Promise<void> {
   await leaveBilling();
 }
 
+function askAboutCourtCases() {
+  const title = t('account.signOut.title');
+  const text = t('account.signOut.text');
+  if (courtCases.value.length === 0) {
+    return ask({ title, lines: [text], choices: [{ value: 'keep', label: t('account.signOut.action') }] });
+  }
+  return ask({
+    title,
+    lines: [text, t('account.signOut.courtCases')],
+    choices: [
+      { value: 'keep', label: t('account.signOut.keep') },
+      { value: 'erase', label: t('account.signOut.erase'), kind: 'danger' },
+    ],
+  });
+}
+
 /** Works offline: the server is told as soon as it can be reached. */
-async function signOut(): Promise<void> {
+export async function offerToSignOut(): Promise<void> {
+  const answer = await askAboutCourtCases();
+  if (!answer) return;
+  const erased = answer === 'erase' ? courtCases.value : [];
+  if (erased.length > 0) await eraseCourtCases();
   if (refreshToken.value) await queueRevocation(refreshToken.value);
   await forgetAccount();
   sendRevocations().catch(reportUnexpected);
+  showToast(t('account.signOut.done'));
+  await offerToRemoveCalendarEvents(erased);
 }
-
-export const offerToSignOut = signOut;

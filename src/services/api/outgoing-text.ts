@@ -1,7 +1,7 @@
 import { judgeFreeText } from '@/interfaces/free-text';
 import { ask } from '@/services/app/questions';
+import { savedANumbers } from '@/services/court/cases';
 import { t } from '@/services/language/language';
-import { savedANumbers } from './saved-a-numbers';
 
 function textsIn(value: unknown): string[] {
   if (typeof value === 'string' || typeof value === 'number') return [String(value)];
@@ -9,8 +9,8 @@ function textsIn(value: unknown): string[] {
 }
 
 /** Whether any text or number in the value, however deep, holds one of this phone's A-Numbers. */
-export async function holdsSavedANumber(value: unknown): Promise<boolean> {
-  const saved = await savedANumbers();
+export function holdsSavedANumber(value: unknown): boolean {
+  const saved = savedANumbers();
   return saved.length > 0 && textsIn(value).some((text) => judgeFreeText(text, saved) === 'saved');
 }
 
@@ -23,7 +23,7 @@ export async function stopANumbers<Prose extends string, Formatted extends strin
   prose: Record<Prose, string>,
   formatted?: Record<Formatted, string>,
 ): Promise<Partial<Record<Prose | Formatted, string>> | null> {
-  const saved = await savedANumbers();
+  const saved = savedANumbers();
   const fieldsJudged = (fields: Record<string, string>, verdicts: string[]) =>
     Object.entries(fields).flatMap(([name, text]) => (verdicts.includes(judgeFreeText(text, saved)) ? [name] : []));
   const errors = (names: string[], text: string) =>

@@ -53,7 +53,7 @@ function refusal(status: number, text: string): ApiFailure {
 
 /** The only way that the app reaches its server. */
 export async function send<Reply>(call: ApiCall<Reply>, accessToken?: string): Promise<Reply> {
-  if (await holdsSavedANumber([decodeURIComponent(call.path), call.query, call.body])) {
+  if (holdsSavedANumber([decodeURIComponent(call.path), call.query, call.body])) {
     throw new ApiFailure('holdsANumber');
   }
   const { status, text } = await exchange(call, accessToken);

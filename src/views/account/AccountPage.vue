@@ -7,6 +7,7 @@ import { offerToSignOut } from '@/services/account/sign-out';
 import { loadFeatures } from '@/services/api/features';
 import { chooseLanguage, language, t } from '@/services/language/language';
 import { profile } from '@/services/session/session';
+import ReminderDefaults from '@/views/court/ReminderDefaults.vue';
 import AppPage from '@/views/shared/AppPage.vue';
 import ChoiceField from '@/views/shared/ChoiceField.vue';
 import LegalLinks from '@/views/shared/LegalLinks.vue';
@@ -37,6 +38,7 @@ onShown(() => profile.value && loadFeatures());
     </section>
     <AlertSettings v-if="profile" />
     <SignInInvitation v-else />
+    <ReminderDefaults />
     <SubscriptionRow />
     <div v-if="profile" class="sheet rows">
       <LinkRow :icon="signOutIcon" @click="offerToSignOut">{{ t('account.signOut.action') }}</LinkRow>

@@ -1,9 +1,72 @@
 <script setup lang="ts">
+import { computed, watch } from 'vue';
 import { ROUTES } from '@/interfaces/routes';
-import { t } from '@/services/language/language';
+import { hearingWhen } from '@/pipes/court-time';
+import { deleteAccount } from '@/services/account/deletion';
+import { now } from '@/services/app/clock';
+import { ask } from '@/services/app/questions';
+import { courtCases } from '@/services/court/cases';
+import { comingHearings } from '@/services/court/coming-hearings';
+import { locale, t } from '@/services/language/language';
+import { sessionState, userId } from '@/services/session/session';
+import AppButton from '@/views/shared/AppButton.vue';
 import AppPage from '@/views/shared/AppPage.vue';
+import FailureNotice from '@/views/shared/FailureNotice.vue';
+import NoticeBox from '@/views/shared/NoticeBox.vue';
+import { useAttempt } from '@/views/shared/use-attempt';
+import { useNavigation } from '@/views/shared/use-page';
+import SignInInvitation from './SignInInvitation.vue';
+import StoreBillingNotice from './StoreBillingNotice.vue';
+
+const BACK = { name: ROUTES.account };
+const navigation = useNavigation();
+const { isBusy, failure, attempt } = useAttempt();
+
+const hearings = computed(() =>
+  courtCases.value.flatMap((courtCase) =>
+    comingHearings(courtCase, now.value).map((hearing) => ({ label: courtCase.label, hearing })),
+  ),
+);
+
+watch(sessionState, (state) => {
+  failure.value = '';
+  if (state === 'signedOut') navigation.back(BACK);
+});
+
+async function confirm() {
+  const isSure = await ask({
+    title: t('account.deletion.confirm'),
+    lines: [t('account.deletion.noUndo')],
+    choices: [{ value: 'delete', label: t('account.deletion.yes'), kind: 'danger' }],
+  });
+  if (isSure) await attempt(deleteAccount);
+}
 </script>
 
 <template>
-  <AppPage :title="t('account.deletion.title')" :back="{ name: ROUTES.account }" />
+  <AppPage :title="t('account.deletion.title')" :back="BACK">
+    <section v-if="hearings.length > 0" class="sheet stack">
+      <h2>{{ t('account.deletion.hearings') }}</h2>
+      <NoticeBox danger>{{ t('account.deletion.stillAttend') }}</NoticeBox>
+      <ul class="plain-list stack">
+        <li v-for="({ label, hearing }, index) in hearings" :key="index">
+          <h3>{{ label }}</h3>
+          <p>{{ hearingWhen(hearing, locale, t) }}</p>
+          <p v-if="hearing.address" class="soft">{{ hearing.address }}</p>
+        </li>
+      </ul>
+    </section>
+    <section class="sheet stack">
+      <h2>{{ t('account.deletion.what') }}</h2>
+      <p>{{ t('account.deletion.server') }}</p>
+      <p>{{ t('account.deletion.phone') }}</p>
+      <p class="strong">{{ t('account.deletion.government') }}</p>
+    </section>
+    <template v-if="userId">
+      <StoreBillingNotice />
+      <FailureNotice v-if="failure">{{ failure }} {{ t('account.deletion.nothingErased') }}</FailureNotice>
+      <AppButton kind="danger" :busy="isBusy" @click="confirm">{{ t('account.deletion.action') }}</AppButton>
+    </template>
+    <SignInInvitation v-else-if="sessionState === 'lost'" />
+  </AppPage>
 </template>

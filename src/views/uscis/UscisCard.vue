@@ -15,7 +15,7 @@ defineProps<{ uscisCase: UscisCase }>();
 </script>
 
 <template>
-  <article class="card sheet stack" :aria-label="uscisCase.label">
+  <article class="sheet stack" :aria-label="uscisCase.label">
     <AppAction class="open stack" :to="{ name: ROUTES.uscisCase, params: { id: uscisCase.id } }">
       <div class="top">
         <div class="whose">
@@ -38,10 +38,6 @@ defineProps<{ uscisCase: UscisCase }>();
 </template>
 
 <style scoped>
-.card {
-  content-visibility: auto;
-  contain-intrinsic-size: auto 220px;
-}
 .open {
   color: inherit;
   text-decoration: none;

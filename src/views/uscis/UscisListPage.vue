@@ -13,6 +13,7 @@ import AppPage from '@/views/shared/AppPage.vue';
 import EmptyState from '@/views/shared/EmptyState.vue';
 import IconButton from '@/views/shared/IconButton.vue';
 import LoadingState from '@/views/shared/LoadingState.vue';
+import { useGrowingList } from '@/views/shared/use-growing-list';
 import { onShown } from '@/views/shared/use-page';
 import OfficialUscis from './OfficialUscis.vue';
 import PushNotice from './PushNotice.vue';
@@ -20,6 +21,9 @@ import ServerNotices from './ServerNotices.vue';
 import UscisCard from './UscisCard.vue';
 
 const ADD = { name: ROUTES.addUscisCase };
+const FIRST_CARDS = 3;
+
+const shownCases = useGrowingList(uscisCases, FIRST_CARDS);
 
 async function refresh() {
   if (userId.value) await Promise.all([refreshUscisCases(), loadFeatures()]);
@@ -37,7 +41,7 @@ onShown(refresh);
     <template v-else>
       <ServerNotices :failure="listFailure" :has-saved-copy="uscisCases.length > 0" :retry="refresh" />
       <template v-if="uscisCases.length > 0">
-        <UscisCard v-for="uscisCase in uscisCases" :key="uscisCase.id" :uscis-case="uscisCase" />
+        <UscisCard v-for="uscisCase in shownCases" :key="uscisCase.id" :uscis-case="uscisCase" />
         <PushNotice />
       </template>
       <EmptyState

@@ -1,3 +1,0 @@
-export function savedANumbers(): Promise<string[]> {
-  return Promise.resolve([]);
-}
