@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { SAMPLE_EDITOR } from '../../stand-ins/editors';
 import { announceRequestsJob } from '../services/consultations/announce-requests';
@@ -81,6 +81,33 @@ describe('asking for a consultation', () => {
     for (const person of [rosa, luis]) await person.post('/consultations', sampleConsultation());
     await rosa.delete('/profile');
     expect([(await rowsOf(rosa)).length, (await rowsOf(luis)).length]).toEqual([0, 1]);
+  });
+});
+
+describe('the privacy policy', () => {
+  /** How the policy names each column, in English and Spanish. A new column fails here until the policy has it. */
+  const TOLD = {
+    name: ['name', 'nombre'],
+    phone: ['phone', 'teléfono'],
+    email: ['e-mail', 'correo'],
+    language: ['language', 'idioma'],
+    caseType: ['type of case', 'tipo de caso'],
+    message: ['message', 'mensaje'],
+    consent: ['consent', 'permiso'],
+    consentedAt: ['when', 'cuándo'],
+    contactName: ['to whom', 'a quién'],
+  };
+  const BOOKKEEPING = ['id', 'number', 'userId', 'status', 'createdAt', 'announceAt'];
+
+  it.each([
+    ['en', 0, /consultation request, if you send one:.*/, /consultation requests leave our database/],
+    ['es', 1, /solicitud de consulta, si .*/, /solicitudes de consulta salen de nuestra base/],
+  ])('in %s names all that a request stores, and its deletion', async (language, index, item, deletion) => {
+    const { body: policy } = await api.get(`/privacy?lang=${language}`);
+    for (const column of Object.keys(getTableColumns(requests)).filter((name) => !BOOKKEEPING.includes(name))) {
+      expect(item.exec(policy)?.[0], column).toContain(TOLD[column][index]);
+    }
+    expect(policy).toMatch(deletion);
   });
 });
 

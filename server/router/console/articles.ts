@@ -51,7 +51,8 @@ export function articlePages(app: App, { articleEditing, settings }: Services): 
 
     const read = readArticleForm(form, now(), (await current()).saved);
     if ('errors' in read) return refuse(read.errors);
-    if (form.action === 'preview') return showEditor(reply, { ...(await current()), preview: read.content });
+    if (form.action === 'preview')
+      return showEditor(reply, { ...(await current()), preview: read.content, notice: NOT_SAVED.previewed });
 
     const seen = id ? { id, revision: form.replace || form.revision } : undefined;
     const outcome = await articleEditing.save(read.content, read.publication, seen);

@@ -25,6 +25,8 @@ export function readArticleForm(form: ArticleForm, now: DateTime, saved?: SavedA
   });
   const issues = read.error?.issues.toReversed() ?? [];
   const errors = Object.fromEntries(issues.map(({ path, message }) => [String(path[0]), message]));
+  // The link name will come from the title, once there is one.
+  if (errors.title && !form.slug) delete errors.slug;
 
   const later = DateTime.fromFormat(form.publishAt, WALL_CLOCK, { zone: now.zone });
   if (form.action === 'schedule' && !(later > now)) errors.publishAt = 'Choose a day and a time in the future.';

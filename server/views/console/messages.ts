@@ -41,6 +41,7 @@ export const SAVED = {
 };
 
 export const NOT_SAVED = {
+  previewed: 'This is only a preview. What you typed is not saved yet.',
   invalid: 'Nothing was saved. Correct the fields marked below.',
   changed:
     'Not saved: another editor changed this article while you were working. Compare your text with their version, and bring over what should stay.',

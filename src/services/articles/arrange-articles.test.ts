@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { bestMatchesFirst, groupByTopic, inReadersLanguage, listOfKind, searchWords } from './arrange-articles';
+import {
+  bestMatchesFirst,
+  groupByTopic,
+  inReadersLanguage,
+  listOfKind,
+  queryWords,
+  searchWords,
+} from './arrange-articles';
 
 const card = (slug, fields = {}) => ({
   slug,
@@ -65,6 +72,10 @@ describe('search', () => {
       card('title', { title: 'Dirección' }),
     ];
     expect(slugs(bestMatchesFirst(cards, 'DIRECCION'))).toEqual(['title', 'summary', 'mention']);
+  });
+
+  it('finds other forms of a long word, and leaves a short one whole', () => {
+    expect(queryWords('Apelaciones hearings mes TPS')).toEqual(['apela', 'hearing', 'mes', 'tps']);
   });
 
   it('compares words without accents, case or punctuation', () => {

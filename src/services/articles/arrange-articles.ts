@@ -1,6 +1,6 @@
 import type { ArticleCard, ArticleKind } from '@/interfaces/article';
 import type { Language } from '@/interfaces/language';
-import { foldText, matchesSearch } from '@/interfaces/typed-text';
+import { foldText } from '@/interfaces/typed-text';
 
 /** One card for each article: the one in the reader's language, or else the other. */
 export function inReadersLanguage<Card extends ArticleCard>(cards: Card[], language: Language): Card[] {
@@ -42,10 +42,14 @@ export function groupByTopic(cards: ArticleCard[]): { topic: string; cards: Arti
   return [...groups.values()];
 }
 
-/** Articles that are about the query come before those that only mention it. */
+/** Articles that are about the query come before those that only mention it, and guides before their equals. */
 export function bestMatchesFirst(cards: ArticleCard[], query: string): ArticleCard[] {
-  const closeness = ({ title, summary }: ArticleCard) =>
-    [title, `${title} ${summary}`].filter((text) => matchesSearch(foldText(text), query)).length;
+  const words = queryWords(query);
+  const holdsAll = (text: string) => words.every((word) => text.includes(word));
+  function closeness({ title, summary, kind }: ArticleCard) {
+    const places = [title, `${title} ${summary}`].map(foldText).filter(holdsAll).length;
+    return places * 2 + Number(kind === 'guide');
+  }
   return cards
     .map((card) => ({ card, closeness: closeness(card) }))
     .sort((one, other) => other.closeness - one.closeness || newestFirst(one.card, other.card))
@@ -55,4 +59,9 @@ export function bestMatchesFirst(cards: ArticleCard[], query: string): ArticleCa
 /** The different words of a text, as a search compares them. */
 export function searchWords(text: string): string[] {
   return [...new Set(foldText(text).match(/[\p{L}\p{N}]+/gu))];
+}
+
+/** Without their commonest endings, so that "apelaciones" finds "apelar", and "hearings" finds "hearing". */
+export function queryWords(query: string): string[] {
+  return searchWords(query).map((word) => word.replace(/(?<=\p{L}{4})(?:cion(?:es)?|es|s)$/u, ''));
 }

@@ -2,7 +2,7 @@ import type { Article } from '@/interfaces/api/articles';
 import type { ArticleCard } from '@/interfaces/article';
 import type { Language } from '@/interfaces/language';
 import { query, write } from '@/services/storage/database';
-import { searchWords } from './arrange-articles';
+import { queryWords, searchWords } from './arrange-articles';
 
 // Each article is kept three ways, so that a list or a search never has to carry the full texts across the bridge.
 
@@ -27,7 +27,7 @@ export async function cachedArticle(slug: string, language: Language): Promise<A
 
 /** The articles that hold every word in either language, since people type English terms from their notices. */
 export async function cachedSlugsMatching(search: string): Promise<Set<string>> {
-  const words = searchWords(search);
+  const words = queryWords(search);
   const conditions = ['1', ...words.map(() => 'instr(words, ?) > 0')].join(' AND ');
   const rows = await query<{ slug: string }>(`SELECT slug FROM article_cache WHERE ${conditions}`, words);
   return new Set(rows.map(({ slug }) => slug));

@@ -6,11 +6,13 @@ import { callWithoutAccount } from '@/services/api/client';
 import { reportFault } from '@/services/app/faults';
 import { onResume } from '@/services/app/lifecycle';
 import { isOnline } from '@/services/app/network';
+import { oneAtATime } from '@/services/app/one-at-a-time';
 import { cacheArticles, cachedRevisions, uncacheRevisions } from './article-cache';
 
 const state = ref<'running' | 'done' | 'failed'>('running');
 const version = ref(0);
-let running: Promise<void> | undefined;
+const inTurn = oneAtATime();
+let waiting: Promise<void> | undefined;
 
 /** How the last update of the phone's copy went. */
 export const updateState = readonly(state);
@@ -42,7 +44,9 @@ async function downloadChanges(): Promise<void> {
 }
 
 async function update(): Promise<void> {
-  state.value = 'running';
+  waiting = undefined;
+  state.value = isOnline.value ? 'running' : 'failed';
+  if (!isOnline.value) return;
   try {
     await downloadChanges();
     state.value = 'done';
@@ -57,9 +61,8 @@ async function update(): Promise<void> {
  * learns which article someone reads. It never rejects: see `updateState`.
  */
 export function updateLibrary(): Promise<void> {
-  if (!isOnline.value && !running) state.value = 'failed';
-  else running ??= update().finally(() => (running = undefined));
-  return running ?? Promise.resolve();
+  // An update in progress may have asked too early, so one more follows it, however many callers want that.
+  return (waiting ??= inTurn(update));
 }
 
 /** Keeps the guides on the phone before they are needed, which may be in a courthouse with no signal. */

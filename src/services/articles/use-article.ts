@@ -6,7 +6,8 @@ import { cacheVersion, updateState } from './library';
 
 /** One article, following the reader's language and every download. Reading it tells the server nothing. */
 export function useArticle(slug: () => string) {
-  const article = shallowRef<Article | null>(null);
+  /** Undefined until the cache has first been read. */
+  const article = shallowRef<Article | null>();
   const reading = ref<'running' | 'done' | 'failed'>('running');
 
   watch(
@@ -26,7 +27,7 @@ export function useArticle(slug: () => string) {
   /** Why there is no article to show. */
   const absence = computed(() => {
     const steps = [reading.value, updateState.value];
-    if (steps.includes('running')) return 'loading';
+    if (steps.includes('running')) return 'downloading';
     return steps.includes('failed') ? 'unreachable' : 'withdrawn';
   });
   return { article, absence };

@@ -13,24 +13,22 @@ import OfflineNotice from '@/views/shared/OfflineNotice.vue';
 import { useNavigation } from '@/views/shared/use-page';
 import ArticleText from './ArticleText.vue';
 
-defineProps<{ slug: string; absence: 'loading' | 'unreachable' | 'withdrawn' }>();
+defineProps<{ slug: string; absence: 'downloading' | 'unreachable' | 'withdrawn' }>();
 
 const navigation = useNavigation();
 </script>
 
 <template>
-  <LoadingState v-if="absence === 'loading'" />
-  <template v-else>
-    <!-- Whoever came from a missed hearing or a deadline must not meet a dead end. -->
-    <section v-if="isLinkedGuide(slug)" class="sheet stack">
-      <h2>{{ t('learn.gistTitle') }}</h2>
-      <ArticleText :source="t(`learn.gist.${slug}`)" />
-      <p class="soft">{{ t('learn.disclaimer') }}</p>
-    </section>
-    <EmptyState v-if="absence === 'withdrawn'" :icon="bookIcon" :title="t('learn.withdrawn')">
-      <AppButton @click="navigation.home({ name: ROUTES.learn })">{{ t('learn.seeOthers') }}</AppButton>
-    </EmptyState>
-    <FailureNotice v-else-if="isOnline" @retry="updateLibrary">{{ t('learn.downloadFailed') }}</FailureNotice>
-    <OfflineNotice v-else>{{ t('learn.offlineAndEmpty') }}</OfflineNotice>
-  </template>
+  <!-- Whoever came from a missed hearing or a deadline must not meet a dead end. -->
+  <section v-if="isLinkedGuide(slug)" class="sheet stack">
+    <h2>{{ t('learn.gistTitle') }}</h2>
+    <ArticleText :source="t(`learn.gist.${slug}`)" />
+    <p class="soft">{{ t('learn.disclaimer') }}</p>
+  </section>
+  <LoadingState v-if="absence === 'downloading'" />
+  <EmptyState v-else-if="absence === 'withdrawn'" :icon="bookIcon" :title="t('learn.withdrawn')">
+    <AppButton @click="navigation.home({ name: ROUTES.learn })">{{ t('learn.seeOthers') }}</AppButton>
+  </EmptyState>
+  <FailureNotice v-else-if="isOnline" @retry="updateLibrary">{{ t('learn.downloadFailed') }}</FailureNotice>
+  <OfflineNotice v-else>{{ t('learn.offlineAndEmpty') }}</OfflineNotice>
 </template>

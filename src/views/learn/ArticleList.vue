@@ -19,9 +19,11 @@ const groups = computed(() => {
 <template>
   <section v-for="group in groups" :key="group.topic" class="stack">
     <h2 v-if="group.topic">{{ group.topic }}</h2>
-    <ul class="sheet rows plain-list">
-      <li v-for="card in group.cards" :key="card.slug"><ArticleRow :card="card" /></li>
-    </ul>
+    <div class="sheet rows">
+      <ul class="rows plain-list">
+        <li v-for="card in group.cards" :key="card.slug"><ArticleRow :card="card" /></li>
+      </ul>
+    </div>
   </section>
   <AppButton v-if="cards.length > shown" kind="soft" @click="shown += AT_A_TIME">{{ t('learn.more') }}</AppButton>
 </template>

@@ -10,6 +10,7 @@ import { useArticle } from '@/services/articles/use-article';
 import { language, locale, t } from '@/services/language/language';
 import AppPage from '@/views/shared/AppPage.vue';
 import LinkRow from '@/views/shared/LinkRow.vue';
+import LoadingState from '@/views/shared/LoadingState.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
 import OfflineNotice from '@/views/shared/OfflineNotice.vue';
 import { onShown } from '@/views/shared/use-page';
@@ -56,6 +57,7 @@ onShown(updateLibrary);
         </LinkRow>
       </div>
     </template>
+    <LoadingState v-else-if="article === undefined" />
     <ArticleAbsence v-else :slug="slug" :absence="absence" />
   </AppPage>
 </template>

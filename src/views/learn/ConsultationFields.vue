@@ -1,8 +1,10 @@
 <script setup lang="ts">
+import downIcon from '@icons/chevron-down.svg';
 import { computed } from 'vue';
 import { CASE_TYPES, type ConsultationDraft } from '@/interfaces/consultation';
 import { LANGUAGES } from '@/interfaces/language';
 import { t } from '@/services/language/language';
+import AppIcon from '@/views/shared/AppIcon.vue';
 import ChoiceField from '@/views/shared/ChoiceField.vue';
 import FormField from '@/views/shared/FormField.vue';
 import TextField from '@/views/shared/TextField.vue';
@@ -43,9 +45,13 @@ const languages = computed(() => LANGUAGES.map((value) => ({ value, label: t(`co
   </div>
   <div class="sheet stack loose">
     <FormField v-slot="{ control }" :label="t('consultation.caseType')">
-      <select v-model="draft.caseType" class="control" v-bind="control">
-        <option v-for="type in CASE_TYPES" :key="type" :value="type">{{ t(`consultation.caseTypes.${type}`) }}</option>
-      </select>
+      <div class="select">
+        <select v-model="draft.caseType" class="control" v-bind="control">
+          <option v-for="type in CASE_TYPES" :key="type" :value="type">
+            {{ t(`consultation.caseTypes.${type}`) }}
+          </option></select
+        ><AppIcon class="soft arrow" :icon="downIcon" />
+      </div>
     </FormField>
     <TextField
       v-model="draft.message"
@@ -56,3 +62,20 @@ const languages = computed(() => LANGUAGES.map((value) => ({ value, label: t(`co
     />
   </div>
 </template>
+
+<style scoped>
+.select {
+  position: relative;
+}
+select {
+  padding-inline-end: 44px;
+  appearance: none;
+  text-overflow: ellipsis;
+}
+.arrow {
+  position: absolute;
+  inset: 0 14px 0 auto;
+  margin-block: auto;
+  pointer-events: none;
+}
+</style>

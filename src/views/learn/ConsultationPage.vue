@@ -6,6 +6,7 @@ import { vFocusFirstError } from '@/directives/reveal';
 import { ROUTES } from '@/interfaces/routes';
 import { phoneNumber } from '@/pipes/phone-number';
 import { isOnline } from '@/services/app/network';
+import { legalUrl } from '@/services/billing/legal';
 import { useConsultation } from '@/services/consultations/use-consultation';
 import { t } from '@/services/language/language';
 import { userId } from '@/services/session/session';
@@ -71,6 +72,7 @@ async function sendOrSignIn() {
         <AppButton type="submit" :busy="isSending">
           {{ userId ? t('consultation.send') : t('consultation.signInAndSend') }}
         </AppButton>
+        <AppButton kind="plain" :href="legalUrl('privacy')">{{ t('consultation.privacy') }}</AppButton>
       </template>
       <p v-else-if="!isOnline" class="soft">{{ t('consultation.connectToSend') }}</p>
       <NoticeBox v-else-if="termsFailed" danger role="alert">

@@ -29,7 +29,9 @@ onShown(updateLibrary);
 <template>
   <AppPage :title="t('common.tabs.learn')" :refresh="updateLibrary">
     <template #actions>
-      <AppButton class="offer" kind="soft" :to="{ name: ROUTES.consultation }">{{ t('consultation.title') }}</AppButton>
+      <AppButton class="offer" kind="plain" :to="{ name: ROUTES.consultation }">{{
+        t('consultation.title')
+      }}</AppButton>
     </template>
 
     <OfflineNotice>{{ held ? t('common.offline') : t('learn.offlineAndEmpty') }}</OfflineNotice>

@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+import { expect, expectAccessible } from './harness';
+import { newEmail, otherDevice } from './support/account';
+import { articleLink, heading, newSlug, test } from './support/learn';
+
+const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
+const follow = (page, name) => page.getByRole('link', { name, exact: true }).click();
+
+test('an article published in the console is read in the app, and again offline', async ({ editor, phone, page }) => {
+  await follow(editor, 'Write an article');
+  await editor.getByLabel('Title').fill('Courts close for snow');
+  await editor.getByLabel('Summary').fill('Check your hearing.');
+  await editor.getByLabel('Language').selectOption('English');
+  await editor.getByLabel('Topic').fill('Courts');
+  await editor
+    .getByLabel('Text', { exact: true })
+    .fill('## Where\n\nIn **Denver**. ![map](https://example.test/map.png) <img src="https://example.test/a.png">');
+  await editor.getByLabel('Sources').fill('An invented notice');
+  await editor.getByLabel('Link name').fill(newSlug());
+  await press(editor, 'Preview');
+  await expect(editor.getByRole('article').getByRole('heading', { name: 'Where' })).toBeVisible();
+  await press(editor, 'Publish now');
+  await expect(editor.getByRole('status')).toContainText('Saved and published');
+
+  const requested = [];
+  page.on('request', (request) => requested.push(request.url()));
+  async function read() {
+    await page.getByRole('radio', { name: 'News' }).check();
+    await articleLink(page, 'Courts close for snow').click();
+    await expect(heading(page, 'Where')).toBeVisible();
+    await expect(page.getByRole('article').locator('strong')).toHaveText('Denver');
+  }
+  await phone.launch({ path: '/home/learn' });
+  await read();
+  expect(requested.join()).not.toContain('example.test');
+
+  await phone.network.setAirplaneMode(true);
+  await phone.relaunch({ path: '/home/learn' });
+  await expect(page.getByText('You are offline')).toBeVisible();
+  await read();
+
+  await press(editor, 'Withdraw');
+  await expect(editor.getByRole('status')).toContainText('Saved as a draft');
+  await phone.network.setAirplaneMode(false);
+  await expect(heading(page, 'This article is no longer available')).toBeVisible();
+});
+
+test('every page of the console is accessible, and fits a phone', async ({ editor, backend, library }, { project }) => {
+  // The console is the same on both, so each takes one look.
+  if (project.name === 'ios') {
+    await editor.emulateMedia({ colorScheme: 'dark' });
+    await editor.setViewportSize({ width: 360, height: 640 });
+  }
+  async function check(title) {
+    await expect(editor.getByRole('heading', { level: 1 })).toHaveText(title);
+    await expectAccessible(editor);
+    expect(await editor.evaluate(() => document.documentElement.scrollWidth <= innerWidth), title).toBe(true);
+  }
+  await library.publish({ title: 'To be checked' });
+  const person = await otherDevice(backend, newEmail());
+  const name = `Rosa ${'Inventada'.repeat(8)}`;
+  const request = { name, email: 'rosa@example.org', language: 'es', caseType: 'asylum', message: 'Hola' };
+  await person.call('POST', '/consultations', {
+    ...request,
+    id: randomUUID(),
+    consent: true,
+    contactName: 'Demo Legal Aid',
+  });
+
+  await follow(editor, 'Needs translation');
+  await check('Articles');
+  await follow(editor, 'To be checked');
+  await check('Edit the article');
+  await follow(editor, 'Delete');
+  await check('Delete this article?');
+  await press(editor, 'Delete for good');
+  await follow(editor, 'Write an article');
+  await press(editor, 'Schedule');
+  await expect(editor.getByRole('alert')).toBeVisible();
+  await check('Write an article');
+
+  await follow(editor, 'Requests');
+  await check('Consultation requests');
+  await follow(editor, name);
+  await press(editor, 'Mark as contacted');
+  await expect(editor.getByRole('status')).toHaveText('Contacted');
+  await check(name);
+
+  await person.call('DELETE', '/profile');
+  await editor.reload();
+  await check('This is not here');
+  await press(editor, 'Sign out');
+  await check('Sign in');
+});

@@ -1,0 +1,169 @@
+import { API_URL, expect, expectAccessible } from './harness';
+import { completeSignIn, signIn } from './support/account';
+import { heading, test } from './support/learn';
+
+const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+const message = (page) => field(page, 'Your message (optional)');
+const consent = (page, name = 'Demo Legal Aid') => page.getByRole('checkbox', { name: `I agree that ${name} may` });
+const send = (page) => page.getByRole('button', { name: 'Send the request' });
+const sent = (page) => heading(page, 'Your request was sent');
+
+async function requestsOf(backend, email) {
+  const text = 'select r.* from consultation_requests r join profiles p using (user_id) where p.email = $1';
+  return (await backend.services.query({ text, values: [email] })).rows;
+}
+
+async function fillIn(page) {
+  await page.getByRole('tab', { name: 'Learn' }).click();
+  await page.getByRole('link', { name: 'Free consultation' }).click();
+  await field(page, 'Your name').fill('Rosa Inventada');
+  await field(page, 'Phone').fill('305.555.0123');
+  await page.getByLabel('What is your case about?').selectOption('Asylum');
+  await message(page).fill('I have a hearing in March.');
+}
+
+async function signInAndFillIn({ phone, page, backend }) {
+  await phone.launch();
+  const email = await signIn(page, backend);
+  await fillIn(page);
+  return () => requestsOf(backend, email);
+}
+
+test('Acceptance check 10: Consultation request', async ({ phone, page, backend }) => {
+  const rows = await signInAndFillIn({ phone, page, backend });
+  await send(page).click();
+  await expect(page.getByRole('alert')).toHaveText('To send the request, check this box.');
+  await expect(consent(page)).toBeFocused();
+  expect(await rows()).toEqual([]);
+  await expectAccessible(page);
+
+  await consent(page).check();
+  await send(page).dblclick();
+  await expect(sent(page)).toBeVisible();
+  await expect(page.getByText('Demo Legal Aid will contact you at (305) 555-0123.')).toBeVisible();
+  expect(await rows()).toMatchObject([
+    { status: 'new', name: 'Rosa Inventada', phone: '+13055550123', case_type: 'asylum', consent: true },
+  ]);
+  await expectAccessible(page);
+
+  await phone.relaunch({ path: '/consultation' });
+  await expect(field(page, 'Your name')).toHaveValue('');
+});
+
+test('the form names each problem beside its field', async ({ phone, page }) => {
+  await phone.launch({ path: '/consultation' });
+  await page.getByRole('button', { name: 'Sign in to send' }).click();
+  await expect(field(page, 'Your name')).toBeFocused();
+  await expect(field(page, 'Phone')).toHaveAccessibleDescription(/Write a phone or an e-mail/);
+
+  await field(page, 'Phone').fill('555-0123');
+  await field(page, 'E-mail').fill('rosa@');
+  await message(page).fill('a'.repeat(2001));
+  await expect(page.getByRole('alert')).toHaveText([
+    /your name/,
+    /area code/,
+    /Check the e-mail/,
+    /too long/,
+    /this box/,
+  ]);
+});
+
+test('a message with an A-Number does not leave the phone', async ({ phone, page, backend, leaks }) => {
+  leaks.aNumbers.add('234567890');
+  const rows = await signInAndFillIn({ phone, page, backend });
+  await consent(page).check();
+  await message(page).fill('Mi número es A-234-567-890');
+  await send(page).click();
+  await expect(message(page)).toHaveAccessibleDescription(/Please take it out/);
+
+  await message(page).fill('Es el 234 567 890');
+  await send(page).click();
+  await page.getByRole('button', { name: 'Change what I typed' }).click();
+  await expect(message(page)).toHaveAttribute('aria-invalid', 'true');
+  expect(await rows()).toEqual([]);
+});
+
+test('what was typed survives Sign-in, also when the phone closes the app meanwhile', async ({
+  phone,
+  page,
+  backend,
+}) => {
+  const goToSignIn = async () => {
+    await consent(page).check();
+    await page.getByRole('button', { name: 'Sign in to send' }).click();
+    await expect(consent(page)).toBeHidden();
+  };
+  await phone.launch();
+  await fillIn(page);
+  await goToSignIn();
+  await phone.relaunch({ path: '/consultation' });
+  await expect(message(page)).toHaveValue('I have a hearing in March.');
+
+  await goToSignIn();
+  const email = await completeSignIn(page, backend);
+  await send(page).click();
+  await expect(sent(page)).toBeVisible();
+  expect(await requestsOf(backend, email)).toMatchObject([{ message: 'I have a hearing in March.' }]);
+});
+
+test('a session that ended leads through Sign-in and back to the form', async ({ phone, page, backend }) => {
+  await phone.launch();
+  const email = await signIn(page, backend);
+  await fillIn(page);
+  const text = 'delete from sessions where user_id = (select user_id from profiles where email = $1)';
+  await backend.services.query({ text, values: [email] });
+
+  await consent(page).check();
+  await send(page).click();
+  await expect(consent(page)).toBeHidden();
+  await completeSignIn(page, backend, email);
+  await send(page).click();
+  await expect(sent(page)).toBeVisible();
+  expect(await requestsOf(backend, email)).toHaveLength(1);
+});
+
+test('a lost reply keeps the form, and a retry after a restart makes no second row', async ({
+  phone,
+  page,
+  backend,
+}) => {
+  const rows = await signInAndFillIn({ phone, page, backend });
+  await page.route(`${API_URL}/consultations`, async (route) => {
+    await route.fetch({ url: `${backend.url}/consultations` });
+    await route.abort();
+  });
+  await consent(page).check();
+  await send(page).click();
+  await expect(page.getByRole('alert')).toContainText('What you typed is still here');
+  expect(await rows()).toHaveLength(1);
+
+  await page.unroute(`${API_URL}/consultations`);
+  await phone.relaunch({ path: '/consultation' });
+  await consent(page).check();
+  await send(page).click();
+  await expect(sent(page)).toBeVisible();
+  expect(await rows()).toHaveLength(1);
+});
+
+test('consent is asked again when the contact changes, and not at all when there is none', async ({
+  phone,
+  page,
+  backend,
+}) => {
+  const { settings } = backend.services;
+  const rows = await signInAndFillIn({ phone, page, backend });
+  await consent(page).check();
+  try {
+    settings.CONSULTATION_CONTACT_NAME = 'Another Office';
+    await send(page).click();
+    await expect(consent(page, 'Another Office')).not.toBeChecked();
+    await expect(page.getByText('Who will contact you has changed')).toBeVisible();
+    expect(await rows()).toEqual([]);
+
+    settings.CONSULTATION_CONTACT_NAME = undefined;
+    await phone.relaunch({ path: '/consultation' });
+    await expect(heading(page, 'Consultations are not available right now')).toBeVisible();
+  } finally {
+    settings.CONSULTATION_CONTACT_NAME = 'Demo Legal Aid';
+  }
+});
