@@ -32,7 +32,10 @@ it('prints only the counts, reports beside them, and stores nothing', async () =
 it('downloads and publishes a release once', async () => {
   await standIns.put('/control/eoir', { file: archive.path });
   const dataDir = shelf.newPath();
-  expect(await importRates([], dataDir)).toMatchObject({ code: 0, stdout: expect.stringContaining('up to 2026-09-01') });
+  expect(await importRates([], dataDir)).toMatchObject({
+    code: 0,
+    stdout: expect.stringContaining('up to 2026-09-01'),
+  });
   expect(await importRates([], dataDir)).toMatchObject({ code: 0, stdout: expect.stringContaining('no new release') });
 });
 

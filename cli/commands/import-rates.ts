@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { Presets, SingleBar } from 'cli-progress';
 import type { ImportProgress } from '../../server/interfaces/rate-import';
 import { openDatabase } from '../../server/services/database/open-database';
@@ -53,7 +54,7 @@ export async function importRatesCommand({ print, ...options }: { file?: string;
     console.error(describeImport(archive.report));
     // A reader such as `head` may leave early.
     process.stdout.on('error', (error: NodeJS.ErrnoException) => process.exit(error.code === 'EPIPE' ? 0 : 1));
-    process.stdout.write(countsAsCsv(archive.counts));
+    Readable.from(countsAsCsv(archive.counts)).pipe(process.stdout);
   } else {
     console.log(`${describeImport(archive.report)}\nPublished the figures up to ${archive.through}.`);
   }

@@ -13,7 +13,11 @@ describe('before an import', () => {
     const { status, headers, body } = await api.get('/grant-rates?period=2020');
     expect([status, headers.get('cache-control'), body.source.imported]).toEqual([200, 'no-store', false]);
     expect(body.courts.find(({ code }) => code === 'ADL')).toMatchObject({ decisions: 376, rate: 31.4 });
-    expect((await api.get('/grant-rates/judges')).body).toContainEqual({ code: 'SAMPLE1', name: 'Example, Pat', sample: true });
+    expect((await api.get('/grant-rates/judges')).body).toContainEqual({
+      code: 'SAMPLE1',
+      name: 'Example, Pat',
+      sample: true,
+    });
   });
 
   it('does not claim that a real court has no decisions for a country', async () => {

@@ -10,6 +10,7 @@ import AppButton from '@/views/shared/AppButton.vue';
 import AppPage from '@/views/shared/AppPage.vue';
 import ChoiceField from '@/views/shared/ChoiceField.vue';
 import EmptyState from '@/views/shared/EmptyState.vue';
+import NoticeBox from '@/views/shared/NoticeBox.vue';
 import SearchField from '@/views/shared/SearchField.vue';
 import NationSheet from './NationSheet.vue';
 import RateDisclaimer from './RateDisclaimer.vue';
@@ -76,6 +77,7 @@ const found = computed(() => lists.value.reduce((sum, { subjects }) => sum + sub
           {{ t('judges.nothing.allYears') }}
         </AppButton>
       </EmptyState>
+      <NoticeBox v-else-if="showsOneKind && !rates.source.imported">{{ t('judges.beforeImport') }}</NoticeBox>
     </template>
   </AppPage>
 </template>

@@ -14,11 +14,10 @@ defineProps<{ rates: RateList }>();
       v-if="rates.nation"
       class="part"
       :name="t('judges.nation')"
-      :where="t('judges.granted')"
       :figure="rates.nation"
       :partial-years="rates.source.partialYears"
     />
-    <p v-if="!rates.source.imported" class="part soft">{{ t('judges.beforeImport') }}</p>
+    <p v-if="!rates.source.imported && rates.judges.length === 0" class="part soft">{{ t('judges.beforeImport') }}</p>
     <RateSourceNote :source="rates.source" :has-sample="rates.courts.some(({ sample }) => sample)" />
   </section>
 </template>

@@ -16,7 +16,9 @@ defineProps<{ name: string; where?: string; sample?: boolean; figure: GrantRate;
     <div v-if="sample" class="badge">{{ t('judges.sample') }}</div>
     <div v-if="where" class="soft">{{ where }}</div>
     <div class="soft">{{ coverage(figure, partialYears, t) }}</div>
-    <div v-if="figure.latest">{{ latestYear(figure.latest, partialYears, t) }}</div>
+    <div v-if="figure.latest && (figure.rate ?? figure.latest.rate) !== null">
+      {{ latestYear(figure.latest, partialYears, t) }}
+    </div>
   </div>
 </template>
 

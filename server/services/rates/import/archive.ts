@@ -48,8 +48,10 @@ function asMember(name: string, entry: FileEntry): Member {
   };
 }
 
-/** Opens a ZIP file for the time of `use`. Members are found by file name, in any folder and letter case. */
-export async function withArchive<Result>(path: string, use: (archive: Archive) => Promise<Result>): Promise<Result> {
+export async function withEntries<Result>(
+  path: string,
+  use: (entries: FileEntry[]) => Promise<Result>,
+): Promise<Result> {
   const file = await open(path).catch((error: unknown) => {
     throw new ImportRefused(`The archive cannot be opened: ${reasonOf(error)}.`);
   });
@@ -58,24 +60,27 @@ export async function withArchive<Result>(path: string, use: (archive: Archive) 
     const entries = await zip.getEntries().catch((error: unknown) => {
       throw new ImportRefused(`The archive is cut off or is not a ZIP file: ${reasonOf(error)}.`);
     });
-    const files = entries.filter((entry) => !entry.directory);
+    return await use(entries.filter((entry) => !entry.directory));
+  } finally {
+    await file.close();
+  }
+}
 
-    const find = (name: string) => {
-      const [entry, another] = files.filter(
+/** Opens a ZIP file for the time of `use`. Members are found by file name, in any folder and letter case. */
+export function withArchive<Result>(path: string, use: (archive: Archive) => Promise<Result>): Promise<Result> {
+  return withEntries(path, (entries) => {
+    function find(name: string) {
+      const [entry, another] = entries.filter(
         ({ filename }) => posix.basename(filename.replaceAll('\\', '/')).toLowerCase() === name.toLowerCase(),
       );
       if (another) throw new ImportRefused(`The archive has more than one ${name}.`);
       return entry && asMember(name, entry);
-    };
-    return await use({
-      find,
-      require(name) {
-        const member = find(name);
-        if (!member) throw new ImportRefused(`The archive has no ${name}.`);
-        return member;
-      },
-    });
-  } finally {
-    await file.close();
-  }
+    }
+    function require(name: string) {
+      const member = find(name);
+      if (!member) throw new ImportRefused(`The archive has no ${name}.`);
+      return member;
+    }
+    return use({ find, require });
+  });
 }

@@ -4,7 +4,7 @@ import type { CountedArchive, CountMessage, OnProgress, RateCount } from '../../
 import { packageFile } from '../../package-files';
 import { ImportRefused } from './import-refused';
 
-const [PROGRAM, NODE_OPTIONS] = import.meta.url.endsWith('.ts')
+const [PROGRAM, NODE_OPTIONS] = new URL(import.meta.url).pathname.endsWith('.ts')
   ? ['server/services/rates/import/count-process.ts', ['--import', 'tsx']]
   : ['dist/cli/count-process.js', []];
 
@@ -25,5 +25,5 @@ export async function countApart(path: string, onProgress?: OnProgress, signal?:
       );
     }, reject);
   });
-  return outcome.finally(() => child.kill());
+  return outcome.finally(() => child.connected && child.disconnect());
 }

@@ -58,6 +58,11 @@ describe('the counting rule', () => {
     expect(count(['1,ASYL,G'], [proceeding({ day })])).toEqual(year ? [`ZZA,QAA,NA,${year},1,1`] : []);
   });
 
+  it('counts a proceeding once though its row repeats, however large its ids are', () => {
+    const row = '9000000000,8000000000,QAA,ZZA,2024-05-06,RMV,NA';
+    expect(count(['9000000000,ASYL,G'], [row, row])).toEqual(['ZZA,QAA,NA,2024,1,1']);
+  });
+
   it('counts an unlisted judge for the court alone', () => {
     expect(count(['1,ASYL,G'], [proceeding({ judge: 'CLR' })])).toEqual([',QAA,NA,2024,1,1']);
   });
@@ -78,5 +83,5 @@ describe('placeholder judges', () => {
 
 it('prints an odd code as text that a spreadsheet neither splits nor runs', () => {
   const csv = countsAsCsv([{ judge: '', court: '=A1', country: 'a,b', fiscalYear: 2024, decisions: 1, grants: 0 }]);
-  expect(csv).toBe(`judge,court,country,fiscal_year,decisions,grants\n,"'=A1","a,b",2024,1,0\n`);
+  expect([...csv].join('')).toBe(`judge,court,country,fiscal_year,decisions,grants\n,"'=A1","a,b",2024,1,0\n`);
 });

@@ -1,5 +1,7 @@
 import type { LeftOutReason, RateCount } from '../../../interfaces/rate-import';
 import { fiscalYearOf, readDay } from '../fiscal-year';
+import { IdTable } from './id-table';
+import { DecisionPacker } from './packed-decisions';
 import type { RowHandler } from './table-reader';
 
 export const APPLICATION_COLUMNS = ['IDNPROCEEDING', 'APPL_CODE', 'APPL_DEC'] as const;
@@ -20,16 +22,11 @@ const NOT_ON_THE_MERITS = new Set(['A', 'W', 'M', 'O', 'R', 'S', 'T', 'L', '']);
 const CASE_TYPES = new Set(['RMV', 'DEP', 'EXC', 'AOC']);
 /** Asylum in its present form dates from the Refugee Act of 1980. Earlier dates are placeholders or slips. */
 const FIRST_PLAUSIBLE_DAY = 1980_01_01;
-const ID_MASK = 2 ** 25 - 1;
 
 export const isKnownDecisionCode = (code: string) => GRANTS.has(code) || code === DENIAL || NOT_ON_THE_MERITS.has(code);
 
-interface Decision {
-  day: number;
-  proceeding: number;
-  granted: boolean;
-  cell: RateCount;
-}
+/** A higher outcome outranks a lower one. */
+const OUTCOME = { none: 0, denied: 1, granted: 2 };
 
 /** The counting rule of docs/grant-rates.md. Give it all applications first, then the proceedings. */
 export class DecisionCounter {
@@ -47,11 +44,11 @@ export class DecisionCounter {
     laterDecision: 0,
   };
 
-  private readonly grantedByProceeding = new Map<number, boolean>();
-  /** Marks the low bits of those proceedings' ids, which spares nine rows in ten a slow look in the map. */
-  private readonly perhapsDecided = new Uint8Array(ID_MASK + 1);
-  private readonly earliestByCase = new Map<number, Decision>();
-  private readonly cells = new Map<string, RateCount>();
+  private readonly outcomeByProceeding = new IdTable(Uint8Array);
+  /** The decision kept for each case has a place, from 1, in these three lists. */
+  private readonly placeByCase = new IdTable(Uint32Array);
+  private readonly kept = { days: [] as number[], proceedings: [] as number[], packed: [] as number[] };
+  private readonly packer = new DecisionPacker();
 
   constructor(
     private readonly listedJudges: ReadonlySet<string>,
@@ -61,16 +58,15 @@ export class DecisionCounter {
   readonly applications: RowHandler<(typeof APPLICATION_COLUMNS)[number]> = (at) => (row) => {
     if (row.code(at.APPL_CODE) !== 'ASYL') return;
     this.asylumApplications++;
-    const reason = this.addApplication(row.id(at.IDNPROCEEDING), row.code(at.APPL_DEC));
-    if (reason) this.leftOut[reason]++;
+    this.leftOut[this.addApplication(row.id(at.IDNPROCEEDING), row.code(at.APPL_DEC))]++;
   };
 
   readonly proceedings: RowHandler<(typeof PROCEEDING_COLUMNS)[number]> = (at) => (row) => {
     const proceeding = row.id(at.IDNPROCEEDING);
-    if (!this.perhapsDecided[proceeding & ID_MASK]) return;
-    const granted = this.grantedByProceeding.get(proceeding);
-    if (granted === undefined) return;
-    this.grantedByProceeding.delete(proceeding);
+    const outcome = this.outcomeByProceeding.get(proceeding);
+    if (outcome === OUTCOME.none) return;
+    this.outcomeByProceeding.set(proceeding, OUTCOME.none);
+    this.leftOut.proceedingMissing--;
 
     const day = readDay(row.code(at.COMP_DATE));
     const caseId = row.id(at.IDNCASE);
@@ -79,24 +75,19 @@ export class DecisionCounter {
     else if (day < FIRST_PLAUSIBLE_DAY || day > this.lastPlausibleDay) this.leftOut.noPlausibleDate++;
     else if (!caseId || !court) this.leftOut.noCaseOrCourt++;
     else {
-      const cell = this.cellOf(row.code(at.IJ_CODE), court, row.code(at.NAT), fiscalYearOf(day));
-      this.keepEarliest(caseId, { day, proceeding, granted, cell });
+      const code = row.code(at.IJ_CODE);
+      const judge = this.listedJudges.has(code) ? code : '';
+      const packed = this.packer.pack(judge, court, row.code(at.NAT), fiscalYearOf(day), outcome === OUTCOME.granted);
+      this.keepEarliest(caseId, day, proceeding, packed);
     }
   };
 
   finish(): { counts: RateCount[]; lastDay: number } {
-    this.leftOut.proceedingMissing = this.grantedByProceeding.size;
-    let lastDay = 0;
-    for (const { day, granted, cell } of this.earliestByCase.values()) {
-      cell.decisions++;
-      if (granted) cell.grants++;
-      lastDay = Math.max(lastDay, day);
-    }
-    const cells = [...this.cells].sort(([one], [other]) => (one < other ? -1 : 1));
-    return { counts: cells.map(([, cell]) => cell).filter(({ decisions }) => decisions > 0), lastDay };
+    const { days, packed } = this.kept;
+    return { counts: this.packer.count(packed), lastDay: days.reduce((last, day) => Math.max(last, day), 0) };
   }
 
-  private addApplication(proceeding: number, code: string): LeftOutReason | undefined {
+  private addApplication(proceeding: number, code: string): LeftOutReason {
     if (NOT_ON_THE_MERITS.has(code)) return 'notOnTheMerits';
     if (!isKnownDecisionCode(code)) {
       if (this.unknownDecisionCodes.size < 20) this.unknownDecisionCodes.add(code.slice(0, 8));
@@ -104,25 +95,24 @@ export class DecisionCounter {
     }
     if (!proceeding) return 'noProceedingId';
 
-    this.perhapsDecided[proceeding & ID_MASK] = 1;
-    const earlier = this.grantedByProceeding.get(proceeding);
-    this.grantedByProceeding.set(proceeding, earlier === true || GRANTS.has(code));
-    return earlier === undefined ? undefined : 'sameProceeding';
+    const earlier = this.outcomeByProceeding.get(proceeding);
+    this.outcomeByProceeding.set(proceeding, Math.max(earlier, code === DENIAL ? OUTCOME.denied : OUTCOME.granted));
+    // A proceeding is missing until its row comes.
+    return earlier === OUTCOME.none ? 'proceedingMissing' : 'sameProceeding';
   }
 
-  private keepEarliest(caseId: number, decision: Decision): void {
-    const kept = this.earliestByCase.get(caseId);
-    if (kept) this.leftOut.laterDecision++;
-    if (!kept || (decision.day - kept.day || decision.proceeding - kept.proceeding) < 0) {
-      this.earliestByCase.set(caseId, decision);
+  private keepEarliest(caseId: number, day: number, proceeding: number, decision: number): void {
+    const { days, proceedings, packed } = this.kept;
+    let index = this.placeByCase.get(caseId) - 1;
+    if (index < 0) {
+      index = days.length;
+      this.placeByCase.set(caseId, index + 1);
+    } else {
+      this.leftOut.laterDecision++;
+      if ((day - (days[index] ?? 0) || proceeding - (proceedings[index] ?? 0)) > 0) return;
     }
-  }
-
-  private cellOf(judgeCode: string, court: string, country: string, fiscalYear: number): RateCount {
-    const judge = this.listedJudges.has(judgeCode) ? judgeCode : '';
-    const key = `${judge}\t${court}\t${country}\t${fiscalYear}`;
-    let cell = this.cells.get(key);
-    if (!cell) this.cells.set(key, (cell = { judge, court, country, fiscalYear, decisions: 0, grants: 0 }));
-    return cell;
+    days[index] = day;
+    proceedings[index] = proceeding;
+    packed[index] = decision;
   }
 }

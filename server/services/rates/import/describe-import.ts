@@ -42,9 +42,18 @@ function csvField(code: string): string {
   return /^[\w?]*$/.test(code) ? code : `"${code.replace(/^[=+\-@]/, "'$&").replaceAll('"', '""')}"`;
 }
 
-export function countsAsCsv(counts: RateCount[]): string {
-  const lines = counts.map(({ judge, court, country, fiscalYear, decisions, grants }) =>
-    [...[judge, court, country].map(csvField), fiscalYear, decisions, grants].join(),
-  );
-  return ['judge,court,country,fiscal_year,decisions,grants', ...lines, ''].join('\n');
+const LINES_A_PIECE = 2000;
+
+export function csvLine({ judge, court, country, fiscalYear, decisions, grants }: RateCount): string {
+  return `${csvField(judge)},${csvField(court)},${csvField(country)},${fiscalYear},${decisions},${grants}`;
+}
+
+export function* countsAsCsv(counts: RateCount[]): Generator<string> {
+  yield 'judge,court,country,fiscal_year,decisions,grants\n';
+  for (let at = 0; at < counts.length; at += LINES_A_PIECE) {
+    yield `${counts
+      .slice(at, at + LINES_A_PIECE)
+      .map(csvLine)
+      .join('\n')}\n`;
+  }
 }

@@ -33,7 +33,10 @@ async function publishedLines() {
 
 async function run(changes = {}, options = {}) {
   const notes = [];
-  const archive = await importRates({ ...settings, ...changes }, db, { ...options, onNote: (note) => notes.push(note) });
+  const archive = await importRates({ ...settings, ...changes }, db, {
+    ...options,
+    onNote: (note) => notes.push(note),
+  });
   return { archive, notes };
 }
 
@@ -45,13 +48,16 @@ beforeEach(async () => {
 describe('finding the archive', () => {
   const PACKAGE_SEARCH = `${standInsUrl}/data-gov/api/3/action/package_search?q=EOIR`;
 
-  it.each([PACKAGE_SEARCH, settings.DATA_GOV_URL])('follows the link that data.gov gives (%#)', async (DATA_GOV_URL) => {
-    await serve({ file: august.path, link: settings.EOIR_ARCHIVE_URL });
-    const { notes } = await run({ DATA_GOV_URL, EOIR_ARCHIVE_URL: `${standInsUrl}/eoir/unused.zip` });
-    expect(notes).toEqual([]);
-    expect(await publishedLines()).toEqual(august.lines);
-    expect(await readdir(join(settings.DATA_DIR, 'rates-download'))).toEqual([]);
-  });
+  it.each([PACKAGE_SEARCH, settings.DATA_GOV_URL])(
+    'follows the link that data.gov gives (%#)',
+    async (DATA_GOV_URL) => {
+      await serve({ file: august.path, link: settings.EOIR_ARCHIVE_URL });
+      const { notes } = await run({ DATA_GOV_URL, EOIR_ARCHIVE_URL: `${standInsUrl}/eoir/unused.zip` });
+      expect(notes).toEqual([]);
+      expect(await publishedLines()).toEqual(august.lines);
+      expect(await readdir(join(settings.DATA_DIR, 'rates-download'))).toEqual([]);
+    },
+  );
 
   it.each([
     ['the search is retired', { retired: true }, 'data.gov gave no link: it answered 404.'],
@@ -145,7 +151,10 @@ describe('publishing', () => {
     ['is not a ZIP file', notAZip],
     ['has no B_TblProceeding.csv', () => shelf.make({ edit: editing(PROCEEDINGS, () => undefined) })],
     ['has shrunk sharply', () => shelf.make({ rows: 3000 })],
-    ['to 0 decisions by named judges', () => shelf.make({ edit: editing('tblLookupJudge.csv', (text) => text.split('\n')[0]) })],
+    [
+      'to 0 decisions by named judges',
+      () => shelf.make({ edit: editing('tblLookupJudge.csv', (text) => text.split('\n')[0]) }),
+    ],
     ['is older than the published one', () => shelf.make({ released: '2026-07-01' })],
   ])('keeps the previous rows, and says that the archive %s', async (reason, make) => {
     await run({}, { file: august.path });
@@ -191,7 +200,8 @@ describe('publishing', () => {
 
 describe('the monthly job', () => {
   const makeDue = () => db.update(rateSchedule).set({ dueAt: sql`now()` });
-  const daysUntilDue = async () => Math.round(((await db.select().from(rateSchedule))[0].dueAt - Date.now()) / 86_400_000);
+  const daysUntilDue = async () =>
+    Math.round(((await db.select().from(rateSchedule))[0].dueAt - Date.now()) / 86_400_000);
 
   it('waits at first, then imports, and rests for four weeks', async () => {
     await jobs.runNow('rate-import');

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { afterAll } from 'vitest';
 import { writeArchive, type ArchivePlan } from '../../../../stand-ins/eoir/write-archive';
 import type { RateCount } from '../../../interfaces/rate-import';
-import { countsAsCsv } from '../import/describe-import';
+import { csvLine } from '../import/describe-import';
 
 /** Makes archives in a folder that goes when the test file ends. */
 export function archiveShelf() {
@@ -21,7 +21,7 @@ export function archiveShelf() {
   };
 }
 
-export const linesOf = (counts: RateCount[]) => countsAsCsv(counts).trimEnd().split('\n').slice(1).sort();
+export const linesOf = (counts: RateCount[]) => counts.map(csvLine).sort();
 
 /** An `edit` for one member only. */
 export const editing =
