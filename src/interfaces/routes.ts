@@ -1,3 +1,5 @@
+import type { CaseKind } from './plan';
+
 /** The name of each screen's route, and so what a view may link to. */
 export const ROUTES = {
   welcome: 'welcome',
@@ -22,8 +24,14 @@ export const ROUTES = {
   paywall: 'paywall',
 } as const;
 
+/** The forms that the free limit guards, by route name. */
+export const NEW_CASE_FORMS: Partial<Record<string, CaseKind>> = {
+  [ROUTES.addCourtCase]: 'court',
+  [ROUTES.addUscisCase]: 'uscis',
+};
+
 /** What a tapped reminder or push is about. With no case, it leads to that kind's list. */
 export interface NotificationTarget {
-  type: 'court' | 'uscis';
+  type: CaseKind;
   caseId?: string;
 }

@@ -1,5 +1,6 @@
 import { createRouter, createWebHashHistory } from '@ionic/vue-router';
 import { languageGuard } from './language-guard';
+import { limitGuard } from './limit-guard';
 import { followTappedNotifications } from './notification-targets';
 import { routes } from './routes';
 import { followLostSession, signInGuard } from './sign-in-guard';
@@ -9,6 +10,7 @@ export const router = createRouter({ history: createWebHashHistory(), routes });
 
 router.beforeEach(languageGuard);
 router.beforeEach(signInGuard);
+router.beforeEach(limitGuard);
 // Again, because a session can be lost while a screen's code is loading.
 router.beforeResolve(signInGuard);
 followLostSession(router);

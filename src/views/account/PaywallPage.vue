@@ -2,21 +2,21 @@
 import { computed, ref, watch } from 'vue';
 import { useRoute, useRouter } from 'vue-router';
 import { FREE_CASE_LIMIT } from '@/interfaces/plan';
-import { ROUTES } from '@/interfaces/routes';
+import { NEW_CASE_FORMS, ROUTES } from '@/interfaces/routes';
 import { showToast } from '@/services/app/toast';
 import { hasPlus } from '@/services/billing/plus';
 import { refreshSubscription } from '@/services/billing/subscription';
 import { t } from '@/services/language/language';
 import { profile } from '@/services/session/session';
+import OfficialSources from '@/views/court/OfficialSources.vue';
 import AppButton from '@/views/shared/AppButton.vue';
 import AppPage from '@/views/shared/AppPage.vue';
 import LegalLinks from '@/views/shared/LegalLinks.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
 import { useIsInFront, useNavigation } from '@/views/shared/use-page';
+import OfficialUscis from '@/views/uscis/OfficialUscis.vue';
 import PlusOffer from './PlusOffer.vue';
 import SubscriptionRow from './SubscriptionRow.vue';
-
-const KINDS: Record<string, 'court' | 'uscis'> = { [ROUTES.addCourtCase]: 'court', [ROUTES.addUscisCase]: 'uscis' };
 
 const router = useRouter();
 const navigation = useNavigation();
@@ -24,7 +24,7 @@ const isInFront = useIsInFront();
 
 /** The form that the limit stopped, if one did. */
 const form = router.resolve(String(useRoute().query.next ?? '/'));
-const kind = KINDS[String(form.name)];
+const kind = NEW_CASE_FORMS[String(form.name)];
 const back = { name: kind ? ROUTES[kind] : ROUTES.account };
 const count = FREE_CASE_LIMIT;
 
@@ -65,6 +65,10 @@ void refreshSubscription({ fresh: true });
     <section class="stack">
       <h2>{{ t('billing.freeWays.title') }}</h2>
       <p>{{ t('billing.freeWays.text') }}</p>
+      <div class="sheet rows">
+        <OfficialUscis v-if="kind === 'uscis'" />
+        <OfficialSources />
+      </div>
     </section>
 
     <p class="soft">{{ t('billing.freeStays', { count }) }}</p>
