@@ -5,8 +5,8 @@ import { openTab, otherDevice, signIn } from './account';
 import { card, fillCaseForm, launchWithCases, newReceipt, RECEIVED, setStatus, title } from './uscis';
 
 export const DAY = 86_400_000;
-export const FAMILY = samples.slice(0, 3);
-export const FOURTH = { ...samples[3]!, country: 'Guatemala' };
+const FAMILY = samples.slice(0, 3);
+export const FOURTH = samples[3]!;
 const COUNTRIES = { MX: 'Mexico', VE: 'Venezuela', HO: 'Honduras', GT: 'Guatemala' };
 
 export const paywall = (page: Page) => title(page, 'Plus');
@@ -22,7 +22,7 @@ export const changeSubscription = (backend: Backend, customerId: string, change:
 export async function fillCourtForm(page: Page, { name, aNumber, nationality }) {
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
   await page.getByRole('textbox', { name: 'A-Number' }).fill(aNumber);
-  await page.getByRole('button', { name: /Nationality/ }).click();
+  await page.getByRole('combobox', { name: 'Nationality' }).click();
   await page.getByRole('searchbox').fill(COUNTRIES[nationality]);
   await page.getByRole('dialog').getByText(COUNTRIES[nationality], { exact: true }).click();
   await page.getByRole('button', { name: /^Save/ }).click();

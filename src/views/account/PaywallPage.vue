@@ -58,7 +58,9 @@ void refreshSubscription({ fresh: true });
       <AppButton v-if="kind" @click="goOn">{{ t('billing.continue') }}</AppButton>
     </template>
     <template v-else>
-      <NoticeBox v-if="kind">{{ t(`billing.limitReached.${kind}`, { count }) }}</NoticeBox>
+      <NoticeBox v-if="kind" :title="t(`billing.limitReached.${kind}`, { count })">{{
+        t('billing.freeBelow')
+      }}</NoticeBox>
       <PlusOffer />
     </template>
 
