@@ -7,3 +7,14 @@ export function oneAtATime() {
     return result;
   };
 }
+
+/** Runs the task after each call, but never twice at once: calls that come during a run share the next one. */
+export function coalesced(task: () => Promise<void>): () => Promise<void> {
+  const inTurn = oneAtATime();
+  let next: Promise<void> | undefined;
+  return () =>
+    (next ??= inTurn(() => {
+      next = undefined;
+      return task();
+    }));
+}

@@ -12,7 +12,8 @@ export function recordAnswer(asked: CourtCase, answer: CourtAnswer): Promise<voi
       if (!current) return data;
       const now = readClock();
       const { courtCase, differences } = applyAnswer(current, answer, now);
-      const changes = differences.map((difference) => ({
+      // The history reads from its end, and should begin with the date.
+      const changes = differences.toReversed().map((difference) => ({
         ...difference,
         id: crypto.randomUUID(),
         courtCaseId: asked.id,

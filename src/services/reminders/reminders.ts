@@ -5,7 +5,7 @@ import { phoneZone, readClock } from '@/services/app/clock';
 import { reportFault } from '@/services/app/faults';
 import { onResume } from '@/services/app/lifecycle';
 import { tappedTarget } from '@/services/app/navigation-state';
-import { oneAtATime } from '@/services/app/one-at-a-time';
+import { coalesced } from '@/services/app/one-at-a-time';
 import { caseStorage, courtCases } from '@/services/court/cases';
 import { language, locale, t } from '@/services/language/language';
 import { notifier } from './notifier';
@@ -17,9 +17,7 @@ const WEEKLY_ID = MOST_PLANNED + 1;
 const TEST_ID = MOST_PLANNED + 2;
 const TEST_DELAY_MS = 5000;
 
-const inTurn = oneAtATime();
 let scheduled = '';
-let waiting: Promise<void> | undefined;
 
 const checkWords = () => ({
   title: t('reminders.check.title'),
@@ -62,16 +60,13 @@ async function sync(): Promise<void> {
   reminderHealth.value = health;
 }
 
-/** Brings the phone's reminders in line with the cases. Calls that come while one waits its turn share it. */
-function replan(): Promise<void> {
-  return (waiting ??= inTurn(async () => {
-    waiting = undefined;
-    await sync().catch((error: unknown) => {
-      reportFault(error);
-      reminderHealth.value = 'failed';
-    });
-  }));
-}
+/** Brings the phone's reminders in line with the cases. */
+const replan = coalesced(() =>
+  sync().catch((error: unknown) => {
+    reportFault(error);
+    reminderHealth.value = 'failed';
+  }),
+);
 
 /** Asks for whatever permission is missing, and plans again. */
 export async function mendReminders(): Promise<void> {

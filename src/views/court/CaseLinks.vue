@@ -8,6 +8,7 @@ import { ROUTES } from '@/interfaces/routes';
 import { callLink, mapLink, phoneNumber } from '@/pipes/court-place';
 import type { CaseSummary } from '@/services/court/case-summary';
 import { t } from '@/services/language/language';
+import JudgeRatesLink from '@/views/judges/JudgeRatesLink.vue';
 import LinkRow from '@/views/shared/LinkRow.vue';
 import OfficialSources from './OfficialSources.vue';
 
@@ -42,6 +43,7 @@ const guide = (slug: string) => ({ name: ROUTES.article, params: { slug } });
     <LinkRow :icon="typeIcon" :to="{ name: ROUTES.noticeHearing, params: { id: courtCase.id } }">
       {{ t(hasTyped ? 'courtCase.editNotice' : 'court.typeFromNotice') }}
     </LinkRow>
+    <JudgeRatesLink v-if="next?.judge" :judge="next.judge" />
     <OfficialSources />
   </div>
 </template>

@@ -70,7 +70,7 @@ const listsNothing = computed(
     :has-hearing="summary.coming.length > 0"
   />
   <ConfirmedLine :summary="summary" :exact="exact" />
-  <PausedNotice v-if="isPaused(courtCase.id)" />
+  <PausedNotice v-if="isPaused(courtCase.id)" :created-at="courtCase.createdAt" />
 </template>
 
 <style scoped>

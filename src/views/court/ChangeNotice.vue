@@ -9,7 +9,7 @@ import NoticeBox from '@/views/shared/NoticeBox.vue';
 const { changes } = defineProps<{ changes: HearingChange[] }>();
 
 const lastMove = computed(() => changes.find(({ field, earlier }) => earlier || field === 'date'));
-const fields = computed(() => [...new Set(changes.map(({ field }) => t(`court.field.${field}`)))].reverse().join(', '));
+const fields = computed(() => [...new Set(changes.map(({ field }) => t(`court.field.${field}`)))].join(', '));
 </script>
 
 <template>

@@ -32,7 +32,7 @@ const SampleCases = import.meta.env.MODE === 'demo' && defineAsyncComponent(() =
 const LIST = { name: ROUTES.court };
 const formPath = useRoute().fullPath;
 const navigation = useNavigation();
-const { isBusy, hasFailed, save } = useSaving();
+const { isBusy, failure, attempt: save } = useSaving();
 
 const old = id ? findCase(id) : undefined;
 const initial = {
@@ -147,7 +147,7 @@ async function remove({ id: caseId, label }: CourtCase) {
           :error="errorOf('nationality')"
           :options="options"
         />
-        <FailureNotice v-if="hasFailed">{{ t('common.saveFailed') }}</FailureNotice>
+        <FailureNotice v-if="failure">{{ failure }}</FailureNotice>
         <AppButton type="submit" :busy="isBusy">{{ t(id ? 'common.save' : 'courtCase.form.save') }}</AppButton>
       </form>
       <FactLine class="soft" :icon="lockIcon">{{ t('courtCase.form.privacy') }}</FactLine>

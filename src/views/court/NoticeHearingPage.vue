@@ -29,7 +29,7 @@ const { id } = defineProps<{ id: string }>();
 
 const detail = { name: ROUTES.courtCase, params: { id } };
 const navigation = useNavigation();
-const { isBusy, hasFailed, save } = useSaving();
+const { isBusy, failure, attempt: save } = useSaving();
 
 const typed = findCase(id)?.hearings.find(({ source }) => source === 'notice');
 const initial: NoticeForm = {
@@ -133,7 +133,7 @@ async function remove(hearing: Hearing) {
         :label="t('courtCase.notice.phone')"
         :error="errorOf('phone')"
       />
-      <FailureNotice v-if="hasFailed">{{ t('common.saveFailed') }}</FailureNotice>
+      <FailureNotice v-if="failure">{{ failure }}</FailureNotice>
       <AppButton type="submit" :busy="isBusy">{{ t('common.save') }}</AppButton>
       <AppButton v-if="typed" kind="danger" @click="remove(typed)">{{ t('courtCase.choice.discard') }}</AppButton>
     </form>

@@ -1,0 +1,221 @@
+import { hearingAnswer, REFUSALS } from '../stand-ins/court/answers';
+import { expect, expectAccessible, test } from './harness';
+import {
+  addCourtCase,
+  ANA,
+  defaultReminders,
+  fillCourtCase,
+  hearingCard,
+  hearingReminders,
+  inNewYork,
+  launchWithRosa,
+  openCourtCase,
+  ROSA,
+  screen,
+  submitCourtCase,
+  TODAY,
+  typeNotice,
+} from './support/court';
+
+const june = hearingAnswer({ aNumber: ROSA.aNumber, day: '2031-06-17' });
+const tap = (page, name) => page.getByRole('button', { name, exact: true }).click();
+
+async function addToCalendarAndEdit(page) {
+  await openCourtCase(page, 'Rosa');
+  await tap(page, 'Add to calendar');
+  await expect(page.getByText('Your calendar is up to date.')).toBeVisible();
+  await page.getByRole('link', { name: 'Edit case' }).click();
+}
+
+test('the form names each fault, groups digits, and asks before losing what was typed', async ({ phone, page }) => {
+  await phone.launch({ language: 'es' });
+  await page.getByRole('link', { name: 'Agregar un Número A' }).click();
+  const number = page.getByRole('textbox', { name: 'Número A' });
+  await number.pressSequentially('1234567');
+  await expect(number).toHaveValue('123-456-7');
+  await tap(page, 'Guardar y consultar');
+  await expect(page.getByRole('alert')).toHaveText([/Escriba un nombre/, /Faltan dígitos/, /Elija la nacionalidad/]);
+  await expect(page.getByRole('textbox', { name: 'Nombre' })).toBeFocused();
+  await expectAccessible(page);
+
+  await page.getByRole('combobox').click();
+  for (const query of ['haiti', 'HAITÍ']) {
+    await page.getByRole('searchbox').fill(query);
+    await expect(page.getByRole('dialog').getByRole('button')).toHaveText(['Haití', 'Cancelar']);
+  }
+  await page.getByRole('searchbox').fill('germany');
+  await expectAccessible(page);
+  await tap(page, 'Alemania');
+
+  await tap(page, 'Volver');
+  await tap(page, 'Seguir escribiendo');
+  await expect(number).toHaveValue('123-456-7');
+});
+
+test('a number that is already saved leads to its case', async ({ phone, page, court }) => {
+  await launchWithRosa(phone, court, june);
+  await page.getByRole('link', { name: 'Add a case' }).click();
+  await fillCourtCase(page, { ...ROSA, name: 'Again', aNumber: 'a87654329' });
+  await tap(page, 'Save and look up');
+  await expect(page.getByRole('heading', { level: 1, name: 'Rosa' })).toBeVisible();
+  expect(phone.database.select('SELECT id FROM court_cases')).toHaveLength(1);
+});
+
+test('another A-Number is another person: the old hearing, history, reminders and event go', async ({
+  phone,
+  page,
+  court,
+}) => {
+  await launchWithRosa(phone, court, hearingAnswer({ aNumber: ROSA.aNumber, day: '2031-07-01' }));
+  await court.answer(june);
+  await phone.relaunch();
+  await expect(hearingCard(page, 'Rosa')).toContainText('Changed');
+  await addToCalendarAndEdit(page);
+  await court.reply('076543218', REFUSALS.notFound);
+  await page.getByRole('textbox', { name: 'A-Number' }).fill('076543218');
+  await tap(page, 'Save');
+  await tap(page, 'Change the number');
+  await tap(page, 'Remove from calendar');
+
+  await expect(page.getByText('No case found for this A-Number').last()).toBeVisible();
+  await expect(page.getByText('June 17')).toHaveCount(0);
+  await expect.poll(() => hearingReminders(phone)).toEqual([]);
+  expect(phone.calendar.events).toEqual([]);
+  expect(phone.database.select('SELECT id FROM hearing_changes')).toEqual([]);
+});
+
+test('deleting asks first, cancels every reminder and offers to remove the event', async ({ phone, page, court }) => {
+  await launchWithRosa(phone, court, june);
+  await addToCalendarAndEdit(page);
+  await tap(page, 'Delete this case');
+  await tap(page, 'Cancel');
+  expect(hearingReminders(phone)).toHaveLength(3);
+  await tap(page, 'Delete this case');
+  await tap(page, 'Delete');
+  await tap(page, 'Remove from calendar');
+  await expect(page.getByRole('heading', { name: 'Add your first A-Number' })).toBeVisible();
+  await expect.poll(() => phone.notifications.pending).toEqual([]);
+  expect(phone.calendar.events).toEqual([]);
+
+  await addCourtCase(page, ANA);
+});
+
+test('a change offers to update the event, also when the person has deleted it', async ({ phone, page, court }) => {
+  await launchWithRosa(phone, court, june);
+  await openCourtCase(page, 'Rosa');
+  await tap(page, 'Add to calendar');
+  await expect(page.getByText('Your calendar is up to date.')).toBeVisible();
+  for (const [day, isDeleted] of [
+    ['2031-07-01', false],
+    ['2031-08-05', true],
+  ]) {
+    if (isDeleted) phone.calendar.deleteByHand(phone.calendar.events[0].id);
+    await court.answer(hearingAnswer({ aNumber: ROSA.aNumber, day }));
+    await tap(page, 'Check now');
+    await tap(page, 'Update calendar');
+    await expect(page.getByText('Your calendar is up to date.')).toBeVisible();
+    expect(phone.calendar.events.map(({ startDate }) => startDate)).toEqual([inNewYork(`${day}T08:30`).getTime()]);
+  }
+});
+
+test('a case that the court cannot find takes a typed hearing, with full reminders', async ({ phone, page, court }) => {
+  await court.reply(ROSA.aNumber, REFUSALS.notFound);
+  await phone.setClock(TODAY);
+  await phone.launch();
+  await submitCourtCase(page, ROSA);
+  await typeNotice(page, { day: '2031-02-03', time: '20:30', address: '1 Main St, Newark NJ 07102' });
+  await expect(page.getByRole('alert')).toContainText('That day has passed');
+  await expectAccessible(page);
+  await page.getByLabel('Date', { exact: true }).fill('2031-06-17');
+  await tap(page, 'Save');
+  await tap(page, 'Fix the time');
+  await page.getByLabel('Time (if you know it)').fill('08:30');
+  await tap(page, 'Save');
+  await expect(hearingCard(page, 'Rosa')).toContainText('Typed from your notice');
+  await expect(hearingCard(page, 'Rosa')).toContainText('Not confirmed by the court yet');
+  await expect.poll(() => hearingReminders(phone)).toEqual(defaultReminders('2031-06-17T08:30'));
+});
+
+test('reminders follow the case’s choices, hold no name, and open the case from a cold start', async ({
+  phone,
+  page,
+  court,
+}) => {
+  await launchWithRosa(phone, court, june);
+  await openCourtCase(page, 'Rosa');
+  await page.getByRole('checkbox', { name: '7 days before' }).uncheck();
+  await page.getByRole('checkbox', { name: '1 hour before' }).check();
+  await expect
+    .poll(() => hearingReminders(phone))
+    .toEqual(['2031-06-16T08:30', '2031-06-17T06:30', '2031-06-17T07:30'].map(inNewYork));
+  expect(JSON.stringify(phone.notifications.pending)).not.toContain('Rosa');
+  expect(phone.notifications.pending.filter(({ schedule }) => schedule.on)).toHaveLength(1);
+
+  await phone.kill();
+  await phone.notifications.tap(phone.notifications.pending.find(({ extra }) => extra.caseId));
+  await phone.launch();
+  await expect(page.getByRole('heading', { level: 1, name: 'Rosa' })).toBeVisible();
+  await tap(page, 'Back');
+  await expect(hearingCard(page, 'Rosa')).toBeVisible();
+});
+
+test('denied notifications show on the list and in the detail, until they are allowed', async ({
+  phone,
+  page,
+  court,
+}) => {
+  phone.notifications.permission.answer = 'denied';
+  await launchWithRosa(phone, court, june);
+  await expect(screen(page)).toContainText('Reminders are off');
+  await openCourtCase(page, 'Rosa');
+  await expect(screen(page)).toContainText('Reminders are off');
+
+  phone.notifications.permission.state = 'granted';
+  await phone.app.sendToBackground();
+  await phone.app.resume();
+  await expect.poll(() => hearingReminders(phone)).toHaveLength(3);
+  await expect(screen(page)).not.toContainText('Reminders are off');
+  await tap(page, 'Send a test reminder');
+  await expect
+    .poll(() => [...phone.notifications.pending, ...phone.notifications.delivered].map(({ title }) => title))
+    .toContain('Test reminder');
+});
+
+test('without exact alarms it still reminds, says so, and opens Settings only on a tap', async ({
+  phone,
+  page,
+  court,
+}) => {
+  test.skip(phone.platform !== 'android', 'Only Android has this permission');
+  phone.notifications.exactAlarms = 'denied';
+  phone.notifications.exactAlarmsAnswer = 'granted';
+  await launchWithRosa(phone, court, june);
+  await expect(screen(page)).toContainText('Reminders may come late');
+  expect(hearingReminders(phone)).toHaveLength(3);
+  expect(phone.notifications.exactAlarmSettingsOpened).toBe(0);
+  await tap(page, 'Open Settings');
+  await expect(screen(page)).not.toContainText('Reminders may come late');
+});
+
+for (const damage of ['corrupt file', 'lost key']) {
+  test(`a database with a ${damage} is reported, spares the reminders, and is set aside only on request`, async ({
+    phone,
+    page,
+    court,
+  }) => {
+    await launchWithRosa(phone, court, june);
+    await expect.poll(() => hearingReminders(phone)).toHaveLength(3);
+    await phone.kill();
+    if (damage === 'lost key') phone.database.secret = undefined;
+    else phone.database.corrupt();
+    await phone.launch();
+    await expect(page.getByRole('alert')).toContainText('Your saved cases could not be opened');
+    await tap(page, 'Try again');
+    await tap(page, 'Start afresh');
+    expect(hearingReminders(phone)).toHaveLength(3);
+
+    await page.getByRole('dialog').getByRole('button', { name: 'Start afresh' }).click();
+    await addCourtCase(page, ROSA);
+    expect(phone.database.fileNames).toHaveLength(2);
+  });
+}

@@ -1,0 +1,90 @@
+import type { Page } from '@playwright/test';
+import { DateTime } from 'luxon';
+import { courtPageOf, expect, type Court, type Phone } from '../harness';
+
+export const ANA = { name: 'Ana', aNumber: '000000001', nationality: 'Mexico' };
+export const BRUNO = { name: 'Bruno', aNumber: '000000002', nationality: 'Venezuela' };
+export const CARLA = { name: 'Carla', aNumber: '000000003', nationality: 'Honduras' };
+/** Not a sample, so each test gives the court its answer. The digits are unlike any id's or time's. */
+export const ROSA = { name: 'Rosa', aNumber: '087654329', nationality: 'Mexico' };
+
+/** A fixed morning, for tests that name dates. */
+export const TODAY = new Date('2031-03-03T14:00:00Z');
+
+export const hearingCard = (page: Page, name: string) =>
+  page.getByTestId('hearing-card').filter({ has: page.getByRole('heading', { name, exact: true }) });
+
+/** The screen in front; Ionic keeps the ones behind it in the page. */
+export const screen = (page: Page) => page.getByRole('main');
+
+export const inNewYork = (dayAndTime: string) => DateTime.fromISO(dayAndTime, { zone: 'America/New_York' }).toJSDate();
+
+export async function fillCourtCase(page: Page, { name, aNumber, nationality } = ANA) {
+  await page.getByRole('textbox', { name: /^(Name|Nombre)$/ }).fill(name);
+  await page.getByRole('textbox', { name: /^(A-Number|Número A)$/ }).fill(aNumber);
+  await page.getByRole('combobox', { name: /^Na[ct]ionali/ }).click();
+  await page.getByRole('dialog').getByRole('searchbox').fill(nationality);
+  await page.getByRole('dialog').getByRole('button').first().click();
+}
+
+/** From the court list, in either language. It returns when the lookup has begun. */
+export async function submitCourtCase(page: Page, person = ANA) {
+  await page.getByRole('link', { name: /^(Add an? |Agregar un )/ }).click();
+  await fillCourtCase(page, person);
+  await page.getByRole('button', { name: /^(Save and|Guardar y)/ }).click();
+  await expect(hearingCard(page, person.name)).toBeVisible();
+  await expect(page.locator('form')).toHaveCount(0);
+}
+
+/** Adds a case that the court answers directly, and says yes to its name. */
+export async function addCourtCase(page: Page, person = ANA) {
+  await submitCourtCase(page, person);
+  const yes = hearingCard(page, person.name).getByRole('button', { name: /^(Yes|Sí)$/ });
+  await yes.click();
+  await expect(yes).toBeHidden();
+}
+
+/** Starts on `TODAY` with Rosa saved, and the court giving this answer for her. */
+export async function launchWithRosa(phone: Phone, court: Court, answer) {
+  await court.answer(answer);
+  await phone.setClock(TODAY);
+  await phone.launch();
+  await addCourtCase(phone.page, ROSA);
+}
+
+export async function openCourtCase(page: Page, name: string) {
+  await hearingCard(page, name)
+    .getByRole('link', { name: /^(See details|Review the dates|Ver detalles|Revisar las fechas)/ })
+    .click();
+  await expect(page.getByRole('heading', { level: 1, name })).toBeVisible();
+  await expect(page.getByRole('tablist')).toBeHidden();
+}
+
+export const checkAllCases = (page: Page) => page.getByRole('button', { name: /^(Check all|Consultar todos)/ }).click();
+
+/** Does the person's part on the court's page. */
+export async function passCourtPage(phone: Phone) {
+  const person = courtPageOf(await phone.browser.shownPage());
+  await person.complete();
+  return person;
+}
+
+/** When the pending reminders of hearings will come. */
+export const hearingReminders = (phone: Phone) =>
+  phone.notifications.pending.filter(({ extra }) => extra?.caseId).map(({ firesAt }) => firesAt);
+
+/** When the default reminders of a hearing in New York should come. */
+export const defaultReminders = (...hearings: string[]) =>
+  hearings
+    .flatMap((hearing) => [7 * 24, 24, 2].map((hours) => new Date(inNewYork(hearing).getTime() - hours * 3_600_000)))
+    .sort((a, b) => a.getTime() - b.getTime());
+
+export async function typeNotice(page: Page, { day, time = '', address = '' }) {
+  await screen(page)
+    .getByRole('link', { name: /date from your notice/ })
+    .click();
+  await page.getByLabel('Date', { exact: true }).fill(day);
+  await page.getByLabel('Time (if you know it)').fill(time);
+  await page.getByLabel('Court address').fill(address);
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+}
