@@ -34,6 +34,7 @@ export interface TableReport {
 }
 
 export type LeftOutReason =
+  | 'spoiltReliefCode'
   | 'noProceedingId'
   | 'notOnTheMerits'
   | 'unknownDecisionCode'

@@ -9,7 +9,13 @@ const DAY = 24 * HOUR;
 
 /** Picks up an import that another server, or the command, has published. */
 export function rateRefreshJob(rates: ReturnType<typeof createRates>): Job {
-  return { name: 'rate-refresh', everySeconds: 10, run: async () => void (await rates.refresh()) };
+  return {
+    name: 'rate-refresh',
+    everySeconds: 10,
+    async run() {
+      await rates.refresh();
+    },
+  };
 }
 
 /** Imports a month after the last import, and then tries daily until EOIR has a new release. */
@@ -34,9 +40,10 @@ export function rateImportJob({ db, settings, log }: Core): Job {
       try {
         const onNote = (note: string) => log.warn({ note }, 'grant-rate source passed over');
         const archive = await importRates(settings, db, { signal: stopping, onNote });
-        if (!archive) return log.info('no new release of grant rates');
-        log.info({ through: archive.through, report: archive.report }, 'grant rates imported');
-        await dueIn(settings.RATES_IMPORT_DAYS * DAY);
+        if (archive) {
+          log.info({ through: archive.through, report: archive.report }, 'grant rates imported');
+          await dueIn(settings.RATES_IMPORT_DAYS * DAY);
+        } else log.info('no new release of grant rates');
       } catch (error) {
         if (!stopping.aborted) throw error;
         await dueIn(0);

@@ -29,7 +29,7 @@ async function write(key: string, reply: unknown): Promise<void> {
 
 /** Figures work without the cache, so neither of these rejects. */
 export async function readSeen<Reply>(key: string): Promise<Reply | undefined> {
-  return read<Reply>(key).catch((error: unknown) => void reportFault(error));
+  return (await read<Reply>(key).catch(reportFault)) ?? undefined;
 }
 
 export function keepSeen(key: string, reply: unknown): Promise<void> {

@@ -1,7 +1,14 @@
-import type { CountedArchive, OnProgress, TableReport } from '../../../interfaces/rate-import';
+import type {
+  CountedArchive,
+  ImportReport,
+  LeftOutReason,
+  OnProgress,
+  TableReport,
+} from '../../../interfaces/rate-import';
 import { dayNumber, isoDate, readDay } from '../fiscal-year';
 import { withArchive } from './archive';
 import { APPLICATION_COLUMNS, DecisionCounter, isKnownDecisionCode, PROCEEDING_COLUMNS } from './decision-counter';
+import { REASONS } from './describe-import';
 import { ImportRefused } from './import-refused';
 import { readLookups, readStatedRowCounts } from './read-lookups';
 import { readTable } from './read-table';
@@ -25,6 +32,17 @@ function checkWhole({ table, rows, unreadable }: TableReport, stated: Map<string
   if (unreadable > tolerated(rows)) {
     throw new ImportRefused(`${unreadable} of the ${rows} rows of ${table} do not fit its header.`);
   }
+}
+
+/** When a fault outnumbers the decisions that were counted, a column has changed its form. */
+function checkCounted(decisions: number, leftOut: ImportReport['leftOut']): void {
+  const [fault] = (Object.keys(leftOut) as LeftOutReason[])
+    .filter((reason) => reason !== 'notOnTheMerits' && leftOut[reason] > decisions)
+    .sort((one, other) => leftOut[other] - leftOut[one]);
+  if (fault)
+    throw new ImportRefused(`Only ${decisions} decisions count. ${leftOut[fault]} are left out: ${REASONS[fault]}.`);
+  if (decisions === 0)
+    throw new ImportRefused('The archive holds no asylum decision (APPL_CODE ASYL with an APPL_DEC).');
 }
 
 /** The release's day, from its top folder: "EOIR Case Data 2026-0901". */
@@ -65,10 +83,7 @@ export function countArchive(path: string, onProgress?: OnProgress): Promise<Cou
     const { asylumApplications, leftOut } = counter;
     const decisionsIn = (cells: typeof counts) => cells.reduce((sum, { decisions }) => sum + decisions, 0);
     const decisions = decisionsIn(counts);
-    if (leftOut.noPlausibleDate > decisions) {
-      throw new ImportRefused(`Most decisions in ${PROCEEDINGS} have no plausible COMP_DATE of the form YYYY-MM-DD.`);
-    }
-    if (decisions === 0) throw new ImportRefused('The archive holds no asylum decision.');
+    checkCounted(decisions, leftOut);
 
     const newDecisionCodes = [...new Set([...Object.keys(lookups.decisionCodes), ...counter.unknownDecisionCodes])]
       .filter((code) => !isKnownDecisionCode(code))

@@ -22,6 +22,9 @@ const NOT_ON_THE_MERITS = new Set(['A', 'W', 'M', 'O', 'R', 'S', 'T', 'L', '']);
 const CASE_TYPES = new Set(['RMV', 'DEP', 'EXC', 'AOC']);
 /** Asylum in its present form dates from the Refugee Act of 1980. Earlier dates are placeholders or slips. */
 const FIRST_PLAUSIBLE_DAY = 1980_01_01;
+/** Anything else in a code's column is dirt, and must not become a court or a country. */
+const CODE = /^[\w?]{1,4}$/;
+const soundCode = (code: string) => (CODE.test(code) ? code : '');
 
 export const isKnownDecisionCode = (code: string) => GRANTS.has(code) || code === DENIAL || NOT_ON_THE_MERITS.has(code);
 
@@ -33,6 +36,7 @@ export class DecisionCounter {
   asylumApplications = 0;
   readonly unknownDecisionCodes = new Set<string>();
   readonly leftOut: Record<LeftOutReason, number> = {
+    spoiltReliefCode: 0,
     noProceedingId: 0,
     notOnTheMerits: 0,
     unknownDecisionCode: 0,
@@ -56,9 +60,12 @@ export class DecisionCounter {
   ) {}
 
   readonly applications: RowHandler<(typeof APPLICATION_COLUMNS)[number]> = (at) => (row) => {
-    if (row.code(at.APPL_CODE) !== 'ASYL') return;
+    const relief = row.code(at.APPL_CODE);
+    // A code of over four characters is spoilt, and may have been asylum's.
+    if (relief !== 'ASYL' && relief.length <= 4) return;
     this.asylumApplications++;
-    this.leftOut[this.addApplication(row.id(at.IDNPROCEEDING), row.code(at.APPL_DEC))]++;
+    if (relief === 'ASYL') this.leftOut[this.addApplication(row.id(at.IDNPROCEEDING), row.code(at.APPL_DEC))]++;
+    else this.leftOut.spoiltReliefCode++;
   };
 
   readonly proceedings: RowHandler<(typeof PROCEEDING_COLUMNS)[number]> = (at) => (row) => {
@@ -70,14 +77,20 @@ export class DecisionCounter {
 
     const day = readDay(row.code(at.COMP_DATE));
     const caseId = row.id(at.IDNCASE);
-    const court = row.code(at.BASE_CITY_CODE);
+    const court = soundCode(row.code(at.BASE_CITY_CODE));
     if (!CASE_TYPES.has(row.code(at.CASE_TYPE))) this.leftOut.otherCaseType++;
     else if (day < FIRST_PLAUSIBLE_DAY || day > this.lastPlausibleDay) this.leftOut.noPlausibleDate++;
     else if (!caseId || !court) this.leftOut.noCaseOrCourt++;
     else {
-      const code = row.code(at.IJ_CODE);
+      const code = soundCode(row.code(at.IJ_CODE));
       const judge = this.listedJudges.has(code) ? code : '';
-      const packed = this.packer.pack(judge, court, row.code(at.NAT), fiscalYearOf(day), outcome === OUTCOME.granted);
+      const packed = this.packer.pack(
+        judge,
+        court,
+        soundCode(row.code(at.NAT)),
+        fiscalYearOf(day),
+        outcome === OUTCOME.granted,
+      );
       this.keepEarliest(caseId, day, proceeding, packed);
     }
   };

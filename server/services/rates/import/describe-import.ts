@@ -1,14 +1,15 @@
 import type { ImportReport, LeftOutReason, RateCount, TableReport } from '../../../interfaces/rate-import';
 
-const REASONS: Record<LeftOutReason, string> = {
+export const REASONS: Record<LeftOutReason, string> = {
   notOnTheMerits: 'pending, or neither granted nor denied',
-  unknownDecisionCode: 'with an unknown decision code',
-  noProceedingId: 'without a proceeding id',
+  spoiltReliefCode: 'with an unreadable APPL_CODE',
+  unknownDecisionCode: 'with an unknown APPL_DEC',
+  noProceedingId: 'without a whole number in IDNPROCEEDING',
   sameProceeding: 'second decisions in one proceeding',
-  proceedingMissing: 'whose proceeding is missing or unreadable',
-  otherCaseType: 'in other types of case',
-  noPlausibleDate: 'without a plausible date',
-  noCaseOrCourt: 'without a case id or a court',
+  proceedingMissing: 'whose IDNPROCEEDING is in no readable row of the proceedings',
+  otherCaseType: 'with another CASE_TYPE',
+  noPlausibleDate: 'with no plausible COMP_DATE of the form YYYY-MM-DD',
+  noCaseOrCourt: 'without a readable IDNCASE or BASE_CITY_CODE',
   laterDecision: 'later decisions in the same case',
 };
 
@@ -37,15 +38,11 @@ export function describeImport(report: ImportReport): string {
   return lines.join('\n');
 }
 
-/** Codes come from the archive, so one that a spreadsheet would split or run is quoted and defused. */
-function csvField(code: string): string {
-  return /^[\w?]*$/.test(code) ? code : `"${code.replace(/^[=+\-@]/, "'$&").replaceAll('"', '""')}"`;
-}
-
 const LINES_A_PIECE = 2000;
 
+/** The counter lets only plain codes through, so nothing needs quoting. */
 export function csvLine({ judge, court, country, fiscalYear, decisions, grants }: RateCount): string {
-  return `${csvField(judge)},${csvField(court)},${csvField(country)},${fiscalYear},${decisions},${grants}`;
+  return `${judge},${court},${country},${fiscalYear},${decisions},${grants}`;
 }
 
 export function* countsAsCsv(counts: RateCount[]): Generator<string> {
