@@ -46,6 +46,9 @@ const ROUTES = {
   'DELETE /uscis-cases/:id': ['account', 404],
   'POST /subscription/refresh': ['account', 200],
   'POST /webhooks/revenuecat': ['revenuecat', 401, { event: { type: 'EXPIRATION', app_user_id: rosa.userId } }],
+  'GET /grant-rates': ['anyone', 200],
+  'GET /grant-rates/judges': ['anyone', 200],
+  'GET /grant-rates/:kind/:code': ['anyone', 400],
   'GET /privacy': ['anyone', 200],
   'GET /terms': ['anyone', 200],
 };
