@@ -127,7 +127,10 @@ test('a download that is cut keeps what came, and goes on from there', async ({ 
   await tryAgain(page);
   await expect.poll(() => phone.database.select('SELECT id FROM article_cache')).toHaveLength(76);
   await show(page, 'News');
-  await page.getByRole('button', { name: 'Show more' }).click();
+  for (const shown of [12, 24]) {
+    await expect(page.getByRole('listitem')).toHaveCount(shown);
+    await page.getByRole('button', { name: 'Show more' }).click();
+  }
   await expect(page.getByRole('listitem')).toHaveCount(35);
 });
 

@@ -32,9 +32,10 @@ export function listOfKind(cards: ArticleCard[], kind: ArticleKind): ArticleCard
 }
 
 export function groupByTopic(cards: ArticleCard[]): { topic: string; cards: ArticleCard[] }[] {
-  const groups = new Map<string, { topic: string; cards: ArticleCard[] }>();
+  const groups = new Map<string | undefined, { topic: string; cards: ArticleCard[] }>();
+  const keys = new Map([...new Set(cards.map(({ topic }) => topic))].map((topic) => [topic, foldText(topic)]));
   for (const card of cards) {
-    const key = foldText(card.topic);
+    const key = keys.get(card.topic);
     const group = groups.get(key) ?? { topic: card.topic, cards: [] };
     groups.set(key, group);
     group.cards.push(card);
@@ -42,21 +43,21 @@ export function groupByTopic(cards: ArticleCard[]): { topic: string; cards: Arti
   return [...groups.values()];
 }
 
-/** Articles that are about the query come before those that only mention it, and guides before their equals. */
-export function bestMatchesFirst(cards: ArticleCard[], query: string): ArticleCard[] {
-  const words = queryWords(query);
-  const holdsAll = (text: string) => words.every((word) => text.includes(word));
-  function closeness({ title, summary, kind }: ArticleCard) {
-    const places = [title, `${title} ${summary}`].map(foldText).filter(holdsAll).length;
-    return places * 2 + Number(kind === 'guide');
-  }
+/**
+ * `depths` says how far into each matching article the search had to read. Titles come first in an article, so those
+ * that are about the query lead those that only mention it. A guide counts as twice as close.
+ */
+export function bestMatchesFirst(cards: ArticleCard[], depths: Map<string, number>): ArticleCard[] {
   return cards
-    .map((card) => ({ card, closeness: closeness(card) }))
-    .sort((one, other) => other.closeness - one.closeness || newestFirst(one.card, other.card))
+    .flatMap((card) => {
+      const depth = depths.get(card.slug);
+      return depth === undefined ? [] : { card, distance: card.kind === 'guide' ? depth / 2 : depth };
+    })
+    .sort((one, other) => one.distance - other.distance || newestFirst(one.card, other.card))
     .map(({ card }) => card);
 }
 
-/** The different words of a text, as a search compares them. */
+/** The different words of a text, in order, as a search compares them. */
 export function searchWords(text: string): string[] {
   return [...new Set(foldText(text).match(/[\p{L}\p{N}]+/gu))];
 }

@@ -25,12 +25,19 @@ export async function cachedArticle(slug: string, language: Language): Promise<A
   return row ? (JSON.parse(row.json) as Article) : null;
 }
 
-/** The articles that hold every word in either language, since people type English terms from their notices. */
-export async function cachedSlugsMatching(search: string): Promise<Set<string>> {
+/**
+ * The slug of each article that holds every word, with how far into it the last one is. Either language counts, since
+ * people type English terms from their notices.
+ */
+export async function searchCache(search: string): Promise<Map<string, number>> {
   const words = queryWords(search);
-  const conditions = ['1', ...words.map(() => 'instr(words, ?) > 0')].join(' AND ');
-  const rows = await query<{ slug: string }>(`SELECT slug FROM article_cache WHERE ${conditions}`, words);
-  return new Set(rows.map(({ slug }) => slug));
+  // The furthest place is null when a word is missing. SQLite's max needs two arguments to compare within a row.
+  const depth = `max(${['0', '0', ...words.map(() => 'nullif(instr(words, ?), 0)')].join(', ')})`;
+  const rows = await query<{ slug: string; depth: number }>(
+    `SELECT slug, min(${depth}) AS depth FROM article_cache GROUP BY slug HAVING depth NOT NULL`,
+    words,
+  );
+  return new Map(rows.map((row) => [row.slug, row.depth]));
 }
 
 export function cacheArticles(articles: Article[], fetchedAt: string): Promise<void> {

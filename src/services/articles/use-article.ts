@@ -2,7 +2,7 @@ import { computed, ref, shallowRef, watch } from 'vue';
 import type { Article } from '@/interfaces/api/articles';
 import { language } from '@/services/language/language';
 import { cachedArticle } from './article-cache';
-import { cacheVersion, updateState } from './library';
+import { cacheVersion, updateLibrary, updateState } from './library';
 
 /** One article, following the reader's language and every download. Reading it tells the server nothing. */
 export function useArticle(slug: () => string) {
@@ -18,6 +18,8 @@ export function useArticle(slug: () => string) {
       reading.value = 'running';
       const found = await cachedArticle(slug(), language.value).catch(() => undefined);
       if (stale.signal.aborted) return;
+      // It may be newer than the phone's copy of the library.
+      if (!found && article.value === undefined) void updateLibrary();
       reading.value = found === undefined ? 'failed' : 'done';
       article.value = found ?? null;
     },

@@ -8,7 +8,7 @@ import ArticleRow from './ArticleRow.vue';
 
 const { cards, byTopic } = defineProps<{ cards: ArticleCard[]; byTopic: boolean }>();
 
-const AT_A_TIME = 20;
+const AT_A_TIME = 12;
 const shown = ref(AT_A_TIME);
 const groups = computed(() => {
   const first = cards.slice(0, shown.value);

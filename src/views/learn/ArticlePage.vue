@@ -5,7 +5,6 @@ import { ROUTES } from '@/interfaces/routes';
 import { sourcesMarkdown } from '@/pipes/article-html';
 import { calendarDay } from '@/pipes/dates';
 import { readingTime } from '@/pipes/reading-time';
-import { updateLibrary } from '@/services/articles/library';
 import { useArticle } from '@/services/articles/use-article';
 import { language, locale, t } from '@/services/language/language';
 import AppPage from '@/views/shared/AppPage.vue';
@@ -13,14 +12,11 @@ import LinkRow from '@/views/shared/LinkRow.vue';
 import LoadingState from '@/views/shared/LoadingState.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
 import OfflineNotice from '@/views/shared/OfflineNotice.vue';
-import { onShown } from '@/views/shared/use-page';
 import ArticleAbsence from './ArticleAbsence.vue';
 import ArticleText from './ArticleText.vue';
 
 const { slug } = defineProps<{ slug: string }>();
 const { article, absence } = useArticle(() => slug);
-
-onShown(updateLibrary);
 </script>
 
 <template>
