@@ -70,11 +70,18 @@ it('stops a saved number in any spelling', () => {
   const gaps = fc.array(fc.constantFrom('', ' ', '-', '.', '/', ' - ', '\n', '\u200b', ')', '#'), { minLength: 9 });
   const words = fc.constantFrom('', 'A', 'Rosa ', 'Ana ', 'llame a ', '+1 ', ' gracias');
   fc.assert(
-    fc.property(fc.stringMatching(/^\d{9}$/), gaps, words, words, fc.boolean(), (saved, between, before, after, short) => {
-      const digits = short ? saved.replace(/^0/, '') : saved;
-      const spelt = [...digits].map((digit, at) => digit + between[at]).join('');
-      expect(judgeFreeText(before + spelt + after, ['999999990', saved])).toBe('saved');
-    }),
+    fc.property(
+      fc.stringMatching(/^\d{9}$/),
+      gaps,
+      words,
+      words,
+      fc.boolean(),
+      (saved, between, before, after, short) => {
+        const digits = short ? saved.replace(/^0/, '') : saved;
+        const spelt = [...digits].map((digit, at) => digit + between[at]).join('');
+        expect(judgeFreeText(before + spelt + after, ['999999990', saved])).toBe('saved');
+      },
+    ),
     { numRuns: 1000 },
   );
 });

@@ -4,7 +4,9 @@ import { statusDay, statusParagraphs, uscisWords } from './uscis-status';
 
 describe("USCIS's message", () => {
   it('becomes paragraphs of text and links', () => {
-    expect(statusParagraphs('Go to <a href="https://www.uscis.gov/x?a=1&amp;b=2"><b>it</b></a>.<br><br>Q &amp; A')).toEqual([
+    expect(
+      statusParagraphs('Go to <a href="https://www.uscis.gov/x?a=1&amp;b=2"><b>it</b></a>.<br><br>Q &amp; A'),
+    ).toEqual([
       [{ text: 'Go to ' }, { text: 'it', href: 'https://www.uscis.gov/x?a=1&b=2' }, { text: '.' }],
       [{ text: 'Q & A' }],
     ]);

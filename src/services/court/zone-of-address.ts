@@ -6,9 +6,10 @@ interface State {
   names: string[];
   /** For a state with one zone. */
   zone?: string;
-  /** For a state with two: its court cities, and each zone's ZIP codes, whole or by their first three digits. */
-  cities?: Record<string, string>;
+  /** For a state with two: each zone's ZIP codes, whole or by their first three digits. */
   zips?: Record<string, string>;
+  /** Court cities, for an address with no ZIP code. */
+  cities?: Record<string, string>;
 }
 
 const STATES: Record<string, State> = table;
@@ -17,11 +18,14 @@ const NAMES = Object.values(STATES)
   .flatMap((state) => state.names.map((name) => ({ name, state })))
   .sort((a, b) => b.name.length - a.name.length);
 
+const cityZone = ({ cities = {} }: State, before: string) =>
+  Object.entries(cities).find(([city]) => before.endsWith(` ${city}`))?.[1];
+
 function findState(place: string, hasZip: boolean): { state: State; before: string } | undefined {
   const [, before = '', comma, code = ''] = /^(.*?)(,?) ([a-z]{2})$/.exec(place) ?? [];
   const coded = STATES[code.toUpperCase()];
   // With neither a ZIP code nor a comma, "Main Ct" is a street. With no ZIP code, "LA" may be Los Angeles.
-  if (coded && (hasZip || (comma && code !== 'la'))) return { state: coded, before };
+  if (coded && (hasZip || cityZone(coded, before) || (comma && code !== 'la'))) return { state: coded, before };
   const named = NAMES.find(({ name }) => place.endsWith(`${hasZip ? '' : ','} ${name}`));
   // "Washington" alone may be the capital.
   if (!named || (named.name === 'washington' && !hasZip)) return undefined;
@@ -38,9 +42,11 @@ export function zoneOfAddress(address: string): CourtZone | null {
   const found = findState(` ${place}`, zip !== undefined);
   if (!found) return null;
 
-  const { zone, zips = {}, cities = {} } = found.state;
+  const { zone, zips = {} } = found.state;
   const isCapital = place.endsWith('washington') && zip?.startsWith('20');
   const byZip = Object.keys(zips).find((key) => zips[key]?.split(' ').some((start) => zip?.startsWith(start)));
-  const byCity = Object.entries(cities).find(([city]) => ` ${found.before}`.endsWith(` ${city}`))?.[1];
-  return ((isCapital ? 'America/New_York' : zone) ?? byZip ?? byCity ?? null) as CourtZone | null;
+  return ((isCapital ? 'America/New_York' : zone) ??
+    byZip ??
+    cityZone(found.state, found.before) ??
+    null) as CourtZone | null;
 }

@@ -1,0 +1,73 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { readANumber } from '@/interfaces/a-number';
+import { aHearing } from '@/services/court/testing/cases';
+import { groupedANumber, maskedANumber } from './a-number';
+import { countdown } from './countdown';
+import { judgeName, placeText } from './court-place';
+import { phoneTime } from './court-time';
+
+const t = (key, values = {}) => [key.split('.').at(-1), ...Object.values(values)].join(' ');
+
+describe('countdown', () => {
+  it.each([
+    ['2031-06-14T09:00:01Z', 'inBoth days 3 hours 3'],
+    ['2031-06-16T12:30:00Z', 'in days 1'],
+    ['2031-06-16T12:30:01Z', 'inBoth hours 23 minutes 59'],
+    ['2031-06-17T12:10:00Z', 'in minutes 20'],
+    ['2031-06-17T12:29:30Z', 'now'],
+  ])('at %s is %s', (now, text) => expect(countdown(aHearing(), Date.parse(now), 'UTC', t)).toBe(text));
+
+  it('with no time counts the court’s days', () => {
+    expect(countdown(aHearing({ time: null }), Date.parse('2031-06-17T03:00:00Z'), 'UTC', t)).toBe('tomorrow');
+  });
+});
+
+it.each([
+  ['America/Detroit', null],
+  ['America/Los_Angeles', '5:30 AM'],
+  ['Pacific/Auckland', 'Wednesday 12:30 AM'],
+])('on a phone in %s the time is %j', (zone, text) => {
+  expect(phoneTime(aHearing(), zone, 'en-US')?.replace(/\s/g, ' ') ?? null).toBe(text);
+});
+
+it('writes the court’s capitals readably, and leaves typed text alone', () => {
+  expect(placeText('1220 SW 3RD AVENUE, SUITE 201A, EL PASO, TX 79901')).toBe(
+    '1220 SW 3rd Avenue, Suite 201A, El Paso, TX 79901',
+  );
+  expect(placeText('26 federal PLAZA')).toBe('26 federal PLAZA');
+  expect(judgeName('de la Example, Pat Q.')).toBe('Pat Q. de la Example');
+});
+
+describe('an A-Number', () => {
+  it.each([
+    'A 012-345-678',
+    'a12345678',
+    'A# 012 345 678',
+    'A-012.345.678',
+    ' 012–345–678\u200b',
+    '０１２３４５６７８',
+  ])('is read from %j', (typed) => {
+    expect(readANumber(typed)).toEqual({ aNumber: '012345678' });
+  });
+
+  it.each([
+    ['A', 'empty'],
+    ['O12345678', 'notDigits'],
+    ['1234567', 'tooShort'],
+    ['0123456789', 'tooLong'],
+  ])('%j is refused as %s', (typed, problem) => {
+    expect(readANumber(typed)).toEqual({ problem });
+  });
+
+  it('is masked to its last four digits', () => expect(maskedANumber('012345678')).toBe('A •••-••5-678'));
+
+  it('means the same after grouping, whatever was typed', () => {
+    fc.assert(
+      fc.property(
+        fc.stringMatching(/^[aA# -]{0,3}[\d o-]{0,14}$/),
+        (typed) => void expect(readANumber(groupedANumber(typed))).toEqual(readANumber(typed)),
+      ),
+    );
+  });
+});

@@ -1,0 +1,122 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { applyAnswer } from './apply-answer';
+import { summarizeCase } from './case-summary';
+import { comingHearings } from './coming-hearings';
+import { isPast } from './hearing-phase';
+import { aCase, aHearing, anyHearing, found, NOW } from './testing/cases';
+
+const DAY = 86_400_000;
+const after = (answers, start = aCase()) =>
+  answers.reduce((courtCase, answer) => applyAnswer(courtCase, answer, NOW).courtCase, start);
+const differences = (before, next) => applyAnswer(after([found(before)]), found(next), NOW).differences;
+const anyFailure = fc
+  .constantFrom('notFound', 'nationalityRefused', 'withheld', 'checkRequired', 'error')
+  .map((outcome) => ({ outcome }));
+const anyAnswer = fc.oneof(
+  anyHearing.map((hearing) => found(hearing)),
+  fc.constant(found()),
+  anyFailure,
+);
+
+it('the first answer is not a change', () => {
+  const typed = aCase({ hearings: [aHearing({ source: 'notice', day: '2031-09-09' })] });
+  expect(applyAnswer(typed, found(aHearing()), NOW).differences).toEqual([]);
+});
+
+it.each([
+  [
+    { day: '2031-06-18', time: '08:00' },
+    [
+      ['date', '2031-06-17', '2031-06-18', false],
+      ['time', '08:30', '08:00', false],
+    ],
+  ],
+  [{ day: '2031-06-16' }, [['date', '2031-06-17', '2031-06-16', true]]],
+  [{ time: '08:00' }, [['time', '08:30', '08:00', true]]],
+  [{ medium: 'online' }, [['medium', 'inPerson', 'online', false]]],
+  [{ judge: 'Sample, Lee' }, [['judge', 'Example, Pat', 'Sample, Lee', false]]],
+  [
+    { court: 'VARICK', address: '201 VARICK ST' },
+    [
+      ['court', 'NEW YORK CITY, NEW YORK', 'VARICK', false],
+      ['address', '26 FEDERAL PLZ, NEW YORK, NY 10278', '201 VARICK ST', false],
+    ],
+  ],
+  [{ judge: 'EXAMPLE,  PAT', address: '26 Federal Plz. New York NY 10278' }, []],
+])('%j is recorded with old and new values', (change, expected) => {
+  expect(differences(aHearing(), aHearing(change)).map(Object.values)).toEqual(expected);
+});
+
+it('a hearing that gives way to a decision is a change of outcome', () => {
+  const decided = found(undefined, { outcome: 'decided', findings: [{ kind: 'removalOrdered', day: null }] });
+  expect(applyAnswer(after([found(aHearing())]), decided, NOW).differences).toContainEqual({
+    field: 'outcome',
+    oldValue: 'hearing',
+    newValue: 'removalOrdered',
+    earlier: false,
+  });
+});
+
+it('a failure changes nothing but the note of it', () => {
+  fc.assert(
+    fc.property(fc.array(anyAnswer), anyFailure, (history, failure) => {
+      const before = after(history);
+      const { courtCase, differences } = applyAnswer(before, failure, NOW + DAY);
+      expect({ ...courtCase, failure: null }).toEqual({ ...before, failure: null });
+      expect(differences).toEqual([]);
+    }),
+  );
+});
+
+it('the same answer twice is no news', () => {
+  fc.assert(
+    fc.property(
+      fc.array(anyAnswer),
+      anyAnswer,
+      (history, answer) => applyAnswer(after([...history, answer]), answer, NOW).differences.length === 0,
+    ),
+  );
+});
+
+it('no run of answers loses a typed day, or the last day that the court gave', () => {
+  fc.assert(
+    fc.property(anyHearing, fc.array(anyAnswer), (typed, answers) => {
+      const courtCase = after(answers, aCase({ hearings: [{ ...typed, source: 'notice' }] }));
+      const owed = [typed, answers.findLast(({ hearing }) => hearing)?.hearing].filter(
+        (hearing) => hearing && !isPast(hearing, NOW),
+      );
+      expect(comingHearings(courtCase, NOW).map(({ day }) => day)).toEqual(
+        expect.arrayContaining(owed.map(({ day }) => day)),
+      );
+    }),
+  );
+});
+
+it('a notice that agrees with the court is one hearing, and fills what the court left out', () => {
+  const courtCase = after([found(aHearing({ time: null }))], aCase({ hearings: [aHearing({ source: 'notice' })] }));
+  expect(summarizeCase(courtCase, [], NOW)).toMatchObject({
+    needsChoice: false,
+    coming: [{ source: 'listed', at: '2031-06-17T12:30:00.000Z' }],
+  });
+});
+
+it('a dropped hearing that comes back is in doubt no more', () => {
+  expect(summarizeCase(after([found(aHearing()), found()]), [], NOW).needsChoice).toBe(true);
+  expect(summarizeCase(after([found(aHearing()), found(), found(aHearing())]), [], NOW).needsChoice).toBe(false);
+});
+
+it('a clock that ran ahead during a check loses no hearing, and leaves the answer unconfirmed', () => {
+  const { courtCase } = applyAnswer(after([found(aHearing())]), found(), NOW + 400 * DAY);
+  expect(summarizeCase(courtCase, [], NOW)).toMatchObject({
+    coming: [{ day: '2031-06-17' }],
+    isFresh: false,
+    needsCheck: true,
+  });
+});
+
+it('with no zone, a day is not past while it goes on in any court', () => {
+  const hearing = aHearing({ zone: null });
+  expect(isPast(hearing, Date.parse('2031-06-18T10:59:00Z'))).toBe(false);
+  expect(isPast(hearing, Date.parse('2031-06-18T11:00:00Z'))).toBe(true);
+});
