@@ -9,6 +9,7 @@ import { foldText } from '../../src/interfaces/typed-text';
 export const UNORDERED = 1000;
 const LONGEST_BODY = 20_000;
 const DEEPEST_NESTING = 12;
+const WIDEST_TABLE = 8;
 const LONGEST_PARAGRAPH_MARKS = 300;
 
 const typed = (missing: string) => z.string(missing).overwrite(cleanText).min(1, missing);
@@ -20,16 +21,20 @@ const line = (missing: string, longest: number) =>
     .overwrite((text) => text.replace(/\s+/g, ' '))
     .max(longest, { error: atMost(longest), abort: true });
 
-/** The Markdown parser recurses on nesting, and is slow on long runs of unmatched marks. Every phone would pay. */
+/**
+ * The Markdown parser recurses on nesting, pads every row of a table to its full width, and is slow on long runs of
+ * unmatched marks. Every phone would pay.
+ */
 function isPlainEnough(markdown: string): boolean {
   const nesting = (text: string) => /^(?:[\s>*+-]|\d+[.)])*/.exec(text)?.[0].match(/>|\S\s|\s{4}/g)?.length ?? 0;
+  const columns = (text: string) => text.replace(/^\s*\||\|$/g, '').split('|').length;
   const marks = (text: string) => text.match(/[*_~`[\]]/g)?.length ?? 0;
   return (
-    markdown.split('\n').every((text) => nesting(text) <= DEEPEST_NESTING) &&
+    markdown.split('\n').every((text) => nesting(text) <= DEEPEST_NESTING && columns(text) <= WIDEST_TABLE) &&
     markdown.split(/\n\s*\n/).every((text) => marks(text) <= LONGEST_PARAGRAPH_MARKS)
   );
 }
-const TOO_INTRICATE = `Nest lists and quotes at most ${DEEPEST_NESTING} deep, and use at most ${LONGEST_PARAGRAPH_MARKS} formatting marks in a paragraph.`;
+const TOO_INTRICATE = `Nest lists and quotes at most ${DEEPEST_NESTING} deep, give a table at most ${WIDEST_TABLE} columns, and use at most ${LONGEST_PARAGRAPH_MARKS} formatting marks in a paragraph.`;
 
 const choice = <const Choices extends readonly string[]>(choices: Choices) => {
   const message = `Choose one of: ${choices.join(', ')}.`;

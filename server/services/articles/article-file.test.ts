@@ -60,6 +60,7 @@ describe('reading an article file', () => {
     ['sources - List the sources', FILE.replace(/sources:\n.*\n/, '')],
     ['at most 12 deep', `${FILE}${'>'.repeat(5000)} a`],
     ['at most 12 deep', `${FILE}${'- '.repeat(5000)} a`],
+    ['at most 8 columns', `${FILE}\n${'|a'.repeat(2000)}\n${'|-'.repeat(2000)}\n${'a\n'.repeat(5000)}`],
     ['formatting marks', `${FILE}${'*a '.repeat(5000)}`],
     ['at most 20,000 characters', FILE + 'a'.repeat(20_000)],
     ['under 100000 bytes', FILE + 'a'.repeat(100_000)],
