@@ -1,4 +1,7 @@
+import { hearingAnswer, JUDGES } from '../stand-ins/court/answers';
 import { API_URL, expect, expectAccessible, test } from './harness';
+import { goBack, openTab, signIn } from './support/account';
+import { addCourtCase, openCourtCase, ROSA } from './support/court';
 import { chooseFilter, forgetRates, importInventedRates } from './support/judges';
 
 const LIST = '/home/judges';
@@ -74,9 +77,9 @@ test.describe('with imported figures', () => {
     await page.getByRole('link', { name: 'See this court’s figures' }).click();
     await expect(page.getByRole('columnheader')).toHaveText(['Year', 'Court', 'US']);
 
-    await page.getByRole('button', { name: 'Back' }).click();
+    await goBack(page);
     await expect(page.getByRole('heading', { level: 1 })).toHaveText(['Judge’s asylum rate']);
-    await page.getByRole('button', { name: 'Back' }).click();
+    await goBack(page);
     await page.getByRole('tab', { name: 'Court' }).click();
     await expect(page.getByRole('searchbox')).toBeHidden();
     await page.getByRole('tab', { name: 'Judges' }).click();
@@ -119,9 +122,9 @@ test.describe('with imported figures', () => {
 test.describe('before the first import', () => {
   test('real courts are shown, credited and dated, and searching sends nothing', async ({ phone, page }) => {
     const asked: string[] = [];
-    page.on('request', (request) => request.url().includes('/grant-rates') && asked.push(request.url()));
+    page.on('request', (request) => request.url().startsWith(`${API_URL}/grant-rates`) && asked.push(request.url()));
     await phone.launch({ language: 'es', path: `${LIST}?period=2024` });
-    await expect(page.getByRole('region', { name: 'Todo EE. UU.' })).toContainText(
+    await expect(page.getByRole('region', { name: 'Asilo concedido en EE. UU.' })).toContainText(
       /46\.2%.*2026 \(año parcial\): 7\.6%/,
     );
     await expect(page.getByText('Las de jueces y países llegarán')).toBeVisible();
@@ -148,5 +151,51 @@ test.describe('before the first import', () => {
     await page.getByRole('button', { name: 'Try again' }).click();
     await page.getByRole('button', { name: 'See all judges and courts' }).click();
     await expect(row(page, 'Example, Pat')).toBeVisible();
+  });
+});
+
+test.describe("a hearing's judge", () => {
+  const link = (page) => page.getByRole('link', { name: /past asylum decisions/ });
+  const hearingWith = (name) =>
+    hearingAnswer({ aNumber: ROSA.aNumber, day: '2035-06-15', judge: { ...JUDGES.example, name } });
+
+  test('links to their figures, which are fetched only on a tap and without the account', async ({
+    phone,
+    page,
+    court,
+    backend,
+  }) => {
+    const asked = [];
+    page.on('request', (request) => request.url().startsWith(`${API_URL}/grant-rates`) && asked.push(request));
+    await court.answer(hearingWith('MUESTRA, JOSE A.'));
+    await phone.launch();
+    await signIn(page, backend);
+    await openTab(page, 'Court');
+    await addCourtCase(page, ROSA);
+    await openCourtCase(page, ROSA.name);
+
+    await expect(link(page)).toContainText('Muestra, José Ángel');
+    expect(asked.map((request) => request.url())).toEqual([`${API_URL}/grant-rates/judges`]);
+
+    await link(page).click();
+    await expect(page.getByRole('heading', { name: 'Muestra, José Ángel' })).toBeVisible();
+    expect(asked).toHaveLength(2);
+    for (const request of asked) {
+      expect(Object.keys(await request.allHeaders()).join()).not.toMatch(/authorization|cookie/);
+    }
+  });
+
+  test('has no link when two judges fit the name', async ({ phone, page, court }) => {
+    const twins = ['A', 'B'].map((initial) => ({ code: initial, name: `Example, Pat ${initial}.` }));
+    await page.route(`${API_URL}/grant-rates/judges`, (route) => route.fulfill({ json: twins }));
+    await court.answer(hearingWith('Example, Pat'));
+    await phone.launch();
+    await addCourtCase(page, ROSA);
+    await openCourtCase(page, ROSA.name);
+
+    await expect
+      .poll(() => phone.database.select("SELECT 1 FROM stored_values WHERE name = 'rates.judges'"))
+      .toHaveLength(1);
+    await expect(link(page)).toHaveCount(0);
   });
 });
