@@ -55,7 +55,7 @@ for (const route of ['direct', 'page']) {
     await expect(card).toContainText('Judge: Pat Example');
     await expect(card).toContainText('26 Federal Plz, 12th Fl RM1237, New York, NY 10278');
     await expect(card).toContainText(/In \d+ days/);
-    await expect(card).toContainText('A •••-••4-329');
+    await expect(card).toContainText('A ••••• 4329');
     await expect(card).not.toContainText('Changed');
     await expect.poll(() => hearingReminders(phone)).toEqual(defaultReminders('2040-06-19T08:30'));
     await expectAccessible(page);

@@ -219,3 +219,11 @@ for (const damage of ['corrupt file', 'lost key']) {
     expect(phone.database.fileNames).toHaveLength(2);
   });
 }
+
+test('the list brings a new case into view, wherever its date puts it', async ({ phone, page, court }) => {
+  await phone.launch();
+  await addCourtCase(page, ANA);
+  await court.answer(hearingAnswer({ aNumber: ROSA.aNumber, day: '2040-06-19' }));
+  await submitCourtCase(page, ROSA);
+  await expect(hearingCard(page, 'Rosa').getByText('June 19, 2040')).toBeInViewport();
+});

@@ -1,13 +1,22 @@
 import type { Directive } from 'vue';
 
+/** A screen behind the one in front has no size, so this waits until the element has one. */
 function reveal(element: HTMLElement): void {
-  element.scrollIntoView({ block: 'nearest' });
+  const observer = new ResizeObserver(() => {
+    if (element.offsetHeight === 0) return;
+    observer.disconnect();
+    element.scrollIntoView({ block: element.offsetHeight > innerHeight / 2 ? 'start' : 'nearest' });
+  });
+  observer.observe(element);
 }
 
-/** Scrolls a message into view when it appears, so that it is not missed below the fold. */
-export const vReveal: Directive<HTMLElement, boolean | undefined> = {
+/** Scrolls an element into view when it appears, and whenever the value changes to anything but false. */
+export const vReveal: Directive<HTMLElement, boolean | number | undefined> = {
   mounted(element, { value }) {
     if (value !== false) reveal(element);
+  },
+  updated(element, { value, oldValue }) {
+    if (value !== false && value !== oldValue) reveal(element);
   },
 };
 

@@ -4,7 +4,7 @@ const inThrees = (characters: string) => characters.replace(/(.{3})(?=.)/g, '$1-
 
 export const fullANumber = (aNumber: string) => `A ${inThrees(aNumber)}`;
 
-export const maskedANumber = (aNumber: string) => fullANumber(aNumber.slice(-4).padStart(aNumber.length, '•'));
+export const maskedANumber = (aNumber: string) => `A ••••• ${aNumber.slice(-4)}`;
 
 /** Groups the digits in threes while they are typed. Anything else is left for the form to explain. */
 export function groupedANumber(typed: string): string {

@@ -60,7 +60,7 @@ describe('an A-Number', () => {
     expect(readANumber(typed)).toEqual({ problem });
   });
 
-  it('is masked to its last four digits', () => expect(maskedANumber('012345678')).toBe('A •••-••5-678'));
+  it('is masked to its last four digits', () => expect(maskedANumber('012345678')).toBe('A ••••• 5678'));
 
   it('means the same after grouping, whatever was typed', () => {
     fc.assert(

@@ -15,7 +15,8 @@ export function judgeName(name: string): string {
   return placeText(name.replace(/^([^,]+), ([^,]+)$/, '$2 $1'));
 }
 
-export const phoneNumber = (digits: string) => digits.replace(/^(\d{3})(\d{3})(\d{4})$/, '($1) $2-$3');
+/** "(212) 555-0100", with marks that keep it on one line. */
+export const phoneNumber = (digits: string) => digits.replace(/^(\d{3})(\d{3})(\d{4})$/, '($1)\u00a0$2-\u2060$3');
 
 /** Opens the phone's maps app, or the site in a browser. */
 export const mapLink = (address: string) =>

@@ -5,7 +5,7 @@ import type { Translate } from '@/interfaces/language';
 import { DEFAULT_OFFSETS } from '@/interfaces/reminder';
 import { hearingWhen } from '@/pipes/court-time';
 import { DAY, HOUR, MINUTE } from '@/pipes/dates';
-import { judgeName, phoneNumber, placeText } from '@/pipes/court-place';
+import { judgeName, placeText } from '@/pipes/court-place';
 
 const LENGTH = 2 * HOUR;
 
@@ -27,7 +27,7 @@ export function calendarEntry(
     hearing.medium === 'online' && [t('court.medium.online'), hearing.link].filter(Boolean).join(': '),
     hearing.court && placeText(hearing.court),
     hearing.judge && t('court.judge', { name: judgeName(hearing.judge) }),
-    hearing.phone && t('court.callCourt', { phone: phoneNumber(hearing.phone) }),
+    hearing.phone && t('court.callCourt', { phone: hearing.phone }),
     t('reminders.calendar.note'),
   ];
   return {

@@ -6,7 +6,7 @@ import { courtCases } from './cases';
 /** The ids of the cases that are being checked now. */
 export const checking = reactive(new Set<string>());
 
-/** The case that was saved last, so that the list can scroll to it. */
+/** The case whose lookup follows its saving, so that the list can keep it in view. */
 export const justSavedId = ref<string>();
 
 /** Without Plus only the oldest cases refresh. The others keep their dates and reminders. */

@@ -16,7 +16,7 @@ const fields = computed(() => [...new Set(changes.map(({ field }) => t(`court.fi
   <NoticeBox danger :title="lastMove?.earlier ? t('court.movedEarlier') : undefined">
     <p>{{ t('court.whatChanged', { fields }) }}</p>
     <p v-if="lastMove?.oldValue">
-      {{ t('court.was', { value: changedValue(lastMove.field, lastMove.oldValue, locale, t) }) }}
+      {{ t('court.was', { value: '' }) }}<s>{{ changedValue(lastMove.field, lastMove.oldValue, locale, t) }}</s>
     </p>
   </NoticeBox>
 </template>

@@ -12,7 +12,6 @@ import { showToast } from '@/services/app/toast';
 import { offerToRemoveCalendarEvents } from '@/services/calendar/hearing-events';
 import { deleteCase, saveCase } from '@/services/court/case-editing';
 import { caseStorage, findCase, savedANumbers } from '@/services/court/cases';
-import { justSavedId } from '@/services/court/check-state';
 import { nationalityName, nationalityOptions, twinNationality } from '@/services/court/nationalities';
 import { checkAfterSaving } from '@/services/court/request-check';
 import { language, t } from '@/services/language/language';
@@ -75,7 +74,6 @@ async function store(identity: CaseIdentity) {
     return;
   }
   if (replaced) await offerToRemoveCalendarEvents([replaced]);
-  justSavedId.value = result.id;
   navigation.back(LIST);
   const isOnlyRenamed = old?.record && !replaced && old.nationality === identity.nationality;
   if (!isOnlyRenamed) void checkAfterSaving(result.id);

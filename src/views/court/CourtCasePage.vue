@@ -1,6 +1,7 @@
 <script setup lang="ts">
 import editIcon from '@icons/pencil-outline.svg';
 import { computed, ref, watch } from 'vue';
+import { vReveal } from '@/directives/reveal';
 import type { HearingChange } from '@/interfaces/court-case';
 import { ROUTES } from '@/interfaces/routes';
 import { now } from '@/services/app/clock';
@@ -72,7 +73,7 @@ watch(
     <template v-if="summary">
       <OfflineNotice />
       <NoticeBox v-if="hasUnstoredNews" danger role="alert">{{ t('court.unstored') }}</NoticeBox>
-      <section class="sheet stack">
+      <section v-reveal="summary.needsChoice" class="sheet stack">
         <h2 v-if="hearingType">{{ t(`courtCase.type.${hearingType}`) }}</h2>
         <MaskedNumber :a-number="summary.courtCase.aNumber" />
         <CaseStatus :summary="summary" :new-changes="newChanges" exact>

@@ -3,11 +3,13 @@ import addIcon from '@icons/add.svg';
 import calendarIcon from '@icons/calendar-clear-outline.svg';
 import refreshIcon from '@icons/refresh.svg';
 import { computed, defineAsyncComponent } from 'vue';
+import { vReveal } from '@/directives/reveal';
 import { ROUTES } from '@/interfaces/routes';
 import { now } from '@/services/app/clock';
 import { isFirstScreenShown } from '@/services/app/navigation-state';
 import { byUrgency, summarizeCase } from '@/services/court/case-summary';
 import { caseStorage, changesOf, courtCases, hasUnstoredNews } from '@/services/court/cases';
+import { justSavedId } from '@/services/court/check-state';
 import { requestCheck } from '@/services/court/request-check';
 import { t } from '@/services/language/language';
 import { reminderHealth } from '@/services/reminders/reminder-health';
@@ -53,7 +55,7 @@ const checkAll = () => requestCheck();
     <template v-else-if="hasCases">
       <!-- The next hearing comes first, and the warning right after it. -->
       <template v-for="(summary, index) in cards" :key="summary.courtCase.id">
-        <HearingCard :summary="summary" />
+        <HearingCard v-reveal="summary.courtCase.id === justSavedId && index" :summary="summary" />
         <ReminderNotice v-if="index === 0 && reminderHealth !== 'ready'" />
       </template>
     </template>
@@ -62,6 +64,7 @@ const checkAll = () => requestCheck();
     </EmptyState>
 
     <template v-if="isFirstScreenShown">
+      <AppButton v-if="hasCases" kind="soft" :to="ADD" :icon="addIcon">{{ t('court.addAnother') }}</AppButton>
       <div class="sheet rows"><OfficialSources /></div>
       <p class="soft">{{ t('common.notGovernment') }}</p>
     </template>

@@ -1,10 +1,9 @@
 <script setup lang="ts">
 import alertIcon from '@icons/alert-circle.svg';
 import { computed, useId } from 'vue';
-import { vReveal } from '@/directives/reveal';
 import { ROUTES } from '@/interfaces/routes';
 import type { CaseSummary } from '@/services/court/case-summary';
-import { checking, isPaused, justSavedId } from '@/services/court/check-state';
+import { checking, isPaused } from '@/services/court/check-state';
 import { t } from '@/services/language/language';
 import AppButton from '@/views/shared/AppButton.vue';
 import AppIcon from '@/views/shared/AppIcon.vue';
@@ -30,12 +29,7 @@ const mainAction = computed(() => {
 </script>
 
 <template>
-  <article
-    v-reveal="courtCase.id === justSavedId"
-    class="sheet stack"
-    :aria-labelledby="nameId"
-    data-testid="hearing-card"
-  >
+  <article class="sheet stack" :aria-labelledby="nameId" data-testid="hearing-card">
     <div class="row spread">
       <h2 :id="nameId">{{ courtCase.label }}</h2>
       <span v-if="summary.unseen.length > 0" class="badge danger"

@@ -4,7 +4,6 @@ import { vFocusFirstError } from '@/directives/reveal';
 import { hasProblems, isOddTime, noticeProblems, type NoticeForm } from '@/interfaces/court-forms';
 import type { Hearing } from '@/interfaces/hearing';
 import { ROUTES } from '@/interfaces/routes';
-import { phoneNumber } from '@/pipes/court-place';
 import { capitalized, clockTime, hearingDay } from '@/pipes/court-time';
 import { now } from '@/services/app/clock';
 import { ask } from '@/services/app/questions';
@@ -39,7 +38,7 @@ const initial: NoticeForm = {
   medium: typed?.medium ?? 'inPerson',
   address: typed?.address ?? '',
   judge: typed?.judge ?? '',
-  phone: phoneNumber(typed?.phone ?? ''),
+  phone: typed?.phone ?? '',
 };
 const form = reactive({ ...initial });
 const wasSubmitted = ref(false);
