@@ -24,10 +24,24 @@ it('tells its version and its commands', async () => {
 });
 
 it('names each setting that is missing or wrong, and no value', async () => {
-  const settings = { SECRET: 'hunter2', PORT: 'eighty', USCIS_CLIENT_ID: 'id', FCM_SERVICE_ACCOUNT: '{hunter2', SMTP_URL: ' ' };
+  const settings = {
+    SECRET: 'hunter2',
+    PORT: 'eighty',
+    USCIS_CLIENT_ID: 'id',
+    FCM_SERVICE_ACCOUNT: '{hunter2',
+    SMTP_URL: ' ',
+  };
   const { code, output } = await cli.run(['serve'], settings).ended;
   expect(code).toBe(1);
-  for (const name of ['SECRET', 'PORT', 'SMTP_URL', 'MAIL_FROM', 'USCIS_URL', 'USCIS_CLIENT_SECRET', 'FCM_SERVICE_ACCOUNT']) {
+  for (const name of [
+    'SECRET',
+    'PORT',
+    'SMTP_URL',
+    'MAIL_FROM',
+    'USCIS_URL',
+    'USCIS_CLIENT_SECRET',
+    'FCM_SERVICE_ACCOUNT',
+  ]) {
     expect(output).toContain(`\n  ${name}: `);
   }
   expect(output).not.toMatch(/hunter2|\n\s+at /);
@@ -43,7 +57,10 @@ it('says plainly that a port is in use', async () => {
 
 it('keeps a second process out of the embedded database, until the first is killed', async () => {
   const first = await cli.serve({ DATA_DIR });
-  expect(await serveOnce()).toEqual({ code: 1, output: expect.stringContaining(`in use by process ${first.child.pid}`) });
+  expect(await serveOnce()).toEqual({
+    code: 1,
+    output: expect.stringContaining(`in use by process ${first.child.pid}`),
+  });
 
   await first.kill();
   const rivals = await Promise.allSettled([1, 2, 3].map(() => cli.serve({ DATA_DIR })));

@@ -90,7 +90,10 @@ describe.runIf(POSTGRES_URL)('servers that share PostgreSQL', async () => {
         [outbound, inbound],
       ]) {
         sockets.add(from);
-        from.on('error', () => undefined).on('close', () => to.destroy()).pipe(to);
+        from
+          .on('error', () => undefined)
+          .on('close', () => to.destroy())
+          .pipe(to);
       }
     });
     const open = (port) => once(relay.listen(port, '127.0.0.1'), 'listening');
@@ -101,7 +104,11 @@ describe.runIf(POSTGRES_URL)('servers that share PostgreSQL', async () => {
       for (const socket of sockets) socket.destroy();
     };
     onTestFinished(cut);
-    return { url: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${port}` }).href, cut, mend: () => open(port) };
+    return {
+      url: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${port}` }).href,
+      cut,
+      mend: () => open(port),
+    };
   }
 
   it('lose no acknowledged write when PostgreSQL goes away under load, and recover', async () => {
@@ -129,7 +136,9 @@ describe.runIf(POSTGRES_URL)('servers that share PostgreSQL', async () => {
     const running = Promise.all((await Promise.all(load)).map((run) => run()));
     const moreWrites = async () => {
       const from = statuses.length;
-      await expect.poll(() => statuses.slice(from).filter((status) => status === 200).length, PATIENT).toBeGreaterThan(10);
+      await expect
+        .poll(() => statuses.slice(from).filter((status) => status === 200).length, PATIENT)
+        .toBeGreaterThan(10);
     };
 
     for (let outage = 0; outage < 8; outage++) {

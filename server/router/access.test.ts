@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { watchRoutes } from '../testing/every-route';
 import { everyRow, mentioning } from '../testing/every-row';
+import { sampleConsultation } from '../testing/sample-library';
 import { client, startTestServer } from '../testing/test-server';
 import { APPROVED, newReceipt, uscisScenes } from '../testing/uscis-scenes';
 
@@ -15,13 +16,15 @@ const hers = await follow(rosa);
 await rosa.patch(hers.path, { label: 'Only Rosa knows' });
 await changeStatus(hers.receiptNumber, APPROVED);
 const { unseenEventId } = await hers.read();
+const herRequest = sampleConsultation({ message: 'Only Rosa knows' });
+await rosa.post('/consultations', herRequest);
 
 const SECRETS = [rosa.userId, rosa.token, hers.id, hers.receiptNumber, unseenEventId, 'Only Rosa knows'];
 const herRows = async () => mentioning(await everyRow(db), [...SECRETS, rosa.email]);
 
 /**
  * Every route, with whom it is for, the status that another account gets, and a body to aim at Rosa's rows.
- * `:id` becomes the id of her case, and her user id goes into every body and query.
+ * `:id` becomes the id of her case, or of her request in the console, and her user id goes into every body and query.
  */
 const ROUTES = {
   'GET /health': ['anyone', 200],
@@ -51,13 +54,42 @@ const ROUTES = {
   'GET /grant-rates/:kind/:code': ['anyone', 400],
   'GET /privacy': ['anyone', 200],
   'GET /terms': ['anyone', 200],
+  'GET /grant-rates': ['anyone', 200],
+  'GET /grant-rates/judges': ['anyone', 200],
+  'GET /grant-rates/:kind/:code': ['anyone', 400],
+  'GET /articles': ['anyone', 200],
+  'GET /articles/changes': ['anyone', 200],
+  'GET /consultations/terms': ['anyone', 200],
+  'POST /consultations': ['account', 409, sampleConsultation({ id: herRequest.id })],
+  'GET /admin/console.css': ['anyone', 200],
+  'GET /admin/sign-in': ['anyone', 200],
+  'POST /admin/sign-in': ['anyone', 403, { email: rosa.email }],
+  'POST /admin/verify': ['anyone', 403],
+  'POST /admin/sign-out': ['anyone', 403],
+  'GET /admin': ['editor', 302],
+  'GET /admin/': ['editor', 302],
+  'GET /admin/articles': ['editor', 302],
+  'GET /admin/articles/new': ['editor', 302],
+  'POST /admin/articles/new': ['editor', 401],
+  'GET /admin/articles/:id': ['editor', 302],
+  'POST /admin/articles/:id': ['editor', 401],
+  'GET /admin/articles/:id/delete': ['editor', 302],
+  'POST /admin/articles/:id/delete': ['editor', 401],
+  'GET /admin/requests': ['editor', 302],
+  'GET /admin/requests/:id': ['editor', 302],
+  'POST /admin/requests/:id': ['editor', 401, { status: 'closed' }],
 };
 
 function call(caller, route, body) {
   const [method, pattern] = route.split(' ');
-  const path = `${pattern.replace(/:\w+/g, hers.id)}?userId=${rosa.userId}`;
+  const path = `${pattern.replace(/:\w+/g, pattern.startsWith('/admin') ? herRequest.id : hers.id)}?userId=${rosa.userId}`;
   return caller[method.toLowerCase()](path, method === 'GET' ? undefined : { ...body, userId: rosa.userId });
 }
+
+it('has rows to protect', async () => {
+  const tables = (await herRows()).map((row) => row.split(' ')[0]);
+  expect(tables).toEqual(expect.arrayContaining(['profiles', 'uscis_cases', 'uscis_events', 'consultation_requests']));
+});
 
 it('covers every route that the server has', () => {
   const served = routesOf(app).map(({ name }) => name);

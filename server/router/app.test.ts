@@ -102,15 +102,23 @@ describe('bad input', () => {
   it.each(routesOf(app).map((route) => [route.name, route]))('%s never fails on it', async (_name, route) => {
     const user = await signIn();
     const { id } = await follow(user);
-    const bodies = fc.oneof(recordOf(route.schema?.body, fc.oneof(hostileText, hostileText, fc.jsonValue())), fc.jsonValue());
+    const bodies = fc.oneof(
+      recordOf(route.schema?.body, fc.oneof(hostileText, hostileText, fc.jsonValue())),
+      fc.jsonValue(),
+    );
     const parameters = fc.oneof(fc.constant(id), hostileText);
     await fc.assert(
-      fc.asyncProperty(parameters, recordOf(route.schema?.querystring, hostileText), bodies, async (parameter, query, body) => {
-        const path = `${route.url.replace(/:\w+/g, () => encode(parameter))}?${new URLSearchParams(query)}`;
-        const json = route.method === 'GET' ? undefined : JSON.stringify(body);
-        const { status } = await send(route.method, path, json, { authorization: `Bearer ${user.accessToken}` });
-        expect(status).toBeLessThan(500);
-      }),
+      fc.asyncProperty(
+        parameters,
+        recordOf(route.schema?.querystring, hostileText),
+        bodies,
+        async (parameter, query, body) => {
+          const path = `${route.url.replace(/:\w+/g, () => encode(parameter))}?${new URLSearchParams(query)}`;
+          const json = route.method === 'GET' ? undefined : JSON.stringify(body);
+          const { status } = await send(route.method, path, json, { authorization: `Bearer ${user.accessToken}` });
+          expect(status).toBeLessThan(500);
+        },
+      ),
       { numRuns: 25 },
     );
   });

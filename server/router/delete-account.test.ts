@@ -72,7 +72,10 @@ it('speaks both languages, on the page and in the mail', async () => {
 it('takes no sign-in code, and reads the same with and without an account', async () => {
   const rosa = await signIn();
   await api.post('/auth/code', { email: rosa.email });
-  const refused = await submit('/delete-account/confirm?lang=en', { email: rosa.email, code: await lastCode(rosa.email) });
+  const refused = await submit('/delete-account/confirm?lang=en', {
+    email: rosa.email,
+    code: await lastCode(rosa.email),
+  });
   expect(refused).toMatchObject({ status: 400, page: expect.stringContaining('The code is wrong') });
   expect((await rosa.get('/profile')).status).toBe(200);
 

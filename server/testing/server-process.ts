@@ -23,7 +23,15 @@ export async function buildCli() {
   mkdirSync(packageFile('.cache'), { recursive: true });
   const outdir = mkdtempSync(packageFile('.cache/cli-'));
   const entryPoints = [packageFile('cli/main.ts')];
-  await build({ entryPoints, outdir, bundle: true, splitting: true, platform: 'node', format: 'esm', packages: 'external' });
+  await build({
+    entryPoints,
+    outdir,
+    bundle: true,
+    splitting: true,
+    platform: 'node',
+    format: 'esm',
+    packages: 'external',
+  });
   const started = [];
 
   function run(args: string[], env: Environment = {}) {

@@ -170,7 +170,9 @@ describe('the schedule', () => {
     const [oldest, next] = [await follow(rosa), await follow(rosa)];
     await setReply(oldest.receiptNumber, REFUSALS.closed);
     await passTime('7 hours');
-    await db.execute(sql`update uscis_receipts set due_at = '2020-01-01' where receipt_number = ${oldest.receiptNumber}`);
+    await db.execute(
+      sql`update uscis_receipts set due_at = '2020-01-01' where receipt_number = ${oldest.receiptNumber}`,
+    );
     expect(await callsAfter('0', next.receiptNumber)).toBe(1);
 
     await services.uscisChecks.resume();

@@ -52,7 +52,11 @@ it("tells a step once, keeps another of the same day, and dates an undated event
     { id: 'new', title: 'Next Step', body: '', statusDate: null, seenAt: '2026-09-02T02:00:00.000Z' },
     { id: 'old', title: 'Approved', body: 'On May 4, 2026, we approved your Form I-130, so', statusDate: '2026-05-04' },
   ];
-  const history = [line('2026-01-02'), line('2026-05-04', 'We held the interview.'), line('2026-05-04', 'We approved your Form I-130.')];
+  const history = [
+    line('2026-01-02'),
+    line('2026-05-04', 'We held the interview.'),
+    line('2026-05-04', 'We approved your Form I-130.'),
+  ];
   expect(buildTimeline(events, history).map(({ date, text }) => `${date} ${text}`)).toEqual([
     '2026-09-01 Next Step',
     '2026-05-04 Approved',
