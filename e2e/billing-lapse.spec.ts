@@ -5,29 +5,29 @@ import {
   buyFromAccount,
   changeSubscription,
   DAY,
-  fillCourtForm,
   launchAtCourtLimit,
   launchAtUscisLimit,
   launchSignedIn,
   paywall,
   planSheet,
+  saveCourtForm,
   saveFourthReceipt,
   tapAddCourtCase,
   tapSubscribe,
 } from './support/billing';
+import { checkAllCases, openCourtCase, ROSA, typeNotice } from './support/court';
 import { card, openCaseForm, title } from './support/uscis';
 
+const dayIn = (days: number) => new Date(Date.now() + days * DAY).toISOString().slice(0, 10);
 const PAUSED = /Paused since \w+ \d+, \d{4}/;
-const FELIX = { name: 'Félix', aNumber: '000000904', nationality: 'GT' };
 
 async function launchWithFourCourtCases({ phone, page, backend, court }) {
-  const day = new Date(Date.now() + 90 * DAY).toISOString().slice(0, 10);
-  await court.answer(hearingAnswer({ aNumber: FELIX.aNumber, day }));
+  await court.answer(hearingAnswer({ aNumber: ROSA.aNumber, day: dayIn(90) }));
   const account = await launchAtCourtLimit(phone, backend);
   await tapAddCourtCase(page);
   await tapSubscribe(page);
-  await fillCourtForm(page, FELIX);
-  await expect(card(page, FELIX.name)).toContainText('Confirmed by the court');
+  await saveCourtForm(page, ROSA);
+  await expect(card(page, ROSA.name)).toContainText('Confirmed by the court');
   return account;
 }
 
@@ -35,29 +35,30 @@ const lookedUp = async (court) => (await court.lookups()).map(({ aNumber }) => a
 
 test('after a lapse the fourth court case is paused but keeps its hearing', async ({ phone, page, backend, court }) => {
   const { userId } = await launchWithFourCourtCases({ phone, page, backend, court });
-  const remindersOfFelix = () => phone.notifications.pending.filter((one) => JSON.stringify(one).includes(FELIX.name));
-  await expect.poll(() => remindersOfFelix().length).toBeGreaterThanOrEqual(3);
+  const remindersOfRosa = () => phone.notifications.pending.filter(({ extra }) => extra?.caseId === rosaId);
+  await openCourtCase(page, ROSA.name);
+  const rosaId = page.url().split('/').at(-1);
+  await goBack(page);
+  await expect.poll(remindersOfRosa).toHaveLength(3);
 
   await changeSubscription(backend, userId, 'end');
   await phone.purchases.hearFromRevenueCat();
-  await expect(card(page, FELIX.name)).toContainText(PAUSED);
+  await expect(card(page, ROSA.name)).toContainText(PAUSED);
   await expect(page.getByText(PAUSED)).toHaveCount(1);
-  await expect(card(page, FELIX.name).getByRole('link', { name: /Hotline/ })).toBeVisible();
-  await expect(card(page, FELIX.name).getByRole('link', { name: /official website/ })).toBeVisible();
+  await expect(card(page, ROSA.name).getByRole('link', { name: /Hotline/ })).toBeVisible();
+  await expect(card(page, ROSA.name).getByRole('link', { name: /official website/ })).toBeVisible();
   await expectAccessible(page);
 
   const before = (await lookedUp(court)).length;
-  await page.getByRole('button', { name: 'Check all cases' }).click();
+  await checkAllCases(page);
   await expect.poll(async () => (await lookedUp(court)).length).toBe(before + 3);
   await expect(page.getByText('Asking the court…')).toHaveCount(0);
-  expect((await lookedUp(court)).slice(before)).not.toContain(FELIX.aNumber);
-  expect(remindersOfFelix().length).toBeGreaterThanOrEqual(3);
+  expect((await lookedUp(court)).slice(before)).not.toContain(ROSA.aNumber);
+  expect(remindersOfRosa()).toHaveLength(3);
 
-  await card(page, FELIX.name)
-    .getByRole('link', { name: /See details/ })
-    .click();
-  await page.getByRole('link', { name: /from your notice/ }).click();
-  await expect(page.getByRole('button', { name: 'Save' })).toBeVisible();
+  await openCourtCase(page, ROSA.name);
+  await typeNotice(page, { day: dayIn(60), time: '09:00', address: '26 Federal Plaza, New York, NY 10278' });
+  await expect.poll(remindersOfRosa).toHaveLength(6);
 });
 
 test('a renewal while the app was closed still gets the fourth case checked', async ({
@@ -69,11 +70,11 @@ test('a renewal while the app was closed still gets the fourth case checked', as
   const { userId } = await launchWithFourCourtCases({ phone, page, backend, court });
   await phone.kill();
   await changeSubscription(backend, userId, 'renew');
-  await court.moveHearing(FELIX.aNumber, 'earlier');
+  await court.moveHearing(ROSA.aNumber, 'earlier');
   await phone.setClock(Date.now() + 35 * DAY);
   await phone.launch();
 
-  await expect(card(page, FELIX.name)).toContainText('Changed');
+  await expect(card(page, ROSA.name)).toContainText('Changed');
   await expect(page.getByText(PAUSED)).toHaveCount(0);
 });
 
@@ -112,6 +113,23 @@ test('Plus holds through a lost session with RevenueCat down, until its end date
   await phone.kill();
   await phone.setClock(Date.now() + 31 * DAY);
   await phone.launch({ path: '/home/account' });
+  await expect(planSheet(page)).toContainText('Free plan');
+});
+
+test('a renewal that falls due offline does not end Plus', async ({ phone, page, backend }) => {
+  await phone.setClock(Date.now());
+  await launchSignedIn(phone, backend);
+  await buyFromAccount(page);
+  await phone.passTime(29 * DAY);
+  await phone.purchases.hearFromRevenueCat();
+  await phone.network.setAirplaneMode(true);
+
+  await phone.passTime(2 * DAY);
+  await expect
+    .poll(() => Date.parse(JSON.parse(phone.preferences.values.get('plusUntil')!)))
+    .toBeGreaterThan(phone.now());
+  await expect(planSheet(page)).toContainText('Plus, monthly');
+  await phone.passTime(2 * DAY);
   await expect(planSheet(page)).toContainText('Free plan');
 });
 

@@ -2,12 +2,12 @@ import { API_URL, expect, expectAccessible, test } from './harness';
 import { completeSignIn, goBack } from './support/account';
 import {
   addThreeCourtCases,
-  fillCourtForm,
   FOURTH,
   launchAtCourtLimit,
   launchAtUscisLimit,
   paywall,
   savedCourtCases,
+  saveCourtForm,
   saveFourthReceipt,
   tapAddCourtCase,
   tapSubscribe,
@@ -54,7 +54,7 @@ test('Acceptance check 3: Subscriber past the limit', async ({ phone, page, back
   const { userId } = await launchAtCourtLimit(phone, backend);
   await tapAddCourtCase(page);
   await tapSubscribe(page);
-  await fillCourtForm(page, FOURTH);
+  await saveCourtForm(page);
 
   await expect(card(page, FOURTH.name)).toContainText('No future hearing is listed');
   expect(savedCourtCases(phone)).toBe(4);
@@ -88,7 +88,7 @@ test('someone signed out sees the prices, signs in, and comes back to the case',
   await page.getByRole('button', { name: 'Sign in to subscribe' }).click();
   await completeSignIn(page, backend);
   await page.getByRole('button', { name: 'Subscribe for $39.99 a year' }).click();
-  await fillCourtForm(page, FOURTH);
+  await saveCourtForm(page);
 
   await expect(title(page, 'Court hearings')).toBeVisible();
   await expect(page.getByRole('article')).toHaveCount(4);

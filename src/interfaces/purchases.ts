@@ -10,6 +10,5 @@ export type Purchases = Pick<
   | 'purchasePackage'
   | 'restorePurchases'
   | 'getCustomerInfo'
-  | 'invalidateCustomerInfoCache'
   | 'addCustomerInfoUpdateListener'
 >;

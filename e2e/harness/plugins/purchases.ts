@@ -12,7 +12,7 @@ const anonymousId = () => `$RCAnonymousID:${randomUUID()}`;
 export function purchases(device: Device) {
   let isConfigured = false;
   let customerId = anonymousId();
-  let cache: { customerInfo: Options; at: number; isStale?: boolean } | undefined;
+  let cache: { customerInfo: Options; at: number } | undefined;
 
   async function store(path: string, body = {}) {
     if (!isConfigured) throw new NativeError('Purchases must be configured before calling this function');
@@ -42,9 +42,11 @@ export function purchases(device: Device) {
     return { customerInfo: hasLapsed ? { ...customerInfo, entitlements } : customerInfo };
   }
 
+  /** Even an old cache is answered from. The news follows through the listener. */
   async function getCustomerInfo() {
-    if (isConfigured && cache && !cache.isStale && device.now() - cache.at < CACHE_MS) return cached(cache);
-    return store('customer').catch((error) => (isConfigured && cache ? cached(cache) : Promise.reject(error)));
+    if (!isConfigured || !cache) return store('customer');
+    if (device.now() - cache.at > CACHE_MS) store('customer').catch(() => undefined);
+    return cached(cache);
   }
 
   function become(id: string) {
@@ -70,9 +72,6 @@ export function purchases(device: Device) {
         return getCustomerInfo();
       },
       getCustomerInfo,
-      invalidateCustomerInfoCache() {
-        if (cache) cache.isStale = true;
-      },
       getOfferings: () => store('offerings'),
       purchasePackage({ aPackage }: Options) {
         if (!aPackage.presentedOfferingContext) throw new NativeError('Missing presentedOfferingContext parameter');

@@ -57,9 +57,11 @@ export async function fetchOffers(): Promise<Offer[]> {
   });
 }
 
-/** The plugin answers from a cache of up to five minutes, which is also all that it has without a network. */
-export async function fetchSubscription({ fresh }: { fresh: boolean }): Promise<Subscription | null> {
-  if (fresh) await purchases.invalidateCustomerInfoCache();
+/**
+ * The plugin answers from its cache, renews it when it is five minutes old, and then calls the listener. The cache is
+ * never cleared from here, because it is what keeps Plus going without a network.
+ */
+export async function fetchSubscription(): Promise<Subscription | null> {
   return readCustomer((await purchases.getCustomerInfo()).customerInfo, readClock());
 }
 

@@ -37,11 +37,11 @@ async function promptServer(): Promise<void> {
 }
 
 /** When the store cannot be reached, the kept end date holds. Someone who never signed in is not asked after. */
-export async function refreshSubscription({ fresh = false } = {}): Promise<void> {
+export async function refreshSubscription(): Promise<void> {
   const wasAnswered = await inTurn(async () => {
     if (!userId.value && sessionState.value !== 'lost' && !hasPlus.value) return false;
     await enter();
-    await keep(await store.fetchSubscription({ fresh }));
+    await keep(await store.fetchSubscription());
     return true;
   }).catch(() => false);
   if (wasAnswered) await promptServer();
@@ -90,6 +90,6 @@ export async function followSubscription(): Promise<void> {
   onResume(() => refreshSubscription());
   watch([userId, isOnline], ([id, online]) => id !== null && online && refreshSubscription());
   // The store has usually renewed by the time that the kept date passes.
-  watch(hasPlus, (isActive) => !isActive && refreshSubscription({ fresh: true }));
-  await refreshSubscription({ fresh: plusUntil.value !== null && !hasPlus.value });
+  watch(hasPlus, (isActive) => !isActive && refreshSubscription());
+  await refreshSubscription();
 }

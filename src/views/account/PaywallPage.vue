@@ -47,7 +47,7 @@ watch(
   },
   { once: true },
 );
-void refreshSubscription({ fresh: true });
+void refreshSubscription();
 </script>
 
 <template>
