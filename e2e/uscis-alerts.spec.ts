@@ -1,5 +1,5 @@
 import { API_URL, expect, expectAccessible, test } from './harness';
-import { completeSignIn, goBack, openTab } from './support/account';
+import { completeSignIn, endSessions, goBack, openTab } from './support/account';
 import {
   APPROVED,
   banner,
@@ -9,6 +9,7 @@ import {
   fillCaseForm,
   launchWithCases,
   newReceipt,
+  openCase,
   openCaseForm,
   RECEIVED,
   returnToApp,
@@ -67,7 +68,7 @@ test('Acceptance check 8: Background status change', async ({ phone, page, backe
 
 test("with a case's own switch off, it gives no push and no banner", async ({ phone, page, backend }) => {
   const { receipt } = await launchWithPush(phone, backend, 'Ana');
-  await card(page, 'Ana').click();
+  await openCase(page, 'Ana');
   await page.getByRole('switch', { name: 'Alerts for this case' }).click();
   await expect(page.getByRole('switch', { name: 'Alerts for this case' })).not.toBeChecked();
   await goBack(page);
@@ -121,7 +122,7 @@ test('a banner shows once, and the card stays marked until the case is opened', 
   await returnToApp(phone);
   await expect(banner(page)).toBeHidden();
 
-  await card(page, 'Ana').click();
+  await openCase(page, 'Ana');
   await expect.poll(() => account.call('GET', '/uscis-cases')).toMatchObject([{ unseenEventId: null }]);
   await goBack(page);
   await expect(card(page, 'Ana')).not.toContainText('Changed');
@@ -157,7 +158,7 @@ test('a tap after the session has ended leads through Sign-in to the case', asyn
   const { receipt, email, account } = await launchWithPush(phone, backend, 'Ana');
   await phone.kill();
   await changeStatus(backend, receipt, APPROVED);
-  await backend.services.db.execute(`delete from sessions where user_id = '${account.userId}'`);
+  await endSessions(backend, account.userId);
   await phone.push.tap((await phone.push.sent())[0]);
   await phone.launch();
   await completeSignIn(page, backend, email);

@@ -1,14 +1,14 @@
 import { REFUSALS, statusReply } from '../stand-ins/uscis/replies';
 import { API_URL, expect, expectAccessible, test } from './harness';
-import { completeSignIn, goBack, openTab, otherDevice, signIn } from './support/account';
+import { completeSignIn, goBack, otherDevice, signIn, signOut } from './support/account';
 import {
   APPROVED,
   card,
-  changeStatus,
   EVIDENCE,
   fillCaseForm,
   launchWithCases,
   newReceipt,
+  openCase,
   openCaseForm,
   RECEIVED,
   returnToApp,
@@ -60,7 +60,7 @@ test("a request for evidence says what to do, with its history, in USCIS's own S
   const { receipt } = await launchWithCases(phone, backend, 'Ana');
   await setStatus(backend, receipt, EVIDENCE, [RECEIVED, ['biometrics', '2026-04-10']]);
   await backend.control('POST', '/control/check-now');
-  await card(page, 'Ana').click();
+  await openCase(page, 'Ana');
 
   await expect(page.getByRole('listitem')).toHaveText([/October 6, 2026/, /April 10, 2026/, /March 2, 2026/]);
   await expect(page.getByText('answer before the deadline').filter({ visible: true })).toBeVisible();
@@ -80,7 +80,7 @@ test("USCIS's markup stays text and web links", async ({ phone, page, backend })
     '<img src=x onerror="alert(1)"><a href="javascript:alert(1)">Tap here</a>';
   await backend.control('PUT', `/control/uscis/${receipt}`, reply);
   await backend.control('POST', '/control/check-now');
-  await card(page, '<b>Ana</b>').click();
+  await openCase(page, '<b>Ana</b>');
 
   await expect(page.getByText('Tap here')).toBeVisible();
   await expect(page.getByRole('link', { name: 'Tap here' })).toHaveCount(0);
@@ -108,7 +108,7 @@ test('editing the receipt asks first and starts a new history; deleting asks too
   const { account } = await launchWithCases(phone, backend, 'Ana');
   const other = newReceipt();
   await setStatus(backend, other, APPROVED);
-  await card(page, 'Ana').click();
+  await openCase(page, 'Ana');
   await page.getByRole('link', { name: 'Edit' }).click();
   await fillCaseForm(page, 'Ana María', other);
   await page.getByRole('button', { name: 'Change it' }).click();
@@ -124,7 +124,7 @@ test('editing the receipt asks first and starts a new history; deleting asks too
 test('the list and an opened case work offline, and say how old they are', async ({ phone, page, backend }) => {
   await phone.setClock(Date.now());
   await launchWithCases(phone, backend, 'Ana');
-  await card(page, 'Ana').click();
+  await openCase(page, 'Ana');
   await expect(page.getByRole('listitem')).toHaveCount(1);
   await expect.poll(() => JSON.stringify(phone.database.select('SELECT * FROM stored_values'))).toContain('timeline');
 
@@ -134,7 +134,7 @@ test('the list and an opened case work offline, and say how old they are', async
   await phone.launch({ path: '/home/uscis' });
   await expect(page.getByText('You are offline')).toBeVisible();
   await expect(card(page, 'Ana')).toContainText('Last checked with USCIS 3 days ago. It may have changed since.');
-  await card(page, 'Ana').click();
+  await openCase(page, 'Ana');
   await expect(page.getByRole('listitem')).toHaveText([/March 2, 2026/]);
 });
 
@@ -201,12 +201,9 @@ test('a screen that needs an account asks for sign-in, and then opens', async ({
 });
 
 test("another account's case is not shown, even by its address", async ({ phone, page, backend }) => {
-  const { account, receipt } = await launchWithCases(phone, backend, 'Ana');
+  const { account } = await launchWithCases(phone, backend, 'Ana');
   const [{ id }] = await account.call('GET', '/uscis-cases');
-  await changeStatus(backend, receipt, APPROVED);
-  await openTab(page, 'Account');
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await signOut(page);
   await signIn(page, backend);
   await phone.relaunch({ path: `/uscis/${id}` });
   await expect(page.getByText('This case is not in your account')).toBeVisible();

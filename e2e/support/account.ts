@@ -60,3 +60,19 @@ export async function goBack(page: Page) {
   await expect(back).toHaveCount(1);
   await back.click();
 }
+
+/** From any tab. `choice` is the button to tap in the question. */
+export async function signOut(page: Page, choice = 'Sign out') {
+  await openTab(page, 'Account');
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: choice, exact: true }).click();
+  await expect(page.getByText('You are signed out.')).toBeVisible();
+}
+
+export async function rowsOf(backend: Backend, table: string, userId: string) {
+  return (await backend.services.db.execute(`select * from ${table} where user_id = '${userId}'`)).rows;
+}
+
+/** As after 30 days away. */
+export const endSessions = (backend: Backend, userId: string) =>
+  backend.services.db.execute(`delete from sessions where user_id = '${userId}'`);

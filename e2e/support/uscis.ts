@@ -57,3 +57,9 @@ export async function returnToApp(phone: Phone) {
   await phone.app.resume();
   await list;
 }
+
+/** Returns once the list has slid out of view. */
+export async function openCase(page: Page, label: string) {
+  await card(page, label).click();
+  await expect(card(page, label)).toBeHidden();
+}

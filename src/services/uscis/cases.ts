@@ -11,6 +11,7 @@ const cache = accountCache<KeptUscisCase[]>('uscisCases');
 const kept = shallowRef<KeptUscisCase[] | null>(null);
 const served = shallowRef<UscisCase[]>([]);
 const failure = shallowRef('');
+let edits = 0;
 
 /** The signed-in account's cases, oldest first. */
 export const uscisCases = computed(() => kept.value ?? []);
@@ -24,6 +25,7 @@ export const listFailure = computed(() => failure.value);
 watch(
   userId,
   () => {
+    edits++;
     kept.value = null;
     failure.value = '';
     served.value = [];
@@ -55,7 +57,12 @@ function withKnownTimeline(fresh: UscisCase): KeptUscisCase {
   return { ...fresh, timeline: isSameStatus ? old.timeline : undefined };
 }
 
-let edits = 0;
+function showServed(list: UscisCase[]): Promise<void> {
+  failure.value = '';
+  served.value = list;
+  return keep(list.map(withKnownTimeline));
+}
+
 let isWanted = false;
 let running: Promise<void> | undefined;
 
@@ -64,24 +71,18 @@ async function fetchWhileWanted(): Promise<void> {
   while (isWanted && userId.value) {
     isWanted = false;
     const editsBefore = edits;
-    const list = await callWithAccount({ path: '/uscis-cases', reply: listSchema });
-    // A list that was asked for before an edit would undo it on screen.
-    if (edits !== editsBefore) {
-      isWanted = true;
-      continue;
-    }
-    failure.value = '';
-    served.value = list;
-    await keep(list.map(withKnownTimeline));
+    const outcome = await callWithAccount({ path: '/uscis-cases', reply: listSchema }).catch(explainFailure);
+    // What was asked for before an edit, or for another account, would be wrong on screen.
+    if (edits !== editsBefore) isWanted = true;
+    else if (typeof outcome === 'string') failure.value = outcome;
+    else await showServed(outcome);
   }
 }
 
 /** Asks the server for the list. A failure leaves the cases as they were, and goes to `listFailure`. */
 export function refreshUscisCases(): Promise<void> {
   isWanted = true;
-  running ??= fetchWhileWanted()
-    .catch((error: unknown) => void (failure.value = userId.value ? explainFailure(error) : ''))
-    .finally(() => (running = undefined));
+  running ??= fetchWhileWanted().finally(() => (running = undefined));
   return running;
 }
 

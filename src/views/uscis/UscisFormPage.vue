@@ -49,6 +49,9 @@ const casePage = (caseId: string) => ({ name: ROUTES.uscisCase, params: { id: ca
 // The case may load after the screen opens.
 if (id && !saved.value) watch(saved, () => Object.assign(typed, before.value), { once: true });
 
+// A failure to save while signed out is no longer true after signing in.
+watch(userId, () => (failure.value = ''));
+
 async function add(fields: NewUscisCase) {
   try {
     const added = await addUscisCase(fields);
@@ -81,9 +84,10 @@ async function save() {
   if ('fields' in form) await (id ? change(id, form.fields) : add(form.fields));
 }
 
-function fill(label: string, receipt: string) {
+/** For the demo's samples. */
+function addSample(label: string, receipt: string) {
   Object.assign(typed, { label, receiptNumber: groupReceipt(receipt) });
-  errors.value = {};
+  return attempt(save);
 }
 </script>
 
@@ -101,7 +105,7 @@ function fill(label: string, receipt: string) {
     </template>
     <template v-else>
       <OfflineNotice>{{ t('api.offline') }}</OfflineNotice>
-      <component :is="DemoReceipts" v-if="DemoReceipts && !id" @choose="fill" />
+      <component :is="DemoReceipts" v-if="DemoReceipts && !id" @choose="addSample" />
       <form v-focus-first-error class="sheet stack loose" novalidate @submit.prevent="attempt(save)">
         <TextField
           v-model="typed.label"

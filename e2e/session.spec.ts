@@ -1,0 +1,169 @@
+import { API_URL, expect, expectAccessible, test } from './harness';
+import { completeSignIn, emailField, endSessions, openTab, rowsOf, signIn, signOut } from './support/account';
+import { launchWithHearing, hearingCard } from './support/account-with-hearing';
+import {
+  APPROVED,
+  card,
+  changeStatus,
+  fillCaseForm,
+  launchWithCases,
+  newReceipt,
+  openCaseForm,
+  RECEIVED,
+  setStatus,
+  title,
+} from './support/uscis';
+
+const stored = (phone) => JSON.stringify(phone.database.select('SELECT * FROM stored_values'));
+
+test('an expired access token is renewed without a word', async ({ phone, page, backend }) => {
+  const { receipt } = await launchWithCases(phone, backend, 'Ana');
+  await changeStatus(backend, receipt, APPROVED);
+  const expired = { status: 401, json: { code: 'unauthorized', message: 'Sign in again.' } };
+  await page.route(`${API_URL}/uscis-cases`, (route) => route.fulfill(expired), { times: 1 });
+  const renewal = page.waitForResponse(`${API_URL}/auth/refresh`);
+  await phone.app.resume();
+  await renewal;
+  await expect(card(page, 'Ana')).toContainText('Case Was Approved');
+});
+
+const TROUBLES = {
+  'a 5xx': (route) => route.fulfill({ status: 503, body: 'Service Unavailable' }),
+  "a Wi-Fi network's sign-in page": (route) => route.fulfill({ contentType: 'text/html', body: '<h1>Welcome</h1>' }),
+  "a 401 that is not our server's": (route) => route.fulfill({ status: 401, body: 'Proxy sign-in' }),
+};
+for (const [trouble, answer] of Object.entries(TROUBLES)) {
+  test(`${trouble} keeps the session and the saved cases on screen, with a retry`, async ({ phone, page, backend }) => {
+    const { receipt } = await launchWithCases(phone, backend, 'Ana');
+    await expect.poll(() => stored(phone)).toContain(receipt);
+    await phone.kill();
+    await changeStatus(backend, receipt, APPROVED);
+    await page.route(`${API_URL}/**`, answer);
+    await phone.launch({ path: '/home/uscis' });
+    await expect(page.getByRole('alert')).toContainText('This is what was last saved');
+    await expect(card(page, 'Ana')).toContainText('Case Was Received');
+    await expectAccessible(page);
+
+    await page.unroute(`${API_URL}/**`);
+    await page.getByRole('button', { name: 'Try again' }).click();
+    await expect(card(page, 'Ana')).toContainText('Case Was Approved');
+    await expect(page.getByRole('button', { name: 'Try again' })).toBeHidden();
+  });
+}
+
+test('a refresh whose reply never comes times out, and costs nothing', async ({ phone, page, backend }) => {
+  await phone.setClock(Date.now());
+  const { receipt } = await launchWithCases(phone, backend, 'Ana');
+  await expect.poll(() => stored(phone)).toContain(receipt);
+  await phone.kill();
+  const statuses = [];
+  await page.route(`${API_URL}/auth/refresh`, async (route) => {
+    statuses.push((await route.fetch({ url: `${backend.url}/auth/refresh` })).status());
+  });
+  await phone.launch({ path: '/home/uscis' });
+  await expect(card(page, 'Ana')).toBeVisible();
+  await expect.poll(() => statuses).toEqual([200]);
+  await phone.passTime(21_000);
+  await expect(page.getByRole('alert')).toContainText('could not reach our server');
+
+  await page.unroute(`${API_URL}/auth/refresh`);
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await expect(card(page, 'Ana')).toBeVisible();
+});
+
+test('a lost session never hides a hearing or stops a reminder', async ({ phone, page, backend }) => {
+  const { account, email, receipt, reminders } = await launchWithHearing(phone, backend);
+  await phone.kill();
+  await endSessions(backend, account.userId);
+  await phone.launch();
+  await expect(page.getByText('Your session ended.')).toBeVisible();
+  await expect(hearingCard(page)).toBeVisible();
+  expect(phone.notifications.pending).toEqual(reminders);
+  await expect.poll(() => stored(phone)).not.toContain(receipt);
+
+  await openTab(page, 'USCIS');
+  await page.getByRole('link', { name: 'Sign in' }).click();
+  await expect(emailField(page)).toHaveValue(email);
+  await completeSignIn(page, backend, email);
+  await expect(card(page, 'Beto')).toBeVisible();
+});
+
+test('a session lost while saving leads to Sign-in, and back to what was typed', async ({ phone, page, backend }) => {
+  const { account, email } = await launchWithCases(phone, backend);
+  const receipt = newReceipt();
+  await setStatus(backend, receipt, RECEIVED);
+  await openCaseForm(page);
+  await page.getByRole('textbox', { name: 'Name' }).waitFor();
+  await endSessions(backend, account.userId);
+  await fillCaseForm(page, 'Ana', receipt);
+  await completeSignIn(page, backend, email);
+  await expect(page.getByRole('alert')).toBeHidden();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(title(page, 'Ana')).toBeVisible();
+});
+
+test('signing out revokes the session and its pushes, and can keep the court cases', async ({
+  phone,
+  page,
+  backend,
+}) => {
+  const { account, receipt, reminders } = await launchWithHearing(phone, backend);
+  const { token } = phone.push;
+  const tokens = async () => (await rowsOf(backend, 'sessions', account.userId)).map((row) => row.push_token);
+  await expect.poll(tokens).toContain(token);
+
+  await signOut(page, 'Sign out and keep court cases');
+  await expect.poll(tokens, 'Only the other device is left').toEqual([null]);
+  expect(phone.push.token).not.toBe(token);
+  expect(stored(phone)).not.toContain(receipt);
+  expect(phone.crashReports.userId).toBe('');
+  await phone.relaunch();
+  await expect(hearingCard(page)).toBeVisible();
+  expect(phone.notifications.pending).toEqual(reminders);
+});
+
+test('signing out can erase the court cases and their reminders', async ({ phone, page, backend }) => {
+  await launchWithHearing(phone, backend);
+  await signOut(page, 'Sign out and erase court cases');
+  await expect.poll(() => phone.notifications.pending).toEqual([]);
+  await phone.relaunch();
+  await expect(page.getByText('Add your first A-Number')).toBeVisible();
+});
+
+test('a sign-out made offline reaches the server later, also after a restart', async ({ phone, page, backend }) => {
+  const { account } = await launchWithCases(phone, backend);
+  await phone.network.setAirplaneMode(true);
+  await signOut(page);
+  await phone.kill();
+  expect(await rowsOf(backend, 'sessions', account.userId)).toHaveLength(2);
+  await phone.network.setAirplaneMode(false);
+  await phone.launch();
+  await expect.poll(() => rowsOf(backend, 'sessions', account.userId)).toHaveLength(1);
+});
+
+test("a second account sees nothing of the first's, even from a cache left behind or a late reply", async ({
+  phone,
+  page,
+  backend,
+}) => {
+  const { account, receipt } = await launchWithCases(phone, backend, 'Ana');
+  await expect.poll(() => stored(phone)).toContain(receipt);
+  const [{ sealed }] = phone.database.select("SELECT sealed FROM stored_values WHERE name = 'uscisCases'");
+  const held = [];
+  await page.route(`${API_URL}/uscis-cases`, (route) => (held.length === 0 ? held.push(route) : route.abort()));
+  await phone.app.resume();
+  await expect.poll(() => held).toHaveLength(1);
+
+  await signOut(page);
+  phone.database.select("INSERT INTO stored_values (name, sealed) VALUES ('uscisCases', ?)", [sealed]);
+  await signIn(page, backend);
+  await openTab(page, 'USCIS');
+  await held[0].fulfill({ json: await account.call('GET', '/uscis-cases') });
+  await expect(page.getByRole('alert')).toContainText('could not reach our server');
+  await expect(card(page, 'Ana')).toBeHidden();
+
+  await phone.relaunch({ path: '/home/uscis' });
+  await expect(page.getByRole('alert')).toContainText('could not reach our server');
+  await expect(card(page, 'Ana')).toBeHidden();
+});
