@@ -1,6 +1,6 @@
 import { API_URL, expect, expectAccessible, test } from './harness';
 import { openTab, rowsOf } from './support/account';
-import { hearingCard, launchWithHearing } from './support/account-with-hearing';
+import { hearingCard, hearingReminders, launchWithHearing } from './support/account-with-hearing';
 
 async function openDeletion(page) {
   await openTab(page, 'Account');
@@ -61,7 +61,7 @@ test('with the server down, nothing is half done', async ({ phone, page, backend
   await expect(hearingCard(page)).toBeVisible();
   await openTab(page, 'Account');
   await expect(page.getByText(email)).toBeVisible();
-  expect(phone.notifications.pending).toEqual(reminders);
+  await expect.poll(() => hearingReminders(phone)).toEqual(reminders);
   expect(await account.call('GET', '/uscis-cases')).toHaveLength(1);
 });
 
@@ -90,7 +90,7 @@ test('when the app closed before the wipe, the next launch asks, and can keep th
   await phone.relaunch();
   await page.getByRole('button', { name: 'Keep my court cases' }).click();
   await expect(hearingCard(page)).toBeVisible();
-  expect(phone.notifications.pending).toEqual(reminders);
+  await expect.poll(() => hearingReminders(phone)).toEqual(reminders);
   await openTab(page, 'Account');
   await expect(page.getByText('You are not signed in')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { API_URL, expect, expectAccessible, test } from './harness';
 import { completeSignIn, emailField, endSessions, openTab, rowsOf, signIn, signOut } from './support/account';
-import { launchWithHearing, hearingCard } from './support/account-with-hearing';
+import { hearingCard, hearingReminders, launchWithHearing } from './support/account-with-hearing';
 import {
   APPROVED,
   card,
@@ -79,7 +79,7 @@ test('a lost session never hides a hearing or stops a reminder', async ({ phone,
   await phone.launch();
   await expect(page.getByText('Your session ended.')).toBeVisible();
   await expect(hearingCard(page)).toBeVisible();
-  expect(phone.notifications.pending).toEqual(reminders);
+  await expect.poll(() => hearingReminders(phone)).toEqual(reminders);
   await expect.poll(() => stored(phone)).not.toContain(receipt);
 
   await openTab(page, 'USCIS');
@@ -120,7 +120,7 @@ test('signing out revokes the session and its pushes, and can keep the court cas
   expect(phone.crashReports.userId).toBe('');
   await phone.relaunch();
   await expect(hearingCard(page)).toBeVisible();
-  expect(phone.notifications.pending).toEqual(reminders);
+  await expect.poll(() => hearingReminders(phone)).toEqual(reminders);
 });
 
 test('signing out can erase the court cases and their reminders', async ({ phone, page, backend }) => {
