@@ -1,6 +1,7 @@
 import { API_URL, expect, expectAccessible, test } from './harness';
 import { openTab, rowsOf } from './support/account';
-import { hearingCard, hearingReminders, launchWithHearing } from './support/account-with-hearing';
+import { launchWithHearing } from './support/account-with-hearing';
+import { hearingCard, hearingReminders } from './support/court';
 
 async function openDeletion(page) {
   await openTab(page, 'Account');
@@ -58,7 +59,7 @@ test('with the server down, nothing is half done', async ({ phone, page, backend
   await expect(page.getByRole('alert')).toContainText('Nothing was erased from this phone');
 
   await phone.relaunch();
-  await expect(hearingCard(page)).toBeVisible();
+  await expect(hearingCard(page, 'Ana')).toBeVisible();
   await openTab(page, 'Account');
   await expect(page.getByText(email)).toBeVisible();
   await expect.poll(() => hearingReminders(phone)).toEqual(reminders);
@@ -89,7 +90,7 @@ test('when the app closed before the wipe, the next launch asks, and can keep th
 
   await phone.relaunch();
   await page.getByRole('button', { name: 'Keep my court cases' }).click();
-  await expect(hearingCard(page)).toBeVisible();
+  await expect(hearingCard(page, 'Ana')).toBeVisible();
   await expect.poll(() => hearingReminders(phone)).toEqual(reminders);
   await openTab(page, 'Account');
   await expect(page.getByText('You are not signed in')).toBeVisible();

@@ -2,11 +2,10 @@ import { hearingAnswer } from '../stand-ins/court/answers';
 import { API_URL, expect, test } from './harness';
 import { emailField, openTab } from './support/account';
 import { addHearing } from './support/account-with-hearing';
+import { ROSA } from './support/court';
 import { fillCaseForm, launchWithCases, newReceipt, openCaseForm, RECEIVED, setStatus, title } from './support/uscis';
 
-const A_NUMBER = '087654321';
-
-test.beforeEach(({ court }) => court.answer(hearingAnswer({ aNumber: A_NUMBER, day: '2030-06-18' })));
+test.beforeEach(({ court }) => court.answer(hearingAnswer({ aNumber: ROSA.aNumber, day: '2035-06-19' })));
 
 test('an A-Number in a label or a receipt is stopped on the phone, with the reason', async ({
   phone,
@@ -15,15 +14,15 @@ test('an A-Number in a label or a receipt is stopped on the phone, with the reas
   leaks,
 }) => {
   const { account } = await launchWithCases(phone, backend);
-  await addHearing(phone, A_NUMBER);
+  await addHearing(phone, ROSA);
   leaks.aNumbers.add('098765439');
   await openCaseForm(page);
   const attempts = [
-    ['Ana 8765 4321', newReceipt()],
-    ['Ana ０８７.６５４.３２１', newReceipt()],
+    ['Ana 8765 4329', newReceipt()],
+    ['Ana ０８７.６５４.３２９', newReceipt()],
     ['Beto A# 098-765-439', newReceipt()],
     ['Beto 098765439', newReceipt()],
-    ['Ana', `IOE*${A_NUMBER}`],
+    ['Ana', `IOE*${ROSA.aNumber}`],
   ];
   for (const [label, receipt] of attempts) {
     await fillCaseForm(page, '', receipt);
@@ -56,10 +55,10 @@ test('a saved A-Number is refused in a field that has no check of its own', asyn
   const sent = [];
   page.on('request', (request) => request.url().startsWith(`${API_URL}/auth`) && sent.push(request.url()));
   await phone.launch();
-  await addHearing(phone, A_NUMBER);
+  await addHearing(phone, ROSA);
   await openTab(page, 'Account');
   await page.getByRole('link', { name: 'Sign in' }).click();
-  await emailField(page).fill(`a${A_NUMBER}@example.org`);
+  await emailField(page).fill(`a${ROSA.aNumber}@example.org`);
   await emailField(page).press('Enter');
   await expect(page.getByRole('alert')).toContainText('A-Numbers stay on your phone');
   expect(sent).toEqual([]);
@@ -71,7 +70,7 @@ test("a crash report has the server's user id, and no A-Number or receipt", asyn
   expect(phone.crashReports.reports).toEqual([]);
   await page.evaluate(
     (text) => void setTimeout(() => Promise.reject(new Error(text))),
-    `A# 087-654-321 and ${receipt} failed`,
+    `A# 087-654-329 and ${receipt} failed`,
   );
   await expect
     .poll(() => phone.crashReports.reports)

@@ -100,7 +100,7 @@ test('a case that USCIS does not show is kept, and its number is never called wr
   await fillCaseForm(page, 'Luz', receipt);
   await expect(page.getByRole('link', { name: '1-800-375-5283' })).toHaveAttribute('href', 'tel:+1-800-375-5283');
   await goBack(page);
-  await expect(card(page, 'Luz')).toContainText('protected ones such as VAWA');
+  await expect(card(page, 'Luz')).toContainText('kept private by law');
   await expect(card(page, 'Luz')).not.toContainText(/wrong|invalid/i);
 });
 
@@ -175,6 +175,9 @@ test("a paused case says since when, and gives USCIS's own ways to check", async
   await setPlusUntil('2099-01-01T00:00:00Z');
   await account.call('POST', '/uscis-cases', { label: 'Dora', receiptNumber: newReceipt() });
   await setPlusUntil('2026-12-01T17:00:00Z');
+  await backend.services.db.execute(
+    `update uscis_cases set created_at = created_at - interval '20 years' where user_id = '${account.userId}'`,
+  );
   await returnToApp(phone);
 
   await expect(card(page, 'Dora')).toContainText('Paused since December 1, 2026');

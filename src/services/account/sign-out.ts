@@ -1,6 +1,8 @@
+import { FREE_CASE_LIMIT } from '@/interfaces/plan';
 import { reportUnexpected } from '@/services/api/api-failure';
 import { ask } from '@/services/app/questions';
 import { showToast } from '@/services/app/toast';
+import { hasPlus } from '@/services/billing/plus';
 import { leaveBilling } from '@/services/billing/subscription';
 import { eraseCourtCases, offerToRemoveCalendarEvents } from '@/services/court/case-editing';
 import { courtCases } from '@/services/court/cases';
@@ -22,9 +24,13 @@ function askAboutCourtCases() {
   if (courtCases.value.length === 0) {
     return ask({ title, lines: [text], choices: [{ value: 'keep', label: t('account.signOut.action') }] });
   }
+  const lines = [text, t('account.signOut.courtCases')];
+  if (hasPlus.value && courtCases.value.length > FREE_CASE_LIMIT) {
+    lines.push(t('billing.signOutWarning', { count: FREE_CASE_LIMIT }));
+  }
   return ask({
     title,
-    lines: [text, t('account.signOut.courtCases')],
+    lines,
     choices: [
       { value: 'keep', label: t('account.signOut.keep') },
       { value: 'erase', label: t('account.signOut.erase'), kind: 'danger' },

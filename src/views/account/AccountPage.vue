@@ -3,6 +3,7 @@ import signOutIcon from '@icons/log-out-outline.svg';
 import deleteIcon from '@icons/trash-outline.svg';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/interfaces/language';
 import { ROUTES } from '@/interfaces/routes';
+import { changeProfile } from '@/services/account/profile';
 import { offerToSignOut } from '@/services/account/sign-out';
 import { loadFeatures } from '@/services/api/features';
 import { chooseLanguage, language, t } from '@/services/language/language';
@@ -13,7 +14,7 @@ import ChoiceField from '@/views/shared/ChoiceField.vue';
 import LegalLinks from '@/views/shared/LegalLinks.vue';
 import LinkRow from '@/views/shared/LinkRow.vue';
 import { onShown } from '@/views/shared/use-page';
-import AlertSettings from './AlertSettings.vue';
+import AlertSwitch from '@/views/uscis/AlertSwitch.vue';
 import SignInInvitation from './SignInInvitation.vue';
 import SubscriptionRow from './SubscriptionRow.vue';
 
@@ -36,7 +37,13 @@ onShown(() => profile.value && loadFeatures());
         @update:model-value="chooseLanguage"
       />
     </section>
-    <AlertSettings v-if="profile" />
+    <AlertSwitch
+      v-if="profile"
+      :is-on="profile.uscisAlerts"
+      :hint="t('account.alertsHint')"
+      :save="(uscisAlerts) => changeProfile({ uscisAlerts })"
+      >{{ t('account.alerts') }}</AlertSwitch
+    >
     <SignInInvitation v-else />
     <ReminderDefaults />
     <SubscriptionRow />

@@ -42,7 +42,7 @@ async function resend() {
 
 <template>
   <form v-autofocus v-focus-first-error class="stack loose" novalidate @submit.prevent="attempt(verify)">
-    <p>
+    <p class="stack tight">
       {{ t('account.signIn.sentTo') }} <strong>{{ email }}</strong>
     </p>
     <slot />

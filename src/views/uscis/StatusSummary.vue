@@ -5,7 +5,6 @@ import { statusDay, uscisWords } from '@/pipes/uscis-status';
 import { features } from '@/services/api/features';
 import { phoneZone } from '@/services/app/clock';
 import { language, locale, t } from '@/services/language/language';
-import NoticeBox from '@/views/shared/NoticeBox.vue';
 
 const { uscisCase } = defineProps<{ uscisCase: UscisCase }>();
 
@@ -28,7 +27,7 @@ const whyNoStatus = computed(() => {
     </template>
     <p v-else class="title soft">{{ t('uscis.status.none') }}</p>
   </div>
-  <NoticeBox v-if="whyNoStatus">{{ whyNoStatus }}</NoticeBox>
+  <p v-if="whyNoStatus">{{ whyNoStatus }}</p>
 </template>
 
 <style scoped>

@@ -1,13 +1,12 @@
 <script setup lang="ts">
 import editIcon from '@icons/create-outline.svg';
-import deleteIcon from '@icons/trash-outline.svg';
 import { ROUTES } from '@/interfaces/routes';
 import { isOnline } from '@/services/app/network';
 import { ask } from '@/services/app/questions';
 import { t } from '@/services/language/language';
-import { userId } from '@/services/session/session';
+import { profile, userId } from '@/services/session/session';
 import { dismissBanner } from '@/services/uscis/banner';
-import { deleteUscisCase } from '@/services/uscis/case-editing';
+import { changeUscisCase, deleteUscisCase } from '@/services/uscis/case-editing';
 import SignInInvitation from '@/views/account/SignInInvitation.vue';
 import AppButton from '@/views/shared/AppButton.vue';
 import AppPage from '@/views/shared/AppPage.vue';
@@ -16,7 +15,7 @@ import IconButton from '@/views/shared/IconButton.vue';
 import LoadingState from '@/views/shared/LoadingState.vue';
 import { useAttempt } from '@/views/shared/use-attempt';
 import { onShown, useIsInFront, useNavigation } from '@/views/shared/use-page';
-import CaseAlerts from './CaseAlerts.vue';
+import AlertSwitch from './AlertSwitch.vue';
 import LastCheck from './LastCheck.vue';
 import MissingCase from './MissingCase.vue';
 import OfficialUscis from './OfficialUscis.vue';
@@ -80,10 +79,15 @@ async function remove(label: string) {
         <p v-else-if="failure" class="soft">{{ t('uscis.history.offline') }}</p>
         <LoadingState v-else />
       </section>
-      <CaseAlerts :uscis-case="uscisCase" />
+      <AlertSwitch
+        :is-on="uscisCase.alertsOn"
+        :hint="profile?.uscisAlerts ? undefined : t('uscis.alerts.offInAccount')"
+        :save="(alertsOn) => changeUscisCase(id, { alertsOn })"
+        >{{ t('uscis.alerts.forCase') }}</AlertSwitch
+      >
       <OfficialUscis v-if="!uscisCase.pausedSince" class="sheet" />
       <FailureNotice v-if="deletionFailure">{{ deletionFailure }}</FailureNotice>
-      <AppButton kind="plain" :icon="deleteIcon" :busy="isDeleting" @click="remove(uscisCase.label)">
+      <AppButton kind="danger" :busy="isDeleting" @click="remove(uscisCase.label)">
         {{ t('uscis.remove.action') }}
       </AppButton>
     </template>
