@@ -40,7 +40,7 @@ test('Acceptance check 10: Consultation request', async ({ phone, page, backend 
   await consent(page).check();
   await send(page).dblclick();
   await expect(sent(page)).toBeVisible();
-  await expect(page.getByText('Demo Legal Aid will contact you at (305) 555-0123.')).toBeVisible();
+  await expect(page.getByText(/Demo Legal Aid will contact you at:\s*\(305\) 555-0123/)).toBeVisible();
   expect(await rows()).toMatchObject([
     { status: 'new', name: 'Rosa Inventada', phone: '+13055550123', case_type: 'asylum', consent: true },
   ]);

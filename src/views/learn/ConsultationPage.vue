@@ -1,7 +1,6 @@
 <script setup lang="ts">
 import sentIcon from '@icons/checkmark-circle-outline.svg';
 import chatIcon from '@icons/chatbubbles-outline.svg';
-import { computed } from 'vue';
 import { vFocusFirstError } from '@/directives/reveal';
 import { ROUTES } from '@/interfaces/routes';
 import { phoneNumber } from '@/pipes/phone-number';
@@ -28,15 +27,6 @@ const navigation = useNavigation();
 const { draft, isLoaded, contactName, termsFailed, loadTerms, consent, errors, failure, isSending, sent, submit } =
   useConsultation();
 
-const confirmation = computed(() => {
-  if (!sent.value) return undefined;
-  const { phone, email } = sent.value;
-  return t('consultation.sent.text', {
-    contactName: sent.value.contactName,
-    contact: phone ? phoneNumber(phone) : (email ?? ''),
-  });
-});
-
 async function sendOrSignIn() {
   if ((await submit()) === 'signIn') navigation.push({ name: ROUTES.signIn });
 }
@@ -46,7 +36,12 @@ async function sendOrSignIn() {
   <AppPage :title="t('consultation.title')" :back="LEARN">
     <p class="visually-hidden" role="status">{{ sent && t('consultation.sent.announcement') }}</p>
     <template v-if="sent">
-      <EmptyState :icon="sentIcon" :title="t('consultation.sent.title')" :text="confirmation">
+      <EmptyState
+        :icon="sentIcon"
+        :title="t('consultation.sent.title')"
+        :text="t('consultation.sent.text', { contactName: sent.contactName })"
+      >
+        <p class="contact strong">{{ sent.phone ? phoneNumber(sent.phone) : sent.email }}</p>
         <AppButton @click="navigation.back(LEARN)">{{ t('consultation.sent.done') }}</AppButton>
         <AppButton kind="plain" @click="navigation.replace(FREE_HELP)">{{ t('consultation.freeHelp') }}</AppButton>
       </EmptyState>
@@ -86,3 +81,10 @@ async function sendOrSignIn() {
     <LoadingState v-else />
   </AppPage>
 </template>
+
+<style scoped>
+.contact {
+  font-size: 1.125rem;
+  overflow-wrap: anywhere;
+}
+</style>

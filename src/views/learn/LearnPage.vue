@@ -69,5 +69,9 @@ onShown(updateLibrary);
 .offer {
   flex: 0 1 auto;
   width: auto;
+  /* Like the title beside it, this grows only so far with large text. */
+  max-width: 45%;
+  padding-inline: 12px;
+  font-size: min(1rem, 22px);
 }
 </style>
