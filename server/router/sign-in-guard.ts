@@ -7,7 +7,9 @@ export function requireSignIn(app: App, { sessions }: Services): void {
   app.addHook('onRoute', (route) => {
     route.schema = { ...route.schema, security: [{ bearer: [] }] };
   });
-  app.addHook('onRequest', async (request) => {
+  app.addHook('onRequest', async (request, reply) => {
+    // A phone's HTTP cache is not encrypted, and outlives signing out.
+    reply.header('cache-control', 'no-store');
     request.caller = await sessions.identify(request.headers.authorization);
     if (!request.routeOptions.config.confirmsSession) await sessions.confirm(request.caller);
   });

@@ -36,6 +36,7 @@ describe('adding', () => {
     await add(rosa, newReceipt(), '"José" <b>\\ 😀');
     const { body: list, headers } = await rosa.get('/uscis-cases');
     expect(headers.get('content-type')).toContain('application/json');
+    expect(headers.get('cache-control')).toBe('no-store');
     expect(z.array(z.strictObject(uscisCaseSchema.shape)).parse(list)).toHaveLength(2);
     expect(first).toMatchObject(list[0]);
     expect(list[1].label).toBe('"José" <b>\\ 😀');

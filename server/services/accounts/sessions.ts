@@ -18,6 +18,11 @@ const hash = (refreshToken: string) => createHash('sha256').update(refreshToken)
 export function createSessions({ db, digest }: Core) {
   const accessTokens = createAccessTokens(digest('access-tokens'));
   const asCaller = { userId: sessions.userId, sessionId: sessions.id };
+  const findSession = db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(eq(sessions.id, sql.placeholder('sessionId')))
+    .prepare('find-session');
 
   const describe = async (caller: Caller, refreshToken: string): Promise<Session> => ({
     accessToken: await accessTokens.issue(caller),
@@ -55,7 +60,7 @@ export function createSessions({ db, digest }: Core) {
     },
 
     async confirm({ sessionId }: Caller): Promise<void> {
-      const found = await db.select({ id: sessions.id }).from(sessions).where(eq(sessions.id, sessionId));
+      const found = await findSession.execute({ sessionId });
       if (found.length === 0) throw signedOut();
     },
 

@@ -1,4 +1,4 @@
-import { drizzle } from 'drizzle-orm/node-postgres';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -34,11 +34,12 @@ export async function openPostgres(
   await migrateAlone(pool, migrationsFolder);
   const db = drizzle(pool, { casing: 'snake_case' });
   // Drizzle never gives back a connection whose BEGIN fails, so restarts of PostgreSQL would empty the pool.
+  const handles = new WeakMap<pg.PoolClient, NodePgDatabase>();
   db.transaction = async (work, options) => {
     const client = await pool.connect();
-    return drizzle(client, { casing: 'snake_case' })
-      .transaction(work, options)
-      .finally(() => client.release());
+    const handle = handles.get(client) ?? drizzle(client, { casing: 'snake_case' });
+    handles.set(client, handle);
+    return handle.transaction(work, options).finally(() => client.release());
   };
   return { db, query: (query) => pool.query(query), close: () => pool.end() };
 }

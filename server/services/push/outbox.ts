@@ -18,31 +18,34 @@ type Pending = typeof pushOutbox.$inferSelect;
 export function createOutbox({ db, log, settings }: Core) {
   const send = settings.FCM_SERVICE_ACCOUNT && createFcm(settings.FCM_URL, settings.FCM_SERVICE_ACCOUNT);
 
-  async function claim(): Promise<Pending | undefined> {
-    const next = db
-      .select({ id: pushOutbox.id })
-      .from(pushOutbox)
-      .where(lte(pushOutbox.heldUntil, NOW))
-      .orderBy(pushOutbox.heldUntil)
-      .limit(1)
-      .for('update', { skipLocked: true });
-    const [pending] = await db
-      .update(pushOutbox)
-      .set({ heldUntil: secondsFromNow(settings.JOB_LEASE_SECONDS), attempts: sql`${pushOutbox.attempts} + 1` })
-      .where(eq(pushOutbox.id, next))
-      .returning();
-    return pending;
-  }
+  const nextDue = db
+    .select({ id: pushOutbox.id })
+    .from(pushOutbox)
+    .where(lte(pushOutbox.heldUntil, NOW))
+    .orderBy(pushOutbox.heldUntil)
+    .limit(1)
+    .for('update', { skipLocked: true });
+  const claimNext = db
+    .update(pushOutbox)
+    .set({ heldUntil: secondsFromNow(settings.JOB_LEASE_SECONDS), attempts: sql`${pushOutbox.attempts} + 1` })
+    .where(eq(pushOutbox.id, nextDue))
+    .returning()
+    .prepare('push-claim');
+  const claim = async () => (await claimNext.execute())[0];
+
+  const bothSwitchesOn = and(eq(uscisCases.alertsOn, true), eq(profiles.uscisAlerts, true));
+  const findTarget = db
+    .select({ token: sessions.pushToken, language: profiles.language, caseId: uscisCases.id })
+    .from(uscisEvents)
+    .innerJoin(uscisCases, eq(uscisCases.id, uscisEvents.uscisCaseId))
+    .innerJoin(profiles, eq(profiles.userId, uscisCases.userId))
+    .innerJoin(sessions, eq(sessions.id, sql.placeholder('sessionId')))
+    .where(and(eq(uscisEvents.id, sql.placeholder('eventId')), bothSwitchesOn))
+    .prepare('push-target');
 
   /** Read at each attempt, so that a switch turned off or a change of language in the meantime is obeyed. */
   async function compose({ eventId, sessionId }: Pending) {
-    const [target] = await db
-      .select({ token: sessions.pushToken, language: profiles.language, caseId: uscisCases.id })
-      .from(uscisEvents)
-      .innerJoin(uscisCases, eq(uscisCases.id, uscisEvents.uscisCaseId))
-      .innerJoin(profiles, eq(profiles.userId, uscisCases.userId))
-      .innerJoin(sessions, eq(sessions.id, sessionId))
-      .where(and(eq(uscisEvents.id, eventId), eq(uscisCases.alertsOn, true), eq(profiles.uscisAlerts, true)));
+    const [target] = await findTarget.execute({ eventId, sessionId });
     if (!target?.token) return undefined;
     return pushMessage(target.token, target.language, { type: 'uscis', caseId: target.caseId, eventId });
   }

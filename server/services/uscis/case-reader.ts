@@ -1,10 +1,11 @@
-import { desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import type { UscisCase, UscisCaseDetail } from '../../../src/interfaces/api/uscis';
 import type { Core } from '../../interfaces/core';
 import type { Caller } from '../../interfaces/http';
 import { signedOut } from '../accounts/sessions';
 import { batchByTurn } from '../batch-by-turn';
+import { profiles } from '../database/schema/accounts';
 import { uscisCases, uscisEvents } from '../database/schema/uscis';
 import { Refusal } from '../errors';
 import { IS_PAUSED } from './paused-cases';
@@ -55,6 +56,22 @@ export function createCaseReader({ db, query }: Core) {
     return new Map((rows as { id: string; cases: string }[]).map(({ id, cases }) => [id, cases]));
   });
 
+  const findCase = db
+    .select({
+      one: sql<UscisCase>`(select to_json(one) from (select ${sql.raw(COLUMNS)}) one)`,
+      history: uscisCases.history,
+    })
+    .from(uscisCases)
+    .innerJoin(profiles, eq(profiles.userId, uscisCases.userId))
+    .where(and(eq(uscisCases.id, sql.placeholder('id')), eq(uscisCases.userId, sql.placeholder('userId'))))
+    .prepare('uscis-case');
+  const findEvents = db
+    .select()
+    .from(uscisEvents)
+    .where(eq(uscisEvents.uscisCaseId, sql.placeholder('id')))
+    .orderBy(desc(uscisEvents.position))
+    .prepare('uscis-events');
+
   return {
     /** The JSON text of the caller's cases. It also confirms the session. */
     async listAsJson({ sessionId }: Caller): Promise<string> {
@@ -64,18 +81,9 @@ export function createCaseReader({ db, query }: Core) {
     },
 
     async detail(userId: string, id: string): Promise<UscisCaseDetail> {
-      const { rows } = await db.execute<{ one: UscisCase; history: typeof uscisCases.$inferSelect.history }>(sql`
-        select (select to_json(one) from (select ${sql.raw(COLUMNS)}) one) as one, history
-        from uscis_cases join profiles using (user_id)
-        where uscis_cases.id = ${id} and user_id = ${userId}`);
-      const [found] = rows;
+      const [found] = await findCase.execute({ id, userId });
       if (!found) throw noSuchCase();
-
-      const stored = await db
-        .select()
-        .from(uscisEvents)
-        .where(eq(uscisEvents.uscisCaseId, id))
-        .orderBy(desc(uscisEvents.position));
+      const stored = await findEvents.execute({ id });
       const events = stored.map(({ position, ...event }) => ({ ...event, seenAt: event.seenAt.toISOString() }));
       return { ...found.one, events, timeline: buildTimeline(events, found.history) };
     },

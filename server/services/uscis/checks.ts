@@ -18,6 +18,7 @@ export function createUscisChecks(core: Core, queue: ReceiptQueue, outbox: Outbo
   const isLive = settings.USCIS_URL !== undefined;
   const api = createUscisApi(settings);
   const quota = createQuota(core);
+  const claimNext = queue.prepareClaim(quota.isOpen);
 
   /** The first check has come to nothing, so a status that comes later raises an alert. */
   const endQuiet = (tx: Database, which: SQL) =>
@@ -69,7 +70,7 @@ export function createUscisChecks(core: Core, queue: ReceiptQueue, outbox: Outbo
     async run(stopping) {
       // Few enough workers that a new receipt's first check does not queue behind many booked slots.
       const workers = Math.min(Math.ceil(settings.USCIS_CALLS_PER_SECOND / 2), MOST_AT_ONCE);
-      if (isLive) await workThrough(stopping, workers, () => queue.claimLongestWaiting(quota.isOpen), checkRoutinely);
+      if (isLive) await workThrough(stopping, workers, claimNext, checkRoutinely);
     },
   };
 

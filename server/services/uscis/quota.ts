@@ -25,23 +25,43 @@ export function createQuota({ db, settings }: Core) {
   const accountLimit = Math.ceil((settings.USCIS_CALLS_PER_DAY * settings.USCIS_ACCOUNT_SHARE_PERCENT) / 100);
   const gap = sql`make_interval(secs => ${SPREAD_SECONDS / settings.USCIS_CALLS_PER_SECOND})`;
 
+  const calls = sql`${sql.placeholder('calls')}::int`;
   /** Books the next moment to call, and counts `calls` against the day. Gives the wait in milliseconds. */
-  async function bookSlot(calls: number, dailyLimit: number): Promise<number | undefined> {
-    const [slot] = await db
-      .insert(uscisQuota)
-      .values({ day: today, calls, lastSlot: sql`clock_timestamp()` })
-      .onConflictDoUpdate({
-        target: uscisQuota.id,
-        set: {
-          day: today,
-          calls: sql`${callsToday(uscisQuota)} + ${calls}`,
-          lastSlot: sql`greatest(${uscisQuota.lastSlot} + ${gap}, clock_timestamp())`,
-        },
-        setWhere: sql`${callsToday(uscisQuota)} + ${calls} <= ${dailyLimit}`,
-      })
-      .returning({ wait: sql<number>`extract(epoch from ${uscisQuota.lastSlot} - clock_timestamp())::float8 * 1000` });
-    return slot?.wait;
-  }
+  const bookSlot = db
+    .insert(uscisQuota)
+    .values({ day: today, calls, lastSlot: sql`clock_timestamp()` })
+    .onConflictDoUpdate({
+      target: uscisQuota.id,
+      set: {
+        day: today,
+        calls: sql`${callsToday(uscisQuota)} + ${calls}`,
+        lastSlot: sql`greatest(${uscisQuota.lastSlot} + ${gap}, clock_timestamp())`,
+      },
+      setWhere: sql`${callsToday(uscisQuota)} + ${calls} <= ${sql.placeholder('dailyLimit')}`,
+    })
+    .returning({ wait: sql<number>`extract(epoch from ${uscisQuota.lastSlot} - clock_timestamp())::float8 * 1000` })
+    .prepare('uscis-slot');
+
+  const findPayer = db
+    .select({ userId: uscisCases.userId })
+    .from(uscisCases)
+    .innerJoin(profiles, eq(profiles.userId, uscisCases.userId))
+    .leftJoin(uscisUsage, eq(uscisUsage.userId, uscisCases.userId))
+    .where(and(eq(uscisCases.receiptNumber, sql.placeholder('receiptNumber')), not(IS_PAUSED)))
+    .orderBy(callsToday(uscisUsage))
+    .limit(1)
+    .prepare('uscis-payer');
+
+  const chargeAccount = db
+    .insert(uscisUsage)
+    .values({ userId: sql.placeholder('userId'), day: today, calls: 1 })
+    .onConflictDoUpdate({
+      target: uscisUsage.userId,
+      set: { day: today, calls: sql`${callsToday(uscisUsage)} + 1` },
+      setWhere: sql`${callsToday(uscisUsage)} < ${accountLimit}`,
+    })
+    .returning({ calls: uscisUsage.calls })
+    .prepare('uscis-charge');
 
   return {
     /** For the job's claim: there is no outage, and the day has calls left. */
@@ -52,41 +72,20 @@ export function createQuota({ db, settings }: Core) {
     nextDay: sql`(${today} + 1)::timestamp at time zone ${settings.USCIS_QUOTA_ZONE}`,
 
     /** Of the accounts for which the receipt is checked, the one that has used least today. */
-    async payerOf(receiptNumber: string): Promise<string | undefined> {
-      const [payer] = await db
-        .select({ userId: uscisCases.userId })
-        .from(uscisCases)
-        .innerJoin(profiles, eq(profiles.userId, uscisCases.userId))
-        .leftJoin(uscisUsage, eq(uscisUsage.userId, uscisCases.userId))
-        .where(and(eq(uscisCases.receiptNumber, receiptNumber), not(IS_PAUSED)))
-        .orderBy(callsToday(uscisUsage))
-        .limit(1);
-      return payer?.userId;
-    },
+    payerOf: async (receiptNumber: string) => (await findPayer.execute({ receiptNumber }))[0]?.userId,
 
     /** Counts a check against the account's share of the day. False when that is used up. */
-    async charge(userId: string): Promise<boolean> {
-      const charged = await db
-        .insert(uscisUsage)
-        .values({ userId, day: today, calls: 1 })
-        .onConflictDoUpdate({
-          target: uscisUsage.userId,
-          set: { day: today, calls: sql`${callsToday(uscisUsage)} + 1` },
-          setWhere: sql`${callsToday(uscisUsage)} < ${accountLimit}`,
-        })
-        .returning({ calls: uscisUsage.calls });
-      return charged.length > 0;
-    },
+    charge: async (userId: string) => (await chargeAccount.execute({ userId })).length > 0,
 
     /** Returns at the moment when one call may be made, or false when the day's calls are used up. */
     async waitForTurn(kind: keyof typeof dailyLimits): Promise<boolean> {
       for (let tries = 0; tries < SLOT_TRIES; tries++) {
         const askedAt = performance.now();
-        const wait = await bookSlot(tries === 0 ? 1 : 0, dailyLimits[kind]);
-        if (wait === undefined) return false;
-        if (wait > 0) await sleep(wait);
+        const [slot] = await bookSlot.execute({ calls: tries === 0 ? 1 : 0, dailyLimit: dailyLimits[kind] });
+        if (!slot) return false;
+        if (slot.wait > 0) await sleep(slot.wait);
         // A stalled process would make its overdue calls all at once, so a slot that was missed is given up.
-        if (performance.now() - askedAt - wait <= MOST_LATE_MS) break;
+        if (performance.now() - askedAt - slot.wait <= MOST_LATE_MS) break;
       }
       return true;
     },

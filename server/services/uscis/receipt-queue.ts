@@ -1,5 +1,4 @@
 import { and, eq, inArray, lte, notExists, sql, type SQL } from 'drizzle-orm';
-import { randomUUID } from 'node:crypto';
 import type { Core, Database } from '../../interfaces/core';
 import type { Claim } from '../../interfaces/uscis';
 import { NOW, secondsFromNow } from '../database/columns';
@@ -13,15 +12,12 @@ export function createReceiptQueue({ db, settings }: Core) {
   const intervalSeconds = settings.USCIS_CHECK_HOURS * 3600;
   const leaseEnd = secondsFromNow(settings.JOB_LEASE_SECONDS);
 
-  async function claim(which: SQL): Promise<Claim | undefined> {
-    const claimId = randomUUID();
-    const [row] = await db
+  const claiming = (which: SQL) =>
+    db
       .update(uscisReceipts)
-      .set({ claimId, heldUntil: leaseEnd })
+      .set({ claimId: sql`gen_random_uuid()`, heldUntil: leaseEnd })
       .where(which)
-      .returning({ receiptNumber: uscisReceipts.receiptNumber });
-    return row && { ...row, claimId };
-  }
+      .returning({ receiptNumber: uscisReceipts.receiptNumber, claimId: sql<string>`${uscisReceipts.claimId}` });
 
   /** False when the claim was lost. Otherwise the receipt stays locked until `tx` ends. */
   async function release(tx: Database, held: Claim, next: { dueAt?: SQL; heldUntil: SQL; failures?: SQL | 0 }) {
@@ -34,9 +30,10 @@ export function createReceiptQueue({ db, settings }: Core) {
   }
 
   return {
-    claimOne: (receiptNumber: string) => claim(eq(uscisReceipts.receiptNumber, receiptNumber)),
+    claimOne: async (receiptNumber: string) => (await claiming(eq(uscisReceipts.receiptNumber, receiptNumber)))[0],
 
-    claimLongestWaiting(onlyIf: SQL) {
+    /** Gives the function that claims the longest-waiting receipt, for as long as `onlyIf` holds. */
+    prepareClaim(onlyIf: SQL) {
       const next = db
         .select({ receiptNumber: uscisReceipts.receiptNumber })
         .from(uscisReceipts)
@@ -44,7 +41,8 @@ export function createReceiptQueue({ db, settings }: Core) {
         .orderBy(uscisReceipts.dueAt)
         .limit(1)
         .for('no key update', { skipLocked: true });
-      return claim(eq(uscisReceipts.receiptNumber, next));
+      const claim = claiming(eq(uscisReceipts.receiptNumber, next)).prepare('uscis-claim');
+      return async () => (await claim.execute())[0];
     },
 
     finish: (tx: Database, held: Claim) =>

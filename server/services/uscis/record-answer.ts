@@ -36,7 +36,9 @@ export async function recordAnswer(tx: Database, outbox: Outbox, receiptNumber: 
     })
     .from(uscisCases)
     .innerJoin(profiles, ownProfile)
-    .where(following);
+    .where(following)
+    .prepare('uscis-followers')
+    .execute();
 
   async function recordEvent(known: (typeof cases)[number]) {
     const { title, titleEs, body, bodyEs, openingDate: statusDate } = status;
