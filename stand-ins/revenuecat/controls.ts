@@ -41,7 +41,9 @@ function describe(customerId: string, { purchase, pending }: Customer): Html {
           ${purchase.productId}: ${isActive(purchase, Date.now()) ? 'active until' : 'ended on'}
           ${day(purchase.graceEndsAt ?? purchase.expiresAt)}.
         </p>`,
-        Object.entries(CHANGES).map(([change, { label }]) => button(change, label)),
+        Object.entries(CHANGES)
+          .filter(([change]) => change === 'renew' || isActive(purchase, Date.now()))
+          .map(([change, { label }]) => button(change, label)),
       ]
     }`;
 }
