@@ -1,5 +1,5 @@
 import { API_URL, expect, expectAccessible, test } from './harness';
-import { completeSignIn, emailField, endSessions, openTab, rowsOf, signIn, signOut } from './support/account';
+import { completeSignIn, emailField, endSessions, goBack, openTab, rowsOf, signIn, signOut } from './support/account';
 import { launchWithHearing } from './support/account-with-hearing';
 import { hearingCard, hearingReminders } from './support/court';
 import {
@@ -9,6 +9,7 @@ import {
   fillCaseForm,
   launchWithCases,
   newReceipt,
+  openCase,
   openCaseForm,
   RECEIVED,
   setStatus,
@@ -103,6 +104,26 @@ test('a session lost while saving leads to Sign-in, and back to what was typed',
   await expect(page.getByRole('alert')).toBeHidden();
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(title(page, 'Ana')).toBeVisible();
+});
+
+test('after a lost session, the way back leads out of Sign-in and every account screen', async ({
+  phone,
+  page,
+  backend,
+}) => {
+  const { account } = await launchWithCases(phone, backend, 'Ana');
+  await openCase(page, 'Ana');
+  await page.getByRole('link', { name: 'Edit' }).click();
+  await expect(title(page, 'Ana')).toBeHidden();
+  await endSessions(backend, account.userId);
+  await phone.app.resume();
+  await page.getByRole('button', { name: 'Continue without an account' }).click();
+  await expect(emailField(page)).toBeHidden();
+  await goBack(page);
+  await expect(title(page, 'Edit USCIS case')).toBeHidden();
+  await goBack(page);
+  await openTab(page, 'Court');
+  await expect(page.getByText('Add your first A-Number')).toBeVisible();
 });
 
 test('signing out revokes the session and its pushes, and can keep the court cases', async ({

@@ -95,7 +95,7 @@ function addSample(label: string, receipt: string) {
   <AppPage
     :title="t(id ? 'uscis.form.editTitle' : 'uscis.add')"
     :back="id ? casePage(id) : { name: ROUTES.uscis }"
-    :unsaved="isUnsaved"
+    :unsaved="isUnsaved && !!userId"
   >
     <SignInInvitation v-if="!userId" />
     <template v-else-if="id && !saved">
