@@ -32,6 +32,12 @@ async function send(method, path, body, headers = {}) {
   return { status: response.status, text: await response.text() };
 }
 
+it.each(['/health', '/delete-account', '/nothing'])('sends security headers with %s', async (path) => {
+  const { headers } = await api.get(path);
+  expect(headers.get('content-security-policy')).toContain("script-src 'self'");
+  expect(headers.get('x-content-type-options')).toBe('nosniff');
+});
+
 it('describes its API', async () => {
   const { body } = await api.get('/openapi.json');
   const { get, post } = body.paths['/uscis-cases'];

@@ -1,5 +1,4 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import view from '@fastify/view';
 import { Eta } from 'eta';
@@ -14,6 +13,7 @@ import { takeOrRefuse } from '../services/rate-limit';
 import type { Services } from '../services/service-list';
 import { replyWithError } from './error-replies';
 import { ROUTES } from './route-list';
+import { securityHeaders } from './security-headers';
 
 const BODY_LIMIT_BYTES = 16 * 1024;
 const PHONE_ORIGINS = ['capacitor://localhost', 'https://localhost'];
@@ -55,7 +55,11 @@ export async function createApp(services: Services): Promise<App> {
   });
   readJsonBodies(app);
 
-  await app.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
+  const headers = await securityHeaders();
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(headers);
+    done();
+  });
   await app.register(cors, {
     origin: [...PHONE_ORIGINS, ...settings.CORS_ORIGINS],
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

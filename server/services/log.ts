@@ -1,4 +1,4 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import pino, { type DestinationStream, type Logger } from 'pino';
 import { OperatorError, rootCause } from './errors';
 
 /** Messages are left out: Drizzle's quote the bound values, and SMTP's quote the address. */
@@ -14,7 +14,8 @@ function describeError(error: unknown) {
   };
 }
 
-export function createLog(level: string, destination?: DestinationStream): Logger {
+/** By default it writes to standard output without blocking, and flushes at exit. */
+export function createLog(level: string, destination: DestinationStream = pino.destination({ sync: false })): Logger {
   return pino(
     {
       level,

@@ -43,12 +43,13 @@ const COLUMNS = Object.entries(FIELDS)
   .map(([name, value]) => `${value} as "${name}"`)
   .join(', ');
 
+// The inner select hides the number of ids from the planner, which would otherwise plan each batch anew.
 const LISTS = `
   select sessions.id, array_to_json(array(
     select one from (select ${COLUMNS} from uscis_cases where user_id = sessions.user_id order by position) one
   ))::text as cases
   from sessions join profiles using (user_id)
-  where sessions.id = any($1::uuid[])`;
+  where sessions.id = any((select $1::uuid[])::uuid[])`;
 
 export function createCaseReader({ db, query }: Core) {
   const listOfSession = batchByTurn(async (sessionIds) => {
