@@ -90,6 +90,8 @@ for (const [source, findPackage] of Object.entries(SOURCES)) {
         SECRET: randomUUID(),
         SMTP_URL: 'smtp://127.0.0.1:1',
         MAIL_FROM: 'tracker@example.org',
+        OPERATOR_NAME: 'Example',
+        OPERATOR_CONTACT: 'privacy@example.org',
       });
       await textAt(`${url}/health`);
       assert.match(await textAt(`${url}/openapi.json`), /uscis-cases/);
