@@ -1,9 +1,9 @@
 <script setup lang="ts">
 import chevronIcon from '@icons/chevron-forward.svg';
+import { useRouter } from 'vue-router';
 import type { UscisCase } from '@/interfaces/api/uscis';
 import { ROUTES } from '@/interfaces/routes';
 import { t } from '@/services/language/language';
-import AppAction from '@/views/shared/AppAction.vue';
 import AppIcon from '@/views/shared/AppIcon.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
 import LastCheck from './LastCheck.vue';
@@ -11,12 +11,16 @@ import PausedNotice from './PausedNotice.vue';
 import ReceiptNumber from './ReceiptNumber.vue';
 import StatusSummary from './StatusSummary.vue';
 
-defineProps<{ uscisCase: UscisCase }>();
+const { uscisCase } = defineProps<{ uscisCase: UscisCase }>();
+
+// Not a RouterLink: each of those works out its address again on every navigation, which a long list makes felt.
+const router = useRouter();
+const casePage = router.resolve({ name: ROUTES.uscisCase, params: { id: uscisCase.id } });
 </script>
 
 <template>
-  <article class="sheet stack" :aria-label="uscisCase.label">
-    <AppAction class="open stack" :to="{ name: ROUTES.uscisCase, params: { id: uscisCase.id } }">
+  <article class="card sheet stack" :aria-label="uscisCase.label">
+    <a class="open stack" :href="casePage.href" @click.prevent="router.push(casePage)">
       <div class="top">
         <div class="whose">
           <div class="row">
@@ -32,12 +36,16 @@ defineProps<{ uscisCase: UscisCase }>();
         {{ t(`uscis.todo.${uscisCase.action}`) }}
       </NoticeBox>
       <LastCheck v-if="uscisCase.lastCheckedAt" :at="uscisCase.lastCheckedAt" />
-    </AppAction>
+    </a>
     <PausedNotice v-if="uscisCase.pausedSince" :since="uscisCase.pausedSince" />
   </article>
 </template>
 
 <style scoped>
+.card {
+  content-visibility: auto;
+  contain-intrinsic-size: auto 220px;
+}
 .open {
   color: inherit;
   text-decoration: none;
