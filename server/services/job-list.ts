@@ -7,7 +7,7 @@ import type { Services } from './service-list';
 export function listJobs(services: Services): Job[] {
   return [
     housekeepingJob(services),
-    { name: 'subscriptions', everySeconds: 15, run: services.subscriptions.refreshDue },
+    { name: 'subscriptions', everySeconds: 15, run: (stopping) => services.subscriptions.refreshDue(stopping) },
     { name: 'customer-erasure', everySeconds: 30, run: services.customerErasure.eraseDue },
     rateRefreshJob(services.rates),
     rateImportJob(services),

@@ -59,12 +59,17 @@ it.each([
   expect(judgeFreeText(text)).toBe('fine');
 });
 
-it.each(['012-345-678', '012 345 678', '12345678', 'llame a 612 345 678', '0 1 2 3 4 5 6 7 8', '01234567890123'])(
-  'asks about %j',
-  (text) => {
-    expect(judgeFreeText(text)).toBe('doubtful');
-  },
-);
+it.each([
+  '012-345-678',
+  '012 345 678',
+  '12345678',
+  'llame a 612 345 678',
+  'Eva 212-345-678 1',
+  '0 1 2 3 4 5 6 7 8',
+  '01234567890123',
+])('asks about %j', (text) => {
+  expect(judgeFreeText(text)).toBe('doubtful');
+});
 
 it('stops a saved number in any spelling', () => {
   const gaps = fc.array(fc.constantFrom('', ' ', '-', '.', '/', ' - ', '\n', '\u200b', ')', '#'), { minLength: 9 });

@@ -57,7 +57,7 @@ export function judgeFreeText(typed: string, savedANumbers: readonly string[] = 
 
   const rest = text.replace(INTERNATIONAL_PHONE, MASK).replace(RECEIPT, (found) =>
     // "son 012345678 2" has a receipt's letters and digits only by accident.
-    /\s\d{9}\D+\d$/.test(found) ? found : MASK,
+    /\s\d{3}\D?\d{3}\D?\d{3}\D+\d$/.test(found) ? found : MASK,
   );
   if (NINE_BARE_DIGITS.test(rest)) return 'plain';
   const unexplained = EVERYDAY_NUMBERS.reduce((left, pattern) => left.replace(pattern, MASK), rest);
