@@ -61,7 +61,7 @@ describe('the phone bundle', () => {
 
   it.each([
     ["a stand-in's address", /\/\/(127\.0\.0\.1|\w+\.localhost|localhost:\d)|\/control\//],
-    ['demo code', /\.demo-[\w-]+\.js|^Demo[A-Z]\w+-|location\.port\)\s*\+\s*1/],
+    ['demo code', /\.demo-[\w-]+\.js|^[Dd]emo\w*[.-]|location\.port\)\s*\+\s*1/],
     ['a sample A-Number', new RegExp(samples.map(({ aNumber }) => `["'\`]${aNumber}["'\`]`).join('|'))],
     ["the browser's SQLite", /\.wasm$|sql-wasm|sqlite3_open|^jeep-sqlite/],
   ])('holds no trace of %s', (_, pattern) => {
