@@ -16,7 +16,8 @@ defineProps<{ receipt: string }>();
   font-variant-numeric: tabular-nums;
   user-select: all;
 }
-.receipt > * + * {
-  margin-left: 0.25em;
+.receipt > * {
+  display: inline-block;
+  margin-right: 0.25em;
 }
 </style>
