@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import vueI18n from '@intlify/unplugin-vue-i18n/vite';
 import vue from '@vitejs/plugin-vue';
 import { defineConfig, type Plugin } from 'vite';
+import { compileTemplate } from 'vue/compiler-sfc';
 import { appResolution } from './scripts/aliases.ts';
 import { findMessageGaps } from './scripts/message-gaps.ts';
 
@@ -13,6 +14,19 @@ const completeMessages: Plugin = {
   buildStart() {
     const gaps = findMessageGaps(path('src'));
     if (gaps.length > 0) this.error(gaps.join('\n'));
+  },
+};
+
+// An icon becomes a component that draws it inline. As an image, each would cost the browser a document of its own.
+const inlineIcons: Plugin = {
+  name: 'inline-icons',
+  enforce: 'pre',
+  load: {
+    filter: { id: /ionicons.*\.svg$/ },
+    handler(id) {
+      const { code } = compileTemplate({ id, filename: id, source: readFileSync(id, 'utf8') });
+      return { code: `${code}\nexport default { render };`, moduleType: 'js' };
+    },
   },
 };
 
@@ -31,6 +45,7 @@ export default defineConfig(({ mode }) => {
     resolve: appResolution(mode),
     plugins: [
       completeMessages,
+      inlineIcons,
       vue({
         features: { optionsAPI: true },
         template: { compilerOptions: { isCustomElement: (tag) => tag.startsWith('ion-') } },

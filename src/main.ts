@@ -1,41 +1,33 @@
 import '@/views/shared/theme.css';
-import { IonicVue } from '@ionic/vue';
-import { createApp } from 'vue';
-import App from './App.vue';
-import { router } from '@/router';
-import { startClock } from '@/services/app/clock';
+import { createApp, h, watch, type FunctionalComponent } from 'vue';
+import { afterPaint, startClock } from '@/services/app/clock';
 import { catchStrayFaults, reportFault } from '@/services/app/faults';
 import { isFirstScreenShown } from '@/services/app/navigation-state';
 import { watchNetwork } from '@/services/app/network';
-import { showToast } from '@/services/app/toast';
 import { restorePlus } from '@/services/billing/plus';
-import { loadCases } from '@/services/court/cases';
-import { loadAllMessages, restoreLanguage, t } from '@/services/language/language';
+import { courtCases, loadCases } from '@/services/court/cases';
+import { loadAllMessages, restoreLanguage } from '@/services/language/language';
+import EarlyCards from '@/views/court/EarlyCards.vue';
 
-const afterPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+const opensOnCourtList = ['', '#/', '#/home/court'].includes(location.hash);
+const IdleLink: FunctionalComponent = (_, { slots }) => h('a', slots.default?.());
+
+/** The next hearings show before Ionic and the router have loaded. The court list then takes their place. */
+async function showEarlyCards() {
+  const early = createApp(EarlyCards).component('RouterLink', IdleLink);
+  early.config.errorHandler = reportFault;
+  early.mount('#early');
+  watch(isFirstScreenShown, () => early.unmount(), { once: true });
+  await afterPaint();
+}
 
 async function start() {
   catchStrayFaults();
-  startClock();
   await Promise.all([loadCases(), restoreLanguage(), restorePlus(), watchNetwork()]);
-
-  const app = createApp(App)
-    .use(IonicVue, {
-      focusManagerPriority: ['heading'],
-      animated: !matchMedia('(prefers-reduced-motion: reduce)').matches,
-    })
-    .use(router);
-  app.config.errorHandler = (error) => {
-    reportFault(error);
-    showToast(t('common.failed'));
-  };
-  await router.isReady();
-  app.mount('#app');
-
-  await afterPaint();
-  const [{ startBackground }] = await Promise.all([import('@/services/app/background'), loadAllMessages()]);
-  isFirstScreenShown.value = true;
-  await startBackground();
+  if (opensOnCourtList && courtCases.value.length > 0) await showEarlyCards();
+  startClock();
+  const [{ launch }] = await Promise.all([import('./launch'), loadAllMessages()]);
+  await launch();
 }
 
 void start();

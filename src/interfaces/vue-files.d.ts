@@ -3,3 +3,8 @@ declare module '*.vue' {
   const component: import('vue').DefineComponent;
   export default component;
 }
+
+declare module '@icons/*' {
+  const icon: import('vue').Component;
+  export default icon;
+}

@@ -1,12 +1,10 @@
 import type { NavigationGuard } from 'vue-router';
 import { ROUTES } from '@/interfaces/routes';
-import { hasChosenLanguage, loadAllMessages } from '@/services/language/language';
+import { hasChosenLanguage } from '@/services/language/language';
 
-/** Sends a first launch to the language picker, and has a screen's words ready before it shows. */
-export const languageGuard: NavigationGuard = async (to) => {
+/** Sends a first launch to the language picker. */
+export const languageGuard: NavigationGuard = (to) => {
   const isPicker = to.name === ROUTES.welcome;
   if (!hasChosenLanguage.value) return isPicker || { name: ROUTES.welcome };
-  if (isPicker) return { name: ROUTES.court };
-  if (to.name !== ROUTES.court) await loadAllMessages();
-  return true;
+  return !isPicker || { name: ROUTES.court };
 };

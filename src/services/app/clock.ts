@@ -21,3 +21,5 @@ export function startClock(): void {
   setInterval(readClock, TICK_MS);
   onResume(readClock);
 }
+
+export const afterPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));

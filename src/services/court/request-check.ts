@@ -1,10 +1,8 @@
 import { nextTick } from 'vue';
-import { loadAllMessages } from '@/services/language/language';
 import { justSavedId } from './check-state';
 
 /** A check that the person asked for. Its code, with zod and the time zones, loads on first use. */
 export async function requestCheck(ids?: string[]): Promise<void> {
-  await loadAllMessages();
   await (await import('./check-cases')).checkNow(ids);
 }
 

@@ -3,7 +3,7 @@ import { createI18n } from 'vue-i18n';
 import type { Language, Translate } from '@/interfaces/language';
 import { readPreference, writePreference } from '@/services/storage/preferences';
 
-/** The subjects that the court list needs. The rest wait until it shows. */
+/** The subjects that the first cards need. The rest wait until those show. */
 const FIRST_SUBJECTS = ['common', 'court', 'demo'];
 
 const files =

@@ -5,10 +5,9 @@ import refreshIcon from '@icons/refresh.svg';
 import { computed, defineAsyncComponent } from 'vue';
 import { vReveal } from '@/directives/reveal';
 import { ROUTES } from '@/interfaces/routes';
-import { now } from '@/services/app/clock';
 import { isFirstScreenShown } from '@/services/app/navigation-state';
-import { byUrgency, summarizeCase } from '@/services/court/case-summary';
-import { caseStorage, changesOf, courtCases, hasUnstoredNews } from '@/services/court/cases';
+import { CARDS_ON_FIRST_SCREEN, caseSummaries } from '@/services/court/case-list';
+import { caseStorage, courtCases, hasUnstoredNews } from '@/services/court/cases';
 import { justSavedId } from '@/services/court/check-state';
 import { requestCheck } from '@/services/court/request-check';
 import { t } from '@/services/language/language';
@@ -17,7 +16,6 @@ import AppButton from '@/views/shared/AppButton.vue';
 import AppPage from '@/views/shared/AppPage.vue';
 import EmptyState from '@/views/shared/EmptyState.vue';
 import IconButton from '@/views/shared/IconButton.vue';
-import LoadingState from '@/views/shared/LoadingState.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
 import OfflineNotice from '@/views/shared/OfflineNotice.vue';
 import { useGrowingList } from '@/views/shared/use-growing-list';
@@ -28,15 +26,8 @@ const ReminderNotice = defineAsyncComponent(() => import('./ReminderNotice.vue')
 const StorageFailure = defineAsyncComponent(() => import('./StorageFailure.vue'));
 
 const ADD = { name: ROUTES.addCourtCase };
-const CARDS_ON_FIRST_SCREEN = 2;
 
-const summaries = computed(() =>
-  byUrgency(
-    courtCases.value.map((courtCase) => summarizeCase(courtCase, changesOf(courtCase.id), now.value)),
-    now.value,
-  ),
-);
-const cards = useGrowingList(summaries, CARDS_ON_FIRST_SCREEN);
+const cards = useGrowingList(caseSummaries, CARDS_ON_FIRST_SCREEN);
 const hasCases = computed(() => caseStorage.value === 'ready' && courtCases.value.length > 0);
 const checkAll = () => requestCheck();
 </script>
@@ -48,25 +39,26 @@ const checkAll = () => requestCheck();
       <IconButton :icon="addIcon" :label="t('court.add')" :to="ADD" />
     </template>
 
-    <OfflineNotice />
-    <NoticeBox v-if="hasUnstoredNews" danger role="alert">{{ t('court.unstored') }}</NoticeBox>
-    <LoadingState v-if="caseStorage === 'loading'" />
-    <StorageFailure v-else-if="caseStorage === 'failed'" />
-    <template v-else-if="hasCases">
-      <!-- The next hearing comes first, and the warning right after it. -->
-      <template v-for="(summary, index) in cards" :key="summary.courtCase.id">
-        <HearingCard v-reveal="summary.courtCase.id === justSavedId && index" :summary="summary" />
-        <ReminderNotice v-if="index === 0 && reminderHealth !== 'ready'" />
-      </template>
-    </template>
-    <EmptyState v-else :icon="calendarIcon" :title="t('court.empty.title')" :text="t('court.empty.text')">
-      <AppButton :to="ADD" :icon="addIcon">{{ t('court.empty.button') }}</AppButton>
-    </EmptyState>
+    <!-- Until then, EarlyCards is on screen. -->
+    <template v-if="isFirstScreenShown"
+      ><OfflineNotice />
+      <NoticeBox v-if="hasUnstoredNews" danger role="alert">{{ t('court.unstored') }}</NoticeBox>
 
-    <template v-if="isFirstScreenShown">
+      <StorageFailure v-if="caseStorage === 'failed'" />
+      <template v-else-if="hasCases">
+        <!-- The next hearing comes first, and the warning right after it. -->
+        <template v-for="(summary, index) in cards" :key="summary.courtCase.id">
+          <HearingCard v-reveal="summary.courtCase.id === justSavedId && index" :summary="summary" />
+          <ReminderNotice v-if="index === 0 && reminderHealth !== 'ready'" />
+        </template>
+      </template>
+      <EmptyState v-else :icon="calendarIcon" :title="t('court.empty.title')" :text="t('court.empty.text')">
+        <AppButton :to="ADD" :icon="addIcon">{{ t('court.empty.button') }}</AppButton>
+      </EmptyState>
+
       <AppButton v-if="hasCases" kind="soft" :to="ADD" :icon="addIcon">{{ t('court.addAnother') }}</AppButton>
       <div class="sheet rows"><OfficialSources /></div>
       <p class="soft">{{ t('common.notGovernment') }}</p>
-    </template>
-  </AppPage>
+    </template></AppPage
+  >
 </template>

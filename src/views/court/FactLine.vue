@@ -1,7 +1,8 @@
 <script setup lang="ts">
+import type { Component } from 'vue';
 import AppIcon from '@/views/shared/AppIcon.vue';
 
-defineProps<{ icon: string }>();
+defineProps<{ icon: Component }>();
 </script>
 
 <template>

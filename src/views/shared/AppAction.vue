@@ -1,5 +1,5 @@
 <script setup lang="ts">
-import { RouterLink, type RouteLocationRaw } from 'vue-router';
+import type { RouteLocationRaw } from 'vue-router';
 import { t } from '@/services/language/language';
 
 /** Something to tap: a link to a screen with `to`, a link out of the app with `href`, or else a button. */

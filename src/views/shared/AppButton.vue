@@ -1,11 +1,12 @@
 <script setup lang="ts">
+import type { Component } from 'vue';
 import AppAction from './AppAction.vue';
 import AppIcon from './AppIcon.vue';
 import BusySpinner from './BusySpinner.vue';
 
 const { kind = 'primary', busy } = defineProps<{
   kind?: 'primary' | 'soft' | 'plain' | 'danger';
-  icon?: string;
+  icon?: Component;
   busy?: boolean;
 }>();
 const emit = defineEmits<{ click: [] }>();

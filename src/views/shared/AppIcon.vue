@@ -1,18 +1,18 @@
 <script setup lang="ts">
-defineProps<{ icon: string }>();
+import type { Component } from 'vue';
+
+defineProps<{ icon: Component }>();
 </script>
 
 <template>
-  <span class="icon" aria-hidden="true" :style="{ '--icon': `url(&quot;${icon}&quot;)` }" />
+  <component :is="icon" class="icon" aria-hidden="true" />
 </template>
 
 <style scoped>
 .icon {
-  display: inline-block;
   flex: none;
   width: min(1.375em, 32px);
   height: min(1.375em, 32px);
-  background: currentcolor;
-  mask: var(--icon) center / contain no-repeat;
+  fill: currentcolor;
 }
 </style>

@@ -9,6 +9,7 @@ import { hasUnsavedWork, isFirstScreenShown } from '@/services/app/navigation-st
 import { ask } from '@/services/app/questions';
 import { t } from '@/services/language/language';
 import IconButton from './IconButton.vue';
+import PageHeader from './PageHeader.vue';
 import { useIsInFront, useNavigation } from './use-page';
 
 const { back, unsaved } = defineProps<{
@@ -21,7 +22,6 @@ const { back, unsaved } = defineProps<{
 }>();
 
 const PullToRefresh = defineAsyncComponent(() => import('./PullToRefresh.vue'));
-const DemoMark = import.meta.env.MODE === 'demo' && defineAsyncComponent(() => import('./DemoMark.vue'));
 
 const OVER_HISTORY = 10;
 const route = useRoute();
@@ -51,18 +51,14 @@ watchEffect(() => {
 
 <template>
   <IonPage class="page">
-    <header>
-      <component :is="DemoMark" v-if="DemoMark" />
-      <div class="bar column" :class="{ 'is-tab': !back }">
-        <IconButton v-if="back" :icon="backIcon" :label="t('common.back')" @click="goBack" />
-        <h1>{{ title }}</h1>
-        <slot name="actions" />
-      </div>
+    <PageHeader :title="title" :is-tab="!back">
+      <template v-if="back" #back><IconButton :icon="backIcon" :label="t('common.back')" @click="goBack" /></template>
+      <template #actions><slot name="actions" /></template>
       <div v-if="$slots.pinned" class="pinned column stack"><slot name="pinned" /></div>
-    </header>
+    </PageHeader>
     <IonContent>
       <PullToRefresh v-if="refresh && isFirstScreenShown" :refresh="refresh" />
-      <div class="body column stack loose" :class="{ 'is-tab': !back }"><slot /></div>
+      <div class="page-body column stack loose" :class="{ 'reaches-edge': back }"><slot /></div>
     </IonContent>
   </IonPage>
 </template>
@@ -71,43 +67,10 @@ watchEffect(() => {
 .page {
   background: var(--ground);
 }
-header {
-  padding-top: var(--ion-safe-area-top, 0);
-}
-.column {
-  max-width: 640px;
-  margin-inline: auto;
-  padding-inline: max(16px, var(--ion-safe-area-left, 0px), var(--ion-safe-area-right, 0px));
-}
-.bar {
-  display: flex;
-  align-items: center;
-  gap: 4px;
-  min-height: 56px;
-  padding-block: 4px;
-}
-.bar:not(.is-tab) > :first-child {
-  margin-left: -12px;
-}
-.bar > :deep(.icon-button:last-child) {
-  margin-right: -12px;
-}
-/* The bar never scrolls away, so it grows less than the text beneath it. */
-h1 {
-  flex: 1;
-  min-width: 0;
-  font-size: min(1.25rem, 26px);
-}
-.is-tab h1 {
-  font-size: min(1.625rem, 32px);
-}
 .pinned {
   padding-bottom: 8px;
 }
-.body {
-  padding-block: 4px calc(24px + var(--ion-safe-area-bottom, 0px));
-}
-.body.is-tab {
-  padding-bottom: 24px;
+.reaches-edge {
+  padding-bottom: calc(24px + var(--ion-safe-area-bottom, 0px));
 }
 </style>

@@ -1,7 +1,8 @@
 <script setup lang="ts">
+import type { Component } from 'vue';
 import AppIcon from './AppIcon.vue';
 
-defineProps<{ icon: string; title: string; text?: string }>();
+defineProps<{ icon: Component; title: string; text?: string }>();
 </script>
 
 <template>

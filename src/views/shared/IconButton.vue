@@ -1,8 +1,9 @@
 <script setup lang="ts">
+import type { Component } from 'vue';
 import AppAction from './AppAction.vue';
 import AppIcon from './AppIcon.vue';
 
-defineProps<{ icon: string; label: string }>();
+defineProps<{ icon: Component; label: string }>();
 </script>
 
 <template>

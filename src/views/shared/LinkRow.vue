@@ -1,10 +1,11 @@
 <script setup lang="ts">
 import chevronIcon from '@icons/chevron-forward.svg';
 import outsideIcon from '@icons/open-outline.svg';
+import type { Component } from 'vue';
 import AppAction from './AppAction.vue';
 import AppIcon from './AppIcon.vue';
 
-defineProps<{ icon?: string; hint?: string; href?: string }>();
+defineProps<{ icon?: Component; hint?: string; href?: string }>();
 </script>
 
 <template>

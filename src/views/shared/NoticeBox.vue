@@ -1,9 +1,10 @@
 <script setup lang="ts">
 import alertIcon from '@icons/alert-circle.svg';
 import infoIcon from '@icons/information-circle.svg';
+import type { Component } from 'vue';
 import AppIcon from './AppIcon.vue';
 
-defineProps<{ danger?: boolean; title?: string; icon?: string }>();
+defineProps<{ danger?: boolean; title?: string; icon?: Component }>();
 </script>
 
 <template>

@@ -21,6 +21,7 @@
   --danger: #b3261e;
   --danger-wash: #fdeceb;
 
+  --ion-font-family: -apple-system, Roboto, 'Helvetica Neue', sans-serif;
   --heading-font: Nunito, ui-rounded, var(--ion-font-family);
   --sheet-radius: 20px;
   --control-radius: 14px;
@@ -61,6 +62,8 @@
 
 body {
   font-family: var(--ion-font-family);
+  background: var(--ground);
+  color: var(--ink);
   font-size: max(1rem, 16px);
   line-height: 1.4;
   overflow-wrap: break-word;
@@ -134,6 +137,16 @@ fieldset {
 
 :is(a, button, label.pressable, summary):active {
   opacity: 0.6;
+}
+
+.column {
+  max-width: 640px;
+  margin-inline: auto;
+  padding-inline: max(16px, var(--ion-safe-area-left, 0px), var(--ion-safe-area-right, 0px));
+}
+
+.page-body {
+  padding-block: 4px 24px;
 }
 
 .stack {

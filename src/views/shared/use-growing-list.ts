@@ -1,5 +1,4 @@
 import { computed, ref, watchEffect, type Ref } from 'vue';
-import { isFirstScreenShown } from '@/services/app/navigation-state';
 
 const ITEMS_A_STEP = 4;
 
@@ -7,7 +6,7 @@ const ITEMS_A_STEP = 4;
 export function useGrowingList<Item>(items: Readonly<Ref<Item[]>>, first: number) {
   const count = ref(first);
   watchEffect((onCleanup) => {
-    if (!isFirstScreenShown.value || count.value >= items.value.length) return;
+    if (count.value >= items.value.length) return;
     const timer = setTimeout(() => (count.value += ITEMS_A_STEP));
     onCleanup(() => clearTimeout(timer));
   });

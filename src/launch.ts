@@ -1,0 +1,33 @@
+import { IonicVue } from '@ionic/vue';
+import { createApp } from 'vue';
+import { router } from '@/router';
+import { startBackground } from '@/services/app/background';
+import { afterPaint } from '@/services/app/clock';
+import { reportFault } from '@/services/app/faults';
+import { isFirstScreenShown } from '@/services/app/navigation-state';
+import { showToast } from '@/services/app/toast';
+import { t } from '@/services/language/language';
+import App from './App.vue';
+
+/** Starts the whole app, and then its background work. */
+export async function launch(): Promise<void> {
+  const app = createApp(App)
+    .use(IonicVue, {
+      focusManagerPriority: ['heading'],
+      animated: !matchMedia('(prefers-reduced-motion: reduce)').matches,
+    })
+    .use(router);
+  app.config.errorHandler = (error) => {
+    reportFault(error);
+    showToast(t('common.failed'));
+  };
+  await router.isReady();
+  app.mount('#app');
+
+  // Ionic takes a frame to reveal its first page.
+  await afterPaint();
+  await afterPaint();
+  isFirstScreenShown.value = true;
+  await afterPaint();
+  await startBackground();
+}
