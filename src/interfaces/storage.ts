@@ -8,8 +8,9 @@ export interface Statement {
 /** What differs between the phone's encrypted SQLite and the browser's plain one. */
 export interface SqlitePlatform {
   encrypted: boolean;
-  /** Readies the engine and its key. Rejects when an existing file's key cannot be had. */
-  prepare(database: string): Promise<void>;
+  /** Readies the engine, and says whether it has its key. */
+  findKey(): Promise<boolean>;
+  makeKey(): Promise<void>;
   /** Makes the last write survive a restart. */
   persist(database: string): Promise<void>;
   forgetKey(): Promise<void>;

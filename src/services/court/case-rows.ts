@@ -11,17 +11,19 @@ export interface CourtData {
 
 const TABLES = { cases: 'court_cases', changes: 'hearing_changes' };
 
-async function readTable<Item>(table: string): Promise<Item[]> {
-  const rows = await query<{ sealed: string }>(`SELECT sealed FROM ${table} ORDER BY rowid`);
-  return Promise.all(rows.map(async ({ sealed }) => JSON.parse(await sqlitePlatform.unseal(sealed)) as Item));
-}
-
+/** In one query, since the first card waits for every trip to the database. */
 export async function readCourtData(): Promise<CourtData> {
-  const [cases, changes] = await Promise.all([
-    readTable<CourtCase>(TABLES.cases),
-    readTable<HearingChange>(TABLES.changes),
-  ]);
-  return { cases, changes };
+  const selects = Object.entries(TABLES).map(
+    ([list, table]) => `SELECT '${list}' AS list, rowid AS place, sealed FROM ${table}`,
+  );
+  const rows = await query<{ list: keyof CourtData; sealed: string }>(`${selects.join(' UNION ALL ')} ORDER BY place`);
+  const items = <Item>(wanted: keyof CourtData) =>
+    Promise.all(
+      rows
+        .filter(({ list }) => list === wanted)
+        .map(async ({ sealed }) => JSON.parse(await sqlitePlatform.unseal(sealed)) as Item),
+    );
+  return { cases: await items<CourtCase>('cases'), changes: await items<HearingChange>('changes') };
 }
 
 async function tableStatements<Item extends { id: string }>(

@@ -40,15 +40,19 @@ async function connect(database: string): Promise<void> {
   });
 }
 
-// With an empty list, this closes every connection, also those that outlived a reload of the web view.
+// With an empty list, this closes every connection.
 const closeConnections = () => CapacitorSQLite.checkConnectionsConsistency({ dbNames: [], openModes: [] });
 
 async function open(): Promise<string> {
   if (openName) return openName;
-  const database = fileName(await currentFile());
-  await sqlitePlatform.prepare(database);
-  await closeConnections();
-  await connect(database);
+  const [database, hasKey] = await Promise.all([currentFile().then(fileName), sqlitePlatform.findKey()]);
+  if (!hasKey) {
+    // A locked iPhone hides the key. Making a new one would shut the saved cases away for good.
+    if ((await CapacitorSQLite.isDatabase({ database })).result) throw new Error('The database has no key.');
+    await sqlitePlatform.makeKey();
+  }
+  // A connection outlives a failed opening, and a reload of the web view.
+  await connect(database).catch(() => closeConnections().then(() => connect(database)));
   await CapacitorSQLite.open({ database });
   await migrate(database);
   return (openName = database);

@@ -1,18 +1,17 @@
 import { CapacitorSQLite } from '@capacitor-community/sqlite';
 import type { SqlitePlatform } from '@/interfaces/storage';
 
+const findKey = async () => (await CapacitorSQLite.isSecretStored()).result === true;
 const asIs = (text: string) => Promise.resolve(text);
 
 export const sqlitePlatform: SqlitePlatform = {
   encrypted: true,
-  async prepare(database) {
-    if ((await CapacitorSQLite.isSecretStored()).result) return;
-    // A locked iPhone hides the key. Making a new one would shut the saved cases away for good.
-    if ((await CapacitorSQLite.isDatabase({ database })).result) throw new Error('The database has no key.');
+  findKey,
+  async makeKey() {
     await CapacitorSQLite.setEncryptionSecret({ passphrase: crypto.randomUUID() + crypto.randomUUID() }).catch(
       async (error: unknown) => {
         // Android stores the key, and then complains about any file that was set aside.
-        if (!(await CapacitorSQLite.isSecretStored()).result) throw error;
+        if (!(await findKey())) throw error;
       },
     );
   },
