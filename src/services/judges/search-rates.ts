@@ -1,5 +1,5 @@
 import type { SubjectRate } from '@/interfaces/api/grant-rates';
-import { foldText, matchesSearch } from '@/interfaces/typed-text';
+import { foldText } from '@/interfaces/typed-text';
 
 /** Words that people type around a name. */
 const TITLES = /\b(hon|judge|jueza?|immigration|inmigracion|court|corte|tribunal|de)\b/g;
@@ -21,7 +21,7 @@ export function searchable(subjects: SubjectRate[]): (query: string) => SubjectR
   return (query) => {
     // Alone, such a word may be the start of a name, as "Corte" is of "Cortes".
     const typed = foldText(query).replace(/['’]/g, '');
-    const words = typed.replace(TITLES, '').trim() || typed;
-    return entries.filter(({ text }) => !words || matchesSearch(text, words)).map(({ subject }) => subject);
+    const words = (typed.replace(TITLES, '').trim() || typed).split(/[^\p{L}\p{N}]+/u);
+    return entries.filter(({ text }) => words.every((word) => text.includes(word))).map(({ subject }) => subject);
   };
 }

@@ -4,7 +4,7 @@ import { configure, Reader, ZipReader, type FileEntry } from '@zip.js/zip.js';
 import { ImportRefused, reasonOf } from './import-refused';
 import { inflateEntry } from './inflate-entry';
 
-configure({ useWebWorkers: false, chunkSize: 1 << 20 });
+configure({ useWebWorkers: false });
 
 /** Node's own `openAsBlob` reports a wrong size from 4 GB on. */
 class FileReader extends Reader<FileHandle> {
