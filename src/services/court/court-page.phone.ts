@@ -10,6 +10,10 @@ const FIELDS_IN_USE = Object.fromEntries(
   Object.entries(COURT_REPLY_SECTIONS).map(([section, fields]) => [section, Object.keys(fields)]),
 );
 
+const MOST_LOADING_MS = 60_000;
+/** iOS also reports an error when one load gives way to another, so that one gets a moment to arrive. */
+const AFTER_LOAD_ERROR_MS = 5000;
+
 /** Source text that calls a function in the page, but only in the top frame of the court's own origin. */
 function onCourtPage<Settings>(script: (settings: Settings) => void, settings: Settings): string {
   const origin = JSON.stringify(new URL(courtSiteUrl).origin);
@@ -19,7 +23,8 @@ function onCourtPage<Settings>(script: (settings: Settings) => void, settings: S
 async function clearAndClose(): Promise<void> {
   // The plugin clears only views that are still open.
   await Promise.allSettled([InAppBrowser.clearAllBrowsingData(), InAppBrowser.clearCookies({ url: courtSiteUrl })]);
-  await InAppBrowser.close();
+  // iOS cannot show the next case's page while this one is still sliding away.
+  await InAppBrowser.close({ isAnimated: false });
 }
 
 export const visitCourtPage: VisitCourtPage | null = async (visit) => {
@@ -43,8 +48,20 @@ export const visitCourtPage: VisitCourtPage | null = async (visit) => {
     if (message.kind === 'reply' && (await visit.onAnswer(readCourtAnswer(message.body))) === 'close') await finish();
   }
 
+  // The page is shown only once it has loaded. Until then the person cannot close it, and iOS never gives up.
+  let hasLoaded = false;
+  let giveUpAfter: (milliseconds: number) => void = () => {};
+  const neverLoaded = new Promise<never>((_, reject) => {
+    giveUpAfter = (milliseconds) =>
+      setTimeout(() => hasLoaded || reject(new Error('The court’s page did not load.')), milliseconds);
+  });
+
   const listeners = await Promise.all([
-    InAppBrowser.addListener('browserPageLoaded', assist),
+    InAppBrowser.addListener('browserPageLoaded', () => {
+      hasLoaded = true;
+      assist();
+    }),
+    InAppBrowser.addListener('pageLoadError', () => giveUpAfter(AFTER_LOAD_ERROR_MS)),
     InAppBrowser.addListener('hideEvent', () => void finish()),
     InAppBrowser.addListener('closeEvent', onClosed),
     InAppBrowser.addListener('messageFromWebview', ({ detail }) => {
@@ -52,7 +69,8 @@ export const visitCourtPage: VisitCourtPage | null = async (visit) => {
     }),
   ]);
   try {
-    await InAppBrowser.openWebView({
+    giveUpAfter(MOST_LOADING_MS);
+    const opened = InAppBrowser.openWebView({
       url: `${courtSiteUrl}/${visit.language}/`,
       title: visit.title,
       showReloadButton: true,
@@ -67,10 +85,13 @@ export const visitCourtPage: VisitCourtPage | null = async (visit) => {
       preShowScript: onCourtPage(tapCourtReplies, { apiOrigin: new URL(courtApiUrl).origin }),
       preShowScriptInjectionTime: 'documentStart',
     });
-    assist();
-    await closed;
+    await Promise.race([opened.then(() => closed), neverLoaded]);
     await reading;
     await closing;
+  } catch (error) {
+    // Android would go on to show its own error page, with nobody listening.
+    await finish();
+    throw error;
   } finally {
     await Promise.all(listeners.map((listener) => listener.remove()));
   }
