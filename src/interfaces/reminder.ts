@@ -29,6 +29,6 @@ export interface Notifier {
   /** Shows the phone's own question or settings page for what is missing. */
   mend(health: ReminderHealth): Promise<void>;
   schedule(notifications: PhoneNotification[], channelName: string): Promise<void>;
-  cancelAllBut(ids: number[]): Promise<void>;
+  cancelUnless(isWanted: (pending: Pick<PhoneNotification, 'id' | 'body'>) => boolean): Promise<void>;
   onTap(listener: (target: NotificationTarget) => void): void;
 }

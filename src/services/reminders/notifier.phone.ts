@@ -66,9 +66,9 @@ export const notifier: Notifier = {
     });
   },
 
-  async cancelAllBut(ids) {
+  async cancelUnless(isWanted) {
     const pending = (await LocalNotifications.getPending()).notifications;
-    const notifications = pending.filter(({ id }) => !ids.includes(id)).map(({ id }) => ({ id }));
+    const notifications = pending.filter((notification) => !isWanted(notification)).map(({ id }) => ({ id }));
     if (notifications.length > 0) await LocalNotifications.cancel({ notifications });
   },
 

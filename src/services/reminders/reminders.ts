@@ -1,7 +1,8 @@
 import { watch } from 'vue';
-import type { PhoneNotification, PlannedReminder } from '@/interfaces/reminder';
+import type { PhoneNotification, PlannedReminder, ReminderHealth } from '@/interfaces/reminder';
 import { hearingWhen } from '@/pipes/court-time';
-import { phoneZone, readClock } from '@/services/app/clock';
+import { MINUTE } from '@/pipes/dates';
+import { now, phoneZone, readClock } from '@/services/app/clock';
 import { reportFault } from '@/services/app/faults';
 import { onResume } from '@/services/app/lifecycle';
 import { tappedTarget } from '@/services/app/navigation-state';
@@ -18,6 +19,8 @@ const TEST_ID = MOST_PLANNED + 2;
 const TEST_DELAY_MS = 5000;
 
 let scheduled = '';
+
+const isAllowed = (health: ReminderHealth) => health === 'ready' || health === 'inexact';
 
 const checkWords = () => ({
   title: t('reminders.check.title'),
@@ -49,12 +52,15 @@ async function sync(): Promise<void> {
   // Cases that cannot be read are not gone: their reminders stay as they are.
   if (caseStorage.value !== 'ready') return;
   const health = await notifier.health();
-  const wanted = health === 'ready' || health === 'inexact' ? wantedNotifications() : [];
+  const wanted = wantedNotifications();
   const plan = JSON.stringify([health, wanted]);
   if (plan !== scheduled) {
     scheduled = '';
-    if (wanted.length > 0) await notifier.schedule(wanted, t('reminders.channel'));
-    await notifier.cancelAllBut([...wanted.map(({ id }) => id), TEST_ID]);
+    if (isAllowed(health) && wanted.length > 0) await notifier.schedule(wanted, t('reminders.channel'));
+    // While notifications are off nothing can be set, but what is still true stays for when they are turned on.
+    await notifier.cancelUnless(
+      ({ id, body }) => id === TEST_ID || wanted.some((one) => (isAllowed(health) ? one.id === id : one.body === body)),
+    );
     scheduled = plan;
   }
   reminderHealth.value = health;
@@ -83,7 +89,7 @@ export async function askForRemindersOnce(): Promise<void> {
 export async function sendTestReminder(): Promise<boolean> {
   await askForRemindersOnce();
   await replan();
-  if (!['ready', 'inexact'].includes(await notifier.health())) return false;
+  if (!isAllowed(await notifier.health())) return false;
   const test = {
     id: TEST_ID,
     when: readClock() + TEST_DELAY_MS,
@@ -94,13 +100,17 @@ export async function sendTestReminder(): Promise<boolean> {
   return true;
 }
 
+function setAllAgain(): Promise<void> {
+  scheduled = '';
+  return replan();
+}
+
 export function startReminders(): Promise<void> {
   notifier.onTap((target) => (tappedTarget.value = target));
   watch([courtCases, caseStorage, language, phoneZone], replan);
   // Permissions may have changed in Settings, and Android drops alarms when they do.
-  onResume(() => {
-    scheduled = '';
-    return replan();
-  });
+  onResume(setAllAgain);
+  // A clock that ran ahead has used up reminders that are still to come.
+  watch(now, (time, before) => time < before - MINUTE && setAllAgain());
   return replan();
 }
