@@ -1,5 +1,5 @@
 import type { CourtRecord, FailedOutcome } from './court-answer';
-import type { SavedHearing } from './hearing';
+import type { CourtZone, SavedHearing } from './hearing';
 
 export interface CaseIdentity {
   label: string;
@@ -9,10 +9,13 @@ export interface CaseIdentity {
 }
 
 export interface SavedCalendarEvent {
-  /** Null for a downloaded .ics file. */
+  /** Null for a downloaded .ics file, and for an event that is about to be made. */
   id: string | null;
+  /** Finds the event again when its id was never stored, or the calendar has changed it. */
+  title: string;
   day: string;
-  /** Tells whether the event still says what the hearing does. */
+  zone: CourtZone | null;
+  /** Tells whether the event still says what the hearing does. Empty until the event is made. */
   stamp: string;
 }
 

@@ -18,35 +18,41 @@ const inTurn = oneAtATime();
 /** Events of past hearings stay in the calendar, as the person's own record. */
 const comingEvents = ({ calendarEvents }: CourtCase) => calendarEvents.filter((event) => !isPast(event, readClock()));
 
-async function removeEvent({ id, day }: SavedCalendarEvent): Promise<void> {
-  if (!id) return;
-  await phoneCalendar.remove(id).catch(async (error: unknown) => {
-    // Failing to remove an event that the person has already deleted is no failure.
-    if ((await phoneCalendar.eventsAround(day)).some((event) => event.id === id)) throw error;
-  });
-}
-
-/** If the app was closed between making an event and storing its id, the event is found again by its title. */
-async function removeStrays(title: string, day: string): Promise<void> {
-  const known = new Set(courtCases.value.flatMap(({ calendarEvents }) => calendarEvents.map(({ id }) => id)));
-  for (const event of await phoneCalendar.eventsAround(day)) {
-    if (event.title === title && !known.has(event.id)) await phoneCalendar.remove(event.id);
+/** Removes each event by its id, and any with its title around its day that no saved event accounts for. */
+async function removeEvents(events: SavedCalendarEvent[], spared: SavedCalendarEvent[] = []): Promise<void> {
+  const saved = courtCases.value.flatMap(({ calendarEvents }) => calendarEvents);
+  const keptIds = new Set([...spared, ...saved.filter((event) => !events.includes(event))].map(({ id }) => id));
+  for (const { id, title, day } of events) {
+    // This fails for an event that the person has already deleted. One that is really left is found below.
+    if (id) await phoneCalendar.remove(id).catch(() => undefined);
+    for (const found of await phoneCalendar.eventsAround(day)) {
+      if (found.id === id || (found.title === title && !keptIds.has(found.id))) await phoneCalendar.remove(found.id);
+    }
   }
 }
 
-// Android reports success for modifying a deleted event, so events are always made anew.
+// Android reports success for modifying a deleted event, so events are always made anew. The old ones go last, and
+// the new ones are noted first: wherever this is cut short, the hearing is in the calendar and the card offers to mend it.
 async function replaceEvents(courtCase: CourtCase): Promise<void> {
-  const store = (change: (events: SavedCalendarEvent[]) => SavedCalendarEvent[]) =>
-    updateCase(courtCase.id, ({ calendarEvents }) => ({ calendarEvents: change(calendarEvents) }));
-
-  for (const event of comingEvents(courtCase)) await removeEvent(event);
-  await store((events) => events.filter((event) => isPast(event, readClock())));
-  for (const hearing of comingHearings(courtCase, readClock())) {
+  const store = (calendarEvents: SavedCalendarEvent[]) => updateCase(courtCase.id, () => ({ calendarEvents }));
+  const old = comingEvents(courtCase);
+  const plans = comingHearings(courtCase, readClock()).map((hearing) => {
     const entry = calendarEntry(courtCase, hearing, locale.value, t);
-    await removeStrays(entry.title, hearing.day);
-    const id = await phoneCalendar.create(entry);
-    await store((events) => [...events, { id, day: hearing.day, stamp: eventStamp(hearing) }]);
+    return { hearing, entry, note: { id: null, title: entry.title, day: hearing.day, zone: hearing.zone, stamp: '' } };
+  });
+  const notes = plans.map(({ note }) => note);
+  const made: SavedCalendarEvent[] = [];
+
+  await store([...courtCase.calendarEvents, ...notes]);
+  try {
+    for (const { hearing, entry, note } of plans)
+      made.push({ ...note, id: await phoneCalendar.create(entry), stamp: eventStamp(hearing) });
+  } catch (error) {
+    await store([...courtCase.calendarEvents, ...made]);
+    throw error;
   }
+  await removeEvents([...old, ...notes], made);
+  await store([...courtCase.calendarEvents.filter((event) => !old.includes(event)), ...made]);
 }
 
 function withAccess(work: () => Promise<void>): Promise<CalendarResult> {
@@ -84,10 +90,7 @@ export async function offerToRemoveCalendarEvents(cases: readonly CourtCase[]): 
       }))
     )
       return;
-    const result = await withAccess(async () => {
-      for (const event of events) await removeEvent(event);
-    });
-    if (result === 'saved') return;
+    if ((await withAccess(() => removeEvents(events))) === 'saved') return;
   }
   await ask({ title, lines: [t('reminders.calendar.removeByHand')], choices: [] });
 }
