@@ -59,6 +59,9 @@ export function changeCourtData(change: (data: CourtData) => CourtData, { news =
   });
 }
 
+/** Tries again to store what the phone had no room for. */
+export const storeNews = () => changeCourtData((data) => data, { news: true });
+
 export function updateCase(id: string, change: (courtCase: CourtCase) => Partial<CourtCase>): Promise<void> {
   return changeCourtData((data) => ({
     ...data,

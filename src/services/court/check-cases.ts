@@ -13,7 +13,7 @@ import { checking, isPaused } from './check-state';
 import { visitCourtPage } from './court-page';
 import { askCourtDirectly } from './direct-lookup';
 import { courtFormOption } from './nationalities';
-import { recordAnswer } from './record-answer';
+import { isSameQuestion, recordAnswer } from './record-answer';
 
 const REFUSED_AT = 'courtRefusedAt';
 const PAUSE_AFTER_REFUSAL = 7 * DAY;
@@ -74,18 +74,28 @@ export async function checkNow(ids = allIds()): Promise<void> {
   const wanted = refreshable(ids).filter((id) => !checking.has(id));
   wanted.forEach((id) => checking.add(id));
   let isDirectFailing = false;
+
+  /** Says whether to go on to the next case. */
+  async function check(id: string): Promise<boolean> {
+    const courtCase = findCase(id);
+    if (!courtCase) return true;
+    const wasEdited = () => !isSameQuestion(findCase(id), courtCase);
+    // Once it has failed, the person does not wait for it again between one page and the next.
+    const answer = isDirectFailing ? REFUSED : await askDirectly(courtCase);
+    const visit = visitCourtPage;
+    let goesOn = true;
+    if (isAnswered(answer) || !visit) await recordAnswer(courtCase, answer);
+    else {
+      isDirectFailing = true;
+      goesOn = await visitInTurn(async () => wasEdited() || checkOnPage(courtCase, visit));
+    }
+    // Saving a case starts no second check beside this one, so this one begins again.
+    return wasEdited() ? check(id) : goesOn;
+  }
+
   try {
     for (const id of wanted) {
-      const courtCase = findCase(id);
-      if (!courtCase) continue;
-      // Once it has failed, the person does not wait for it again between one page and the next.
-      const answer = isDirectFailing ? REFUSED : await askDirectly(courtCase);
-      const visit = visitCourtPage;
-      if (isAnswered(answer) || !visit) await recordAnswer(courtCase, answer);
-      else {
-        isDirectFailing = true;
-        if (!(await visitInTurn(() => checkOnPage(courtCase, visit)))) break;
-      }
+      if (!(await check(id))) break;
       checking.delete(id);
     }
   } finally {

@@ -4,11 +4,15 @@ import { readClock } from '@/services/app/clock';
 import { applyAnswer } from './apply-answer';
 import { changeCourtData } from './cases';
 
-/** Stores an answer with the changes that it brings, unless the case became someone else's while it was on its way. */
+/** Whether the court would still be asked the same thing about this case. */
+export const isSameQuestion = (current: CourtCase | undefined, asked: CourtCase) =>
+  current?.id === asked.id && current.aNumber === asked.aNumber && current.nationality === asked.nationality;
+
+/** Stores an answer with the changes that it brings, unless the case was edited or deleted while it was on its way. */
 export function recordAnswer(asked: CourtCase, answer: CourtAnswer): Promise<void> {
   return changeCourtData(
     (data) => {
-      const current = data.cases.find(({ id, aNumber }) => id === asked.id && aNumber === asked.aNumber);
+      const current = data.cases.find((courtCase) => isSameQuestion(courtCase, asked));
       if (!current) return data;
       const now = readClock();
       const { courtCase, differences } = applyAnswer(current, answer, now);
