@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { applyAnswer } from './apply-answer';
 import { summarizeCase } from './case-summary';
 import { comingHearings } from './coming-hearings';
@@ -119,4 +119,42 @@ it('with no zone, a day is not past while it goes on in any court', () => {
   const hearing = aHearing({ zone: null });
   expect(isPast(hearing, Date.parse('2031-06-18T10:59:00Z'))).toBe(false);
   expect(isPast(hearing, Date.parse('2031-06-18T11:00:00Z'))).toBe(true);
+});
+
+it('a dropped hearing that comes back with another judge records that too', () => {
+  const dropped = after([found(aHearing()), found()]);
+  expect(applyAnswer(dropped, found(aHearing({ judge: 'Sample, Lee' })), NOW).differences).toContainEqual({
+    field: 'judge',
+    oldValue: 'Example, Pat',
+    newValue: 'Sample, Lee',
+    earlier: false,
+  });
+});
+
+it('a time from the notice and a zone from the court make an instant', () => {
+  const typed = aCase({ hearings: [aHearing({ source: 'notice', zone: null, address: null })] });
+  expect(comingHearings(after([found(aHearing({ time: null }))], typed), NOW)).toMatchObject([
+    { at: '2031-06-17T12:30:00.000Z' },
+  ]);
+});
+
+describe('a court date that the person set aside for a typed one', () => {
+  const typed = aHearing({ source: 'notice', day: '2031-03-04', choice: 'kept' });
+  const chosen = { ...after([found(aHearing())]), hearings: [aHearing({ choice: 'muted' }), typed] };
+  const afterTyped = NOW + 3 * DAY;
+  const days = (courtCase, now) => comingHearings(courtCase, now).map(({ day }) => day);
+
+  it('counts again once the typed day is over, and asks for a check', () => {
+    expect(days(chosen, NOW)).toEqual(['2031-03-04']);
+    expect(summarizeCase(chosen, [], afterTyped)).toMatchObject({
+      coming: [{ day: '2031-06-17' }],
+      muted: undefined,
+      isFresh: false,
+    });
+  });
+
+  it('goes when the court drops it, unless it counts again by then', () => {
+    expect(applyAnswer(chosen, found(), NOW).courtCase.hearings).toEqual([typed]);
+    expect(days(applyAnswer(chosen, found(), afterTyped).courtCase, afterTyped)).toEqual(['2031-06-17']);
+  });
 });

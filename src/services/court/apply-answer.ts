@@ -1,9 +1,9 @@
 import { isFound, type CourtAnswer } from '@/interfaces/court-answer';
 import type { CourtCase, Difference } from '@/interfaces/court-case';
 import type { Hearing, SavedHearing } from '@/interfaces/hearing';
-import { agree, whenKey } from './coming-hearings';
+import { agree, mutedHearing, whenKey } from './coming-hearings';
 import { compareAnswers, isSameText } from './compare-answers';
-import { withInstant } from './hearing-instant';
+import { withInstant, withSharedZones } from './hearing-instant';
 
 /** A zone that the person chose holds for as long as the address does. */
 function withKnownZone(hearing: Hearing, saved: SavedHearing[]): Hearing {
@@ -13,11 +13,12 @@ function withKnownZone(hearing: Hearing, saved: SavedHearing[]): Hearing {
   return withInstant({ ...hearing, zone: zone ?? null });
 }
 
-function hearingsAfter(saved: SavedHearing[], next: Hearing | undefined): SavedHearing[] {
+function hearingsAfter(courtCase: CourtCase, next: Hearing | undefined, now: number): SavedHearing[] {
+  const saved = courtCase.hearings;
   const listed = saved.find(({ source }) => source === 'listed');
   const others = saved.filter((hearing) => hearing !== listed);
   if (!next)
-    return listed && listed.choice !== 'muted'
+    return listed && listed !== mutedHearing(courtCase, now)
       ? [...others, { ...listed, source: 'dropped', choice: undefined }]
       : others;
 
@@ -41,7 +42,7 @@ export function applyAnswer(
   return {
     courtCase: {
       ...courtCase,
-      hearings: hearingsAfter(courtCase.hearings, hearing),
+      hearings: withSharedZones(hearingsAfter(courtCase, hearing, now)),
       record: { ...record, confirmedAt: at },
       failure: null,
       nameToConfirm: courtCase.record ? courtCase.nameToConfirm : (name ?? null),

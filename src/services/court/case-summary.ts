@@ -1,7 +1,15 @@
-import type { CourtCase, HearingChange } from '@/interfaces/court-case';
+import type { CourtCase, Difference, HearingChange } from '@/interfaces/court-case';
 import type { Hearing } from '@/interfaces/hearing';
-import { DAY, HOUR } from '@/pipes/dates';
-import { comingHearings, needsChoice, passedHearing, whenKey } from './coming-hearings';
+import { DAY } from '@/pipes/dates';
+import {
+  answerTime,
+  comingHearings,
+  hasPassedSince,
+  mutedHearing,
+  needsChoice,
+  passedHearing,
+  whenKey,
+} from './coming-hearings';
 import { isPast } from './hearing-phase';
 
 const FRESH_FOR = 7 * DAY;
@@ -10,16 +18,15 @@ const FRESH_FOR = 7 * DAY;
 export const eventStamp = ({ day, time, zone, address, medium, link, judge }: Hearing) =>
   JSON.stringify([day, time, zone, address, medium, link, judge]);
 
-function isFresh({ record }: CourtCase, now: number): boolean {
-  const age = record ? now - Date.parse(record.confirmedAt) : Infinity;
-  // A confirmation from the future means that the clock was moved, and its age cannot be told.
-  return age > -HOUR && age < FRESH_FOR;
-}
-
 /** All that a card and the detail say about a case at one moment. */
 export function summarizeCase(courtCase: CourtCase, changes: HearingChange[], now: number) {
   const coming = comingHearings(courtCase, now);
   const passed = coming.length === 0 ? passedHearing(courtCase, now) : undefined;
+  const answeredAt = answerTime(courtCase, now);
+  const isFresh =
+    answeredAt !== undefined &&
+    now - Date.parse(answeredAt) < FRESH_FOR &&
+    !courtCase.hearings.some((hearing) => hasPassedSince(hearing, answeredAt, now));
   const unseen = changes.filter(({ seen }) => !seen);
   const events = courtCase.calendarEvents.filter((event) => !isPast(event, now));
   const isInCalendar = events.length > 0 && events.map(({ stamp }) => stamp).join() === coming.map(eventStamp).join();
@@ -27,11 +34,12 @@ export function summarizeCase(courtCase: CourtCase, changes: HearingChange[], no
     courtCase,
     coming,
     passed,
-    muted: courtCase.hearings.find((hearing) => hearing.choice === 'muted' && !isPast(hearing, now)),
+    muted: mutedHearing(courtCase, now),
     unseen,
     needsChoice: needsChoice(courtCase, coming),
-    needsCheck: !isFresh(courtCase, now) || passed !== undefined,
-    isFresh: isFresh(courtCase, now),
+    needsCheck: !isFresh || passed !== undefined,
+    answeredAt,
+    isFresh,
     /** Whether all that the card shows is the court's own word. */
     isConfirmed: courtCase.record !== null && !passed && coming.every(({ source }) => source === 'listed'),
     calendar: isInCalendar ? 'current' : events.length > 0 ? 'outdated' : 'none',
@@ -49,4 +57,16 @@ export function byUrgency(summaries: CaseSummary[], now: number): CaseSummary[] 
     .map((summary) => ({ summary, key: rank(summary) }))
     .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
     .map(({ summary }) => summary);
+}
+
+/** Unseen moves, newest first, as one: from what the person last saw to what the court says now. */
+export function netMove(changes: HearingChange[]): Difference | undefined {
+  // A date that the court only stopped listing has not moved: the person must still go.
+  const moves = changes.filter(({ field, newValue, earlier }) => earlier || (field === 'date' && newValue));
+  const [last] = moves;
+  if (!last) return undefined;
+  const { field, newValue } = last;
+  const { oldValue } = moves.findLast((move) => move.field === field) ?? last;
+  if (oldValue === newValue) return undefined;
+  return { field, oldValue, newValue, earlier: last.earlier || newValue < oldValue };
 }

@@ -1,5 +1,6 @@
 import type { CourtCase } from '@/interfaces/court-case';
 import type { Hearing, SavedHearing } from '@/interfaces/hearing';
+import { HOUR } from '@/pipes/dates';
 import { isPast } from './hearing-phase';
 
 const zipOf = ({ address }: Hearing) => /\b(\d{5})(-\d{4})?\s*$/.exec(address ?? '')?.[1] ?? null;
@@ -36,16 +37,34 @@ function distinct(hearings: SavedHearing[]): SavedHearing[] {
   return merged.sort((a, b) => whenKey(a).localeCompare(whenKey(b)));
 }
 
+/** The court's hearing that the person set aside for another. It counts again once that other one is over. */
+export function mutedHearing({ hearings }: CourtCase, now: number): SavedHearing | undefined {
+  const coming = hearings.filter((hearing) => !isPast(hearing, now));
+  return coming.length > 1 ? coming.find(({ choice }) => choice === 'muted') : undefined;
+}
+
 /** The hearings to show and remind of, soonest first. More than one means that the sources disagree. */
 export function comingHearings(courtCase: CourtCase, now: number): SavedHearing[] {
-  return distinct(courtCase.hearings.filter((hearing) => hearing.choice !== 'muted' && !isPast(hearing, now)));
+  const muted = mutedHearing(courtCase, now);
+  return distinct(courtCase.hearings.filter((hearing) => hearing !== muted && !isPast(hearing, now)));
+}
+
+/** When the court last answered. A time in the future means that the clock was moved, and tells nothing. */
+export function answerTime({ record }: CourtCase, now: number): string | undefined {
+  return record && Date.parse(record.confirmedAt) < now + HOUR ? record.confirmedAt : undefined;
+}
+
+/** Whether the hearing's day has ended since the court last answered, so that anything may have come of it. */
+export function hasPassedSince(hearing: Hearing, answeredAt: string | undefined, now: number): boolean {
+  return isPast(hearing, now) && !(answeredAt && isPast(hearing, Date.parse(answeredAt)));
 }
 
 /** The latest hearing whose day is over, until the court has said what came after it. */
-export function passedHearing({ hearings, record }: CourtCase, now: number): SavedHearing | undefined {
+export function passedHearing(courtCase: CourtCase, now: number): SavedHearing | undefined {
+  const answeredAt = answerTime(courtCase, now);
   const isUnanswered = (hearing: SavedHearing) =>
-    hearing.source === 'listed' || !record || !isPast(hearing, Date.parse(record.confirmedAt));
-  return distinct(hearings.filter((hearing) => isPast(hearing, now) && isUnanswered(hearing))).at(-1);
+    hearing.source === 'listed' ? isPast(hearing, now) : hasPassedSince(hearing, answeredAt, now);
+  return distinct(courtCase.hearings.filter(isUnanswered)).at(-1);
 }
 
 /** Whether the court's last answer lacks a coming hearing about which the person has not yet decided. */

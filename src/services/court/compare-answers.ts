@@ -23,13 +23,15 @@ export function compareAnswers(courtCase: CourtCase, answer: FoundAnswer, now: n
   if (!courtCase.record) return [];
   const listed = courtCase.hearings.find(({ source }) => source === 'listed');
   const next = answer.hearing;
+  // A hearing that comes back may come with another judge or place.
+  const last = listed ?? courtCase.hearings.findLast(({ source, day }) => source === 'dropped' && day === next?.day);
   const [expected] = comingHearings(courtCase, now);
   const earlier = next !== undefined && [listed, expected].some((known) => known && isEarlier(next, known));
 
   const pairs: [ChangedField, string | null, string | null][] = [
     ['date', listed?.day ?? null, next?.day ?? null],
-    ...(listed && next
-      ? DETAILS.map((field): [ChangedField, string | null, string | null] => [field, listed[field], next[field]])
+    ...(last && next
+      ? DETAILS.map((field): [ChangedField, string | null, string | null] => [field, last[field], next[field]])
       : []),
     ['outcome', outcomeOf(courtCase.record), outcomeOf(answer)],
   ];

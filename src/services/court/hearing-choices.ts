@@ -3,13 +3,13 @@ import type { CourtZone, Hearing, SavedHearing } from '@/interfaces/hearing';
 import { readClock } from '@/services/app/clock';
 import { updateCase } from './cases';
 import { agree } from './coming-hearings';
-import { withInstant } from './hearing-instant';
+import { withInstant, withSharedZones } from './hearing-instant';
 import { isPast } from './hearing-phase';
 
 // What the person tells the app about a case's hearings.
 
 const changeHearings = (id: string, change: (hearings: SavedHearing[]) => SavedHearing[]) =>
-  updateCase(id, ({ hearings }) => ({ hearings: change(hearings) }));
+  updateCase(id, ({ hearings }) => ({ hearings: withSharedZones(change(hearings)) }));
 
 /** An earlier choice was made about other dates, so the court's hearing counts again. */
 const unmuted = (hearings: SavedHearing[]) =>

@@ -6,7 +6,9 @@ import mapIcon from '@icons/map-outline.svg';
 import { computed } from 'vue';
 import { ROUTES } from '@/interfaces/routes';
 import { callLink, mapLink, phoneNumber } from '@/pipes/court-place';
+import { now } from '@/services/app/clock';
 import type { CaseSummary } from '@/services/court/case-summary';
+import { isPast } from '@/services/court/hearing-phase';
 import { t } from '@/services/language/language';
 import JudgeRatesLink from '@/views/judges/JudgeRatesLink.vue';
 import LinkRow from '@/views/shared/LinkRow.vue';
@@ -17,7 +19,9 @@ const { summary } = defineProps<{ summary: CaseSummary }>();
 const courtCase = computed(() => summary.courtCase);
 const next = computed(() => summary.coming[0] ?? summary.passed);
 const phone = computed(() => next.value?.phone ?? courtCase.value.record?.phone);
-const hasTyped = computed(() => courtCase.value.hearings.some(({ source }) => source === 'notice'));
+const hasTyped = computed(() =>
+  courtCase.value.hearings.some((hearing) => hearing.source === 'notice' && !isPast(hearing, now.value)),
+);
 const guide = (slug: string) => ({ name: ROUTES.article, params: { slug } });
 </script>
 

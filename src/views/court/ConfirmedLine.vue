@@ -10,7 +10,7 @@ import { locale, t } from '@/services/language/language';
 import FactLine from './FactLine.vue';
 
 const { summary } = defineProps<{ summary: CaseSummary; exact?: boolean }>();
-const confirmedAt = computed(() => summary.courtCase.record?.confirmedAt);
+const confirmedAt = computed(() => summary.answeredAt);
 </script>
 
 <template>
@@ -22,8 +22,8 @@ const confirmedAt = computed(() => summary.courtCase.record?.confirmedAt);
       <p v-if="exact || !isOnline">
         {{ t('court.lastChecked', { when: dateAndTime(confirmedAt, locale, phoneZone) }) }}
       </p>
-      <p v-if="!summary.isFresh" class="strong">{{ t('court.stale') }}</p>
     </template>
-    <p v-else>{{ t('court.neverConfirmed') }}</p>
+    <p v-if="!summary.courtCase.record">{{ t('court.neverConfirmed') }}</p>
+    <p v-else-if="!summary.isFresh" class="strong">{{ t('court.stale') }}</p>
   </FactLine>
 </template>

@@ -31,9 +31,11 @@ const navigation = useNavigation();
 const { isBusy, failure, attempt: save } = useSaving();
 
 const typed = findCase(id)?.hearings.find(({ source }) => source === 'notice');
+// The next notice is likely from the same court, but must not inherit the last one's hour.
+const coming = typed && !isPast(typed, now.value) ? typed : undefined;
 const initial: NoticeForm = {
-  day: typed?.day ?? '',
-  time: typed?.time ?? '',
+  day: coming?.day ?? '',
+  time: coming?.time ?? '',
   zone: typed?.zone ?? '',
   medium: typed?.medium ?? 'inPerson',
   address: typed?.address ?? '',
