@@ -4,21 +4,23 @@ import {
   addCourtCase,
   ANA,
   defaultReminders,
+  eventStarts,
   fillCourtCase,
   hearingCard,
   hearingReminders,
   inNewYork,
   launchWithRosa,
   openCourtCase,
+  putInCalendar,
   ROSA,
   screen,
   submitCourtCase,
+  tap,
   TODAY,
   typeNotice,
 } from './support/court';
 
 const june = hearingAnswer({ aNumber: ROSA.aNumber, day: '2031-06-17' });
-const tap = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 async function addToCalendarAndEdit(page) {
   await openCourtCase(page, 'Rosa');
@@ -226,4 +228,35 @@ test('the list brings a new case into view, wherever its date puts it', async ({
   await court.answer(hearingAnswer({ aNumber: ROSA.aNumber, day: '2040-06-19' }));
   await submitCourtCase(page, ROSA);
   await expect(hearingCard(page, 'Rosa').getByText('June 19, 2040')).toBeInViewport();
+});
+
+test('the notice after a typed hearing keeps the court, and not the old hour', async ({ phone, page, court }) => {
+  await court.reply(ROSA.aNumber, REFUSALS.withheld);
+  await phone.setClock(TODAY);
+  await phone.launch();
+  await submitCourtCase(page, ROSA);
+  await typeNotice(page, { day: '2031-03-04', time: '13:00', address: '1 Main St, Newark NJ 07102' });
+  await expect(page.locator('form')).toHaveCount(0);
+  await openCourtCase(page, 'Rosa');
+  await putInCalendar(page);
+
+  await phone.passTime(inNewYork('2031-03-05T01:00').getTime() - phone.now());
+  await expect(screen(page)).toContainText('Hearing date passed');
+  await expect(screen(page)).not.toContainText('old details');
+  await screen(page).getByRole('link', { name: 'Type the date from your notice' }).click();
+  await expect(page.getByLabel('Time (if you know it)')).toHaveValue('');
+  await page.getByLabel('Date', { exact: true }).fill('2031-06-17');
+  await page.getByLabel('Time (if you know it)').fill('08:30');
+  await tap(page, 'Save');
+  await putInCalendar(page);
+  expect(eventStarts(phone)).toEqual(['2031-03-04T13:00', '2031-06-17T08:30'].map(inNewYork));
+});
+
+test('a phone with no calendar says so, and claims no event', async ({ phone, page, court }) => {
+  phone.calendar.hasCalendar = false;
+  await launchWithRosa(phone, court, june);
+  await openCourtCase(page, 'Rosa');
+  await tap(page, 'Add to calendar');
+  await expect(screen(page)).toContainText('Check that your phone has a calendar');
+  await expect(screen(page)).not.toContainText('old details');
 });

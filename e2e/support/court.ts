@@ -88,3 +88,21 @@ export async function typeNotice(page: Page, { day, time = '', address = '' }) {
   await page.getByLabel('Court address').fill(address);
   await page.getByRole('button', { name: 'Save', exact: true }).click();
 }
+
+export const tap = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+
+export const storedRows = (phone: Phone, table: 'court_cases' | 'hearing_changes') =>
+  phone.database.select(`SELECT sealed FROM ${table} ORDER BY rowid`).map(({ sealed }) => JSON.parse(String(sealed)));
+
+export const eventStarts = (phone: Phone) => phone.calendar.events.map(({ startDate }) => new Date(startDate));
+
+/** On a case's own screen. */
+export async function putInCalendar(page: Page) {
+  await page.getByRole('button', { name: /^(Add to|Update) calendar$/ }).click();
+  await expect(screen(page).getByText('Your calendar is up to date.')).toBeVisible();
+}
+
+export async function leaveAndReturn(phone: Phone) {
+  await phone.app.sendToBackground();
+  await phone.app.resume();
+}
