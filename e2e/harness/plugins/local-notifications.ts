@@ -32,6 +32,8 @@ export function localNotifications(device: Device) {
   function add(request: Options) {
     const { at, on, every, count = 1, repeats } = request.schedule ?? {};
     const now = device.now();
+    // Android takes down a shown notification whose id is scheduled again.
+    if (isAndroid) delivered.delete(request.id);
     if (at) scheduled.set(request.id, { request, due: Date.parse(at), interval: repeats && Date.parse(at) - now });
     else if (on) scheduled.set(request.id, { request, due: nextMatch(on, now, device.zone) });
     else {
