@@ -248,6 +248,8 @@ test('the notice after a typed hearing keeps the court, and not the old hour', a
   await page.getByLabel('Date', { exact: true }).fill('2031-06-17');
   await page.getByLabel('Time (if you know it)').fill('08:30');
   await tap(page, 'Save');
+  await expect(page.locator('form')).toHaveCount(0);
+  await expect(screen(page)).not.toContainText('Your calendar is up to date.');
   await putInCalendar(page);
   expect(eventStarts(phone)).toEqual(['2031-03-04T13:00', '2031-06-17T08:30'].map(inNewYork));
 });
@@ -259,4 +261,12 @@ test('a phone with no calendar says so, and claims no event', async ({ phone, pa
   await tap(page, 'Add to calendar');
   await expect(screen(page)).toContainText('Check that your phone has a calendar');
   await expect(screen(page)).not.toContainText('old details');
+});
+
+test('reminders change language with the app, and keep their times', async ({ phone, page, court }) => {
+  await launchWithRosa(phone, court, june);
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await page.getByRole('radio', { name: 'Español' }).check();
+  await expect.poll(() => phone.notifications.pending.find(({ extra }) => extra.caseId)?.body).toContain('17 de junio');
+  expect(hearingReminders(phone)).toEqual(defaultReminders('2031-06-17T08:30'));
 });

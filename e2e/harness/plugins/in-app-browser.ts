@@ -62,6 +62,8 @@ export function inAppBrowser(device: Device) {
     if (preShowScript && !isAndroid) log(`PreShowScript script: ${preShowScript}`);
     page.on('framenavigated', (frame) => frame === page.mainFrame() && emit('urlChangeEvent', { url: frame.url() }));
     page.on('load', async () => {
+      // iOS has no error page, and never shows a view whose first load failed.
+      if (!isAndroid && page.url().startsWith('chrome-error:')) return;
       if (preShowScript && !isEarly) await runScript(page, preShowScript);
       await emit('browserPageLoaded');
     });
@@ -75,7 +77,7 @@ export function inAppBrowser(device: Device) {
       await page.close();
       throw new Error('Initial page load failed: net::ERR_INTERNET_DISCONNECTED');
     }
-    void loading.then(() => (opened.isPresented = !options.hidden));
+    void loading.then((hasLoaded) => (opened.isPresented = hasLoaded && !options.hidden));
     return { id };
   }
 

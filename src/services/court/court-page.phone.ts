@@ -59,7 +59,8 @@ export const visitCourtPage: VisitCourtPage | null = async (visit) => {
   const listeners = await Promise.all([
     InAppBrowser.addListener('browserPageLoaded', () => {
       hasLoaded = true;
-      assist();
+      // Android reports its own error page as loaded too.
+      if (!closing) assist();
     }),
     InAppBrowser.addListener('pageLoadError', () => giveUpAfter(AFTER_LOAD_ERROR_MS)),
     InAppBrowser.addListener('hideEvent', () => void finish()),

@@ -1,6 +1,6 @@
 <script setup lang="ts">
 import calendarIcon from '@icons/calendar-outline.svg';
-import { ref } from 'vue';
+import { computed, ref } from 'vue';
 import { syncCalendar, type CalendarResult } from '@/services/calendar/hearing-events';
 import type { CaseSummary } from '@/services/court/case-summary';
 import { t } from '@/services/language/language';
@@ -12,6 +12,8 @@ const { summary } = defineProps<{ summary: CaseSummary }>();
 
 const isBusy = ref(false);
 const result = ref<CalendarResult>();
+// The screen can outlive a result: a new hearing may have come since.
+const isUpToDate = computed(() => summary.calendar === (summary.coming.length > 0 ? 'current' : 'none'));
 
 async function sync() {
   isBusy.value = true;
@@ -40,7 +42,7 @@ async function sync() {
   <FailureNotice v-if="result === 'denied' || result === 'failed'">{{
     t(`reminders.calendar.${result}`)
   }}</FailureNotice>
-  <p v-else-if="result && summary.calendar !== 'outdated'" class="strong" role="status">
+  <p v-else-if="result && isUpToDate" class="strong" role="status">
     {{ t(`reminders.calendar.${result}`) }}
   </p>
 </template>
