@@ -2,10 +2,10 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { tsImport } from 'tsx/esm/api';
-import type { startDemo as StartDemo } from '../../cli/start-demo';
+import type { DemoOptions, startDemo as StartDemo } from '../../cli/start-demo';
 
 /** The real server with an empty database, and every stand-in, on free ports. */
-export async function startBackend(appFolder?: string) {
+export async function startBackend(appFolder?: string, options: Partial<DemoOptions> = {}) {
   // Playwright's own loader cannot import JSON in the way that the server does.
   const { startDemo }: { startDemo: typeof StartDemo } = await tsImport('../../cli/start-demo.ts', import.meta.url);
   const dataDir = mkdtempSync(join(tmpdir(), 'case-tracker-'));
@@ -16,6 +16,7 @@ export async function startBackend(appFolder?: string) {
     appFolder,
     environment: { LOG_LEVEL: 'debug' },
     logTo: { write: (line) => logReaders.forEach((read) => read(line)) },
+    ...options,
   });
 
   return {
