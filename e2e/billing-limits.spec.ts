@@ -43,7 +43,7 @@ test('Acceptance check 2: Free court limit, and the same for USCIS', async ({ ph
   const account = await launchAtUscisLimit(phone, backend);
   await openCaseForm(page);
   await expect(page.getByText('You have used your 3 free USCIS cases.')).toBeVisible();
-  await expect(page.getByRole('link', { name: /USCIS’s official site/ })).toHaveCount(1);
+  await expect(page.getByRole('link', { name: /USCIS’s official website/ })).toHaveCount(1);
 
   await phone.relaunch({ path: '/uscis/add' });
   await expect(paywall(page)).toBeVisible();

@@ -181,7 +181,7 @@ test("a paused case says since when, and gives USCIS's own ways to check", async
   await returnToApp(phone);
 
   await expect(card(page, 'Dora')).toContainText('Paused since December 1, 2026');
-  await expect(card(page, 'Dora').getByRole('link', { name: 'official site' })).toHaveAttribute(
+  await expect(card(page, 'Dora').getByRole('link', { name: 'official website' })).toHaveAttribute(
     'href',
     'https://egov.uscis.gov/',
   );

@@ -22,10 +22,10 @@ describe('codes', () => {
   });
 
   it.each([
-    [{ language: 'es' }, 'en-US', 'Su código para entrar a su cuenta'],
+    [{ language: 'es' }, 'en-US', 'Su código para iniciar sesión'],
     [{ language: 'en' }, 'es', 'Your code to sign in'],
     [{}, 'fr, en-GB;q=0.8, es;q=0.5', 'Your code to sign in'],
-    [{}, 'fr', 'Su código para entrar a su cuenta'],
+    [{}, 'fr', 'Su código para iniciar sesión'],
   ])("writes in the person's language (%j, %s)", async (choice, browser, subject) => {
     const email = newEmail();
     await api.post('/auth/code', { email, ...choice }, { 'accept-language': browser });

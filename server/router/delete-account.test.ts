@@ -62,7 +62,7 @@ it('leaves the account whole when the deletion fails part way', async () => {
 });
 
 it('speaks both languages, on the page and in the mail', async () => {
-  expect((await api.get('/delete-account?lang=es')).body).toContain('<h1>Borrar su cuenta</h1>');
+  expect((await api.get('/delete-account?lang=es')).body).toContain('<h1>Eliminar su cuenta</h1>');
   expect((await api.get('/delete-account', undefined, { 'accept-language': 'en-US' })).body).toContain('Delete your');
   const email = newEmail();
   await submit('/delete-account?lang=en', { email });

@@ -2,8 +2,8 @@ import { CODE_MINUTES } from '../../src/interfaces/api/auth';
 import type { Language } from '../../src/interfaces/language';
 
 const PURPOSES = {
-  signIn: { es: 'entrar a su cuenta', en: 'sign in' },
-  deleteAccount: { es: 'borrar su cuenta', en: 'delete your account' },
+  signIn: { es: 'iniciar sesión', en: 'sign in' },
+  deleteAccount: { es: 'eliminar su cuenta', en: 'delete your account' },
   editor: { es: 'entrar a la consola de edición', en: "open the editors' console" },
 };
 export type CodePurpose = keyof typeof PURPOSES;
@@ -14,7 +14,7 @@ export function codeMail(purpose: CodePurpose, language: Language, code: string)
   return {
     es: {
       subject: `Su código para ${goal}`,
-      text: `Su código de Immigration Case Tracker para ${goal} es:\n\n${code}\n\nSirve una sola vez, durante ${CODE_MINUTES} minutos. No se lo dé a nadie.\nSi usted no lo pidió, ignore este mensaje.\n`,
+      text: `Su código de Mi Caso de Inmigración para ${goal} es:\n\n${code}\n\nSirve una sola vez, durante ${CODE_MINUTES} minutos. No se lo dé a nadie.\nSi usted no lo pidió, ignore este mensaje.\n`,
     },
     en: {
       subject: `Your code to ${goal}`,

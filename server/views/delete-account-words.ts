@@ -2,18 +2,18 @@ import { CODE_LENGTH, CODE_MINUTES } from '../../src/interfaces/api/auth';
 import type { Language } from '../../src/interfaces/language';
 
 const es = {
-  title: 'Borrar su cuenta',
+  title: 'Eliminar su cuenta',
   otherLanguage: { code: 'en', name: 'English' },
   removes:
-    'Esto borra para siempre lo que guardamos de usted en Immigration Case Tracker: su correo, sus casos de USCIS con su historial y sus solicitudes de consulta.',
+    'Esto elimina para siempre lo que guardamos de usted en Mi Caso de Inmigración: su correo, sus casos de USCIS con su historial y sus solicitudes de consulta.',
   keeps:
-    'Sus casos de la corte y sus recordatorios están solo en su teléfono, y siguen allí. Para quitarlos, bórrelos en la aplicación.',
-  billing: 'Si paga Plus, cancélelo en App Store o Google Play. Borrar la cuenta no detiene el cobro.',
+    'Sus casos de la corte y sus recordatorios están solo en su teléfono, y siguen allí. Para quitarlos, elimínelos en la app.',
+  billing: 'Si paga Plus, cancélelo en App Store o Google Play. Eliminar la cuenta no detiene el cobro.',
   email: 'Correo electrónico de la cuenta',
   sendCode: 'Enviarme un código',
   sentTo: `Enviamos un código, que sirve por ${CODE_MINUTES} minutos, a`,
   code: `Código de ${CODE_LENGTH} dígitos`,
-  confirm: 'Borrar mi cuenta',
+  confirm: 'Eliminar mi cuenta',
   startAgain: 'Pedir otro código',
   done: 'Listo. Ya no hay ninguna cuenta con ese correo.',
   problems: {

@@ -4,7 +4,7 @@ import type { Language } from '../../src/interfaces/language';
 
 /** A locked phone shows these words, so they hold no name, receipt or status. */
 const NOTIFICATIONS: Record<Language, { title: string; body: string }> = {
-  es: { title: 'Hay una novedad en un caso', body: 'Abra la aplicación para verla.' },
+  es: { title: 'Hay una novedad en un caso', body: 'Abra la app para verla.' },
   en: { title: 'There is news on a case', body: 'Open the app to see it.' },
 };
 
