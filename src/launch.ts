@@ -12,10 +12,7 @@ import App from './App.vue';
 /** Starts the whole app, and then its background work. */
 export async function launch(): Promise<void> {
   const app = createApp(App)
-    .use(IonicVue, {
-      focusManagerPriority: ['heading'],
-      animated: !matchMedia('(prefers-reduced-motion: reduce)').matches,
-    })
+    .use(IonicVue, { animated: !matchMedia('(prefers-reduced-motion: reduce)').matches })
     .use(router);
   app.config.errorHandler = (error) => {
     reportFault(error);

@@ -7,3 +7,4 @@ export { courtPageOf } from './court-page';
 export { test } from './fixtures';
 export type { Phone } from './phone';
 export { NativeError } from './plugin';
+export { cutText, expectNothingCut, setTextSize } from './layout';

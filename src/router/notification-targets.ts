@@ -2,6 +2,7 @@ import { watch } from 'vue';
 import type { Router } from 'vue-router';
 import { ROUTES } from '@/interfaces/routes';
 import { tappedTarget } from '@/services/app/navigation-state';
+import { openQuestion } from '@/services/app/questions';
 
 const SCREENS = {
   court: { list: ROUTES.court, detail: ROUTES.courtCase },
@@ -13,6 +14,8 @@ export function followTappedNotifications(router: Router): void {
     if (!target) return;
     tappedTarget.value = null;
     const { list, detail } = SCREENS[target.type];
+    // Its answer would act on the wrong screen.
+    openQuestion.value?.answer(null);
     await router.isReady();
     await router.push(target.caseId ? { name: detail, params: { id: target.caseId } } : { name: list });
   });

@@ -40,7 +40,7 @@ const goOn = () => (next ? navigation.replace(next) : leave());
       <p v-else>{{ t('account.signIn.why') }}</p>
       <SignInEmailForm v-model="email" @done="awaitsCode = true" />
     </template>
-    <div class="stack tight">
+    <div class="stack">
       <AppButton kind="soft" @click="leave">{{ t('account.signIn.without') }}</AppButton>
       <p class="soft">{{ t('account.signIn.withoutHint') }}</p>
     </div>

@@ -3,6 +3,7 @@ import backIcon from '@icons/arrow-back.svg';
 import { IonContent, IonPage, useBackButton } from '@ionic/vue';
 import { defineAsyncComponent, onUnmounted, watchEffect } from 'vue';
 import { useRoute, type RouteLocationRaw } from 'vue-router';
+import { vScreenFocus } from '@/directives/screen-focus';
 import { ROUTES } from '@/interfaces/routes';
 import { leaveApp } from '@/services/app/lifecycle';
 import { hasUnsavedWork, isFirstScreenShown } from '@/services/app/navigation-state';
@@ -43,14 +44,15 @@ async function goBack() {
   else navigation.home({ name: ROUTES.court });
 }
 
-onUnmounted(useBackButton(OVER_HISTORY, (passOn) => (inFront.value ? goBack() : passOn())).unregister);
+// Not awaited: Ionic ignores the button until a handler ends, so it could not close the question.
+onUnmounted(useBackButton(OVER_HISTORY, (passOn) => (inFront.value ? void goBack() : passOn())).unregister);
 watchEffect(() => {
   if (inFront.value) hasUnsavedWork.value = unsaved;
 });
 </script>
 
 <template>
-  <IonPage class="page">
+  <IonPage v-screen-focus class="page">
     <PageHeader :title="title" :is-tab="!back">
       <template v-if="back" #back><IconButton :icon="backIcon" :label="t('common.back')" @click="goBack" /></template>
       <template #actions><slot name="actions" /></template>

@@ -39,7 +39,7 @@ ion-tab-bar {
 ion-tab-button {
   --padding-start: 0;
   --padding-end: 0;
-  font-size: min(0.875rem, 15px);
+  font-size: min(0.875rem, 15px, 4vw);
   letter-spacing: 0;
 }
 .pill {

@@ -34,6 +34,11 @@ defineProps<{ icon?: Component; hint?: string; href?: string }>();
 .lead {
   color: var(--accent);
 }
+@container (width < 14rem) {
+  .lead {
+    display: none;
+  }
+}
 .text {
   display: flex;
   flex: 1;

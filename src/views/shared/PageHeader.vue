@@ -11,7 +11,7 @@ const DemoMark = import.meta.env.MODE === 'demo' && defineAsyncComponent(() => i
     <component :is="DemoMark" v-if="DemoMark" />
     <div class="bar column" :class="{ 'is-tab': isTab }">
       <slot name="back" />
-      <h1>{{ title }}</h1>
+      <h1 tabindex="-1">{{ title }}</h1>
       <slot name="actions" />
     </div>
     <slot />

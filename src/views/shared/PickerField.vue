@@ -1,11 +1,12 @@
 <script setup lang="ts">
 import downIcon from '@icons/chevron-down.svg';
-import { computed, ref } from 'vue';
+import { computed, ref, watch } from 'vue';
 import type { PickerOption } from '@/interfaces/picker';
 import { t } from '@/services/language/language';
 import AppIcon from './AppIcon.vue';
 import FormField from './FormField.vue';
 import PickerDialog from './PickerDialog.vue';
+import { useIsInFront } from './use-page';
 
 /** One of many choices, found by typing. */
 const { options } = defineProps<{ label: string; hint?: string; error?: string; options: PickerOption[] }>();
@@ -13,6 +14,9 @@ const chosen = defineModel<string>({ required: true });
 
 const isOpen = ref(false);
 const chosenLabel = computed(() => options.find((option) => option.value === chosen.value)?.label);
+
+// A tapped notification can cover this screen, and a dialog left open under it would block every tap.
+watch(useIsInFront(), () => (isOpen.value = false));
 
 function choose(value: string) {
   chosen.value = value;

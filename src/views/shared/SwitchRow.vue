@@ -38,6 +38,8 @@ ion-toggle {
   --track-background: var(--line-strong);
   --track-background-checked: var(--accent);
   --handle-background-checked: var(--on-accent);
+  display: flex;
+  align-items: center;
   width: 100%;
   min-height: var(--target);
 }

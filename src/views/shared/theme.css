@@ -145,7 +145,9 @@ fieldset {
   padding-inline: max(16px, var(--ion-safe-area-left, 0px), var(--ion-safe-area-right, 0px));
 }
 
+/* `@container (width < 14rem)` then tells that the text is large for the screen. */
 .page-body {
+  container-type: inline-size;
   padding-block: 4px 24px;
 }
 
@@ -205,8 +207,8 @@ fieldset {
   display: inline-flex;
   align-items: center;
   gap: 4px;
-  padding: 2px 10px;
-  border-radius: 999px;
+  padding: 2px 0.625em;
+  border-radius: 0.875em;
   background: var(--accent-wash);
   color: var(--accent);
   font-weight: 700;
@@ -224,11 +226,15 @@ fieldset {
   border-radius: var(--control-radius);
   background: var(--sheet);
 }
+.control:focus-visible {
+  outline-offset: -2px;
+}
 .control::placeholder {
   color: var(--ink-soft);
 }
 .control[aria-invalid='true'] {
   border: 2px solid var(--danger);
+  outline-color: var(--danger);
 }
 
 .visually-hidden {

@@ -53,6 +53,15 @@ async function choose(language: Language) {
 .intro p {
   min-width: 0;
 }
+/* The choice of language must stay in view. */
+@container (width < 14rem) {
+  .intro {
+    order: 1;
+    flex-direction: column;
+    padding-block: 0;
+    text-align: center;
+  }
+}
 h2 {
   text-align: center;
 }

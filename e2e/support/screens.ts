@@ -1,0 +1,52 @@
+import { expect, type Page } from '@playwright/test';
+import type { Backend, Phone } from '../harness';
+import { otherDevice, signIn } from './account';
+import { EVIDENCE, newReceipt, RECEIVED, setStatus } from './uscis';
+
+const ROUTER = `document.querySelector('#app').__vue_app__.config.globalProperties.$router`;
+
+const routeName = (page: Page) => page.evaluate<string>(`${ROUTER}.currentRoute.value.name`);
+
+/** The names that the running app's router knows. */
+export const routeNames = (page: Page) => page.evaluate<string[]>(`${ROUTER}.getRoutes().flatMap((r) => r.name ?? [])`);
+
+/** Waits until this screen is the only one in view, and has loaded. */
+export async function expectScreen(page: Page, name: string) {
+  await expect.poll(() => routeName(page)).toBe(name);
+  await expect(page.locator('h1:visible')).toHaveCount(1);
+  await expect(page.locator('.ion-page-invisible, .loading:visible')).toHaveCount(0);
+}
+
+/** The route changes before the screen does, so this waits for the old screen to go. */
+export async function expectMove(page: Page, name: string, move: () => Promise<unknown>) {
+  const before = await page.locator('h1:visible').elementHandle();
+  await move();
+  await before!.waitForElementState('hidden');
+  await expectScreen(page, name);
+}
+
+/** Goes to a screen as a link to it does. */
+export const openScreen = (page: Page, to: { name: string; params?: object }) =>
+  expectMove(page, to.name, () => page.evaluate(`${ROUTER}.push(${JSON.stringify(to)})`));
+
+/** Signs in, saves a USCIS case, and lists every screen that covers the tabs. A court case must be saved already. */
+export async function screensOverTabs(phone: Phone, backend: Backend) {
+  const account = await otherDevice(backend, await signIn(phone.page, backend));
+  await expectScreen(phone.page, 'account');
+  const receiptNumber = newReceipt();
+  await setStatus(backend, receiptNumber, EVIDENCE, [RECEIVED]);
+  const uscis = await account.call('POST', '/uscis-cases', { label: 'María Guadalupe, residencia', receiptNumber });
+  const [court] = phone.database.select('SELECT id FROM court_cases');
+  return [
+    { name: 'addCourtCase' },
+    ...['courtCase', 'editCourtCase', 'noticeHearing'].map((name) => ({ name, params: { id: court.id } })),
+    { name: 'addUscisCase' },
+    ...['uscisCase', 'editUscisCase'].map((name) => ({ name, params: { id: uscis.id } })),
+    { name: 'judgeRates', params: { code: 'SAMPLE1' } },
+    { name: 'courtRates', params: { code: 'NYC' } },
+    { name: 'article', params: { slug: 'missed-hearing' } },
+    { name: 'consultation' },
+    { name: 'paywall' },
+    { name: 'deleteAccount' },
+  ];
+}
