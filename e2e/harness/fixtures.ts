@@ -69,5 +69,8 @@ export const test = base.extend<TestFixtures, { backend: Backend }>({
     const phone = await createPhone({ page, platform, bundle: bundleFolder('phone'), servers: backend, leaks });
     await use(phone);
     await phone.switchOff();
+    // The app keeps its errors out of the console, so a mistake in its code shows only here.
+    const mistakes = phone.crashReports.reports.filter(({ message }) => /^(Type|Reference|Range)Error/.test(message));
+    expect(mistakes, 'Programming errors in the crash reports').toEqual([]);
   },
 });
