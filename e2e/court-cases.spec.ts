@@ -270,3 +270,29 @@ test('reminders change language with the app, and keep their times', async ({ ph
   await expect.poll(() => phone.notifications.pending.find(({ extra }) => extra.caseId)?.body).toContain('17 de junio');
   expect(hearingReminders(phone)).toEqual(defaultReminders('2031-06-17T08:30'));
 });
+
+test('Android’s back button guards typing, deletes nothing, and leaves from the list', async ({
+  phone,
+  page,
+  court,
+}) => {
+  test.skip(phone.platform !== 'android', 'Only Android has this button');
+  await launchWithRosa(phone, court, june);
+  await openCourtCase(page, 'Rosa');
+  await page.getByRole('link', { name: 'Edit case' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Rosa María');
+  await tap(page, 'Delete this case');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await phone.app.pressBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Rosa María');
+
+  await phone.app.pressBack();
+  await page.getByRole('dialog').getByRole('button').first().click();
+  await expect(page.locator('form')).toHaveCount(0);
+  await phone.app.pressBack();
+  await expect(hearingCard(page, 'Rosa')).toBeVisible();
+  await expect(screen(page)).toHaveCount(1);
+  await phone.app.pressBack();
+  await expect.poll(() => phone.app.isActive).toBe(false);
+});
