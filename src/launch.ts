@@ -1,6 +1,7 @@
 import { IonicVue } from '@ionic/vue';
 import { createApp } from 'vue';
 import { router } from '@/router';
+import { preloadScreens } from '@/router/preload-screens';
 import { startBackground } from '@/services/app/background';
 import { afterPaint } from '@/services/app/clock';
 import { reportFault } from '@/services/app/faults';
@@ -26,5 +27,5 @@ export async function launch(): Promise<void> {
   await afterPaint();
   isFirstScreenShown.value = true;
   await afterPaint();
-  await startBackground();
+  await Promise.all([startBackground(), preloadScreens(router)]);
 }

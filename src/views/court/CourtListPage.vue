@@ -15,10 +15,10 @@ import { reminderHealth } from '@/services/reminders/reminder-health';
 import AppButton from '@/views/shared/AppButton.vue';
 import AppPage from '@/views/shared/AppPage.vue';
 import EmptyState from '@/views/shared/EmptyState.vue';
+import GrowingList from '@/views/shared/GrowingList.vue';
 import IconButton from '@/views/shared/IconButton.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
 import OfflineNotice from '@/views/shared/OfflineNotice.vue';
-import { useGrowingList } from '@/views/shared/use-growing-list';
 import HearingCard from './HearingCard.vue';
 import OfficialSources from './OfficialSources.vue';
 
@@ -26,8 +26,12 @@ const ReminderNotice = defineAsyncComponent(() => import('./ReminderNotice.vue')
 const StorageFailure = defineAsyncComponent(() => import('./StorageFailure.vue'));
 
 const ADD = { name: ROUTES.addCourtCase };
+const FAMILY = 6;
 
-const cards = useGrowingList(caseSummaries, CARDS_ON_FIRST_SCREEN);
+// The case that was just saved is scrolled to, wherever its hearing puts it.
+const cardsNeeded = computed(() =>
+  Math.max(FAMILY, caseSummaries.value.findIndex(({ courtCase }) => courtCase.id === justSavedId.value) + 1),
+);
 const hasCases = computed(() => caseStorage.value === 'ready' && courtCases.value.length > 0);
 const checkAll = () => requestCheck();
 </script>
@@ -45,13 +49,20 @@ const checkAll = () => requestCheck();
       <NoticeBox v-if="hasUnstoredNews" danger role="alert">{{ t('court.unstored') }}</NoticeBox>
 
       <StorageFailure v-if="caseStorage === 'failed'" />
-      <template v-else-if="hasCases">
+      <GrowingList
+        v-else-if="hasCases"
+        v-slot="{ shown }"
+        class="stack loose"
+        :items="caseSummaries"
+        :step="CARDS_ON_FIRST_SCREEN"
+        :at-least="cardsNeeded"
+      >
         <!-- The next hearing comes first, and the warning right after it. -->
-        <template v-for="(summary, index) in cards" :key="summary.courtCase.id">
+        <template v-for="(summary, index) in shown" :key="summary.courtCase.id">
           <HearingCard v-reveal="summary.courtCase.id === justSavedId && index" :summary="summary" />
           <ReminderNotice v-if="index === 0 && reminderHealth !== 'ready'" />
         </template>
-      </template>
+      </GrowingList>
       <EmptyState v-else :icon="calendarIcon" :title="t('court.empty.title')" :text="t('court.empty.text')">
         <AppButton :to="ADD" :icon="addIcon">{{ t('court.empty.button') }}</AppButton>
       </EmptyState>

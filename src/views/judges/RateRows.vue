@@ -1,30 +1,21 @@
 <script setup lang="ts">
-import { computed, ref, watch } from 'vue';
-import { vWhenSeen } from '@/directives/when-seen';
 import type { SubjectRate } from '@/interfaces/api/grant-rates';
 import type { RateFilters, RateSubjectKind } from '@/interfaces/grant-rate';
 import { t } from '@/services/language/language';
+import GrowingList from '@/views/shared/GrowingList.vue';
 import RateRow from './RateRow.vue';
 
-const { subjects } = defineProps<{
+defineProps<{
   kind: RateSubjectKind;
   subjects: SubjectRate[];
   filters: RateFilters;
   partialYears: number[];
 }>();
 
-const BATCH = 20;
-const shown = ref(BATCH);
-// Rows are drawn a batch at a time, and a batch out of view costs the browser nothing.
-const batches = computed(() =>
-  Array.from({ length: Math.ceil(Math.min(shown.value, subjects.length) / BATCH) }, (_, batch) =>
-    subjects.slice(batch * BATCH, (batch + 1) * BATCH),
-  ),
-);
-const showMore = () => (shown.value += BATCH);
-
-// A fresh copy of the same list must not throw the reader back to its start.
-watch([() => subjects.length, () => subjects[0]?.code], () => (shown.value = BATCH));
+const BATCH = 8;
+// A batch out of view costs the browser nothing.
+const inBatches = (rows: SubjectRate[]) =>
+  Array.from({ length: Math.ceil(rows.length / BATCH) }, (_, batch) => rows.slice(batch * BATCH, (batch + 1) * BATCH));
 </script>
 
 <template>
@@ -33,14 +24,22 @@ watch([() => subjects.length, () => subjects[0]?.code], () => (shown.value = BAT
       <h2>{{ t(`judges.${kind}`) }}</h2>
       <span class="soft">{{ t('judges.granted') }}</span>
     </div>
-    <div class="sheet rows list" role="list" :aria-label="t(`judges.${kind}`)">
-      <div v-for="(batch, index) in batches" :key="index" class="rows" :class="{ later: index > 0 }">
+    <!-- A fresh copy of the same list must not throw the reader back to its start. -->
+    <GrowingList
+      v-slot="{ shown }"
+      :items="subjects"
+      :step="BATCH"
+      :list-key="`${subjects.length} ${subjects[0]?.code}`"
+      class="sheet rows list"
+      role="list"
+      :aria-label="t(`judges.${kind}`)"
+    >
+      <div v-for="(batch, index) in inBatches(shown)" :key="index" class="rows" :class="{ later: index > 0 }">
         <div v-for="subject in batch" :key="subject.code" role="listitem">
           <RateRow :kind="kind" :subject="subject" :filters="filters" :partial-years="partialYears" />
         </div>
       </div>
-      <div v-if="shown < subjects.length" :key="`more-${shown}`" v-when-seen="showMore" class="more" />
-    </div>
+    </GrowingList>
   </section>
 </template>
 
@@ -50,19 +49,10 @@ watch([() => subjects.length, () => subjects[0]?.code], () => (shown.value = BAT
   padding-inline: 4px;
 }
 .list {
-  position: relative;
   padding-right: 8px;
 }
 .later {
   content-visibility: auto;
-  contain-intrinsic-size: auto 140rem;
-}
-.more {
-  position: absolute;
-  bottom: 0;
-  width: 1px;
-  height: 1200px;
-  border: 0;
-  pointer-events: none;
+  contain-intrinsic-size: auto 56rem;
 }
 </style>

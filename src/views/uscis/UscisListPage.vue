@@ -11,9 +11,9 @@ import SignInInvitation from '@/views/account/SignInInvitation.vue';
 import AppButton from '@/views/shared/AppButton.vue';
 import AppPage from '@/views/shared/AppPage.vue';
 import EmptyState from '@/views/shared/EmptyState.vue';
+import GrowingList from '@/views/shared/GrowingList.vue';
 import IconButton from '@/views/shared/IconButton.vue';
 import LoadingState from '@/views/shared/LoadingState.vue';
-import { useGrowingList } from '@/views/shared/use-growing-list';
 import { onShown } from '@/views/shared/use-page';
 import OfficialUscis from './OfficialUscis.vue';
 import PushNotice from './PushNotice.vue';
@@ -21,9 +21,7 @@ import ServerNotices from './ServerNotices.vue';
 import UscisCard from './UscisCard.vue';
 
 const ADD = { name: ROUTES.addUscisCase };
-const FIRST_CARDS = 3;
-
-const shownCases = useGrowingList(uscisCases, FIRST_CARDS);
+const CARDS_ON_SCREEN = 3;
 
 async function refresh() {
   if (userId.value) await Promise.all([refreshUscisCases(), loadFeatures()]);
@@ -41,7 +39,9 @@ onShown(refresh);
     <template v-else>
       <ServerNotices :failure="listFailure" :has-saved-copy="uscisCases.length > 0" :retry="refresh" />
       <template v-if="uscisCases.length > 0">
-        <UscisCard v-for="uscisCase in shownCases" :key="uscisCase.id" :uscis-case="uscisCase" />
+        <GrowingList v-slot="{ shown }" class="stack loose" :items="uscisCases" :step="CARDS_ON_SCREEN"
+          ><UscisCard v-for="uscisCase in shown" :key="uscisCase.id" :uscis-case="uscisCase"
+        /></GrowingList>
         <PushNotice />
       </template>
       <EmptyState
