@@ -63,6 +63,7 @@ describe('adding', () => {
   it.each([
     ['abc123', 'Rosa', { receiptNumber: 'tooShort' }],
     ['IOE0912345678', '  ', { label: 'empty' }],
+    ['IOE0912345678', '\u200b\u200e', { label: 'empty' }],
     ['IOE0912345678', 'x'.repeat(61), { label: 'tooLong' }],
     ['IOE0912345678', 'Rosa A# 012-345-678', { label: 'aNumber' }],
     ['IOE0912345678', 'Rosa 0123\u000045678', { label: 'aNumber' }],

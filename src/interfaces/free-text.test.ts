@@ -24,6 +24,11 @@ it.each([
   'A#012–345–678',
   'IOE0912345678 y 012345678',
   '+1 012345678',
+  'Ana 2 012345678',
+  'A1234-5678',
+  'A-Number 1234 5678',
+  'A# 0123 45678',
+  'USCIS# 012-345-678',
 ])('refuses %j', (text) => {
   expect(judgeFreeText(text)).toBe('plain');
 });
@@ -50,6 +55,16 @@ it.each([
   'audiencia el 03/15/2027 a las 8:30',
   'del 01-02-2026 a 15-03-2027',
   '2027-03-15 08:30',
+  'hearing on January 15, 2027, 10:00',
+  'March 15, 2027, 26 Federal Plaza',
+  '03/15/27 10:30',
+  '03/15/27 - 04/20/27',
+  'Anexo A-1 03/15/2027',
+  'EAD A05 03/15/27',
+  'en 2019, 2021 y 2024',
+  '+51 987 654 321',
+  '1 305 555 0123',
+  'IOE 091 234 5678',
   'IOE0912345678',
   'ioe-091-234-5678',
   'IOE 0912345678',
@@ -67,6 +82,11 @@ it.each([
   'Eva 212-345-678 1',
   '0 1 2 3 4 5 6 7 8',
   '01234567890123',
+  'Apt A-123, 33130',
+  'Apto A101 33130',
+  'A1234 5678',
+  'Rosa 212-345-678 2026',
+  'Ana 2 012 345 678',
 ])('asks about %j', (text) => {
   expect(judgeFreeText(text)).toBe('doubtful');
 });
@@ -100,6 +120,20 @@ it('never calls nine digits in groups of three fine', () => {
     fc.property(fc.stringMatching(/^(A|A |a |Ana |)\d{3}[ .-]?\d{3}[ .-]?\d{3}$/), (text) => {
       expect(judgeFreeText(text)).not.toBe('fine');
     }),
+    { numRuns: 1000 },
+  );
+});
+
+it('never calls an evenly grouped number fine, whatever stands beside them', () => {
+  fc.assert(
+    fc.property(
+      fc.stringMatching(
+        /^(A|A |a |Ana |Ana \d |May 5, 2026 |)(\d{9}|\d{3} \d{3} \d{3}|\d{3}-\d{3}-\d{3})( 2026| 2 hijos| 10:30|)$/,
+      ),
+      (text) => {
+        expect(judgeFreeText(text)).not.toBe('fine');
+      },
+    ),
     { numRuns: 1000 },
   );
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { cleanText } from '../clean-text';
 import { judgeFreeText } from '../free-text';
 import { LANGUAGES } from '../language';
 
@@ -22,7 +23,7 @@ export const emailField = z
 export function freeTextField(maxLength: number) {
   return z
     .string()
-    .overwrite((typed) => typed.replace(/[^\P{Cc}\n\t]|\p{Cs}/gu, '').trim())
+    .overwrite(cleanText)
     .max(maxLength, { error: 'tooLong', abort: true })
     .refine((text) => judgeFreeText(text) !== 'plain', 'aNumber');
 }
