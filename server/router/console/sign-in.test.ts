@@ -72,6 +72,8 @@ describe('signing in to the console', () => {
     const form = await editor.open(`/admin/articles/${id}`);
     await db.update(editorSessions).set({ expiresAt: sql`now()` });
     expect((await form.submit({ action: 'save' })).text).toContain('Keep this tab open');
+    await server.jobs.runNow('housekeeping');
+    expect(await db.$count(editorSessions)).toBe(0);
 
     await (await (await editor.open('/admin')).submit({ email })).submit({ code: await lastCode(email) });
     expect((await form.submit({ action: 'save' })).text).toContain('Saved and published');

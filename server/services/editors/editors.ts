@@ -1,4 +1,4 @@
-import { and, eq, gt, lt } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import { randomBytes } from 'node:crypto';
 import type { Core } from '../../interfaces/core';
 import type { createEmailCodes } from '../accounts/email-codes';
@@ -19,7 +19,6 @@ export function createEditors({ db, settings, digest }: Core, codes: ReturnType<
     /** Gives the new session's token. */
     async signIn(email: string, code: string): Promise<string> {
       await codes.redeem({ purpose: 'editor', email, code });
-      await db.delete(editorSessions).where(lt(editorSessions.expiresAt, NOW));
       const token = randomBytes(32).toString('base64url');
       const expiresAt = secondsFromNow(EDITOR_SESSION_SECONDS);
       await db.insert(editorSessions).values({ tokenHash: hash(token), email, expiresAt });

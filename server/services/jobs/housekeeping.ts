@@ -2,6 +2,7 @@ import { lt, sql } from 'drizzle-orm';
 import type { Core, Job } from '../../interfaces/core';
 import { NOW, secondsFromNow } from '../database/columns';
 import { emailCodes, rateLimits, sessions } from '../database/schema/accounts';
+import { editorSessions } from '../database/schema/editors';
 
 /** FCM drops a device that has been idle for this long, so an expired session's push token is of no more use. */
 const IDLE_DEVICE_SECONDS = 270 * 86_400;
@@ -12,6 +13,7 @@ export function housekeepingJob({ db, settings }: Core): Job {
     everySeconds: 3600,
     async run() {
       await db.delete(emailCodes).where(lt(emailCodes.expiresAt, NOW));
+      await db.delete(editorSessions).where(lt(editorSessions.expiresAt, NOW));
       await db.delete(rateLimits).where(lt(rateLimits.expire, Date.now()));
       await db.delete(sessions).where(lt(sessions.expiresAt, secondsFromNow(-IDLE_DEVICE_SECONDS)));
       if (settings.DATABASE_URL) return;
