@@ -1,6 +1,6 @@
 import { withoutSeparators } from './typed-text';
 
-export const RECEIPT_LENGTH = 13;
+const RECEIPT_LENGTH = 13;
 export const RECEIPT_PATTERN = /^[A-Z]{3}[\d*]\d{9}$/;
 
 export type ReceiptProblem = 'empty' | 'badPrefix' | 'notDigits' | 'tooShort' | 'tooLong';

@@ -1,14 +1,8 @@
+import type { TableReport } from '../../server/interfaces/rate-import';
 import type { Random } from './seeded-random';
 
 /** How many rows got each kind of dirt that an import must report. */
-export interface DirtTally {
-  rows: number;
-  cleaned: number;
-  rejoined: number;
-  realigned: number;
-  unreadable: number;
-  strayLines: number;
-}
+export type DirtTally = Omit<TableReport, 'table'>;
 
 /** Spoils one row in one of the ways that EOIR's rows are spoilt, and gives the text that stands for it. */
 export function spoil(fields: string[], header: string[], random: Random, tally: DirtTally): string {

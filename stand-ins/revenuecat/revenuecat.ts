@@ -1,20 +1,19 @@
 import { randomBytes } from 'node:crypto';
 import { z } from 'zod';
 import type { App } from '../../server/interfaces/http';
-import type { StandInSetup } from '../stand-in';
+import { replySchema, type Reply, type StandInSetup } from '../stand-in';
 import { controlRoutes, controlSection } from './controls';
 import { subscriberReply } from './customers';
 import { createLedger } from './ledger';
 import { storeRoutes } from './store';
 
 const params = z.object({ id: z.string() });
-const reply = z.object({ status: z.int().min(200).max(599), body: z.unknown() });
 
 /** RevenueCat's REST API and webhooks, with a store behind them. */
 export const revenueCatStandIn: StandInSetup = async (app, context) => {
   const ledger = createLedger(context);
   const secretKey = `sk_${randomBytes(16).toString('hex')}`;
-  const setReplies = new Map<string, z.infer<typeof reply>>();
+  const setReplies = new Map<string, Reply>();
 
   await app.register((api: App, _options, done) => {
     api.addHook('onRequest', async (request, response) => {
@@ -37,11 +36,15 @@ export const revenueCatStandIn: StandInSetup = async (app, context) => {
   });
 
   // For tests: a fixed reply of the API for one customer, and webhooks that never arrive.
-  app.put('/control/revenuecat/:id', { schema: { params, body: reply.nullable() } }, ({ params: { id }, body }) => {
-    if (body) setReplies.set(id, body);
-    else setReplies.delete(id);
-    return {};
-  });
+  app.put(
+    '/control/revenuecat/:id',
+    { schema: { params, body: replySchema.nullable() } },
+    ({ params: { id }, body }) => {
+      if (body) setReplies.set(id, body);
+      else setReplies.delete(id);
+      return {};
+    },
+  );
   app.put('/control/webhooks', { schema: { body: z.object({ areLost: z.boolean() }) } }, ({ body }) => {
     ledger.losesWebhooks = body.areLost;
     return {};

@@ -7,7 +7,7 @@ interface Counts {
 }
 
 /** Grants over decisions, in percent to one decimal. Small cells are withheld here, and so never leave the server. */
-export function figureOf({ decisions, grants }: Counts): RateFigure {
+function figureOf({ decisions, grants }: Counts): RateFigure {
   return { decisions, rate: decisions < MIN_DECISIONS ? null : Math.round((grants * 1000) / decisions) / 10 };
 }
 

@@ -3,7 +3,7 @@ import { ARTICLE_KINDS } from '../article';
 import { ARTICLES_PER_DOWNLOAD, SHELVES } from '../article-shelves';
 import { LANGUAGES } from '../language';
 
-export const articleSchema = z.object({
+const articleSchema = z.object({
   id: z.uuid(),
   revision: z.int(),
   slug: z.string(),

@@ -24,10 +24,9 @@ export type StatusAction = (typeof STATUS_ACTIONS)[number];
  * - `refused`: USCIS does not accept the number's form.
  */
 export const CHECK_STATES = ['pending', 'found', 'notFound', 'refused'] as const;
-export type CheckState = (typeof CHECK_STATES)[number];
 
 /** Problems: those of `ReceiptProblem`. */
-export const receiptField = z.string().transform((typed, context) => {
+const receiptField = z.string().transform((typed, context) => {
   const reading = readReceipt(typed);
   if ('receiptNumber' in reading) return reading.receiptNumber;
   context.addIssue({ code: 'custom', message: reading.problem });
@@ -87,7 +86,7 @@ export const uscisCaseSchema = z.object({
 });
 export type UscisCase = z.infer<typeof uscisCaseSchema>;
 
-export const uscisEventSchema = z.object({
+const uscisEventSchema = z.object({
   id: z.uuid(),
   uscisCaseId: z.uuid(),
   title: z.string(),
@@ -100,7 +99,7 @@ export const uscisEventSchema = z.object({
 export type UscisEvent = z.infer<typeof uscisEventSchema>;
 
 /** A step, in plain text: one of our events, or a line of USCIS's own history when `eventId` is null. */
-export const timelineStepSchema = z.object({
+const timelineStepSchema = z.object({
   date: dayField,
   text: z.string(),
   textEs: z.string().nullable(),
