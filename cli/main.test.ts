@@ -1,11 +1,12 @@
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, it } from 'vitest';
 import { version } from '../package.json';
+import { packageFile } from '../server/services/package-files';
 import { buildCli, REQUIRED_SETTINGS } from '../server/testing/server-process';
 import { client } from '../server/testing/test-server';
 
@@ -17,6 +18,20 @@ afterAll(async () => {
 });
 
 const serveOnce = (settings) => cli.run(['serve'], { ...REQUIRED_SETTINGS, DATA_DIR, PORT: '0', ...settings }).ended;
+
+const CUT_OFF_KEY = {
+  project_id: 'tracker',
+  client_email: 'sender@example.org',
+  private_key: '-----BEGIN PRIVATE KEY-----\nhunter2',
+  token_uri: 'http://127.0.0.1:1',
+};
+
+function damagedFolder() {
+  const folder = join(DATA_DIR, 'damaged');
+  mkdirSync(join(folder, 'database'), { recursive: true });
+  writeFileSync(join(folder, 'database/PG_VERSION'), '99');
+  return folder;
+}
 
 it('tells its version and its commands', async () => {
   expect(await cli.run(['--version']).ended).toEqual({ code: 0, output: `${version}\n` });
@@ -44,6 +59,21 @@ it('names each setting that is missing or wrong, and no value', async () => {
   ]) {
     expect(output).toContain(`\n  ${name}: `);
   }
+  expect(output).not.toMatch(/hunter2|\n\s+at /);
+});
+
+it.each([
+  ['TRUSTED_PROXIES', '0.0.0.0/0'],
+  ['SMTP_URL', 'smtp://'],
+  ['RATES_ALLOWED_HOSTS', 'justice.gov/eoir'],
+  ['FCM_SERVICE_ACCOUNT', JSON.stringify(CUT_OFF_KEY)],
+  ['DATA_DIR', packageFile('package.json')],
+  ['DATA_DIR', damagedFolder()],
+  ['DATABASE_URL', 'postgres://me:hunter2@127.0.0.1:1/tracker'],
+  ['DATABASE_URL', `postgres://me:hunter2@127.0.0.1:1/tracker?sslrootcert=${join(DATA_DIR, 'none.pem')}`],
+])('stops at a %s that cannot work, and names it (%#)', async (name, value) => {
+  const { code, output } = await serveOnce({ [name]: value });
+  expect([code, output]).toEqual([1, expect.stringContaining(name)]);
   expect(output).not.toMatch(/hunter2|\n\s+at /);
 });
 

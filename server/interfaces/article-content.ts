@@ -4,10 +4,13 @@ import { ARTICLE_KINDS } from '../../src/interfaces/article';
 import { cleanText } from '../../src/interfaces/clean-text';
 import { LANGUAGES } from '../../src/interfaces/language';
 import { foldText } from '../../src/interfaces/typed-text';
+import { articleHtml } from '../../src/pipes/article-html';
 
 /** The position of a guide that was given none: after the others. */
 export const UNORDERED = 1000;
 const LONGEST_BODY = 20_000;
+/** One long link, defined once, can be used thousands of times. */
+const LONGEST_HTML = 200_000;
 const DEEPEST_NESTING = 12;
 const WIDEST_TABLE = 8;
 const LONGEST_PARAGRAPH_MARKS = 300;
@@ -69,7 +72,8 @@ export const articleContentSchema = z.object({
   summary: line('Say in a sentence what the article is about.', 200),
   bodyMarkdown: typed('Write the article.')
     .max(LONGEST_BODY, { error: atMost(LONGEST_BODY), abort: true })
-    .refine(isPlainEnough, TOO_INTRICATE),
+    .refine(isPlainEnough, { error: TOO_INTRICATE, abort: true })
+    .refine((markdown) => articleHtml(markdown).length <= LONGEST_HTML, 'Use fewer links, or a shorter table.'),
   sources: z
     .array(line('Write each source on one line.', 500).refine(isPlainEnough, TOO_INTRICATE), 'List the sources.')
     .min(1, 'Give at least one source.')

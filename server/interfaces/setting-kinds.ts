@@ -1,4 +1,5 @@
 import { IANAZone } from 'luxon';
+import { createPrivateKey } from 'node:crypto';
 import { z } from 'zod';
 
 export const wholeNumber = (least: number, most = Number.MAX_SAFE_INTEGER) =>
@@ -7,6 +8,18 @@ export const wholeNumber = (least: number, most = Number.MAX_SAFE_INTEGER) =>
 export const webAddress = z
   .url({ protocol: /^https?$/, error: 'must be an http or https address' })
   .transform((address) => address.replace(/\/+$/, ''));
+
+export const webOrigin = webAddress.transform((address) => new URL(address).origin);
+
+/** Believing every address would let a caller choose its own, and so escape the limits. */
+export const proxyAddress = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list addresses or ranges')
+  .refine((range) => !range.endsWith('/0'), 'must not cover every address');
+
+export const domainOrOrigin = z.union(
+  [webOrigin, z.hostname().toLowerCase()],
+  'must list domains, such as justice.gov, or http or https addresses',
+);
 
 export const timeZone = z
   .string()
@@ -18,6 +31,14 @@ export const commaList = <Item extends z.ZodType<unknown, string>>(item: Item) =
     .transform((list) => list.split(/[\s,]+/).filter(Boolean))
     .pipe(z.array(item))
     .default([]);
+
+function isPrivateKey(pem: string): boolean {
+  try {
+    return createPrivateKey(pem).asymmetricKeyType === 'rsa';
+  } catch {
+    return false;
+  }
+}
 
 /** The key file that Firebase issues, as JSON text. */
 export const serviceAccount = z
@@ -34,7 +55,7 @@ export const serviceAccount = z
     z.object({
       project_id: z.string(),
       client_email: z.string(),
-      private_key: z.string().includes('PRIVATE KEY'),
+      private_key: z.string().refine(isPrivateKey, 'must be a whole RSA private key'),
       token_uri: webAddress,
     }),
   );

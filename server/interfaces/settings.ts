@@ -1,12 +1,21 @@
 import { z } from 'zod';
-import { commaList, serviceAccount, timeZone, webAddress, wholeNumber } from './setting-kinds';
+import {
+  commaList,
+  domainOrOrigin,
+  proxyAddress,
+  serviceAccount,
+  timeZone,
+  webAddress,
+  webOrigin,
+  wholeNumber,
+} from './setting-kinds';
 
 /** Every environment variable that the server reads. docs/production.md explains each. */
 export const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: wholeNumber(0, 65_535).default(8100),
-  TRUSTED_PROXIES: commaList(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list addresses or ranges')),
-  CORS_ORIGINS: commaList(webAddress),
+  TRUSTED_PROXIES: commaList(proxyAddress),
+  CORS_ORIGINS: commaList(webOrigin),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   SECRET: z.string().min(32, 'must have 32 characters or more'),
 
@@ -14,7 +23,7 @@ export const settingsSchema = z.object({
   DATABASE_CONNECTIONS: wholeNumber(2).default(10),
   DATA_DIR: z.string().default('.data'),
 
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, hostname: /./, error: 'must be an smtp:// or smtps:// address' }),
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address'),
 
   OPERATOR_NAME: z.string().max(200),
@@ -48,7 +57,7 @@ export const settingsSchema = z.object({
   DATA_GOV_URL: webAddress.default('https://api.gsa.gov/technology/datagov/v4/search'),
   DATA_GOV_KEY: z.string().default('DEMO_KEY'),
   EOIR_ARCHIVE_URL: webAddress.default('https://fileshare.eoir.justice.gov/EOIR%20Case%20Data.zip'),
-  RATES_ALLOWED_HOSTS: commaList(z.string().toLowerCase()).default(['justice.gov']),
+  RATES_ALLOWED_HOSTS: commaList(domainOrOrigin).default(['justice.gov']),
 
   EDITOR_EMAILS: commaList(z.email('must list e-mail addresses').toLowerCase()),
   EDITOR_TIME_ZONE: timeZone.default('America/New_York'),

@@ -15,7 +15,13 @@ export class Refusal extends Error {
 export class OperatorError extends Error {}
 
 /** The innermost cause. Drizzle wraps the driver's error, which has the SQLSTATE. */
-export function rootCause(error: unknown): Error & { code?: unknown; constraint?: unknown } {
+export function rootCause(error: unknown): Error & { code?: unknown; constraint?: unknown; syscall?: string } {
   if (!(error instanceof Error)) return new Error('A value that is not an error was thrown');
   return error.cause instanceof Error ? rootCause(error.cause) : error;
+}
+
+/** The innermost message, since `fetch` and Drizzle hide the useful one in `cause`. It may quote the input. */
+export function reasonOf(error: unknown): string {
+  const { message, code } = rootCause(error);
+  return message || String(code);
 }

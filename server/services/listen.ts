@@ -8,7 +8,7 @@ export async function listen(app: FastifyInstance, host: string, port: number): 
   try {
     return await app.listen({ host, port });
   } catch (error) {
-    const { code, syscall } = rootCause(error) as NodeJS.ErrnoException;
+    const { code, syscall } = rootCause(error);
     if (code === 'EADDRINUSE') {
       throw new PortInUseError(`Port ${port} is in use. Stop the program that has it, or set PORT to another.`);
     }

@@ -9,9 +9,11 @@ export function readSettings<Schema extends z.ZodObject>(schema: Schema, environ
   );
   const result = schema.safeParse(given);
 
-  const problems = (result.error?.issues ?? []).map(({ path, message }) =>
-    given[String(path[0])] ? `${path.join('.')}: ${message}` : `${path.join('.')}: missing`,
-  );
+  const problems = (result.error?.issues ?? []).map(({ path, message }) => {
+    // Without its place in a list, a fault that every item has is told once.
+    const name = path.filter((part) => typeof part === 'string').join('.');
+    return `${name}: ${given[String(path[0])] ? message : 'missing'}`;
+  });
   for (const group of SETTING_GROUPS) {
     const present = group.find((name) => given[name]);
     const absent = group.filter((name) => name in given && !given[name]);
@@ -19,5 +21,5 @@ export function readSettings<Schema extends z.ZodObject>(schema: Schema, environ
   }
 
   if (result.success && problems.length === 0) return result.data;
-  throw new OperatorError(['Some settings are missing or wrong:', ...problems].join('\n  '));
+  throw new OperatorError(['Some settings are missing or wrong:', ...new Set(problems)].join('\n  '));
 }

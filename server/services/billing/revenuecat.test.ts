@@ -25,6 +25,19 @@ it('takes no other entitlement for Plus', () => {
   expect(readSubscriber({ request_date_ms: at, subscriber: { entitlements } }).endsAt).toBeNull();
 });
 
+it.each([
+  [2 ** 53 - 1, '2027-02-01T00:00:00Z'],
+  [at, '0000-01-01T00:00:00Z'],
+])('refuses dates that the database cannot store (%#)', (request_date_ms, expires_date) => {
+  const body = { request_date_ms, subscriber: { entitlements: { plus: { expires_date } } } };
+  expect(() => readSubscriber(body)).toThrow(OperatorError);
+});
+
+it('takes a gift that ends on the last day of 9999', () => {
+  const { endsAt } = readSubscriber(subscriberBody({ at, expires: Date.parse('9999-12-31T23:59:59Z') }));
+  expect(endsAt.getUTCFullYear()).toBe(9999);
+});
+
 it('never reads an arbitrary reply as a downgrade', () => {
   fc.assert(fc.property(fc.jsonValue(), (body) => void expect(() => readSubscriber(body)).toThrow(OperatorError)));
 });

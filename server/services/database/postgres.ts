@@ -3,16 +3,12 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { OpenDatabase } from '../../interfaces/core';
-import { OperatorError, rootCause } from '../errors';
 
 const MIGRATION_LOCK = 4_100_589;
 
 /** Drizzle's migrator takes no lock, and servers often start together. */
 async function migrateAlone(pool: pg.Pool, migrationsFolder: string) {
-  const client = await pool.connect().catch((error: unknown) => {
-    const { message, code } = rootCause(error);
-    throw new OperatorError(`Cannot connect to DATABASE_URL: ${message || String(code)}`);
-  });
+  const client = await pool.connect();
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
     await migrate(drizzle(client), { migrationsFolder });

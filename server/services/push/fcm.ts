@@ -2,6 +2,7 @@ import { JWT } from 'google-auth-library';
 import { z } from 'zod';
 import type { ServiceAccount } from '../../interfaces/setting-kinds';
 import type { PushMessage } from '../../views/push-message';
+import { grantSchema } from '../oauth-grant';
 import { readJson } from '../read-json';
 
 const TIMEOUT_MS = 15_000;
@@ -26,19 +27,18 @@ function blamesToken(body: unknown): boolean {
 
 /** Firebase Cloud Messaging's HTTP v1 API. */
 export function createFcm(fcmUrl: string, account: ServiceAccount) {
-  function newClient() {
-    const client = new JWT({
+  // The library ignores the key's token address, and would read a reply of any size.
+  const fetchImplementation: typeof fetch = async (_url, init) => {
+    const response = await fetch(account.token_uri, init);
+    return Response.json(grantSchema.parse(await readJson(response)));
+  };
+  const newClient = () =>
+    new JWT({
       email: account.client_email,
       key: account.private_key,
       scopes: ['https://www.googleapis.com/auth/firebase.messaging'],
-      transporterOptions: { timeout: TIMEOUT_MS },
+      transporterOptions: { timeout: TIMEOUT_MS, fetchImplementation, retryConfig: { retry: 0 } },
     });
-    // The library has the token address as a constant, and ignores the one in the key.
-    client.transporter.interceptors.request.add({
-      resolved: (request) => Promise.resolve({ ...request, url: new URL(account.token_uri) }),
-    });
-    return client;
-  }
   let client = newClient();
 
   async function post(message: PushMessage, accessToken: string): Promise<PushResult> {

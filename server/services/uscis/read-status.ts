@@ -22,6 +22,7 @@ function safeHtml(markup: string): string {
   return sanitizeHtml(markup, {
     allowedTags: ['a', 'br', 'p', 'b', 'strong', 'i', 'em', 'ul', 'ol', 'li'],
     allowedAttributes: { a: ['href'] },
+    nestingLimit: 10,
     // A relative link would lead into the app itself.
     transformTags: {
       a: (tagName, { href = '' }) => ({ tagName: /^https?:\/\//i.test(href) ? tagName : 'span', attribs: { href } }),

@@ -2,13 +2,12 @@ import { z } from 'zod';
 import type { Settings } from '../../interfaces/settings';
 import type { UscisFailure, UscisReply } from '../../interfaces/uscis';
 import { OperatorError, rootCause } from '../errors';
+import { grantSchema } from '../oauth-grant';
 import { readJson } from '../read-json';
 import { readStatus } from './read-status';
 
 const TIMEOUT_MS = 15_000;
 const RENEW_EARLY_SECONDS = 60;
-
-const tokenSchema = z.object({ access_token: z.string().min(1), expires_in: z.coerce.number() });
 
 const withMessage = z.object({ message: z.string() });
 const errorMessageSchema = z.union([
@@ -50,7 +49,7 @@ export function createUscisApi(settings: Settings) {
         client_secret: USCIS_CLIENT_SECRET,
       }),
     });
-    const granted = tokenSchema.safeParse(body).data;
+    const granted = grantSchema.safeParse(body).data;
     if (!granted) throw new OperatorError(`no token (${status}); check USCIS_CLIENT_ID and USCIS_CLIENT_SECRET`);
     token = { value: granted.access_token, renewAt: Date.now() + (granted.expires_in - RENEW_EARLY_SECONDS) * 1000 };
     return token.value;

@@ -1,10 +1,14 @@
 import { open, type FileHandle } from 'node:fs/promises';
 import { posix } from 'node:path';
 import { configure, Reader, ZipReader, type FileEntry } from '@zip.js/zip.js';
-import { ImportRefused, reasonOf } from './import-refused';
+import { reasonOf } from '../../errors';
+import { ImportRefused } from './import-refused';
 import { inflateEntry } from './inflate-entry';
 
 configure({ useWebWorkers: false });
+
+/** EOIR's archive has one for each table of its database. */
+const MAX_MEMBERS = 1000;
 
 /** Node's own `openAsBlob` reports a wrong size from 4 GB on. */
 class FileReader extends Reader<FileHandle> {
@@ -48,6 +52,21 @@ function asMember(name: string, entry: FileEntry): Member {
   };
 }
 
+async function listFiles(file: FileHandle): Promise<FileEntry[]> {
+  const files: FileEntry[] = [];
+  let members = 0;
+  try {
+    for await (const entry of new ZipReader(new FileReader(file, (await file.stat()).size)).getEntriesGenerator()) {
+      if (++members > MAX_MEMBERS) break;
+      if (!entry.directory) files.push(entry);
+    }
+  } catch (error) {
+    throw new ImportRefused(`The archive is cut off or is not a ZIP file: ${reasonOf(error)}.`);
+  }
+  if (members > MAX_MEMBERS) throw new ImportRefused(`The archive has over ${MAX_MEMBERS} members.`);
+  return files;
+}
+
 export async function withEntries<Result>(
   path: string,
   use: (entries: FileEntry[]) => Promise<Result>,
@@ -56,11 +75,7 @@ export async function withEntries<Result>(
     throw new ImportRefused(`The archive cannot be opened: ${reasonOf(error)}.`);
   });
   try {
-    const zip = new ZipReader(new FileReader(file, (await file.stat()).size));
-    const entries = await zip.getEntries().catch((error: unknown) => {
-      throw new ImportRefused(`The archive is cut off or is not a ZIP file: ${reasonOf(error)}.`);
-    });
-    return await use(entries.filter((entry) => !entry.directory));
+    return await use(await listFiles(file));
   } finally {
     await file.close();
   }

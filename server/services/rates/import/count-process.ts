@@ -1,6 +1,6 @@
 import type { CountMessage } from '../../../interfaces/rate-import';
+import { reasonOf } from '../../errors';
 import { countArchive } from './count-archive';
-import { reasonOf } from './import-refused';
 
 // The program that `countApart` starts. It is an entry point of the build.
 

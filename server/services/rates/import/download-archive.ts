@@ -3,7 +3,8 @@ import { appendFile, mkdir, readdir, rm, stat, writeFile } from 'node:fs/promise
 import { join } from 'node:path';
 import { setTimeout as wait } from 'node:timers/promises';
 import type { OnProgress } from '../../../interfaces/rate-import';
-import { ImportRefused, reasonOf } from './import-refused';
+import { reasonOf } from '../../errors';
+import { ImportRefused } from './import-refused';
 import { trustedFetch, type IsTrusted } from './trusted-fetch';
 
 /** About four times the archive of 2026. */

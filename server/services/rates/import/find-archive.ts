@@ -1,13 +1,20 @@
 import { z } from 'zod';
+import { readJson } from '../../read-json';
+import { ImportRefused } from './import-refused';
 
 const TIMEOUT_MS = 30_000;
-const MAX_REPLY_BYTES = 20_000_000;
+const MAX_REPLY_BYTES = 2_000_000;
+const MAX_ITEMS = 200;
 const MAX_PAGES = 5;
 const MAX_LINKS = 3;
 
+/** This runs beside the API, so a list is cut short before its items are read. */
+const firstOf = <Item extends z.ZodType>(item: Item) =>
+  z.preprocess((list) => (Array.isArray(list) ? (list.slice(0, MAX_ITEMS) as unknown) : list), z.array(item));
+
 const text = z.string().catch('');
 const file = z.object({ url: text, downloadURL: text, accessURL: text, format: text, mediaType: text });
-const files = z.array(file).catch([]);
+const files = firstOf(file).catch([]);
 const dataset = z.object({
   title: text,
   /** Where `package_search` lists the files. */
@@ -15,7 +22,7 @@ const dataset = z.object({
   /** Where its successor does. */
   dcat: z.object({ distribution: files }).catch({ distribution: [] }),
 });
-const page = z.object({ results: z.array(dataset), after: text });
+const page = z.object({ results: firstOf(dataset), after: text });
 const catalogReply = z.union([page, z.object({ result: page }).transform(({ result }) => result)]);
 
 async function fetchPage(url: URL, apiKey: string | undefined, signal?: AbortSignal) {
@@ -25,16 +32,10 @@ async function fetchPage(url: URL, apiKey: string | undefined, signal?: AbortSig
     redirect: 'error',
     signal: AbortSignal.any([AbortSignal.timeout(TIMEOUT_MS), ...(signal ? [signal] : [])]),
   });
-  if (!response.ok || !response.body) throw new Error(`it answered ${response.status}`);
-
-  const chunks: Uint8Array[] = [];
-  let size = 0;
-  for await (const chunk of response.body as AsyncIterable<Uint8Array>) {
-    if ((size += chunk.length) > MAX_REPLY_BYTES) throw new Error('its reply is larger than 20 MB');
-    chunks.push(chunk);
-  }
-  const reply = catalogReply.safeParse(JSON.parse(Buffer.concat(chunks).toString()));
-  if (!reply.success) throw new Error('its reply is not a list of datasets');
+  const body = await readJson(response, MAX_REPLY_BYTES);
+  if (!response.ok) throw new ImportRefused(`it answered ${response.status}`);
+  const reply = catalogReply.safeParse(body);
+  if (!reply.success) throw new ImportRefused('its reply is not a list of datasets, or is larger than 2 MB');
   return reply.data;
 }
 

@@ -5,10 +5,11 @@ import type { Database } from '../../../interfaces/core';
 import type { CountedArchive, ImportOptions } from '../../../interfaces/rate-import';
 import { settingsSchema } from '../../../interfaces/settings';
 import { rateVersions } from '../../database/schema/rates';
+import { reasonOf } from '../../errors';
 import { countApart } from './count-apart';
 import { downloadArchive } from './download-archive';
 import { findArchiveLinks } from './find-archive';
-import { ImportRefused, reasonOf } from './import-refused';
+import { ImportRefused } from './import-refused';
 import { OlderRelease, publishCounts } from './publish-counts';
 import { trustRule } from './trusted-fetch';
 

@@ -7,12 +7,12 @@ export const MAX_ROW_BYTES = 65_536;
 /** Both large tables begin each row with two ids. */
 const START_OF_A_ROW = /^[1-9]\d*\t[1-9]\d*\t/;
 
-const widthOf = (line: string) => line.split('\t').length;
+const NOTHING_HELD = { text: '', lines: 0, width: 1 };
 
 /** The slow path: takes the lines that are not plainly one whole row, and repairs or counts each. */
 export class RowMender {
-  /** The lines of a row that may go on in the next line. */
-  private held: string[] = [];
+  /** A row that may go on in the next line, as far as it has come. */
+  private held = NOTHING_HELD;
   private readonly realign: (pieces: string[]) => string[] | undefined;
 
   constructor(
@@ -25,20 +25,21 @@ export class RowMender {
   }
 
   /** `loneLineFeed` marks a line that ends otherwise than the table's rows do. */
-  take(line: string, loneLineFeed: boolean): void {
-    if (!this.continuesHeldRow(line)) this.finishRow();
-    this.held.push(line);
-    if (!loneLineFeed && widthOf(this.held.join('')) >= this.header.length) this.finishRow();
+  take(line: string, tabs: number, loneLineFeed: boolean): void {
+    if (!this.continuesHeldRow(line, tabs)) this.finishRow();
+    const { text, lines, width } = this.held;
+    this.held = { text: text + line, lines: lines + 1, width: width + tabs };
+    if (!loneLineFeed && this.held.width >= this.header.length) this.finishRow();
   }
 
   finishRow(): void {
-    if (this.held.length === 0) return;
-    const lines = this.held;
-    this.held = [];
+    if (this.held === NOTHING_HELD) return;
+    const { text, lines } = this.held;
+    this.held = NOTHING_HELD;
 
-    const pieces = lines.join('').split('\t');
+    const pieces = text.split('\t');
     if (pieces.length === 1 || pieces.every((piece) => cleanField(piece) === '')) {
-      this.report.strayLines += lines.length;
+      this.report.strayLines += lines;
       return;
     }
 
@@ -50,18 +51,17 @@ export class RowMender {
       return;
     }
     if (!rightWidth) this.report.realigned++;
-    else if (lines.length > 1) this.report.rejoined++;
+    else if (lines > 1) this.report.rejoined++;
     this.onRow(Row.of(fields));
   }
 
-  private continuesHeldRow(line: string): boolean {
-    const soFar = this.held.join('');
-    if (START_OF_A_ROW.test(line) || !soFar.includes('\t') || soFar.length + this.held.length > MAX_ROW_BYTES)
-      return false;
+  private continuesHeldRow(line: string, tabs: number): boolean {
+    const { held } = this;
+    if (START_OF_A_ROW.test(line) || held.width === 1 || held.text.length + held.lines > MAX_ROW_BYTES) return false;
 
     const { length: width } = this.header;
-    const together = widthOf(soFar + line);
-    const bothShort = widthOf(soFar) < width && widthOf(line) < width;
+    const together = held.width + tabs;
+    const bothShort = held.width < width && tabs + 1 < width;
     return together === width || (bothShort && together <= width + MAX_STRAY_TABS);
   }
 }

@@ -7,6 +7,11 @@ import { CARRIAGE_RETURN, LINE_FEED, scanLines } from './scan-lines';
 /** Given where the wanted columns are, makes the function that takes each row. */
 export type RowHandler<Column extends string> = (at: Record<Column, number>) => (row: Row) => void;
 
+/** EOIR's widest table in use has about 40. */
+const MAX_COLUMNS = 500;
+/** Junk deflates to nothing and is slow to read, so a small archive could otherwise take hours. */
+const MAX_JUNK_LINES = 100_000;
+
 interface Layout {
   width: number;
   endsWithCrLf: boolean;
@@ -42,6 +47,11 @@ export class TableReader<Column extends string> {
       this.unfinishedLine = Buffer.alloc(0);
     }
     this.unfinishedLine = Buffer.concat([this.unfinishedLine, chunk.subarray(lastEnd)]);
+
+    const { table, rows, unreadable, strayLines } = this.report;
+    if (strayLines + unreadable > MAX_JUNK_LINES + 2 * (rows - unreadable)) {
+      throw new ImportRefused(`${table} has mostly lines that do not fit its header.`);
+    }
   }
 
   end(): TableReport {
@@ -68,6 +78,7 @@ export class TableReader<Column extends string> {
     if (/\r[^\r]/.test(line)) throw new ImportRefused(`The rows of ${table} must end in CRLF or LF, not in CR alone.`);
 
     const header = line.split('\t').map((name) => cleanField(name).toUpperCase());
+    if (header.length > MAX_COLUMNS) throw new ImportRefused(`${table} has over ${MAX_COLUMNS} columns.`);
     const positions = this.columns.map((name) => [name, header.indexOf(name)] as const);
     const missing = positions.filter(([, at]) => at < 0).map(([name]) => name);
     if (missing.length > 0) throw new ImportRefused(`${table} has no column ${missing.join(', ')}.`);
@@ -95,7 +106,7 @@ export class TableReader<Column extends string> {
         this.report.rows++;
         onRow(row.moveTo(start, end));
       } else {
-        mender.take(bytes.toString('latin1', start, end), loneLineFeed);
+        mender.take(bytes.toString('latin1', start, end), tabs, loneLineFeed);
       }
     });
   }
