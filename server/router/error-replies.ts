@@ -4,7 +4,9 @@ import { ERROR_STATUS, type ApiErrorBody } from '../../src/interfaces/api/errors
 import { Refusal, rootCause } from '../services/errors';
 
 /** SQLSTATE classes and socket errors that mean the database is away, and pg's own, which have no code. */
-const OUTAGE_CODE = /^(08|53|57P|40|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH)/;
+const OUTAGE_CODE = /^(08|53|57P|40|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH)/;
+/** Each has many codes. A stopped PostgreSQL takes its Unix socket with it, for one. */
+const OUTAGE_CALLS = ['connect', 'getaddrinfo'];
 const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded when trying to connect|Client .* not queryable)/;
 /** A NUL byte, which PostgreSQL cannot store. */
 const UNSTORABLE_TEXT = ['22021', '22P05'];
@@ -26,9 +28,9 @@ function asRefusal(error: FastifyError): Refusal {
   if (status === 415) return new Refusal('unsupported_type', 'This content type is not accepted here.');
   if (status < 500) return new Refusal('invalid_input', 'The request is malformed.');
 
-  const { code, message } = rootCause(error);
+  const { code, message, syscall = '' } = rootCause(error);
   if (UNSTORABLE_TEXT.includes(String(code))) return new Refusal('invalid_input', 'Text may not hold a NUL byte.');
-  return OUTAGE_CODE.test(String(code)) || OUTAGE_MESSAGE.test(message)
+  return OUTAGE_CODE.test(String(code)) || OUTAGE_CALLS.includes(syscall) || OUTAGE_MESSAGE.test(message)
     ? new Refusal('unavailable', 'The service is unavailable. Try again shortly.')
     : new Refusal('internal', 'Something went wrong on the server.');
 }
