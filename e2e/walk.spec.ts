@@ -1,5 +1,5 @@
 import { cutText, expect, expectAccessible, expectNothingCut, setTextSize, test } from './harness';
-import { goBack } from './support/account';
+import { goBack, signIn } from './support/account';
 import { addCourtCase, CARLA, checkAllCases, hearingCard } from './support/court';
 import { expectMove, expectScreen, openScreen, routeNames, screensOverTabs } from './support/screens';
 
@@ -72,4 +72,16 @@ test('the check for cut text finds text that is cut', async ({ phone, page }) =>
     expect(await cutText(page)).toContainEqual(expect.stringMatching(words));
     await added.evaluate((element) => element.remove());
   }
+});
+
+test('with large text, a long question keeps its way out in view', async ({ phone, page, backend }) => {
+  await phone.launch({ language: 'es' });
+  await addCourtCase(page);
+  await signIn(page, backend);
+  await setTextSize(page, 200);
+  await page.getByRole('button', { name: 'Cerrar sesión' }).click();
+  await expect(page.getByRole('button', { name: 'Cancelar' })).toBeInViewport({ ratio: 1 });
+  await expectNothingCut(page);
+  await page.getByRole('button', { name: 'Salir y conservar los casos' }).click();
+  await expect(page.getByText('Cerró su sesión.')).toBeVisible();
 });

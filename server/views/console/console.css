@@ -264,6 +264,7 @@ th {
   color: var(--ink-soft);
   font-weight: 600;
   text-align: start;
+  white-space: nowrap;
 }
 th,
 td {

@@ -1,6 +1,7 @@
 <script setup lang="ts">
 import { computed, watch } from 'vue';
 import { ROUTES } from '@/interfaces/routes';
+import { placeText } from '@/pipes/court-place';
 import { hearingWhen } from '@/pipes/court-time';
 import { deleteAccount } from '@/services/account/deletion';
 import { now } from '@/services/app/clock';
@@ -52,7 +53,7 @@ async function confirm() {
         <li v-for="({ label, hearing }, index) in hearings" :key="index">
           <h3>{{ label }}</h3>
           <p>{{ hearingWhen(hearing, locale, t) }}</p>
-          <p v-if="hearing.address" class="soft">{{ hearing.address }}</p>
+          <p v-if="hearing.address" class="soft">{{ placeText(hearing.address) }}</p>
         </li>
       </ul>
     </section>

@@ -5,7 +5,7 @@ import typeIcon from '@icons/create-outline.svg';
 import mapIcon from '@icons/map-outline.svg';
 import { computed } from 'vue';
 import { ROUTES } from '@/interfaces/routes';
-import { callLink, mapLink, phoneNumber } from '@/pipes/court-place';
+import { callLink, mapLink, phoneNumber, placeText } from '@/pipes/court-place';
 import { now } from '@/services/app/clock';
 import type { CaseSummary } from '@/services/court/case-summary';
 import { isPast } from '@/services/court/hearing-phase';
@@ -36,7 +36,7 @@ const guide = (slug: string) => ({ name: ROUTES.article, params: { slug } });
         v-if="hearing.address && hearing.medium !== 'online'"
         :icon="mapIcon"
         :href="mapLink(hearing.address)"
-        :hint="summary.coming.length > 1 ? hearing.address : undefined"
+        :hint="summary.coming.length > 1 ? placeText(hearing.address) : undefined"
       >
         {{ t('courtCase.map') }}
       </LinkRow>

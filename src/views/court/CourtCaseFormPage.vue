@@ -118,7 +118,7 @@ async function remove({ id: caseId, label }: CourtCase) {
         v-if="SampleCases && !id"
         @choose="(identity: CaseIdentity) => save(() => store(identity))"
       />
-      <form v-focus-first-error class="stack loose" novalidate @submit.prevent="submit">
+      <form v-focus-first-error class="sheet stack loose" novalidate @submit.prevent="submit">
         <TextField
           v-model="form.label"
           :label="t('courtCase.form.label')"

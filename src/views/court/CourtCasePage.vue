@@ -1,5 +1,5 @@
 <script setup lang="ts">
-import editIcon from '@icons/pencil-outline.svg';
+import editIcon from '@icons/create-outline.svg';
 import { computed, ref, watch } from 'vue';
 import { vReveal } from '@/directives/reveal';
 import type { HearingChange } from '@/interfaces/court-case';

@@ -67,7 +67,7 @@ const checkAll = () => requestCheck();
         <AppButton :to="ADD" :icon="addIcon">{{ t('court.empty.button') }}</AppButton>
       </EmptyState>
 
-      <AppButton v-if="hasCases" kind="soft" :to="ADD" :icon="addIcon">{{ t('court.addAnother') }}</AppButton>
+      <AppButton v-if="hasCases" kind="soft" :to="ADD" :icon="addIcon">{{ t('common.addAnother') }}</AppButton>
       <div class="sheet rows"><OfficialSources /></div>
       <p class="soft">{{ t('common.notGovernment') }}</p>
     </template></AppPage

@@ -1,12 +1,11 @@
 <script setup lang="ts">
-import alertIcon from '@icons/alert-circle.svg';
 import { computed, useId } from 'vue';
 import { ROUTES } from '@/interfaces/routes';
 import type { CaseSummary } from '@/services/court/case-summary';
 import { checking, isPaused } from '@/services/court/check-state';
 import { t } from '@/services/language/language';
 import AppButton from '@/views/shared/AppButton.vue';
-import AppIcon from '@/views/shared/AppIcon.vue';
+import ChangedBadge from '@/views/shared/ChangedBadge.vue';
 import CaseStatus from './CaseStatus.vue';
 import CheckButton from './CheckButton.vue';
 import MaskedNumber from './MaskedNumber.vue';
@@ -32,9 +31,7 @@ const mainAction = computed(() => {
   <article class="sheet stack" :aria-labelledby="nameId" data-testid="hearing-card">
     <div class="row spread">
       <h2 :id="nameId">{{ courtCase.label }}</h2>
-      <span v-if="summary.unseen.length > 0" class="badge danger"
-        ><AppIcon :icon="alertIcon" />{{ t('court.changed') }}</span
-      >
+      <ChangedBadge v-if="summary.unseen.length > 0" />
     </div>
     <MaskedNumber class="number" :a-number="courtCase.aNumber" />
     <CaseStatus :summary="summary" :new-changes="summary.unseen" />

@@ -93,7 +93,7 @@ async function remove(hearing: Hearing) {
     :back="detail"
     :unsaved="JSON.stringify(form) !== JSON.stringify(initial)"
   >
-    <form v-if="findCase(id)" v-focus-first-error class="stack loose" novalidate @submit.prevent="submit">
+    <form v-if="findCase(id)" v-focus-first-error class="sheet stack loose" novalidate @submit.prevent="submit">
       <p>{{ t('courtCase.notice.intro') }}</p>
       <div class="stack tight">
         <TextField

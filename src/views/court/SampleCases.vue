@@ -38,9 +38,6 @@ const offered = computed(() =>
 </template>
 
 <style scoped>
-h2 {
-  font-size: 1.125rem;
-}
 .more {
   width: 100%;
   margin-bottom: -12px;

@@ -45,6 +45,11 @@ function press(event: Event) {
 .label {
   min-width: 0;
 }
+@container (width < 14rem) {
+  .icon {
+    display: none;
+  }
+}
 .button:disabled {
   opacity: 0.5;
 }

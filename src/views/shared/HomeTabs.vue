@@ -37,6 +37,7 @@ ion-tab-bar {
 }
 /* Five labels must fit side by side, so these grow only a little with the phone's text size. */
 ion-tab-button {
+  --background-focused: var(--accent-wash);
   --padding-start: 0;
   --padding-end: 0;
   font-size: min(0.875rem, 15px, 4vw);
@@ -49,6 +50,10 @@ ion-tab-button {
   height: 28px;
   border-radius: 14px;
   font-size: 16px;
+}
+ion-tab-button::part(native):focus-visible {
+  outline: 3px solid var(--accent);
+  outline-offset: -3px;
 }
 .tab-selected {
   font-weight: 700;

@@ -21,8 +21,19 @@ import AppDialog from './AppDialog.vue';
     >
       {{ choice.label }}
     </AppButton>
-    <AppButton kind="plain" @click="openQuestion.answer(null)">
+    <AppButton class="way-out" kind="plain" @click="openQuestion.answer(null)">
       {{ openQuestion.dismissLabel ?? t(openQuestion.choices.length > 0 ? 'common.cancel' : 'common.close') }}
     </AppButton>
   </AppDialog>
 </template>
+
+<style scoped>
+/* With large text the question scrolls, and a risky answer must never be the only one in view. */
+.way-out.button {
+  position: sticky;
+  bottom: 0;
+  border-radius: 0;
+  background: var(--sheet);
+  box-shadow: 0 32px 0 32px var(--sheet);
+}
+</style>

@@ -36,7 +36,6 @@ const text = defineModel<string>({ required: true });
 }
 .control {
   padding-left: calc(20px + min(1.375em, 32px));
-  appearance: none;
   text-overflow: ellipsis;
 }
 </style>

@@ -226,6 +226,13 @@ fieldset {
   border-radius: var(--control-radius);
   background: var(--sheet);
 }
+/* Left alone, iOS centres a date or a time, and makes its field wider than the others. */
+input.control {
+  appearance: none;
+}
+.control::-webkit-date-and-time-value {
+  text-align: start;
+}
 .control:focus-visible {
   outline-offset: -2px;
 }

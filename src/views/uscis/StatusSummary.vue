@@ -33,7 +33,7 @@ const whyNoStatus = computed(() => {
 <style scoped>
 .title {
   font-family: var(--heading-font);
-  font-size: 1.25rem;
+  font-size: 1.1875rem;
   font-weight: 800;
   line-height: 1.2;
 }

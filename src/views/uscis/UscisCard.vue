@@ -5,6 +5,7 @@ import type { UscisCase } from '@/interfaces/api/uscis';
 import { ROUTES } from '@/interfaces/routes';
 import { t } from '@/services/language/language';
 import AppIcon from '@/views/shared/AppIcon.vue';
+import ChangedBadge from '@/views/shared/ChangedBadge.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
 import LastCheck from './LastCheck.vue';
 import PausedNotice from './PausedNotice.vue';
@@ -23,9 +24,9 @@ const casePage = router.resolve({ name: ROUTES.uscisCase, params: { id: uscisCas
     <a class="open stack" :href="casePage.href" @click.prevent="router.push(casePage)">
       <div class="top">
         <div class="whose">
-          <div class="row">
+          <div class="row spread">
             <h2>{{ uscisCase.label }}</h2>
-            <span v-if="uscisCase.unseenEventId" class="badge danger">{{ t('uscis.changed') }}</span>
+            <ChangedBadge v-if="uscisCase.unseenEventId" />
           </div>
           <ReceiptNumber class="soft" :receipt="uscisCase.receiptNumber" />
         </div>
@@ -61,6 +62,6 @@ const casePage = router.resolve({ name: ROUTES.uscisCase, params: { id: uscisCas
 }
 h2 {
   min-width: 0;
-  font-size: 1.125rem;
+  font-size: 1.375rem;
 }
 </style>

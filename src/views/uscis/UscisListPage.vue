@@ -43,6 +43,7 @@ onShown(refresh);
           ><UscisCard v-for="uscisCase in shown" :key="uscisCase.id" :uscis-case="uscisCase"
         /></GrowingList>
         <PushNotice />
+        <AppButton kind="soft" :icon="addIcon" :to="ADD">{{ t('common.addAnother') }}</AppButton>
       </template>
       <EmptyState
         v-else-if="isListKnown"

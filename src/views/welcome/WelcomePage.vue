@@ -57,9 +57,11 @@ async function choose(language: Language) {
 @container (width < 14rem) {
   .intro {
     order: 1;
-    flex-direction: column;
     padding-block: 0;
-    text-align: center;
+    font-size: 1rem;
+  }
+  .intro .leaf {
+    display: none;
   }
 }
 h2 {
