@@ -88,9 +88,9 @@ for (const route of ['direct', 'page']) {
     await openCourtCase(page, 'Rosa');
     const history = page.getByTestId('change-history').getByRole('listitem');
     await expect(history).toHaveText([
-      /Date.*Earlier.*Before: Tuesday, June 17, 2031.*Now: Tuesday, April 22, 2031/,
-      /Time.*Before: 8:30\sAM.*Now: 1:00\sPM/,
-      /Judge.*Before: Pat Example.*Now: Lee Sample/,
+      /Date.*Earlier.*Was: Tuesday, June 17, 2031.*Now: Tuesday, April 22, 2031/,
+      /Time.*Was: 8:30\sAM.*Now: 1:00\sPM/,
+      /Judge.*Was: Pat Example.*Now: Lee Sample/,
     ]);
     await expectAccessible(page);
     await page.getByRole('button', { name: 'Back' }).click();

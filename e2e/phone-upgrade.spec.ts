@@ -60,7 +60,7 @@ test('opens all that version 1.0.0 stored on a phone, with no network', async ({
   await test.step('a history and a calendar event, and a write to the old file', async () => {
     await phone.relaunch();
     await openCourtCase(page, 'Marco');
-    await expect(page.getByTestId('change-history')).toContainText(/Before: In person\s*Now: Online/);
+    await expect(page.getByTestId('change-history')).toContainText(/Was: In person\s*Now: Online/);
     await expect(screen(page)).not.toContainText('old details');
     await page.getByRole('link', { name: 'Edit case' }).click();
     await tap(page, 'Delete this case');

@@ -46,7 +46,12 @@ const found = computed(() => lists.value.reduce((sum, { subjects }) => sum + sub
 
     <div class="stack" role="search">
       <SearchField v-model="query" :label="t('judges.search')" />
-      <RateFilterFields :filters="filters" :context="context" @change="changeFilters" />
+      <RateFilterFields
+        :class="{ 'gives-way': isSearching }"
+        :filters="filters"
+        :context="context"
+        @change="changeFilters"
+      />
       <p class="visually-hidden" role="status">
         {{ isSearching && rates ? t('judges.found', { count: found, number: groupedNumber(found) }) : '' }}
       </p>
@@ -81,3 +86,12 @@ const found = computed(() => lists.value.reduce((sum, { subjects }) => sum + sub
     </template>
   </AppPage>
 </template>
+
+<style scoped>
+/* Above an open keyboard, the results need this room. */
+@media (max-height: 480px) and (max-width: 480px) {
+  .stack > .gives-way {
+    display: none;
+  }
+}
+</style>

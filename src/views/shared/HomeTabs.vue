@@ -51,9 +51,8 @@ ion-tab-button {
   border-radius: 14px;
   font-size: 16px;
 }
-ion-tab-button::part(native):focus-visible {
+.ion-focused .pill {
   outline: 3px solid var(--accent);
-  outline-offset: -3px;
 }
 .tab-selected {
   font-weight: 700;

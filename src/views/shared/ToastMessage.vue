@@ -15,6 +15,12 @@ import { toast } from '@/services/app/toast';
   z-index: 1000;
   pointer-events: none;
 }
+/* With the keyboard open there is no tab bar to clear, and the field must stay in view. */
+@media (max-height: 480px) {
+  .place {
+    bottom: 8px;
+  }
+}
 p {
   max-width: 480px;
   margin-inline: auto;
