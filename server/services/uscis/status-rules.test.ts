@@ -15,6 +15,7 @@ describe('isEvent', () => {
     ['the opening date differs', { openingDate: '2026-06-01' }, true],
     ['only the history of a dated status grows', { history: [line('2026-03-03')] }, false],
     ['the body loses its date', { openingDate: null, history: [line('2026-05-04')] }, false],
+    ['an undated status gets an old line of history late', { openingDate: null, history: [line('2026-03-03')] }, false],
     ['an undated status has a newly dated line of history', { openingDate: null, history: [line('2026-07-07')] }, true],
   ])('when %s', (_name, change, expected) => {
     expect(isEvent(known, { ...same, ...change })).toBe(expected);

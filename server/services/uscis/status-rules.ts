@@ -31,8 +31,8 @@ interface KnownStatus {
 export function isEvent(known: KnownStatus, status: UscisStatus): boolean {
   if (known.statusTitle === null || foldText(known.statusTitle) !== foldText(status.title)) return true;
   if (status.openingDate) return status.openingDate !== known.statusDate;
-  const knownDays = new Set([known.statusDate, ...known.history.map(({ date }) => date)]);
-  return status.history.some(({ date }) => !knownDays.has(date));
+  const knownDays = [known.statusDate ?? '', ...known.history.map(({ date }) => date)];
+  return status.history.some(({ date }) => knownDays.every((day) => date > day));
 }
 
 /** Oldest first. It keeps the lines that USCIS has since dropped. */
