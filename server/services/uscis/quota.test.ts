@@ -4,7 +4,12 @@ import { startTestServer } from '../../testing/test-server';
 import { newReceipt, RECEIVED, uscisScenes } from '../../testing/uscis-scenes';
 
 // The job may make 18 calls a day, first checks 2 more, and one account 4.
-const server = await startTestServer({ USCIS_CALLS_PER_DAY: '20', USCIS_ACCOUNT_SHARE_PERCENT: '20' });
+// At this pace it has one worker, so no receipt overtakes the one before it.
+const server = await startTestServer({
+  USCIS_CALLS_PER_DAY: '20',
+  USCIS_ACCOUNT_SHARE_PERCENT: '20',
+  USCIS_CALLS_PER_SECOND: '2',
+});
 const { db, jobs, signIn } = server;
 const { follow, phone, setPlus, checkNow, changeStatus, callsFor } = uscisScenes(server);
 
