@@ -21,6 +21,7 @@ export const settingsSchema = z.object({
 
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
   DATABASE_CONNECTIONS: wholeNumber(2).default(10),
+  DATABASE_TIMEOUT_SECONDS: wholeNumber(0, 3600).default(30),
   DATA_DIR: z.string().default('.data'),
 
   SMTP_URL: z.url({ protocol: /^smtps?$/, hostname: /./, error: 'must be an smtp:// or smtps:// address' }),

@@ -7,7 +7,8 @@ import { Refusal, rootCause } from '../services/errors';
 const OUTAGE_CODE = /^(08|53|57P|40|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH)/;
 /** Each has many codes. A stopped PostgreSQL takes its Unix socket with it, for one. */
 const OUTAGE_CALLS = ['connect', 'getaddrinfo'];
-const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded when trying to connect|Client .* not queryable)/;
+const OUTAGE_MESSAGE =
+  /^(Connection terminated|timeout exceeded when trying to connect|Query read timeout|Client .* not queryable)/;
 /** A NUL byte, which PostgreSQL cannot store. */
 const UNSTORABLE_TEXT = ['22021', '22P05'];
 

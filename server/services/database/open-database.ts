@@ -4,13 +4,19 @@ import type { Settings } from '../../interfaces/settings';
 import { OperatorError, reasonOf } from '../errors';
 import { packageFile } from '../package-files';
 
-type DatabaseSettings = Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'> & Partial<Pick<Settings, 'DATABASE_CONNECTIONS'>>;
+type DatabaseSettings = Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'> &
+  Partial<Pick<Settings, 'DATABASE_CONNECTIONS' | 'DATABASE_TIMEOUT_SECONDS'>>;
 
 async function open(settings: DatabaseSettings, log: Logger): Promise<OpenDatabase> {
   const migrations = packageFile('server/services/database/migrations');
   if (settings.DATABASE_URL) {
     const { openPostgres } = await import('./postgres');
-    const config = { connectionString: settings.DATABASE_URL, max: settings.DATABASE_CONNECTIONS };
+    const config = {
+      connectionString: settings.DATABASE_URL,
+      max: settings.DATABASE_CONNECTIONS,
+      // A host that vanishes closes no connection, and TCP would wait a quarter of an hour for it.
+      query_timeout: (settings.DATABASE_TIMEOUT_SECONDS ?? 0) * 1000,
+    };
     return openPostgres(config, migrations, log);
   }
   const { openEmbedded } = await import('./embedded');
