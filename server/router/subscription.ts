@@ -1,7 +1,7 @@
 import { timingSafeEqual } from 'node:crypto';
 import { profileSchema } from '../../src/interfaces/api/profile';
 import type { App } from '../interfaces/http';
-import { accountIdsOf, webhookSchema } from '../services/billing/webhook-event';
+import { accountIdsOf, webhookSchema } from '../interfaces/webhook-event';
 import { Refusal } from '../services/errors';
 import type { Services } from '../services/service-list';
 import { requireSignIn } from './sign-in-guard';

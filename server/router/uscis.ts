@@ -7,12 +7,11 @@ import {
   uscisCaseSchema,
 } from '../../src/interfaces/api/uscis';
 import type { App } from '../interfaces/http';
-import { Refusal } from '../services/errors';
 import type { Services } from '../services/service-list';
 import { requireSignIn } from './sign-in-guard';
 
 export function uscisRoutes(app: App, services: Services): void {
-  const { uscisCases, subscriptions } = services;
+  const { uscisCases } = services;
   const response = { 200: uscisCaseDetailSchema };
   requireSignIn(app, services);
 
@@ -27,13 +26,7 @@ export function uscisRoutes(app: App, services: Services): void {
     '/uscis-cases',
     { schema: { body: newUscisCaseSchema, response: { ...response, 201: uscisCaseDetailSchema } } },
     async ({ caller, body }, reply) => {
-      const add = () => uscisCases.add(caller.userId, body);
-      const { isNew, detail } = await add().catch(async (error: unknown) => {
-        const isAtLimit = error instanceof Refusal && error.code === 'limit_reached';
-        // The store may know of a purchase whose webhook has not come yet.
-        if (isAtLimit && (await subscriptions.refreshBeforeRefusing(caller.userId))) return add();
-        throw error;
-      });
+      const { isNew, detail } = await uscisCases.add(caller.userId, body);
       return reply.code(isNew ? 201 : 200).send(detail);
     },
   );

@@ -25,7 +25,7 @@ export function createServices(core: Core) {
   const outbox = createOutbox(core);
   const receiptQueue = createReceiptQueue(core);
   const uscisChecks = createUscisChecks(core, receiptQueue, outbox);
-  const uscisCases = createUscisCases(core, receiptQueue, uscisChecks);
+  const uscisCases = createUscisCases(core, receiptQueue, uscisChecks, subscriptions);
 
   const deletionSteps: DeletionStep[] = [codes.forgetAccount, uscisCases.forgetAccount, customerErasure.queue];
   const accounts = createAccounts(core, deletionSteps);

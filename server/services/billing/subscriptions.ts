@@ -124,3 +124,4 @@ export function createSubscriptions({ db, log, settings, rateLimit }: Core, reve
     },
   };
 }
+export type Subscriptions = ReturnType<typeof createSubscriptions>;

@@ -1,8 +1,8 @@
 import { JWT } from 'google-auth-library';
 import { z } from 'zod';
+import { grantSchema } from '../../interfaces/oauth-grant';
 import type { ServiceAccount } from '../../interfaces/setting-kinds';
 import type { PushMessage } from '../../views/push-message';
-import { grantSchema } from '../oauth-grant';
 import { readJson } from '../read-json';
 
 const TIMEOUT_MS = 15_000;

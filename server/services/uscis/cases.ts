@@ -5,6 +5,7 @@ import { FREE_CASE_LIMIT } from '../../../src/interfaces/plan';
 import type { Core, Database } from '../../interfaces/core';
 import { hasPlus } from '../accounts/accounts';
 import { signedOut } from '../accounts/sessions';
+import type { Subscriptions } from '../billing/subscriptions';
 import { onlyRow, secondsFromNow } from '../database/columns';
 import { profiles } from '../database/schema/accounts';
 import { uscisCases, uscisEvents } from '../database/schema/uscis';
@@ -55,7 +56,7 @@ async function lockAccount(tx: Database, userId: string) {
   };
 }
 
-export function createUscisCases(core: Core, queue: ReceiptQueue, checks: UscisChecks) {
+export function createUscisCases(core: Core, queue: ReceiptQueue, checks: UscisChecks, subscriptions: Subscriptions) {
   const { db, log } = core;
   const reader = createCaseReader(core);
 
@@ -69,28 +70,37 @@ export function createUscisCases(core: Core, queue: ReceiptQueue, checks: UscisC
     return reader.detail(userId, id);
   }
 
+  /** A receipt that is saved already leads to its case, also at the limit. */
+  function save(userId: string, fields: NewUscisCase) {
+    return db.transaction(async (tx) => {
+      const { saved, isPlus, following } = await lockAccount(tx, userId);
+      const existing = following(fields.receiptNumber);
+      if (existing) return { id: existing.id, isNew: false };
+      if (!isPlus && saved.length >= FREE_CASE_LIMIT) {
+        throw new Refusal('limit_reached', `The free plan follows ${FREE_CASE_LIMIT} USCIS cases.`);
+      }
+      if (saved.length >= MOST_USCIS_CASES) {
+        throw new Refusal('too_many_cases', `An account follows at most ${MOST_USCIS_CASES} USCIS cases.`);
+      }
+      const added = await queue.whileLocked(tx, [fields.receiptNumber], () =>
+        tx
+          .insert(uscisCases)
+          .values({ ...fields, ...UNCHECKED, userId })
+          .returning({ id: uscisCases.id }),
+      );
+      return { id: onlyRow(added).id, isNew: true };
+    });
+  }
+
   return {
     ...reader,
 
-    /** A receipt that is saved already leads to its case, also at the limit. */
     async add(userId: string, fields: NewUscisCase) {
-      const { id, isNew } = await db.transaction(async (tx) => {
-        const { saved, isPlus, following } = await lockAccount(tx, userId);
-        const existing = following(fields.receiptNumber);
-        if (existing) return { id: existing.id, isNew: false };
-        if (!isPlus && saved.length >= FREE_CASE_LIMIT) {
-          throw new Refusal('limit_reached', `The free plan follows ${FREE_CASE_LIMIT} USCIS cases.`);
-        }
-        if (saved.length >= MOST_USCIS_CASES) {
-          throw new Refusal('too_many_cases', `An account follows at most ${MOST_USCIS_CASES} USCIS cases.`);
-        }
-        const added = await queue.whileLocked(tx, [fields.receiptNumber], () =>
-          tx
-            .insert(uscisCases)
-            .values({ ...fields, ...UNCHECKED, userId })
-            .returning({ id: uscisCases.id }),
-        );
-        return { id: onlyRow(added).id, isNew: true };
+      const { id, isNew } = await save(userId, fields).catch(async (error: unknown) => {
+        const isAtLimit = error instanceof Refusal && error.code === 'limit_reached';
+        // The store may know of a purchase whose webhook has not come yet.
+        if (isAtLimit && (await subscriptions.refreshBeforeRefusing(userId))) return save(userId, fields);
+        throw error;
       });
       return { isNew, detail: await (isNew ? afterFirstCheck(userId, id) : reader.detail(userId, id)) };
     },

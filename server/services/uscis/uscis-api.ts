@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { grantSchema } from '../../interfaces/oauth-grant';
 import type { Settings } from '../../interfaces/settings';
 import type { UscisFailure, UscisReply } from '../../interfaces/uscis';
 import { OperatorError, rootCause } from '../errors';
-import { grantSchema } from '../oauth-grant';
 import { readJson } from '../read-json';
 import { readStatus } from './read-status';
 
