@@ -8,6 +8,8 @@ import { followLostSession, signInGuard } from './sign-in-guard';
 // Hash addresses never reach a server, and cannot collide with the API's paths in the demo.
 export const router = createRouter({ history: createWebHashHistory(), routes });
 
+// Building a screen takes several frames. A task of its own lets the tap be answered first.
+router.beforeEach(() => new Promise<void>((resolve) => setTimeout(resolve)));
 router.beforeEach(languageGuard);
 router.beforeEach(signInGuard);
 router.beforeEach(limitGuard);

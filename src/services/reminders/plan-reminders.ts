@@ -15,15 +15,24 @@ const DAYS_BEFORE_HOUR = 9;
 const SAME_DAY_HOUR = 5;
 const LAST_WEEK = [7, 6, 5, 4, 3, 2, 1];
 
-const dayBefore = (day: string, days: number) => new Date(Date.parse(day) - days * DAY).toISOString().slice(0, 10);
-const atHour = (day: string, hour: number, zone: string) => DateTime.fromISO(day, { zone }).set({ hour });
+const isoDay = (midnight: number) => new Date(midnight).toISOString().slice(0, 10);
+
+const knownTimes = new Map<string, DateTime>();
+
+/** Each answer from the court plans again, and finding a time in a zone is most of that work. */
+function atHour(day: string, hour: number, zone: string): DateTime {
+  const key = [day, hour, zone].join();
+  const time = knownTimes.get(key) ?? DateTime.fromISO(day, { zone }).set({ hour });
+  knownTimes.set(key, time);
+  return time;
+}
 
 /** With no instant to count back from, a reminder comes on the morning of the right day. */
 function reminderTime(hearing: Hearing, offset: number, phoneZone: string): number {
   if (hearing.at) return Date.parse(hearing.at) - offset * MINUTE;
   const days = Math.floor((offset * MINUTE) / DAY);
   return atHour(
-    dayBefore(hearing.day, days),
+    isoDay(Date.parse(hearing.day) - days * DAY),
     days > 0 ? DAYS_BEFORE_HOUR : SAME_DAY_HOUR,
     hearing.zone ?? phoneZone,
   ).toMillis();
@@ -51,11 +60,11 @@ function hearingReminders(cases: CourtCase[], now: number, phoneZone: string) {
 
 /** One a day in the last week before any hearing, but not on the day that the weekly one comes. */
 function dailyChecks(hearingDays: string[], phoneZone: string): PlannedReminder[] {
-  const days = new Set(hearingDays.flatMap((day) => LAST_WEEK.map((before) => dayBefore(day, before))));
+  const days = new Set(hearingDays.flatMap((day) => LAST_WEEK.map((before) => Date.parse(day) - before * DAY)));
   return [...days]
-    .sort()
+    .sort((a, b) => a - b)
     .slice(0, 2 * MOST_PLANNED)
-    .map((day) => atHour(day, WEEKLY_CHECK.hour, phoneZone))
+    .map((day) => atHour(isoDay(day), WEEKLY_CHECK.hour, phoneZone))
     .filter(({ weekday }) => weekday !== WEEKLY_CHECK.weekday)
     .map((time) => ({ kind: 'check', at: time.toMillis() }));
 }
