@@ -11,7 +11,12 @@ export async function mailTo(backend: Backend, email: string): Promise<{ subject
 export const lastCode = async (backend: Backend, email: string) =>
   /\d{6}/.exec((await mailTo(backend, email)).at(-1)!.text)![0];
 
-export const openTab = (page: Page, name: string | RegExp) => page.getByRole('tab', { name }).click();
+/** Returns once the tab before it has gone. */
+export async function openTab(page: Page, name: string | RegExp) {
+  await page.getByRole('tab', { name }).click();
+  await page.getByRole('tab', { name, selected: true, includeHidden: true }).waitFor({ state: 'attached' });
+  await expect(page.getByRole('main')).toHaveCount(1);
+}
 
 export const emailField = (page: Page) => page.getByRole('textbox', { name: /^(E-mail|Correo electrónico)$/ });
 export const codeField = (page: Page) => page.getByRole('textbox', { name: /^(Code|Código)$/ });

@@ -106,3 +106,13 @@ export async function leaveAndReturn(phone: Phone) {
   await phone.app.sendToBackground();
   await phone.app.resume();
 }
+
+/** While the app is closed: stores a copy of the first case for someone else, with its hearing on another day. */
+export function copyFirstCase(phone: Phone, { name, aNumber, day }) {
+  phone.database.select(
+    `INSERT INTO court_cases (id, sealed)
+     SELECT ?1, json_set(replace(sealed, sealed ->> '$.hearings[0].day', ?4), '$.id', ?1, '$.label', ?2, '$.aNumber', ?3)
+     FROM court_cases LIMIT 1`,
+    [crypto.randomUUID(), name, aNumber, day],
+  );
+}

@@ -13,6 +13,7 @@ import { sessionState, userId } from '@/services/session/session';
 import AppButton from '@/views/shared/AppButton.vue';
 import AppPage from '@/views/shared/AppPage.vue';
 import FailureNotice from '@/views/shared/FailureNotice.vue';
+import GrowingList from '@/views/shared/GrowingList.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
 import { useAttempt } from '@/views/shared/use-attempt';
 import { useNavigation } from '@/views/shared/use-page';
@@ -20,6 +21,7 @@ import SignInInvitation from './SignInInvitation.vue';
 import StoreBillingNotice from './StoreBillingNotice.vue';
 
 const BACK = { name: ROUTES.account };
+const HEARINGS_ON_SCREEN = 5;
 const navigation = useNavigation();
 const { isBusy, failure, attempt } = useAttempt();
 
@@ -49,13 +51,15 @@ async function confirm() {
     <section v-if="hearings.length > 0" class="sheet stack">
       <h2>{{ t('account.deletion.hearings') }}</h2>
       <NoticeBox danger>{{ t('account.deletion.stillAttend') }}</NoticeBox>
-      <ul class="plain-list stack">
-        <li v-for="({ label, hearing }, index) in hearings" :key="index">
-          <h3>{{ label }}</h3>
-          <p>{{ hearingWhen(hearing, locale, t) }}</p>
-          <p v-if="hearing.address" class="soft">{{ placeText(hearing.address) }}</p>
-        </li>
-      </ul>
+      <GrowingList v-slot="{ shown }" :items="hearings" :step="HEARINGS_ON_SCREEN"
+        ><ul class="plain-list stack">
+          <li v-for="({ label, hearing }, index) in shown" :key="index">
+            <h3>{{ label }}</h3>
+            <p>{{ hearingWhen(hearing, locale, t) }}</p>
+            <p v-if="hearing.address" class="soft">{{ placeText(hearing.address) }}</p>
+          </li>
+        </ul></GrowingList
+      >
     </section>
     <section class="sheet stack">
       <h2>{{ t('account.deletion.what') }}</h2>

@@ -2,7 +2,7 @@
 import addIcon from '@icons/add.svg';
 import calendarIcon from '@icons/calendar-clear-outline.svg';
 import refreshIcon from '@icons/refresh.svg';
-import { computed, defineAsyncComponent } from 'vue';
+import { computed, defineAsyncComponent, ref, watch } from 'vue';
 import { vReveal } from '@/directives/reveal';
 import { ROUTES } from '@/interfaces/routes';
 import { isFirstScreenShown } from '@/services/app/navigation-state';
@@ -28,9 +28,12 @@ const StorageFailure = defineAsyncComponent(() => import('./StorageFailure.vue')
 const ADD = { name: ROUTES.addCourtCase };
 const FAMILY = 6;
 
-// The case that was just saved is scrolled to, wherever its hearing puts it.
+// A saved case is kept in view while its lookup moves it. Far down a list, its card may be drawn only after that.
+const savedId = ref(justSavedId.value);
+watch(justSavedId, (id) => (savedId.value = id ?? savedId.value));
+const placeToReveal = (id: string, index: number) => id === savedId.value && (justSavedId.value ? index : true);
 const cardsNeeded = computed(() =>
-  Math.max(FAMILY, caseSummaries.value.findIndex(({ courtCase }) => courtCase.id === justSavedId.value) + 1),
+  Math.max(FAMILY, caseSummaries.value.findIndex(({ courtCase }) => courtCase.id === savedId.value) + 1),
 );
 const hasCases = computed(() => caseStorage.value === 'ready' && courtCases.value.length > 0);
 const checkAll = () => requestCheck();
@@ -59,7 +62,7 @@ const checkAll = () => requestCheck();
       >
         <!-- The next hearing comes first, and the warning right after it. -->
         <template v-for="(summary, index) in shown" :key="summary.courtCase.id">
-          <HearingCard v-reveal="summary.courtCase.id === justSavedId && index" :summary="summary" />
+          <HearingCard v-reveal="placeToReveal(summary.courtCase.id, index)" :summary="summary" />
           <ReminderNotice v-if="index === 0 && reminderHealth !== 'ready'" />
         </template>
       </GrowingList>

@@ -7,11 +7,13 @@ import { t } from '@/services/language/language';
 import AppButton from './AppButton.vue';
 import AppDialog from './AppDialog.vue';
 import AppIcon from './AppIcon.vue';
+import GrowingList from './GrowingList.vue';
 import SearchField from './SearchField.vue';
 
 const { options } = defineProps<{ title: string; options: PickerOption[]; chosen: string }>();
 const emit = defineEmits<{ choose: [value: string]; dismiss: [] }>();
 
+const OPTIONS_ON_SCREEN = 12;
 const query = ref('');
 const searchable = computed(() =>
   options.map((option) => ({ option, text: foldText(`${option.label} ${option.aliases ?? ''}`) })),
@@ -31,9 +33,16 @@ const matches = computed(() => {
   <AppDialog tall :title="title" @dismiss="emit('dismiss')">
     <SearchField v-model="query" :label="t('common.search')" @keydown.enter.prevent />
     <p v-if="matches.length === 0" class="soft" role="status">{{ t('common.noMatches') }}</p>
-    <div class="options rows">
+    <GrowingList
+      v-slot="{ shown }"
+      class="options rows"
+      :items="matches"
+      :step="OPTIONS_ON_SCREEN"
+      :at-least="matches.length"
+      :list-key="query"
+    >
       <button
-        v-for="option in matches"
+        v-for="option in shown"
         :key="option.value"
         type="button"
         :aria-current="option.value === chosen"
@@ -41,7 +50,7 @@ const matches = computed(() => {
       >
         {{ option.label }}<AppIcon v-if="option.value === chosen" :icon="checkIcon" />
       </button>
-    </div>
+    </GrowingList>
     <AppButton kind="soft" @click="emit('dismiss')">{{ t('common.cancel') }}</AppButton>
   </AppDialog>
 </template>
