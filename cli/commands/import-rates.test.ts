@@ -49,3 +49,8 @@ it('says in one line why it cannot read a file', async () => {
   expect([code, stdout]).toEqual([1, '']);
   expect(stderr).toMatch(/^The archive is cut off or is not a ZIP file.*\n$/);
 });
+
+it('does not take an empty file name for a wish to download', async () => {
+  const { code, stderr } = await importRates(['--file', '', '--print']);
+  expect([code, stderr]).toEqual([1, expect.stringContaining('cannot be opened')]);
+});

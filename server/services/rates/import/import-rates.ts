@@ -65,7 +65,7 @@ export async function importRates(
     }
   }
 
-  if (file) return importFile(file);
+  if (file !== undefined) return importFile(file);
 
   const links = await findArchiveLinks(settings.DATA_GOV_URL, settings.DATA_GOV_KEY, signal).catch((error: unknown) => {
     onNote?.(`data.gov gave no link: ${reasonOf(error)}.`);
