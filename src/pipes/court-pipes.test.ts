@@ -4,7 +4,7 @@ import { readANumber } from '@/interfaces/a-number';
 import { aHearing } from '@/services/court/testing/cases';
 import { groupedANumber, maskedANumber } from './a-number';
 import { countdown } from './countdown';
-import { judgeName, placeText } from './court-place';
+import { judgeName, phoneNumber, placeText } from './court-place';
 import { phoneTime } from './court-time';
 
 const t = (key, values = {}) => [key.split('.').at(-1), ...Object.values(values)].join(' ');
@@ -70,4 +70,11 @@ describe('an A-Number', () => {
       ),
     );
   });
+});
+
+it.each([
+  ['2125550100', '(212)\u00a0555-0100'],
+  ['8008987180', '1-800-898-7180'],
+])('the phone number %s is printed as %s', (digits, printed) => {
+  expect(phoneNumber(digits).replaceAll('\u2060', '')).toBe(printed);
 });

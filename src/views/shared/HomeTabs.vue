@@ -53,6 +53,7 @@ ion-tab-button {
 }
 .ion-focused .pill {
   outline: 3px solid var(--accent);
+  outline-offset: -3px;
 }
 .tab-selected {
   font-weight: 700;
