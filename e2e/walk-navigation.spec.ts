@@ -153,7 +153,9 @@ test('nothing sits under the notch, the home bar or the keyboard', async ({ phon
   await expect(page.getByRole('searchbox')).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole('button', { name: 'Guatemala' })).toBeInViewport({ ratio: 1 });
 
+  await phone.keyboard.hide();
   await phone.relaunch({ path: '/home/judges' });
   await page.getByRole('searchbox').fill('example');
+  await phone.keyboard.show();
   await expect(page.getByText('Example, Pat')).toBeInViewport({ ratio: 1 });
 });
