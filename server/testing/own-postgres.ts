@@ -1,32 +1,6 @@
-import { execFile } from 'node:child_process';
-import { chownSync, mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { promisify } from 'node:util';
 import { onTestFinished } from 'vitest';
+import { startPostgres } from './start-postgres';
 import { postgresPrograms } from './test-database';
 
-const NOBODY = 65_534;
-
-/** A PostgreSQL server for one test, which may stop it. It listens only on a socket in its own folder. */
-export async function startOwnPostgres() {
-  const programs = await postgresPrograms();
-  const folder = mkdtempSync(join(tmpdir(), 'tracker-postgres-'));
-  // PostgreSQL refuses to run as root.
-  const user = process.getuid() === 0 ? { uid: NOBODY, gid: NOBODY } : undefined;
-  if (user) chownSync(folder, NOBODY, NOBODY);
-  const run = (program: string, ...args: string[]) =>
-    promisify(execFile)(join(programs, program), ['-D', 'data', ...args], { ...user, cwd: folder, env: {} });
-
-  const start = () => run('pg_ctl', 'start', '--wait', '--log=log', `--options=-k ${folder} -c listen_addresses=`);
-  /** `immediate` is a crash: the next start recovers from the write-ahead log. */
-  const stop = (mode: 'fast' | 'immediate') => run('pg_ctl', 'stop', '--wait', `--mode=${mode}`);
-  onTestFinished(async () => {
-    await stop('immediate').catch(() => undefined);
-    rmSync(folder, { recursive: true });
-  });
-
-  await run('initdb', '--auth=trust', '--username=postgres', '--encoding=UTF8', '--no-sync');
-  await start();
-  return { url: `postgres:///postgres?user=postgres&host=${folder}`, start, stop };
-}
+/** A PostgreSQL server for one test, which may stop it. */
+export const startOwnPostgres = async () => startPostgres(await postgresPrograms(), onTestFinished);

@@ -34,7 +34,13 @@ const inBatches = (rows: SubjectRate[]) =>
       role="list"
       :aria-label="t(`judges.${kind}`)"
     >
-      <div v-for="(batch, index) in inBatches(shown)" :key="index" class="rows" :class="{ later: index > 0 }">
+      <div
+        v-for="(batch, index) in inBatches(shown)"
+        :key="index"
+        v-memo="[filters, partialYears, ...batch]"
+        class="rows"
+        :class="{ later: index > 0 }"
+      >
         <div v-for="subject in batch" :key="subject.code" role="listitem">
           <RateRow :kind="kind" :subject="subject" :filters="filters" :partial-years="partialYears" />
         </div>
