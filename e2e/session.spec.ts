@@ -69,8 +69,12 @@ test('a refresh whose reply never comes times out, and costs nothing', async ({ 
   await phone.passTime(21_000);
   await expect(page.getByRole('alert')).toContainText('could not reach our server');
 
-  await page.unroute(`${API_URL}/auth/refresh`);
+  // A try of the app's own may still be queued, and would take the button away before the tap.
+  let tapped;
+  const tap = new Promise((resolve) => (tapped = resolve));
+  await page.route(`${API_URL}/auth/refresh`, (route) => tap.then(() => route.continue()));
   await page.getByRole('button', { name: 'Try again' }).click();
+  tapped();
   await expect(page.getByRole('alert')).toBeHidden();
   await expect(card(page, 'Ana')).toBeVisible();
 });
