@@ -1,6 +1,6 @@
 import { hearingAnswer } from '../stand-ins/court/answers';
 import { API_URL, expect, expectAccessible, test } from './harness';
-import { goBack, openTab, signIn } from './support/account';
+import { endSessions, goBack, openTab, signIn } from './support/account';
 import {
   buyFromAccount,
   changeSubscription,
@@ -181,4 +181,20 @@ test('the privacy policy and the terms can be read by everyone', async ({ page, 
     await page.goto(backend.url + path);
     await expectAccessible(page);
   }
+});
+
+test('with a lost session and no Plus ever, the phone stops asking RevenueCat', async ({ phone, page, backend }) => {
+  const { userId } = await launchSignedIn(phone, backend);
+  await phone.kill();
+  await endSessions(backend, userId);
+  await phone.launch();
+  await expect(page.getByText('Your session ended.')).toBeVisible();
+
+  await phone.kill();
+  const [asked, started] = [phone.callsTo('Purchases', 'configure'), phone.callsTo('FirebaseCrashlytics', 'setUserId')];
+  await phone.launch();
+  await expect.poll(() => phone.callsTo('FirebaseCrashlytics', 'setUserId').length).toBeGreaterThan(started.length);
+  await openTab(page, 'Account');
+  await expect(page.getByRole('link', { name: 'See Plus' })).toBeVisible();
+  expect(phone.callsTo('Purchases', 'configure')).toHaveLength(asked.length);
 });

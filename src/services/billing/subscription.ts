@@ -39,7 +39,9 @@ async function promptServer(): Promise<void> {
 /** When the store cannot be reached, the kept end date holds. Someone who never signed in is not asked after. */
 export async function refreshSubscription(): Promise<void> {
   const wasAnswered = await inTurn(async () => {
-    if (!userId.value && sessionState.value !== 'lost' && !hasPlus.value) return false;
+    // A lost session may be a deleted account, and asking would make its customer again. Only a renewal is worth that.
+    const mayHaveRenewed = sessionState.value === 'lost' && plusUntil.value !== null;
+    if (!userId.value && !mayHaveRenewed && !hasPlus.value) return false;
     await enter();
     await keep(await store.fetchSubscription());
     return true;
