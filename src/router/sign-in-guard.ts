@@ -1,9 +1,10 @@
 import { watch } from 'vue';
-import type { NavigationGuard, RouteLocationNormalized, Router } from 'vue-router';
+import type { NavigationGuard, Router } from 'vue-router';
 import { ROUTES } from '@/interfaces/routes';
 import { isFirstScreenShown } from '@/services/app/navigation-state';
 import { showToast } from '@/services/app/toast';
 import { t } from '@/services/language/language';
+import { isGoingBack } from './going-back';
 
 declare module 'vue-router' {
   interface RouteMeta {
@@ -14,16 +15,13 @@ declare module 'vue-router' {
 
 const sessionService = () => import('@/services/session/session');
 
-// Turning back those who are going back would leave no way out of Sign-in. Each such screen offers it again.
-const isGoingBack = (from: RouteLocationNormalized) =>
-  from.name !== undefined && (history.state as { forward?: string } | null)?.forward === from.fullPath;
-
 /** Sends a person to sign in first where a screen needs an account, and names that screen as the `next` one. */
 export const signInGuard: NavigationGuard = async (to, from) => {
   if (!to.meta.account && to.name !== ROUTES.signIn) return true;
   const { loadSession, userId } = await sessionService();
   await loadSession();
   if (to.name === ROUTES.signIn) return !userId.value || { name: ROUTES.court };
+  // Turning back those who are going back would leave no way out of Sign-in. Each such screen offers it again.
   if (to.meta.account === 'shown' || userId.value || isGoingBack(from)) return true;
   return { name: ROUTES.signIn, query: { next: to.fullPath } };
 };
