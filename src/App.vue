@@ -1,9 +1,9 @@
 <script setup lang="ts">
 import { IonApp, IonRouterOutlet, isPlatform } from '@ionic/vue';
 import { defineAsyncComponent } from 'vue';
-import { hasUnsavedWork, isFirstScreenShown } from '@/services/app/navigation-state';
+import { hasUnsavedWork, isFirstScreenShown } from '@/services/screen/navigation-state';
 
-const AppOverlays = defineAsyncComponent(() => import('@/views/shared/AppOverlays.vue'));
+const AppOverlays = defineAsyncComponent(() => import('@/views/overlays/AppOverlays.vue'));
 const swipesBack = isPlatform('ios');
 </script>
 

@@ -2,11 +2,11 @@ import { IonicVue } from '@ionic/vue';
 import { createApp } from 'vue';
 import { router } from '@/router';
 import { preloadScreens } from '@/router/preload-screens';
-import { startBackground } from '@/services/app/background';
-import { afterPaint } from '@/services/app/clock';
-import { reportFault } from '@/services/app/faults';
-import { isFirstScreenShown } from '@/services/app/navigation-state';
-import { showToast } from '@/services/app/toast';
+import { startBackground } from '@/services/startup/background';
+import { afterPaint } from '@/services/platform/clock';
+import { reportFault } from '@/services/platform/faults';
+import { isFirstScreenShown } from '@/services/screen/navigation-state';
+import { showToast } from '@/services/screen/toast';
 import { t } from '@/services/language/language';
 import App from './App.vue';
 

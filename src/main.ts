@@ -1,13 +1,13 @@
-import '@/views/shared/theme.css';
+import '@/views/theme/theme.css';
 import { createApp, h, watch, type FunctionalComponent } from 'vue';
-import { afterPaint, startClock } from '@/services/app/clock';
-import { catchStrayFaults, reportFault } from '@/services/app/faults';
-import { isFirstScreenShown } from '@/services/app/navigation-state';
-import { watchNetwork } from '@/services/app/network';
+import { afterPaint, startClock } from '@/services/platform/clock';
+import { catchStrayFaults, reportFault } from '@/services/platform/faults';
+import { isFirstScreenShown } from '@/services/screen/navigation-state';
+import { watchNetwork } from '@/services/platform/network';
 import { restorePlus } from '@/services/billing/plus';
-import { courtCases, loadCases } from '@/services/court/cases';
+import { courtCases, loadCases } from '@/services/court-cases/cases';
 import { loadAllMessages, restoreLanguage } from '@/services/language/language';
-import EarlyCards from '@/views/court/EarlyCards.vue';
+import EarlyCards from '@/views/court-list/EarlyCards.vue';
 
 const opensOnCourtList = ['', '#/', '#/home/court'].includes(location.hash);
 const IdleLink: FunctionalComponent = (_, { slots }) => h('a', slots.default?.());

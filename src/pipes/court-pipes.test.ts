@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { readANumber } from '@/interfaces/a-number';
-import { aHearing } from '@/services/court/testing/cases';
+import { aHearing } from '@/services/court-cases/testing/cases';
 import { groupedANumber, maskedANumber } from './a-number';
 import { countdown } from './countdown';
 import { judgeName, phoneNumber, placeText } from './court-place';

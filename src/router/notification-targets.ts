@@ -1,8 +1,8 @@
 import { watch } from 'vue';
 import type { Router } from 'vue-router';
 import { ROUTES } from '@/interfaces/routes';
-import { tappedTarget } from '@/services/app/navigation-state';
-import { openQuestion } from '@/services/app/questions';
+import { tappedTarget } from '@/services/screen/navigation-state';
+import { openQuestion } from '@/services/screen/questions';
 
 const SCREENS = {
   court: { list: ROUTES.court, detail: ROUTES.courtCase },

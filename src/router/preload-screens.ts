@@ -1,5 +1,5 @@
 import { loadRouteLocation, type Router } from 'vue-router';
-import { afterPaint } from '@/services/app/clock';
+import { afterPaint } from '@/services/platform/clock';
 
 /** Loads each screen's code ahead of its first tap: one a frame, so that a tap meanwhile waits for one at most. */
 export async function preloadScreens(router: Router): Promise<void> {

@@ -1,13 +1,13 @@
 import type { RouteRecordRaw } from 'vue-router';
 import { ROUTES } from '@/interfaces/routes';
-import CourtListPage from '@/views/court/CourtListPage.vue';
-import HomeTabs from '@/views/shared/HomeTabs.vue';
+import CourtListPage from '@/views/court-list/CourtListPage.vue';
+import HomeTabs from '@/views/page/HomeTabs.vue';
 import { accountRoutes, accountTab } from './account-routes';
 import { judgesTab, rateRoutes } from './judge-routes';
 import { learnRoutes, learnTab } from './learn-routes';
 import { uscisRoutes, uscisTab } from './uscis-routes';
 
-const courtCaseForm = () => import('@/views/court/CourtCaseFormPage.vue');
+const courtCaseForm = () => import('@/views/court-forms/CourtCaseFormPage.vue');
 
 // Only the court list is in the start-up script. Screens below a tab cover the tab bar, so any screen can link to any other.
 export const routes: RouteRecordRaw[] = [
@@ -38,14 +38,14 @@ export const routes: RouteRecordRaw[] = [
   {
     path: '/court/case/:id',
     name: ROUTES.courtCase,
-    component: () => import('@/views/court/CourtCasePage.vue'),
+    component: () => import('@/views/court-case/CourtCasePage.vue'),
     props: true,
   },
   { path: '/court/case/:id/edit', name: ROUTES.editCourtCase, component: courtCaseForm, props: true },
   {
     path: '/court/case/:id/notice',
     name: ROUTES.noticeHearing,
-    component: () => import('@/views/court/NoticeHearingPage.vue'),
+    component: () => import('@/views/court-forms/NoticeHearingPage.vue'),
     props: true,
   },
   { path: '/:unknown(.*)', redirect: '/home/court' },

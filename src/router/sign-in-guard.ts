@@ -1,8 +1,8 @@
 import { watch } from 'vue';
 import type { NavigationGuard, Router } from 'vue-router';
 import { ROUTES } from '@/interfaces/routes';
-import { isFirstScreenShown } from '@/services/app/navigation-state';
-import { showToast } from '@/services/app/toast';
+import { isFirstScreenShown } from '@/services/screen/navigation-state';
+import { showToast } from '@/services/screen/toast';
 import { t } from '@/services/language/language';
 import { isGoingBack } from './going-back';
 

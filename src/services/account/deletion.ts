@@ -1,8 +1,8 @@
 import { callWithAccount } from '@/services/api/client';
-import { ask } from '@/services/app/questions';
-import { showToast } from '@/services/app/toast';
-import { eraseCourtCases, offerToRemoveCalendarEvents } from '@/services/court/case-editing';
-import { courtCases, loadCases } from '@/services/court/cases';
+import { ask } from '@/services/screen/questions';
+import { showToast } from '@/services/screen/toast';
+import { eraseCourtCases, offerToRemoveCalendarEvents } from '@/services/court-cases/case-editing';
+import { courtCases, loadCases } from '@/services/court-cases/cases';
 import { t } from '@/services/language/language';
 import { noteDeletionAsked } from '@/services/session/session';
 import { eraseDatabase, setDatabaseAside } from '@/services/storage/database';

@@ -1,10 +1,10 @@
 import { watch } from 'vue';
 import { profileSchema, type ProfileChange } from '@/interfaces/api/profile';
 import type { Language } from '@/interfaces/language';
-import { reportUnexpected } from '@/services/api/api-failure';
+import { reportUnexpected } from '@/services/http/api-failure';
 import { callWithAccount } from '@/services/api/client';
 import { atEachChance } from '@/services/api/each-chance';
-import { oneAtATime } from '@/services/app/one-at-a-time';
+import { oneAtATime } from '@/services/platform/one-at-a-time';
 import { language } from '@/services/language/language';
 import { accountCache } from '@/services/session/account-cache';
 import { keepProfile, userId } from '@/services/session/session';

@@ -1,5 +1,5 @@
 import { callWithoutAccount } from '@/services/api/client';
-import { reportFault } from '@/services/app/faults';
+import { reportFault } from '@/services/platform/faults';
 import { readStored, removeStored, writeStored } from '@/services/storage/stored-values';
 
 // The refresh tokens of sessions that were signed out here, until the server has heard of it.

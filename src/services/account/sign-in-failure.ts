@@ -1,4 +1,4 @@
-import { ApiFailure, failedWith } from '@/services/api/api-failure';
+import { ApiFailure, failedWith } from '@/services/http/api-failure';
 import { explainFailure } from '@/services/api/failure-text';
 import { t } from '@/services/language/language';
 

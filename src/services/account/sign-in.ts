@@ -1,7 +1,7 @@
 import { codeSentSchema, sessionSchema, type Session } from '@/interfaces/api/auth';
 import { profileSchema } from '@/interfaces/api/profile';
 import { callWithoutAccount } from '@/services/api/client';
-import { send } from '@/services/api/send';
+import { send } from '@/services/http/send';
 import { language } from '@/services/language/language';
 import { beginSession } from '@/services/session/session';
 

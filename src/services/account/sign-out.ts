@@ -1,11 +1,11 @@
 import { FREE_CASE_LIMIT } from '@/interfaces/plan';
-import { reportUnexpected } from '@/services/api/api-failure';
-import { ask } from '@/services/app/questions';
-import { showToast } from '@/services/app/toast';
+import { reportUnexpected } from '@/services/http/api-failure';
+import { ask } from '@/services/screen/questions';
+import { showToast } from '@/services/screen/toast';
 import { hasPlus } from '@/services/billing/plus';
 import { leaveBilling } from '@/services/billing/subscription';
-import { eraseCourtCases, offerToRemoveCalendarEvents } from '@/services/court/case-editing';
-import { courtCases } from '@/services/court/cases';
+import { eraseCourtCases, offerToRemoveCalendarEvents } from '@/services/court-cases/case-editing';
+import { courtCases } from '@/services/court-cases/cases';
 import { t } from '@/services/language/language';
 import { forgetPushToken } from '@/services/push/push';
 import { endSession, refreshToken } from '@/services/session/session';

@@ -1,8 +1,8 @@
 import type { ApiCall } from '@/interfaces/api-call';
 import { sessionSchema } from '@/interfaces/api/auth';
 import { loadSession, loseSession, refreshToken } from '@/services/session/session';
-import { ApiFailure, failedWith } from './api-failure';
-import { send } from './send';
+import { ApiFailure, failedWith } from '@/services/http/api-failure';
+import { send } from '@/services/http/send';
 
 interface Access {
   session: string;

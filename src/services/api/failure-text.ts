@@ -1,7 +1,7 @@
-import { reportFault } from '@/services/app/faults';
-import { isOnline } from '@/services/app/network';
+import { reportFault } from '@/services/platform/faults';
+import { isOnline } from '@/services/platform/network';
 import { t } from '@/services/language/language';
-import { ApiFailure } from './api-failure';
+import { ApiFailure } from '@/services/http/api-failure';
 
 /** What to tell the person about a call that failed. Anything else that was thrown is also reported as a fault. */
 export function explainFailure(error: unknown): string {

@@ -1,6 +1,6 @@
 import { readonly, ref } from 'vue';
 import { featuresSchema, type Features } from '@/interfaces/api/profile';
-import { reportUnexpected } from './api-failure';
+import { reportUnexpected } from '@/services/http/api-failure';
 import { callWithoutAccount } from './client';
 
 const known = ref<Features>({ liveStatus: true, push: true });

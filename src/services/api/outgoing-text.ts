@@ -1,6 +1,6 @@
 import { judgeFreeText } from '@/interfaces/free-text';
-import { ask } from '@/services/app/questions';
-import { savedANumbers } from '@/services/court/cases';
+import { ask } from '@/services/screen/questions';
+import { savedANumbers } from '@/services/court-cases/cases';
 import { t } from '@/services/language/language';
 
 function textsIn(value: unknown): string[] {

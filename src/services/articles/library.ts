@@ -1,12 +1,12 @@
 import { readonly, ref, watch } from 'vue';
 import { articleChangesSchema, articleListSchema } from '@/interfaces/api/articles';
 import { ARTICLES_PER_DOWNLOAD, planUpdate, shelfSums } from '@/interfaces/article-shelves';
-import { ApiFailure } from '@/services/api/api-failure';
+import { ApiFailure } from '@/services/http/api-failure';
 import { callWithoutAccount } from '@/services/api/client';
-import { reportFault } from '@/services/app/faults';
-import { onResume } from '@/services/app/lifecycle';
-import { isOnline } from '@/services/app/network';
-import { oneAtATime } from '@/services/app/one-at-a-time';
+import { reportFault } from '@/services/platform/faults';
+import { onResume } from '@/services/platform/lifecycle';
+import { isOnline } from '@/services/platform/network';
+import { oneAtATime } from '@/services/platform/one-at-a-time';
 import { cacheArticles, cachedRevisions, uncacheRevisions } from './article-cache';
 
 const state = ref<'running' | 'done' | 'failed'>('running');

@@ -1,4 +1,4 @@
-import { apiUrl } from '@/services/app/addresses';
+import { apiUrl } from '@/services/platform/addresses';
 import { language } from '@/services/language/language';
 
 export function legalUrl(page: 'privacy' | 'terms'): string {

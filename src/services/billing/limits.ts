@@ -1,5 +1,5 @@
 import { FREE_CASE_LIMIT, type CaseKind } from '@/interfaces/plan';
-import { courtCases } from '@/services/court/cases';
+import { courtCases } from '@/services/court-cases/cases';
 import { hasPlus } from './plus';
 
 /** Goes by what the phone knows now. For USCIS, the server has the last word when the case is saved. */

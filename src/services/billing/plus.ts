@@ -1,5 +1,5 @@
 import { computed, readonly, ref } from 'vue';
-import { now, readClock } from '@/services/app/clock';
+import { now, readClock } from '@/services/platform/clock';
 import { readPreference, writePreference } from '@/services/storage/preferences';
 
 // Kept apart from the session, so that Plus holds without a network or a sign-in until its end date.

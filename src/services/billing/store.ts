@@ -1,6 +1,6 @@
 import type { PurchasesPackage } from '@revenuecat/purchases-capacitor';
 import { PERIODS, type Offer, type Period, type PurchaseOutcome, type Subscription } from '@/interfaces/subscription';
-import { readClock } from '@/services/app/clock';
+import { readClock } from '@/services/platform/clock';
 import { apiKey, purchases } from './purchases';
 import { readCustomer } from './read-customer';
 

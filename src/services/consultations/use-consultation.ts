@@ -6,11 +6,11 @@ import {
   type Consultation,
 } from '@/interfaces/api/consultations';
 import type { ConsultationProblem } from '@/interfaces/consultation';
-import { failedWith } from '@/services/api/api-failure';
+import { failedWith } from '@/services/http/api-failure';
 import { callWithAccount, callWithoutAccount } from '@/services/api/client';
 import { explainFailure } from '@/services/api/failure-text';
 import { stopANumbers } from '@/services/api/outgoing-text';
-import { isOnline } from '@/services/app/network';
+import { isOnline } from '@/services/platform/network';
 import { t } from '@/services/language/language';
 import { userId } from '@/services/session/session';
 import { useDraft } from './use-draft';

@@ -1,7 +1,7 @@
 import { onScopeDispose, ref, watch } from 'vue';
 import type { ConsultationDraft } from '@/interfaces/consultation';
 import type { AccountValue } from '@/interfaces/session';
-import { reportFault } from '@/services/app/faults';
+import { reportFault } from '@/services/platform/faults';
 import { language } from '@/services/language/language';
 import { readStored, removeStored, writeStored } from '@/services/storage/stored-values';
 

@@ -1,5 +1,5 @@
 import { watch } from 'vue';
-import { onFault } from '@/services/app/faults';
+import { onFault } from '@/services/platform/faults';
 import { loadSession, userId } from '@/services/session/session';
 import { reporter } from './reporter';
 import { scrubError } from './scrub';

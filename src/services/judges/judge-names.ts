@@ -2,8 +2,8 @@ import { shallowRef } from 'vue';
 import { judgeNamesSchema, type JudgeNames } from '@/interfaces/api/grant-rates';
 import { DAY } from '@/pipes/dates';
 import { callWithoutAccount } from '@/services/api/client';
-import { readClock } from '@/services/app/clock';
-import { reportFault } from '@/services/app/faults';
+import { readClock } from '@/services/platform/clock';
+import { reportFault } from '@/services/platform/faults';
 import { readStored, writeStored } from '@/services/storage/stored-values';
 
 const STORED = 'rates.judges';

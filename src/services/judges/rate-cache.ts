@@ -1,5 +1,5 @@
-import { reportFault } from '@/services/app/faults';
-import { oneAtATime } from '@/services/app/one-at-a-time';
+import { reportFault } from '@/services/platform/faults';
+import { oneAtATime } from '@/services/platform/one-at-a-time';
 import { readStored, writeStored } from '@/services/storage/stored-values';
 
 // A judge and a country say much about a person. So replies are kept encrypted, under names that tell nothing.

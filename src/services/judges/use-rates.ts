@@ -3,7 +3,7 @@ import type { ZodType } from 'zod';
 import { rateDetailSchema, rateListSchema, type RateContext } from '@/interfaces/api/grant-rates';
 import { filtersAsQuery, type RateFilters, type RateSubjectKind } from '@/interfaces/grant-rate';
 import { callWithoutAccount } from '@/services/api/client';
-import { isOnline } from '@/services/app/network';
+import { isOnline } from '@/services/platform/network';
 import { keepSeen, readSeen } from './rate-cache';
 
 /** The figures for the present filters: at once those seen before, if any, and then the server's. */

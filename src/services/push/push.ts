@@ -1,10 +1,10 @@
 import { readonly, ref, watch } from 'vue';
 import type { PushListeners, PushPermission } from '@/interfaces/push';
-import { reportUnexpected } from '@/services/api/api-failure';
+import { reportUnexpected } from '@/services/http/api-failure';
 import { callWithAccount } from '@/services/api/client';
 import { atEachChance } from '@/services/api/each-chance';
 import { features } from '@/services/api/features';
-import { reportFault } from '@/services/app/faults';
+import { reportFault } from '@/services/platform/faults';
 import { t } from '@/services/language/language';
 import { profile, refreshToken } from '@/services/session/session';
 import { pushPlatform } from './push-platform';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { OFFSET_CHOICES } from '@/interfaces/reminder';
 import { dayIn } from '@/pipes/dates';
-import { aCase, aHearing, anyHearing, anyPhoneZone, dayFromNow, NOW } from '@/services/court/testing/cases';
+import { aCase, aHearing, anyHearing, anyPhoneZone, dayFromNow, NOW } from '@/services/court-cases/testing/cases';
 import { MOST_PLANNED, planReminders } from './plan-reminders';
 
 const ZONE = 'America/New_York';

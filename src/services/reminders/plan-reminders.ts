@@ -4,7 +4,7 @@ import type { Hearing } from '@/interfaces/hearing';
 import type { PlannedReminder } from '@/interfaces/reminder';
 import { foldText } from '@/interfaces/typed-text';
 import { DAY, MINUTE } from '@/pipes/dates';
-import { comingHearings, needsChoice } from '@/services/court/coming-hearings';
+import { comingHearings, needsChoice } from '@/services/court-cases/coming-hearings';
 
 /** iOS keeps 64 pending notifications. The weekly check and the test reminder take one each. */
 export const MOST_PLANNED = 62;

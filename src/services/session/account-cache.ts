@@ -1,5 +1,5 @@
 import type { AccountValue } from '@/interfaces/session';
-import { reportFault } from '@/services/app/faults';
+import { reportFault } from '@/services/platform/faults';
 import { readStored, writeStored } from '@/services/storage/stored-values';
 import { userId } from './session';
 

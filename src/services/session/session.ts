@@ -1,8 +1,8 @@
 import { computed, shallowRef } from 'vue';
 import type { Profile } from '@/interfaces/api/profile';
 import { ACCOUNT_VALUES, type SavedSession, type SessionState } from '@/interfaces/session';
-import { reportFault } from '@/services/app/faults';
-import { oneAtATime } from '@/services/app/one-at-a-time';
+import { reportFault } from '@/services/platform/faults';
+import { oneAtATime } from '@/services/platform/one-at-a-time';
 import { readStored, removeStored, writeStored } from '@/services/storage/stored-values';
 
 const NAME = 'session';

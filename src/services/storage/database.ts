@@ -1,6 +1,6 @@
 import { CapacitorSQLite } from '@capacitor-community/sqlite';
 import type { SqlValue, Statement } from '@/interfaces/storage';
-import { oneAtATime } from '@/services/app/one-at-a-time';
+import { oneAtATime } from '@/services/platform/one-at-a-time';
 import { MIGRATIONS } from './migrations';
 import { readPreference, writePreference } from './preferences';
 import { sqlitePlatform } from './sqlite-platform';

@@ -1,10 +1,10 @@
 import { watch } from 'vue';
 import { z } from 'zod';
 import type { UscisCase, UscisPushData } from '@/interfaces/api/uscis';
-import { reportUnexpected } from '@/services/api/api-failure';
+import { reportUnexpected } from '@/services/http/api-failure';
 import { atEachChance } from '@/services/api/each-chance';
-import { tappedTarget } from '@/services/app/navigation-state';
-import { isOnline } from '@/services/app/network';
+import { tappedTarget } from '@/services/screen/navigation-state';
+import { isOnline } from '@/services/platform/network';
 import { startPush } from '@/services/push/push';
 import { profile, userId } from '@/services/session/session';
 import { announce, skipBanner } from './banner';

@@ -1,5 +1,5 @@
 import { uscisCaseDetailSchema, type NewUscisCase, type UscisCaseChange } from '@/interfaces/api/uscis';
-import { failedWith } from '@/services/api/api-failure';
+import { failedWith } from '@/services/http/api-failure';
 import { callWithAccount } from '@/services/api/client';
 import { dropCase, findUscisCase, keepCase } from './cases';
 

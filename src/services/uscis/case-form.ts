@@ -1,6 +1,6 @@
 import { LABEL_MAX_LENGTH, labelField, MOST_USCIS_CASES, type NewUscisCase } from '@/interfaces/api/uscis';
 import { readReceipt } from '@/interfaces/receipt';
-import { failedWith } from '@/services/api/api-failure';
+import { failedWith } from '@/services/http/api-failure';
 import { explainFailure } from '@/services/api/failure-text';
 import { stopANumbers } from '@/services/api/outgoing-text';
 import { t } from '@/services/language/language';

@@ -4,7 +4,7 @@ import { vReveal } from '@/directives/reveal';
 import { ROUTES } from '@/interfaces/routes';
 import type { Period, PurchaseOutcome } from '@/interfaces/subscription';
 import { planPrice } from '@/pipes/plan';
-import { isOnline } from '@/services/app/network';
+import { isOnline } from '@/services/platform/network';
 import { buy, loadOffers, restorePurchase } from '@/services/billing/subscription';
 import { t } from '@/services/language/language';
 import { userId } from '@/services/session/session';
@@ -12,7 +12,7 @@ import AppButton from '@/views/shared/AppButton.vue';
 import FailureNotice from '@/views/shared/FailureNotice.vue';
 import LoadingState from '@/views/shared/LoadingState.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
-import { useNavigation } from '@/views/shared/use-page';
+import { useNavigation } from '@/views/page/use-page';
 import PlanChoice from './PlanChoice.vue';
 
 const FAILURES: PurchaseOutcome[] = ['refused', 'offline', 'unavailable'];

@@ -5,13 +5,13 @@ import { vFocusFirstError } from '@/directives/reveal';
 import { CODE_MINUTES, codeField } from '@/interfaces/api/auth';
 import { askForCode, signIn } from '@/services/account/sign-in';
 import { explainSignInFailure } from '@/services/account/sign-in-failure';
-import { failedWith } from '@/services/api/api-failure';
-import { showToast } from '@/services/app/toast';
+import { failedWith } from '@/services/http/api-failure';
+import { showToast } from '@/services/screen/toast';
 import { t } from '@/services/language/language';
 import AppButton from '@/views/shared/AppButton.vue';
 import FailureNotice from '@/views/shared/FailureNotice.vue';
-import TextField from '@/views/shared/TextField.vue';
-import { useAttempt } from '@/views/shared/use-attempt';
+import TextField from '@/views/forms/TextField.vue';
+import { useAttempt } from '@/views/forms/use-attempt';
 
 const { email } = defineProps<{ email: string }>();
 const emit = defineEmits<{ signedIn: []; changeEmail: [] }>();

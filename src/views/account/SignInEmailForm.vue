@@ -7,8 +7,8 @@ import { explainSignInFailure } from '@/services/account/sign-in-failure';
 import { t } from '@/services/language/language';
 import AppButton from '@/views/shared/AppButton.vue';
 import FailureNotice from '@/views/shared/FailureNotice.vue';
-import TextField from '@/views/shared/TextField.vue';
-import { useAttempt } from '@/views/shared/use-attempt';
+import TextField from '@/views/forms/TextField.vue';
+import { useAttempt } from '@/views/forms/use-attempt';
 
 const email = defineModel<string>({ required: true });
 const emit = defineEmits<{ done: [] }>();

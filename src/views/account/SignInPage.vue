@@ -5,10 +5,10 @@ import { ROUTES } from '@/interfaces/routes';
 import { t } from '@/services/language/language';
 import { lostEmail } from '@/services/session/session';
 import AppButton from '@/views/shared/AppButton.vue';
-import AppPage from '@/views/shared/AppPage.vue';
+import AppPage from '@/views/page/AppPage.vue';
 import LegalLinks from '@/views/shared/LegalLinks.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
-import { useNavigation } from '@/views/shared/use-page';
+import { useNavigation } from '@/views/page/use-page';
 import SignInCodeForm from './SignInCodeForm.vue';
 import SignInEmailForm from './SignInEmailForm.vue';
 

@@ -5,13 +5,13 @@ import { computed } from 'vue';
 import { FREE_CASE_LIMIT } from '@/interfaces/plan';
 import { ROUTES } from '@/interfaces/routes';
 import { planEnd } from '@/pipes/plan';
-import { now, phoneZone } from '@/services/app/clock';
+import { now, phoneZone } from '@/services/platform/clock';
 import { manageUrl } from '@/services/billing/manage-url';
 import { hasPlus, plusUntil } from '@/services/billing/plus';
 import { refreshSubscription, subscription } from '@/services/billing/subscription';
 import { locale, t } from '@/services/language/language';
 import LinkRow from '@/views/shared/LinkRow.vue';
-import { onShown } from '@/views/shared/use-page';
+import { onShown } from '@/views/page/use-page';
 
 const name = computed(() => t(`billing.plan.${hasPlus.value ? (subscription.value?.period ?? 'plus') : 'free'}`));
 const end = computed(() => {

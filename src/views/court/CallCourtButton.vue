@@ -1,7 +1,7 @@
 <script setup lang="ts">
 import callIcon from '@icons/call-outline.svg';
 import { callLink, phoneNumber } from '@/pipes/court-place';
-import { HOTLINE } from '@/services/court/official-sources';
+import { HOTLINE } from '@/services/court-site/official-sources';
 import { t } from '@/services/language/language';
 import AppButton from '@/views/shared/AppButton.vue';
 

@@ -4,19 +4,19 @@ import type { HearingChange } from '@/interfaces/court-case';
 import type { SavedHearing } from '@/interfaces/hearing';
 import { ROUTES } from '@/interfaces/routes';
 import { hearingWhen } from '@/pipes/court-time';
-import type { CaseSummary } from '@/services/court/case-summary';
-import { checking, isPaused } from '@/services/court/check-state';
+import type { CaseSummary } from '@/services/court-cases/case-summary';
+import { checking, isPaused } from '@/services/court-checks/check-state';
 import { locale, t } from '@/services/language/language';
 import AppButton from '@/views/shared/AppButton.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
 import CallCourtButton from './CallCourtButton.vue';
 import CaseFindings from './CaseFindings.vue';
 import ChangeNotice from './ChangeNotice.vue';
-import ConfirmedLine from './ConfirmedLine.vue';
-import FailedCheck from './FailedCheck.vue';
+import ConfirmedLine from '@/views/court-checks/ConfirmedLine.vue';
+import FailedCheck from '@/views/court-checks/FailedCheck.vue';
 import HearingBlock from './HearingBlock.vue';
-import NameCheck from './NameCheck.vue';
-import PausedNotice from './PausedNotice.vue';
+import NameCheck from '@/views/court-checks/NameCheck.vue';
+import PausedNotice from '@/views/court-checks/PausedNotice.vue';
 
 /** What is known of a case, written once for its card and its own screen. */
 const { summary } = defineProps<{ summary: CaseSummary; newChanges: HearingChange[]; exact?: boolean }>();

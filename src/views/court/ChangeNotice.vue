@@ -2,7 +2,7 @@
 import { computed } from 'vue';
 import type { HearingChange } from '@/interfaces/court-case';
 import { changedValue } from '@/pipes/hearing-change';
-import { netMove } from '@/services/court/case-summary';
+import { netMove } from '@/services/court-cases/case-summary';
 import { locale, t } from '@/services/language/language';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
 

@@ -1,7 +1,7 @@
 <script setup lang="ts">
-import { ask } from '@/services/app/questions';
-import { startAfresh } from '@/services/court/case-editing';
-import { loadCases } from '@/services/court/cases';
+import { ask } from '@/services/screen/questions';
+import { startAfresh } from '@/services/court-cases/case-editing';
+import { loadCases } from '@/services/court-cases/cases';
 import { t } from '@/services/language/language';
 import AppButton from '@/views/shared/AppButton.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';

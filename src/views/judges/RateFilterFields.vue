@@ -4,7 +4,7 @@ import type { RateContext } from '@/interfaces/api/grant-rates';
 import type { RateFilters } from '@/interfaces/grant-rate';
 import { countryChoices, periodChoices } from '@/services/judges/filter-choices';
 import { t } from '@/services/language/language';
-import PickerField from '@/views/shared/PickerField.vue';
+import PickerField from '@/views/forms/PickerField.vue';
 
 const { filters, context } = defineProps<{ filters: RateFilters; context?: RateContext; withoutCountry?: boolean }>();
 const emit = defineEmits<{ change: [change: Partial<RateFilters>] }>();

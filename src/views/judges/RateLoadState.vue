@@ -1,6 +1,6 @@
 <script setup lang="ts">
 import { explainFailure } from '@/services/api/failure-text';
-import { isOnline } from '@/services/app/network';
+import { isOnline } from '@/services/platform/network';
 import { t } from '@/services/language/language';
 import FailureNotice from '@/views/shared/FailureNotice.vue';
 import LoadingState from '@/views/shared/LoadingState.vue';

@@ -4,7 +4,7 @@ import type { SubjectRate } from '@/interfaces/api/grant-rates';
 import { filtersAsQuery, type RateFilters, type RateSubjectKind } from '@/interfaces/grant-rate';
 import { ROUTES } from '@/interfaces/routes';
 import AppIcon from '@/views/shared/AppIcon.vue';
-import { useNavigation } from '@/views/shared/use-page';
+import { useNavigation } from '@/views/page/use-page';
 import RateSummary from './RateSummary.vue';
 
 const { kind, subject, filters } = defineProps<{

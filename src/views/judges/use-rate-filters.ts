@@ -1,7 +1,7 @@
 import { shallowRef, watch } from 'vue';
 import { useRoute, useRouter } from 'vue-router';
 import { filtersAsQuery, filtersFromQuery, type RateFilters } from '@/interfaces/grant-rate';
-import { useIsInFront } from '@/views/shared/use-page';
+import { useIsInFront } from '@/views/page/use-page';
 
 /** This screen's filters, which live in its address. They hold still while another screen is in front. */
 export function useRateFilters() {

@@ -2,7 +2,7 @@
 import bookIcon from '@icons/book-outline.svg';
 import { isLinkedGuide } from '@/interfaces/article';
 import { ROUTES } from '@/interfaces/routes';
-import { isOnline } from '@/services/app/network';
+import { isOnline } from '@/services/platform/network';
 import { updateLibrary } from '@/services/articles/library';
 import { t } from '@/services/language/language';
 import AppButton from '@/views/shared/AppButton.vue';
@@ -10,7 +10,7 @@ import EmptyState from '@/views/shared/EmptyState.vue';
 import FailureNotice from '@/views/shared/FailureNotice.vue';
 import LoadingState from '@/views/shared/LoadingState.vue';
 import OfflineNotice from '@/views/shared/OfflineNotice.vue';
-import { useNavigation } from '@/views/shared/use-page';
+import { useNavigation } from '@/views/page/use-page';
 import ArticleText from './ArticleText.vue';
 
 defineProps<{ slug: string; absence: 'downloading' | 'unreachable' | 'withdrawn' }>();

@@ -7,7 +7,7 @@ import { calendarDay } from '@/pipes/dates';
 import { readingTime } from '@/pipes/reading-time';
 import { useArticle } from '@/services/articles/use-article';
 import { language, locale, t } from '@/services/language/language';
-import AppPage from '@/views/shared/AppPage.vue';
+import AppPage from '@/views/page/AppPage.vue';
 import LinkRow from '@/views/shared/LinkRow.vue';
 import LoadingState from '@/views/shared/LoadingState.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';

@@ -2,7 +2,7 @@
 import { useRouter } from 'vue-router';
 import { vMarkdown } from '@/directives/markdown';
 import { ROUTES } from '@/interfaces/routes';
-import { useNavigation } from '@/views/shared/use-page';
+import { useNavigation } from '@/views/page/use-page';
 
 defineProps<{ source: string }>();
 

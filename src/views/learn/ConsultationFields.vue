@@ -3,9 +3,9 @@ import { computed } from 'vue';
 import { CASE_TYPES, type ConsultationDraft } from '@/interfaces/consultation';
 import { LANGUAGES } from '@/interfaces/language';
 import { t } from '@/services/language/language';
-import ChoiceField from '@/views/shared/ChoiceField.vue';
-import SelectField from '@/views/shared/SelectField.vue';
-import TextField from '@/views/shared/TextField.vue';
+import ChoiceField from '@/views/forms/ChoiceField.vue';
+import SelectField from '@/views/forms/SelectField.vue';
+import TextField from '@/views/forms/TextField.vue';
 
 defineProps<{ errors: Partial<Record<keyof ConsultationDraft, string>> }>();
 const draft = defineModel<ConsultationDraft>({ required: true });

@@ -1,6 +1,6 @@
 <script setup lang="ts">
 import offlineIcon from '@icons/cloud-offline.svg';
-import { isOnline } from '@/services/app/network';
+import { isOnline } from '@/services/platform/network';
 import { t } from '@/services/language/language';
 import NoticeBox from './NoticeBox.vue';
 </script>

@@ -1,7 +1,7 @@
 <script setup lang="ts">
 import FailureNotice from '@/views/shared/FailureNotice.vue';
-import SwitchRow from '@/views/shared/SwitchRow.vue';
-import { useAttempt } from '@/views/shared/use-attempt';
+import SwitchRow from '@/views/forms/SwitchRow.vue';
+import { useAttempt } from '@/views/forms/use-attempt';
 import PushNotice from './PushNotice.vue';
 
 /** The server obeys the switch, so it moves only once the server has saved it. */

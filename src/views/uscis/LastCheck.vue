@@ -1,6 +1,6 @@
 <script setup lang="ts">
 import { DAY, timeAgo } from '@/pipes/dates';
-import { now } from '@/services/app/clock';
+import { now } from '@/services/platform/clock';
 import { t } from '@/services/language/language';
 
 defineProps<{ at: string }>();

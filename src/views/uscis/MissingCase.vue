@@ -4,7 +4,7 @@ import { ROUTES } from '@/interfaces/routes';
 import { t } from '@/services/language/language';
 import AppButton from '@/views/shared/AppButton.vue';
 import EmptyState from '@/views/shared/EmptyState.vue';
-import { useNavigation } from '@/views/shared/use-page';
+import { useNavigation } from '@/views/page/use-page';
 
 const navigation = useNavigation();
 </script>

@@ -4,7 +4,7 @@ import { computed } from 'vue';
 import { FREE_CASE_LIMIT } from '@/interfaces/plan';
 import { ROUTES } from '@/interfaces/routes';
 import { calendarDay, dayIn } from '@/pipes/dates';
-import { phoneZone } from '@/services/app/clock';
+import { phoneZone } from '@/services/platform/clock';
 import { locale, t } from '@/services/language/language';
 import AppButton from '@/views/shared/AppButton.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';

@@ -1,11 +1,11 @@
 <script setup lang="ts">
 import { features } from '@/services/api/features';
-import { isOnline } from '@/services/app/network';
+import { isOnline } from '@/services/platform/network';
 import { t } from '@/services/language/language';
 import AppButton from '@/views/shared/AppButton.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
 import OfflineNotice from '@/views/shared/OfflineNotice.vue';
-import { useAttempt } from '@/views/shared/use-attempt';
+import { useAttempt } from '@/views/forms/use-attempt';
 
 /** Says why what is on screen may be out of date. */
 defineProps<{ failure: string; hasSavedCopy: boolean; retry: () => Promise<unknown> }>();

@@ -3,7 +3,7 @@ import { computed } from 'vue';
 import type { UscisCase } from '@/interfaces/api/uscis';
 import { statusDay, uscisWords } from '@/pipes/uscis-status';
 import { features } from '@/services/api/features';
-import { phoneZone } from '@/services/app/clock';
+import { phoneZone } from '@/services/platform/clock';
 import { language, locale, t } from '@/services/language/language';
 
 const { uscisCase } = defineProps<{ uscisCase: UscisCase }>();

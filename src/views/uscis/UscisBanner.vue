@@ -2,7 +2,7 @@
 import closeIcon from '@icons/close.svg';
 import bellIcon from '@icons/notifications.svg';
 import { computed } from 'vue';
-import { tappedTarget } from '@/services/app/navigation-state';
+import { tappedTarget } from '@/services/screen/navigation-state';
 import { t } from '@/services/language/language';
 import { bannerCases, dismissBanner } from '@/services/uscis/banner';
 import AppAction from '@/views/shared/AppAction.vue';

@@ -1,20 +1,20 @@
 <script setup lang="ts">
 import editIcon from '@icons/create-outline.svg';
 import { ROUTES } from '@/interfaces/routes';
-import { isOnline } from '@/services/app/network';
-import { ask } from '@/services/app/questions';
+import { isOnline } from '@/services/platform/network';
+import { ask } from '@/services/screen/questions';
 import { t } from '@/services/language/language';
 import { profile, userId } from '@/services/session/session';
 import { dismissBanner } from '@/services/uscis/banner';
 import { changeUscisCase, deleteUscisCase } from '@/services/uscis/case-editing';
 import SignInInvitation from '@/views/account/SignInInvitation.vue';
 import AppButton from '@/views/shared/AppButton.vue';
-import AppPage from '@/views/shared/AppPage.vue';
+import AppPage from '@/views/page/AppPage.vue';
 import FailureNotice from '@/views/shared/FailureNotice.vue';
 import IconButton from '@/views/shared/IconButton.vue';
 import LoadingState from '@/views/shared/LoadingState.vue';
-import { useAttempt } from '@/views/shared/use-attempt';
-import { onShown, useIsInFront, useNavigation } from '@/views/shared/use-page';
+import { useAttempt } from '@/views/forms/use-attempt';
+import { onShown, useIsInFront, useNavigation } from '@/views/page/use-page';
 import AlertSwitch from './AlertSwitch.vue';
 import LastCheck from './LastCheck.vue';
 import MissingCase from './MissingCase.vue';

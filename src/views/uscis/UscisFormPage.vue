@@ -5,9 +5,9 @@ import { groupReceipt } from '@/directives/receipt-groups';
 import { vFocusFirstError } from '@/directives/reveal';
 import type { NewUscisCase } from '@/interfaces/api/uscis';
 import { ROUTES } from '@/interfaces/routes';
-import { failedWith } from '@/services/api/api-failure';
-import { ask } from '@/services/app/questions';
-import { showToast } from '@/services/app/toast';
+import { failedWith } from '@/services/http/api-failure';
+import { ask } from '@/services/screen/questions';
+import { showToast } from '@/services/screen/toast';
 import { t } from '@/services/language/language';
 import { offerPush } from '@/services/push/push';
 import { userId } from '@/services/session/session';
@@ -16,13 +16,13 @@ import { explainSaveFailure, readUscisForm, type UscisFormErrors } from '@/servi
 import { findUscisCase, isListKnown, listFailure } from '@/services/uscis/cases';
 import SignInInvitation from '@/views/account/SignInInvitation.vue';
 import AppButton from '@/views/shared/AppButton.vue';
-import AppPage from '@/views/shared/AppPage.vue';
+import AppPage from '@/views/page/AppPage.vue';
 import FailureNotice from '@/views/shared/FailureNotice.vue';
 import LoadingState from '@/views/shared/LoadingState.vue';
 import OfflineNotice from '@/views/shared/OfflineNotice.vue';
-import TextField from '@/views/shared/TextField.vue';
-import { useAttempt } from '@/views/shared/use-attempt';
-import { useNavigation } from '@/views/shared/use-page';
+import TextField from '@/views/forms/TextField.vue';
+import { useAttempt } from '@/views/forms/use-attempt';
+import { useNavigation } from '@/views/page/use-page';
 import MissingCase from './MissingCase.vue';
 
 /** With an id it edits that case, and without one it adds a case. */

@@ -1,10 +1,10 @@
 import { computed, ref, watch } from 'vue';
-import { isOnline } from '@/services/app/network';
+import { isOnline } from '@/services/platform/network';
 import { userId } from '@/services/session/session';
 import { readUscisCase } from '@/services/uscis/case-editing';
 import { findUscisCase, loadUscisCases } from '@/services/uscis/cases';
-import { useAttempt } from '@/views/shared/use-attempt';
-import { useIsInFront } from '@/views/shared/use-page';
+import { useAttempt } from '@/views/forms/use-attempt';
+import { useIsInFront } from '@/views/page/use-page';
 
 /** A case for the screen that shows it: the saved copy at once, then the server's, and again when its status moves. */
 export function useUscisCase(id: string) {

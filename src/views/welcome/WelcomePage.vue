@@ -2,12 +2,12 @@
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@/interfaces/language';
 import { ROUTES } from '@/interfaces/routes';
 import { calendarDay, dayIn } from '@/pipes/dates';
-import { now, phoneZone } from '@/services/app/clock';
+import { now, phoneZone } from '@/services/platform/clock';
 import { chooseLanguage, locale, t } from '@/services/language/language';
 import AppButton from '@/views/shared/AppButton.vue';
-import AppPage from '@/views/shared/AppPage.vue';
+import AppPage from '@/views/page/AppPage.vue';
 import CalendarLeaf from '@/views/shared/CalendarLeaf.vue';
-import { useNavigation } from '@/views/shared/use-page';
+import { useNavigation } from '@/views/page/use-page';
 
 // Asked in both languages at once, since the reader's is not known yet.
 const PROMPTS: Record<Language, string> = { es: 'Elija su idioma', en: 'Choose your language' };

@@ -1,0 +1,65 @@
+import fc from 'fast-check';
+import { COURT_ZONES } from '@/interfaces/hearing';
+import { DEFAULT_OFFSETS } from '@/interfaces/reminder';
+import { withInstant } from '@/services/court-answer/hearing-instant';
+
+export const NOW = Date.parse('2031-03-03T14:00:00Z');
+export const dayFromNow = (days) => new Date(NOW + days * 86_400_000).toISOString().slice(0, 10);
+
+export const aHearing = (parts = {}) =>
+  withInstant({
+    day: '2031-06-17',
+    time: '08:30',
+    zone: 'America/New_York',
+    type: 'master',
+    medium: 'inPerson',
+    link: null,
+    judge: 'Example, Pat',
+    court: 'NEW YORK CITY, NEW YORK',
+    address: '26 FEDERAL PLZ, NEW YORK, NY 10278',
+    phone: null,
+    source: 'listed',
+    ...parts,
+  });
+
+export const aCase = (parts = {}) => ({
+  id: 'rosa',
+  label: 'Rosa',
+  aNumber: '087654329',
+  nationality: 'MX',
+  createdAt: new Date(NOW).toISOString(),
+  reminderOffsets: DEFAULT_OFFSETS,
+  hearings: [],
+  record: null,
+  failure: null,
+  nameToConfirm: null,
+  calendarEvents: [],
+  ...parts,
+});
+
+export const found = (hearing?, parts = {}) => ({
+  outcome: hearing ? 'hearing' : 'noHearing',
+  hearing,
+  findings: [],
+  asylumClock: null,
+  phone: null,
+  ...parts,
+});
+
+export const anyCourtZone = fc.constantFrom(...Object.keys(COURT_ZONES));
+export const anyPhoneZone = fc.oneof(
+  anyCourtZone,
+  fc.constantFrom('Asia/Kolkata', 'Europe/Madrid', 'America/Santiago'),
+);
+export const anyTime = fc
+  .tuple(fc.integer({ min: 7, max: 17 }), fc.constantFrom('00', '30'))
+  .map(([hour, minute]) => `${String(hour).padStart(2, '0')}:${minute}`);
+
+/** Over more than a year, so across both changes of the clocks. */
+export const anyHearing = fc
+  .record({
+    day: fc.integer({ min: -5, max: 400 }).map(dayFromNow),
+    time: fc.option(anyTime),
+    zone: fc.option(anyCourtZone),
+  })
+  .map(aHearing);

@@ -1,0 +1,65 @@
+import type { ApiCall } from '@/interfaces/api-call';
+import { apiErrorSchema } from '@/interfaces/api/errors';
+import { apiUrl } from '@/services/platform/addresses';
+import { ApiFailure } from './api-failure';
+import { holdsSavedANumber } from '@/services/api/outgoing-text';
+
+const TIMEOUT_MS = 20_000;
+
+function addressOf({ path, query = {} }: ApiCall<unknown>): URL {
+  const url = new URL(apiUrl.replace(/\/$/, '') + path);
+  for (const [name, value] of Object.entries(query)) {
+    if (value !== undefined) url.searchParams.set(name, String(value));
+  }
+  return url;
+}
+
+async function exchange(call: ApiCall<unknown>, accessToken?: string): Promise<{ status: number; text: string }> {
+  const { method, body } = call;
+  const headers = new Headers();
+  if (accessToken) headers.set('authorization', `Bearer ${accessToken}`);
+  if (body !== undefined) headers.set('content-type', 'application/json');
+  const request = new Request(addressOf(call), {
+    method,
+    headers,
+    body: JSON.stringify(body),
+    credentials: 'omit',
+    // The web view's own cache is not encrypted, and would outlive a sign-out.
+    cache: accessToken ? 'no-store' : 'default',
+    signal: AbortSignal.timeout(TIMEOUT_MS),
+  });
+  try {
+    const response = await fetch(request);
+    return { status: response.status, text: await response.text() };
+  } catch {
+    throw new ApiFailure('unreachable');
+  }
+}
+
+// A proxy or a Wi-Fi sign-in page can answer in the server's place.
+function readJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+function refusal(status: number, text: string): ApiFailure {
+  const body = apiErrorSchema.safeParse(readJson(text)).data;
+  if (status === 429) return new ApiFailure('tooManyRequests', status, body);
+  return new ApiFailure(status < 500 && body ? 'refused' : 'serverFault', status, body);
+}
+
+/** The only way that the app reaches its server. */
+export async function send<Reply>(call: ApiCall<Reply>, accessToken?: string): Promise<Reply> {
+  if (holdsSavedANumber([decodeURIComponent(call.path), call.query, call.body])) {
+    throw new ApiFailure('holdsANumber');
+  }
+  const { status, text } = await exchange(call, accessToken);
+  if (status >= 300) throw refusal(status, text);
+  if (!call.reply && status === 204) return undefined as Reply;
+  const reply = call.reply?.safeParse(readJson(text));
+  if (!reply?.success) throw new ApiFailure('serverFault', status);
+  return reply.data;
+}

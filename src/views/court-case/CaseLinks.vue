@@ -1,0 +1,53 @@
+<script setup lang="ts">
+import guideIcon from '@icons/book-outline.svg';
+import callIcon from '@icons/call-outline.svg';
+import typeIcon from '@icons/create-outline.svg';
+import mapIcon from '@icons/map-outline.svg';
+import { computed } from 'vue';
+import { ROUTES } from '@/interfaces/routes';
+import { callLink, mapLink, phoneNumber, placeText } from '@/pipes/court-place';
+import { now } from '@/services/platform/clock';
+import type { CaseSummary } from '@/services/court-cases/case-summary';
+import { isPast } from '@/services/court-cases/hearing-phase';
+import { t } from '@/services/language/language';
+import JudgeRatesLink from '@/views/judges/JudgeRatesLink.vue';
+import LinkRow from '@/views/shared/LinkRow.vue';
+import OfficialSources from '@/views/court-checks/OfficialSources.vue';
+
+const { summary } = defineProps<{ summary: CaseSummary }>();
+
+const courtCase = computed(() => summary.courtCase);
+const next = computed(() => summary.coming[0] ?? summary.passed);
+const phone = computed(() => next.value?.phone ?? courtCase.value.record?.phone);
+const hasTyped = computed(() =>
+  courtCase.value.hearings.some((hearing) => hearing.source === 'notice' && !isPast(hearing, now.value)),
+);
+const guide = (slug: string) => ({ name: ROUTES.article, params: { slug } });
+</script>
+
+<template>
+  <div class="sheet rows">
+    <template v-if="courtCase.record?.outcome === 'decided'">
+      <LinkRow :icon="guideIcon" :to="guide('appeals')">{{ t('courtCase.guide.appeals') }}</LinkRow>
+      <LinkRow :icon="guideIcon" :to="guide('free-help')">{{ t('courtCase.guide.freeHelp') }}</LinkRow>
+    </template>
+    <template v-for="(hearing, index) in summary.coming" :key="index">
+      <LinkRow
+        v-if="hearing.address && hearing.medium !== 'online'"
+        :icon="mapIcon"
+        :href="mapLink(hearing.address)"
+        :hint="summary.coming.length > 1 ? placeText(hearing.address) : undefined"
+      >
+        {{ t('courtCase.map') }}
+      </LinkRow>
+    </template>
+    <LinkRow v-if="phone" :icon="callIcon" :href="callLink(phone)">{{
+      t('court.callCourt', { phone: phoneNumber(phone) })
+    }}</LinkRow>
+    <LinkRow :icon="typeIcon" :to="{ name: ROUTES.noticeHearing, params: { id: courtCase.id } }">
+      {{ t(hasTyped ? 'courtCase.editNotice' : 'court.typeFromNotice') }}
+    </LinkRow>
+    <JudgeRatesLink v-if="next?.judge" :judge="next.judge" />
+    <OfficialSources />
+  </div>
+</template>

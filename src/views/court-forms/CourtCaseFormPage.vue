@@ -1,0 +1,156 @@
+<script setup lang="ts">
+import lockIcon from '@icons/lock-closed-outline.svg';
+import { computed, defineAsyncComponent, reactive, ref } from 'vue';
+import { useRoute } from 'vue-router';
+import { vFocusFirstError } from '@/directives/reveal';
+import type { CaseIdentity, CourtCase } from '@/interfaces/court-case';
+import { readCaseForm } from '@/interfaces/court-forms';
+import { ROUTES } from '@/interfaces/routes';
+import { groupedANumber } from '@/pipes/a-number';
+import { ask } from '@/services/screen/questions';
+import { showToast } from '@/services/screen/toast';
+import { offerToRemoveCalendarEvents } from '@/services/calendar/hearing-events';
+import { deleteCase, saveCase } from '@/services/court-cases/case-editing';
+import { caseStorage, findCase, savedANumbers } from '@/services/court-cases/cases';
+import { nationalityName, nationalityOptions, twinNationality } from '@/services/court-site/nationalities';
+import { checkAfterSaving } from '@/services/court-checks/request-check';
+import { language, t } from '@/services/language/language';
+import AppButton from '@/views/shared/AppButton.vue';
+import AppPage from '@/views/page/AppPage.vue';
+import FailureNotice from '@/views/shared/FailureNotice.vue';
+import PickerField from '@/views/forms/PickerField.vue';
+import TextField from '@/views/forms/TextField.vue';
+import { useNavigation } from '@/views/page/use-page';
+import { useSaving } from '@/views/forms/use-saving';
+import FactLine from '@/views/court/FactLine.vue';
+import MissingCase from '@/views/court-case/MissingCase.vue';
+
+const { id } = defineProps<{ id?: string }>();
+
+const SampleCases = import.meta.env.MODE === 'demo' && defineAsyncComponent(() => import('./SampleCases.vue'));
+const LIST = { name: ROUTES.court };
+const formPath = useRoute().fullPath;
+const navigation = useNavigation();
+const { isBusy, failure, attempt: save } = useSaving();
+
+const old = id ? findCase(id) : undefined;
+const initial = {
+  label: old?.label ?? '',
+  aNumber: groupedANumber(old?.aNumber ?? ''),
+  nationality: old?.nationality ?? '',
+};
+const form = reactive({ ...initial });
+const wasSubmitted = ref(false);
+const reading = computed(() => readCaseForm(form, savedANumbers()));
+const options = computed(() => nationalityOptions(language.value));
+const twin = old?.failure && !old.record ? twinNationality(old.nationality) : undefined;
+
+function errorOf(field: keyof CaseIdentity) {
+  const problem = wasSubmitted.value && reading.value.problems[field];
+  return problem ? t(`courtCase.problem.${problem}`) : undefined;
+}
+
+const mayForget = () =>
+  ask({
+    title: t('courtCase.form.otherPerson.title'),
+    lines: [t('courtCase.form.otherPerson.text')],
+    choices: [{ value: 'change', label: t('courtCase.form.otherPerson.yes'), kind: 'danger' }],
+  });
+
+async function store(identity: CaseIdentity) {
+  const replaced =
+    old && old.aNumber !== identity.aNumber && !savedANumbers().includes(identity.aNumber)
+      ? findCase(old.id)
+      : undefined;
+  if (replaced && (replaced.record ?? replaced.hearings[0]) && !(await mayForget())) return;
+  const result = await saveCase(identity, id);
+  if (result.kind === 'overLimit') {
+    navigation.push({ name: ROUTES.paywall, query: { next: formPath } });
+    return;
+  }
+  if (result.kind === 'duplicate') {
+    showToast(t('courtCase.form.duplicate'));
+    navigation.replace({ name: ROUTES.courtCase, params: { id: result.id } });
+    return;
+  }
+  if (replaced) await offerToRemoveCalendarEvents([replaced]);
+  navigation.back(LIST);
+  const isOnlyRenamed = old?.record && !replaced && old.nationality === identity.nationality;
+  if (!isOnlyRenamed) void checkAfterSaving(result.id);
+}
+
+async function submit() {
+  wasSubmitted.value = true;
+  const { identity } = reading.value;
+  if (identity) await save(() => store(identity));
+}
+
+async function remove({ id: caseId, label }: CourtCase) {
+  const choices = [{ value: 'delete', label: t('common.delete'), kind: 'danger' } as const];
+  const courtCase = findCase(caseId);
+  if (
+    !courtCase ||
+    !(await ask({
+      title: t('courtCase.form.delete.title', { name: label }),
+      lines: [t('courtCase.form.delete.text')],
+      choices,
+    }))
+  )
+    return;
+  await save(async () => {
+    await deleteCase(caseId);
+    await offerToRemoveCalendarEvents([courtCase]);
+    navigation.home(LIST);
+  });
+}
+</script>
+
+<template>
+  <AppPage
+    :title="t(id ? 'courtCase.form.editTitle' : 'courtCase.form.addTitle')"
+    :back="LIST"
+    :unsaved="JSON.stringify(form) !== JSON.stringify(initial)"
+  >
+    <MissingCase v-if="caseStorage === 'failed' || (id && !old)" />
+    <template v-else>
+      <component
+        :is="SampleCases"
+        v-if="SampleCases && !id"
+        @choose="(identity: CaseIdentity) => save(() => store(identity))"
+      />
+      <form v-focus-first-error class="sheet stack loose" novalidate @submit.prevent="submit">
+        <TextField
+          v-model="form.label"
+          :label="t('courtCase.form.label')"
+          :hint="t('courtCase.form.labelHint')"
+          :error="errorOf('label')"
+          autocomplete="off"
+          autocapitalize="words"
+        />
+        <TextField
+          v-model="form.aNumber"
+          :label="t('courtCase.form.aNumber')"
+          :hint="t('courtCase.form.aNumberHint')"
+          :error="errorOf('aNumber')"
+          :grouping="groupedANumber"
+          inputmode="numeric"
+          autocomplete="off"
+          autocorrect="off"
+          spellcheck="false"
+        />
+        <PickerField
+          v-model="form.nationality"
+          :label="t('courtCase.form.nationality')"
+          :hint="twin && t('courtCase.twin', { name: nationalityName(twin, language) })"
+          :error="errorOf('nationality')"
+          :options="options"
+        />
+        <FailureNotice v-if="failure">{{ failure }}</FailureNotice>
+        <AppButton type="submit" :busy="isBusy">{{ t(id ? 'common.save' : 'courtCase.form.save') }}</AppButton>
+      </form>
+      <FactLine class="soft" :icon="lockIcon">{{ t('courtCase.form.privacy') }}</FactLine>
+      <p v-if="!SampleCases && !id" class="soft">{{ t('courtCase.form.pageNext') }}</p>
+      <AppButton v-if="old" kind="danger" @click="remove(old)">{{ t('courtCase.form.delete.button') }}</AppButton>
+    </template>
+  </AppPage>
+</template>

@@ -1,0 +1,143 @@
+<script setup lang="ts">
+import { computed, reactive, ref, watch } from 'vue';
+import { vFocusFirstError } from '@/directives/reveal';
+import { hasProblems, isOddTime, noticeProblems, type NoticeForm } from '@/interfaces/court-forms';
+import type { Hearing } from '@/interfaces/hearing';
+import { ROUTES } from '@/interfaces/routes';
+import { capitalized, clockTime, hearingDay } from '@/pipes/court-time';
+import { now } from '@/services/platform/clock';
+import { ask } from '@/services/screen/questions';
+import { findCase, savedANumbers } from '@/services/court-cases/cases';
+import { removeNoticeHearing, saveNoticeHearing } from '@/services/court-cases/hearing-choices';
+import { courtToday, isPast } from '@/services/court-cases/hearing-phase';
+import { zoneOfAddress } from '@/services/court-answer/zone-of-address';
+import { locale, t } from '@/services/language/language';
+import { askForRemindersOnce } from '@/services/reminders/reminders';
+import AppButton from '@/views/shared/AppButton.vue';
+import AppPage from '@/views/page/AppPage.vue';
+import ChoiceField from '@/views/forms/ChoiceField.vue';
+import FailureNotice from '@/views/shared/FailureNotice.vue';
+import TextField from '@/views/forms/TextField.vue';
+import { useNavigation } from '@/views/page/use-page';
+import { useSaving } from '@/views/forms/use-saving';
+import { mayStopReminding } from '@/views/court-case/may-stop-reminding';
+import MissingCase from '@/views/court-case/MissingCase.vue';
+import ZoneField from './ZoneField.vue';
+
+const { id } = defineProps<{ id: string }>();
+
+const detail = { name: ROUTES.courtCase, params: { id } };
+const navigation = useNavigation();
+const { isBusy, failure, attempt: save } = useSaving();
+
+const typed = findCase(id)?.hearings.find(({ source }) => source === 'notice');
+// The next notice is likely from the same court, but must not inherit the last one's hour.
+const coming = typed && !isPast(typed, now.value) ? typed : undefined;
+const initial: NoticeForm = {
+  day: coming?.day ?? '',
+  time: coming?.time ?? '',
+  zone: typed?.zone ?? '',
+  medium: typed?.medium ?? 'inPerson',
+  address: typed?.address ?? '',
+  judge: typed?.judge ?? '',
+  phone: typed?.phone ?? '',
+};
+const form = reactive({ ...initial });
+const wasSubmitted = ref(false);
+const problems = computed(() => noticeProblems(form, courtToday(form.zone || null, now.value), savedANumbers()));
+const mediums = computed(() =>
+  (['inPerson', 'online'] as const).map((value) => ({ value, label: t(`court.medium.${value}`) })),
+);
+
+// A zone that came from one address must not outlive it.
+watch(
+  () => zoneOfAddress(form.address),
+  (zone) => (form.zone = zone ?? ''),
+);
+
+function errorOf(field: keyof NoticeForm) {
+  const problem = wasSubmitted.value && problems.value[field];
+  return problem ? t(`courtCase.problem.${problem}`) : undefined;
+}
+
+const isTimeMeant = () =>
+  ask({
+    title: t('courtCase.notice.oddTime.title', { time: clockTime(form.time, locale.value) }),
+    lines: [t('courtCase.notice.oddTime.text')],
+    choices: [{ value: 'meant', label: t('courtCase.notice.oddTime.yes'), kind: 'soft' }],
+    dismissLabel: t('courtCase.notice.oddTime.no'),
+  });
+
+async function submit() {
+  wasSubmitted.value = true;
+  if (hasProblems(problems.value) || (isOddTime(form.time) && !(await isTimeMeant()))) return;
+  await save(async () => {
+    await saveNoticeHearing(id, form);
+    navigation.back(detail);
+    void askForRemindersOnce();
+  });
+}
+
+async function remove(hearing: Hearing) {
+  if (!isPast(hearing, now.value) && !(await mayStopReminding([hearing]))) return;
+  await save(async () => {
+    await removeNoticeHearing(id);
+    navigation.back(detail);
+  });
+}
+</script>
+
+<template>
+  <AppPage
+    :title="t('courtCase.notice.title')"
+    :back="detail"
+    :unsaved="JSON.stringify(form) !== JSON.stringify(initial)"
+  >
+    <form v-if="findCase(id)" v-focus-first-error class="sheet stack loose" novalidate @submit.prevent="submit">
+      <p>{{ t('courtCase.notice.intro') }}</p>
+      <div class="stack tight">
+        <TextField
+          v-model="form.day"
+          type="date"
+          max="9999-12-31"
+          :label="t('courtCase.notice.day')"
+          :error="errorOf('day')"
+        />
+        <!-- In words, since phones differ on whether the day or the month comes first. -->
+        <p v-if="form.day && problems.day !== 'farDay'" class="strong" role="status">
+          {{ capitalized(hearingDay(form.day, locale)) }}
+        </p>
+      </div>
+      <TextField v-model="form.time" type="time" :label="t('courtCase.notice.time')" />
+      <ChoiceField v-model="form.medium" :label="t('courtCase.notice.medium')" :options="mediums" />
+      <TextField
+        v-model="form.address"
+        multiline
+        rows="2"
+        autocomplete="off"
+        :label="t('courtCase.notice.address')"
+        :hint="t('courtCase.notice.addressHint')"
+        :error="errorOf('address')"
+      />
+      <ZoneField v-model="form.zone" />
+      <TextField
+        v-model="form.judge"
+        autocomplete="off"
+        autocapitalize="words"
+        :label="t('courtCase.notice.judge')"
+        :error="errorOf('judge')"
+      />
+      <TextField
+        v-model="form.phone"
+        type="tel"
+        autocomplete="off"
+        :label="t('courtCase.notice.phone')"
+        :error="errorOf('phone')"
+      />
+      <FailureNotice v-if="failure">{{ failure }}</FailureNotice>
+      <AppButton type="submit" :busy="isBusy">{{ t('common.save') }}</AppButton>
+      <AppButton v-if="typed" kind="danger" @click="remove(typed)">{{ t('courtCase.choice.discard') }}</AppButton>
+    </form>
+    <MissingCase v-else />
+  </AppPage>
+</template>

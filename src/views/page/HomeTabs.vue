@@ -1,0 +1,64 @@
+<script setup lang="ts">
+import learnIcon from '@icons/book-outline.svg';
+import courtIcon from '@icons/calendar-clear-outline.svg';
+import uscisIcon from '@icons/document-text-outline.svg';
+import accountIcon from '@icons/person-outline.svg';
+import judgesIcon from '@icons/stats-chart-outline.svg';
+import { IonPage, IonRouterOutlet, IonTabBar, IonTabButton, IonTabs } from '@ionic/vue';
+import { t } from '@/services/language/language';
+import AppIcon from '@/views/shared/AppIcon.vue';
+
+const TABS = [
+  ['court', courtIcon],
+  ['uscis', uscisIcon],
+  ['judges', judgesIcon],
+  ['learn', learnIcon],
+  ['account', accountIcon],
+] as const;
+</script>
+
+<template>
+  <IonPage>
+    <IonTabs>
+      <IonRouterOutlet />
+      <IonTabBar slot="bottom">
+        <IonTabButton v-for="[tab, icon] in TABS" :key="tab" :tab="tab" :href="`/home/${tab}`">
+          <span class="pill"><AppIcon :icon="icon" /></span>
+          <span>{{ t(`common.tabs.${tab}`) }}</span>
+        </IonTabButton>
+      </IonTabBar>
+    </IonTabs>
+  </IonPage>
+</template>
+
+<style scoped>
+ion-tab-bar {
+  height: 60px;
+}
+/* Five labels must fit side by side, so these grow only a little with the phone's text size. */
+ion-tab-button {
+  --background-focused: var(--accent-wash);
+  --padding-start: 0;
+  --padding-end: 0;
+  font-size: min(0.875rem, 15px, 4vw);
+  letter-spacing: 0;
+}
+.pill {
+  display: grid;
+  place-items: center;
+  width: 52px;
+  height: 28px;
+  border-radius: 14px;
+  font-size: 16px;
+}
+.ion-focused .pill {
+  outline: 3px solid var(--accent);
+  outline-offset: -3px;
+}
+.tab-selected {
+  font-weight: 700;
+}
+.tab-selected .pill {
+  background: var(--accent-wash);
+}
+</style>
