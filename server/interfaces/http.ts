@@ -25,8 +25,4 @@ declare module 'fastify' {
     /** Set on the routes behind `requireSignIn`. */
     caller: Caller;
   }
-  interface FastifyContextConfig {
-    /** The route's own query finds out whether the session still exists, which saves a trip to the database. */
-    confirmsSession?: boolean;
-  }
 }

@@ -11,6 +11,6 @@ export function requireSignIn(app: App, { sessions }: Services): void {
     // A phone's HTTP cache is not encrypted, and outlives signing out.
     reply.header('cache-control', 'no-store');
     request.caller = await sessions.identify(request.headers.authorization);
-    if (!request.routeOptions.config.confirmsSession) await sessions.confirm(request.caller);
+    await sessions.confirm(request.caller);
   });
 }

@@ -15,12 +15,9 @@ export function uscisRoutes(app: App, services: Services): void {
   const response = { 200: uscisCaseDetailSchema };
   requireSignIn(app, services);
 
-  // Fastify sends a string that has a JSON type as it is. The schema only describes it.
-  const listSchema: object = { response: { 200: z.array(uscisCaseSchema) } };
-  app.get('/uscis-cases', { schema: listSchema, config: { confirmsSession: true } }, ({ caller }, reply) => {
-    reply.type('application/json; charset=utf-8');
-    return uscisCases.listAsJson(caller);
-  });
+  app.get('/uscis-cases', { schema: { response: { 200: z.array(uscisCaseSchema) } } }, ({ caller }) =>
+    uscisCases.list(caller.userId),
+  );
 
   app.post(
     '/uscis-cases',
