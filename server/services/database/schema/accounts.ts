@@ -28,7 +28,7 @@ export const sessions = pgTable(
     /** A session is one device. Its pushes outlast its expiry, since a case can be quiet for months. */
     pushToken: text().unique('sessions_push_token_unique'),
   },
-  (table) => [index('sessions_user').on(table.userId)],
+  (table) => [index('sessions_user').on(table.userId), index('sessions_expiry').on(table.expiresAt)],
 );
 
 export const emailCodes = pgTable(
@@ -40,12 +40,19 @@ export const emailCodes = pgTable(
     attempts: integer().notNull().default(0),
     expiresAt: instant().notNull(),
   },
-  (table) => [primaryKey({ name: 'email_codes_pk', columns: [table.addressHash, table.purpose] })],
+  (table) => [
+    primaryKey({ name: 'email_codes_pk', columns: [table.addressHash, table.purpose] }),
+    index('email_codes_expiry').on(table.expiresAt),
+  ],
 );
 
 /** The columns, and their order, are rate-limiter-flexible's. */
-export const rateLimits = pgTable('rate_limits', {
-  key: text().primaryKey(),
-  points: integer().notNull().default(0),
-  expire: bigint({ mode: 'number' }),
-});
+export const rateLimits = pgTable(
+  'rate_limits',
+  {
+    key: text().primaryKey(),
+    points: integer().notNull().default(0),
+    expire: bigint({ mode: 'number' }),
+  },
+  (table) => [index('rate_limits_expiry').on(table.expire)],
+);
