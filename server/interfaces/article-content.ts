@@ -11,6 +11,7 @@ export const UNORDERED = 1000;
 const LONGEST_BODY = 20_000;
 /** One long link, defined once, can be used thousands of times. */
 const LONGEST_HTML = 200_000;
+const LONGEST_KEYWORDS = 2000;
 const DEEPEST_NESTING = 12;
 const WIDEST_TABLE = 8;
 const LONGEST_PARAGRAPH_MARKS = 300;
@@ -23,6 +24,13 @@ const line = (missing: string, longest: number) =>
   typed(missing)
     .overwrite((text) => text.replace(/\s+/g, ' '))
     .max(longest, { error: atMost(longest), abort: true });
+
+const tidyKeywords = (text: string) =>
+  cleanText(text)
+    .split(/[,;\n]/)
+    .map((phrase) => phrase.trim().replace(/\s+/g, ' '))
+    .filter(Boolean)
+    .join(', ');
 
 /**
  * The Markdown parser recurses on nesting, pads every row of a table to its full width, and is slow on long runs of
@@ -70,6 +78,11 @@ export const articleContentSchema = z.object({
   ),
   title: line('Give the article a title.', 120),
   summary: line('Say in a sentence what the article is about.', 200),
+  keywords: z
+    .string('Write the words on one line, separated by commas.')
+    .overwrite(tidyKeywords)
+    .max(LONGEST_KEYWORDS, atMost(LONGEST_KEYWORDS))
+    .default(''),
   bodyMarkdown: typed('Write the article.')
     .max(LONGEST_BODY, { error: atMost(LONGEST_BODY), abort: true })
     .refine(isPlainEnough, { error: TOO_INTRICATE, abort: true })

@@ -33,6 +33,7 @@ export const articleFormSchema = z.object({
   position: typed,
   title: typed,
   summary: typed,
+  keywords: typed,
   bodyMarkdown: typed,
   sources: typed,
   asOf: typed,

@@ -7,6 +7,7 @@ kind: guide
 topic: La corte
 title: 2026
 summary: Cómo apelar.
+keywords: apelar,perdí  mi caso ,
 asOf: 2026-03-08
 sources:
   - 8 CFR 1003.38
@@ -42,6 +43,7 @@ describe('reading an article file', () => {
       position: 1000,
       title: '2026',
       summary: 'Cómo apelar.',
+      keywords: 'apelar, perdí mi caso',
       asOf: '2026-03-08',
       sources: ['8 CFR 1003.38'],
       bodyMarkdown: '## Plazo\n\nSiga su orden.\n\n---\n\nFin.',

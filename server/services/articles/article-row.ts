@@ -1,4 +1,4 @@
-import { randomInt } from 'node:crypto';
+import { createHash, randomInt } from 'node:crypto';
 import { REVISION_RANGE } from '../../../src/interfaces/article-shelves';
 import { foldText } from '../../../src/interfaces/typed-text';
 import type { ArticleContent } from '../../interfaces/article-content';
@@ -12,4 +12,20 @@ export function articleRow(content: ArticleContent) {
     searchText: foldText(`${content.title} ${content.topic} ${content.slug}`),
     updatedAt: NOW,
   };
+}
+
+/** Equal for two articles that say the same. Databases hold these, so the recipe must not change. */
+export function digestOf({
+  kind,
+  topic,
+  position,
+  title,
+  summary,
+  keywords,
+  bodyMarkdown,
+  sources,
+  asOf,
+}: ArticleContent) {
+  const said = JSON.stringify([kind, topic, position, title, summary, keywords, bodyMarkdown, sources, asOf]);
+  return createHash('sha256').update(said).digest('hex').slice(0, 16);
 }

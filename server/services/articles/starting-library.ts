@@ -1,3 +1,4 @@
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { ArticleContent } from '../../interfaces/article-content';
@@ -6,7 +7,7 @@ import { NOW } from '../database/columns';
 import { articles, loadedArticles } from '../database/schema/articles';
 import { packageFile } from '../package-files';
 import { readArticleFile } from './article-file';
-import { articleRow } from './article-row';
+import { articleRow, digestOf } from './article-row';
 
 export async function readStartingLibrary(): Promise<ArticleContent[]> {
   const folder = packageFile('data/articles');
@@ -15,24 +16,49 @@ export async function readStartingLibrary(): Promise<ArticleContent[]> {
 }
 
 const nameOf = ({ slug, language }: ArticleContent) => `${slug}.${language}`;
+const loadOf = (article: ArticleContent) => ({ name: nameOf(article), digest: digestOf(article) });
 
-/** Publishes each shipped article the first time that this database meets it. From then on it is the editors'. */
+async function publishNew(tx: Database, library: ArticleContent[]) {
+  const claimed = await tx.insert(loadedArticles).values(library.map(loadOf)).onConflictDoNothing().returning();
+  const rows = library
+    .filter((article) => claimed.some(({ name }) => name === nameOf(article)))
+    .map((article) => ({ ...articleRow(article), publishedAt: NOW }));
+  if (rows.length === 0) return;
+  await tx
+    .insert(articles)
+    .values(rows)
+    .onConflictDoNothing({ target: [articles.slug, articles.language] });
+}
+
+async function correctUnedited(tx: Database, library: ArticleContent[]) {
+  const stored = await tx
+    .select({ article: articles, loaded: loadedArticles })
+    .from(articles)
+    .innerJoin(loadedArticles, eq(loadedArticles.name, sql`${articles.slug} || '.' || ${articles.language}`))
+    .where(inArray(loadedArticles.name, library.map(nameOf)));
+
+  for (const { article, loaded } of stored) {
+    const shipped = library.find((candidate) => nameOf(candidate) === loaded.name);
+    if (!shipped || digestOf(shipped) === loaded.digest || digestOf(article) !== loaded.digest) continue;
+    // The revision makes this a no-op if an editor or another server has just written the article.
+    const isAsRead = and(eq(articles.id, article.id), eq(articles.revision, article.revision));
+    const corrected = await tx.update(articles).set(articleRow(shipped)).where(isAsRead).returning({ id: articles.id });
+    if (corrected.length === 0) continue;
+    await tx.update(loadedArticles).set(loadOf(shipped)).where(eq(loadedArticles.name, loaded.name));
+  }
+}
+
+/**
+ * Publishes each shipped article the first time that this database meets it, and brings later versions of its text to
+ * those that no editor has changed. A withdrawn article stays withdrawn, and a deleted one never comes back.
+ */
 export async function loadStartingLibrary(db: Database): Promise<void> {
   const library = await readStartingLibrary();
   if (library.length === 0) return;
   await db.transaction(async (tx) => {
-    const claimed = await tx
-      .insert(loadedArticles)
-      .values(library.map((article) => ({ name: nameOf(article) })))
-      .onConflictDoNothing()
-      .returning();
-    const rows = library
-      .filter((article) => claimed.some(({ name }) => name === nameOf(article)))
-      .map((article) => ({ ...articleRow(article), publishedAt: NOW }));
-    if (rows.length === 0) return;
-    await tx
-      .insert(articles)
-      .values(rows)
-      .onConflictDoNothing({ target: [articles.slug, articles.language] });
+    // Servers that start together take turns.
+    await tx.execute(sql`lock table ${loadedArticles} in exclusive mode`);
+    await publishNew(tx, library);
+    await correctUnedited(tx, library);
   });
 }

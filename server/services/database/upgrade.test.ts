@@ -8,6 +8,7 @@ import { startDemo } from '../../../cli/start-demo';
 import { everyRow, mentioning } from '../../testing/every-row';
 import { createDatabase, POSTGRES_URL } from '../../testing/test-database';
 import { visitor } from '../../testing/test-server';
+import { readStartingLibrary } from '../articles/starting-library';
 
 async function restore(dump, dataDir) {
   if (!POSTGRES_URL) {
@@ -24,7 +25,8 @@ async function restore(dump, dataDir) {
 
 it('opens a database made by 1.0.0 whole, and carries on from it', async () => {
   const dataDir = mkdtempSync(join(tmpdir(), 'tracker-upgrade-'));
-  const database = await restore(readFileSync(new URL('testing/server-1.0.0.sql', import.meta.url), 'utf8'), dataDir);
+  const dump = readFileSync(new URL('testing/server-1.0.0.sql', import.meta.url), 'utf8');
+  const database = await restore(dump, dataDir);
   const demo = await startDemo({ port: 0, dataDir, runJobs: false, environment: { DATABASE_URL: database?.url } });
   onTestFinished(async () => {
     await demo.close();
@@ -44,8 +46,15 @@ it('opens a database made by 1.0.0 whole, and carries on from it', async () => {
   expect(timeline.map(({ date }) => date)).toEqual(['2026-10-06', '2026-04-20', '2026-03-02']);
   const rows = await everyRow(demo.services.db);
   expect(mentioning(rows, ['Rosa Inventada'])).toHaveLength(1);
-  // Its editors had deleted all articles but one.
-  expect(rows.filter((row) => row.startsWith('articles '))).toHaveLength(1);
+  // Its editors had deleted all articles but one, which they had not changed.
+  const library = await readStartingLibrary();
+  const expected = library.filter(
+    ({ slug, language }) =>
+      !dump.includes(`('${slug}.${language}')`) || `${slug}.${language}` === 'fee-increases-2027.en',
+  );
+  const published = await demo.services.publishedArticles.download();
+  expect(published).toHaveLength(expected.length);
+  expect(published).toEqual(expect.arrayContaining(expected.map((article) => expect.objectContaining(article))));
 
   await demo.services.outbox.makeAllDue();
   await demo.jobs.runNow('pushes');

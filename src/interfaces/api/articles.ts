@@ -13,6 +13,8 @@ const articleSchema = z.object({
   position: z.int(),
   title: z.string(),
   summary: z.string(),
+  /** The words and phrases that people use for the subject, separated by commas. */
+  keywords: z.string().default(''),
   bodyMarkdown: z.string(),
   /** One line of Markdown each. */
   sources: z.array(z.string()),

@@ -1,4 +1,4 @@
-import { bigint, date, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, date, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { ARTICLE_KINDS } from '../../../../src/interfaces/article';
 import { LANGUAGES } from '../../../../src/interfaces/language';
 import { instant } from '../columns';
@@ -18,6 +18,7 @@ export const articles = pgTable(
     position: integer().notNull(),
     title: text().notNull(),
     summary: text().notNull(),
+    keywords: text().notNull().default(''),
     bodyMarkdown: text().notNull(),
     sources: text().array().notNull(),
     asOf: date().notNull(),
@@ -30,5 +31,18 @@ export const articles = pgTable(
   (table) => [unique(ONE_PER_LANGUAGE).on(table.slug, table.language)],
 );
 
-/** The starting articles that were ever loaded, so that none comes back after an editor changed or deleted it. */
-export const loadedArticles = pgTable('loaded_articles', { name: text().primaryKey() });
+/** The starting articles that were ever loaded, so that none comes back after an editor deleted it. */
+export const loadedArticles = pgTable('loaded_articles', {
+  name: text().primaryKey(),
+  /** Of the text as it was last loaded. An article that no longer matches it was changed by an editor. */
+  digest: text().notNull().default(''),
+});
+
+/** The notice on the Court tab. There is at most one row. */
+export const pinnedNotice = pgTable('pinned_notice', {
+  only: boolean().primaryKey().default(true),
+  es: text().notNull(),
+  en: text().notNull(),
+  postedOn: date().notNull(),
+  lastDay: date().notNull(),
+});
