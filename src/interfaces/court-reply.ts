@@ -11,6 +11,7 @@ const requiredText = z.nullable(z.string().check(z.maxLength(MOST_CHARACTERS)));
 export const COURT_REPLY_SECTIONS = {
   Data: {
     ValidAlienNumber: flag,
+    OSC_Date: text,
     ClockStatus: text,
     ElapsedDays: z.nullish(z.union([z.string(), z.number()])),
     CaseContactInfo: text,
@@ -29,10 +30,10 @@ export const COURT_REPLY_SECTIONS = {
     HearingLocationAddress: text,
     ContactAddress: text,
   },
-  Proceeding: { CaseType: text, CompDate: requiredText, DecisionCode: text, OtherComp: text },
-  Appeal: { FiledDate: text, BIADecision: text, BIADecisionDate: text },
+  Proceeding: { CaseType: text, CompDate: requiredText, DecisionCode: text, OtherComp: text, DateAppealDue: text },
+  Appeal: { FiledDate: text, BIADecision: text, BIADecisionDate: text, AlienBriefDue: text, AlienBriefFiled: text },
   Reopen: { Decision: text, MotionReceivedDate: text, CompDate: text },
-  MTR: { MTRAppealFiledDate: text, MTRDecisionDate: text },
+  MTR: { MTRDecision: text, MTRAppealFiledDate: text, MTRDecisionDate: text },
 };
 
 const { Data, Schedule, Proceeding, Appeal, Reopen, MTR } = COURT_REPLY_SECTIONS;

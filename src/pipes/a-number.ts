@@ -8,6 +8,6 @@ export const maskedANumber = (aNumber: string) => `A ••••• ${aNumber.s
 
 /** Groups the digits in threes while they are typed. Anything else is left for the form to explain. */
 export function groupedANumber(typed: string): string {
-  const [, digits] = /^(?:a[#:]*)?(\d+)$/i.exec(withoutSeparators(typed)) ?? [];
+  const [, digits] = /^(?:(?:a|uscis)[#:]*)?(\d+)$/i.exec(withoutSeparators(typed)) ?? [];
   return digits ? inThrees(digits) : typed;
 }

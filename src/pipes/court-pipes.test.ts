@@ -4,7 +4,7 @@ import { readANumber } from '@/interfaces/a-number';
 import { aHearing } from '@/services/court-cases/testing/cases';
 import { groupedANumber, maskedANumber } from './a-number';
 import { countdown } from './countdown';
-import { judgeName, phoneNumber, placeText } from './court-place';
+import { courtNameBeside, judgeName, phoneNumber, placeText } from './court-place';
 import { phoneTime } from './court-time';
 
 const t = (key, values = {}) => [key.split('.').at(-1), ...Object.values(values)].join(' ');
@@ -39,10 +39,34 @@ it('writes the court’s capitals readably, and leaves typed text alone', () => 
   expect(judgeName('de la Example, Pat Q.')).toBe('Pat Q. de la Example');
 });
 
+it.each([
+  'JFK Federal Bldg., Room 320, Boston, MA',
+  '146 CCA Road, PO Box 248, Lumpkin, GA',
+  'Marina Heights II, Suite 301, Saipan, MP',
+  '26 Federal Plz, 12th Fl, New York, NY 10278',
+  'Alderson, BOP',
+  'FCI Aliceville',
+  'Allenwood LSCI',
+  'Washington DOC -AWH',
+  'GEO Group',
+  'BCFS',
+  'Texas DOC- Beto II',
+  '1900 E. Whatley Rd., Cañon City, CO',
+])('the address %s keeps its initials', (written) => expect(placeText(written.toUpperCase())).toBe(written));
+
+it.each([
+  ['NEW YORK CITY, NEW YORK', '26 FEDERAL PLZ, NEW YORK, NY 10278', null],
+  ['KANSAS CITY, MISSOURI', '2345 GRAND BLVD, KANSAS CITY, MO 64108', null],
+  ['EL PASO SPC', '8915 MONTANA AVE, EL PASO, TX 79925', 'El Paso SPC'],
+  ['SEATTLE, WASHINGTON', null, 'Seattle, Washington'],
+])('the court %s at %s is named %j', (court, address, name) => expect(courtNameBeside(court, address)).toBe(name));
+
 describe('an A-Number', () => {
   it.each([
     'A 012-345-678',
     'a12345678',
+    'USCIS# 012-345-678',
+    'USCIS No. A012345678',
     'A# 012 345 678',
     'A-012.345.678',
     ' 012–345–678\u200b',
@@ -54,7 +78,8 @@ describe('an A-Number', () => {
   it.each([
     ['A', 'empty'],
     ['O12345678', 'notDigits'],
-    ['1234567', 'tooShort'],
+    ['A1234567', 'sevenDigits'],
+    ['123456', 'tooShort'],
     ['0123456789', 'tooLong'],
   ])('%j is refused as %s', (typed, problem) => {
     expect(readANumber(typed)).toEqual({ problem });

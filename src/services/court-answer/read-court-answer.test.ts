@@ -27,6 +27,7 @@ describe('a hearing', () => {
       outcome: 'hearing',
       name: 'EXAMPLE, ANA',
       findings: [],
+      deadlines: [],
       asylumClock: { days: 400, running: true },
       phone: '2125550100',
       hearing: {

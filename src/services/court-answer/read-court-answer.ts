@@ -3,6 +3,7 @@ import { courtRefusalSchema, courtReplySchema, noSuchNumberSchema, type CourtRep
 import type { Hearing, HearingMedium, HearingType } from '@/interfaces/hearing';
 import { readCode, readDay, readLocation, readPhone, readText, readTime, readWebexLink } from './court-text';
 import { withInstant } from './hearing-instant';
+import { readDeadlines } from './read-deadlines';
 import { readFindings } from './read-findings';
 import { zoneOfAddress } from './zone-of-address';
 
@@ -54,6 +55,7 @@ function readRecord(reply: CourtReply): CourtAnswer {
   const name = readText(reply.Data.AlienName);
   const record = {
     findings,
+    deadlines: readDeadlines(reply, findings),
     asylumClock: readAsylumClock(reply),
     phone: readPhone(reply.Data.CaseContactInfo),
     ...(name && { name }),
@@ -63,8 +65,9 @@ function readRecord(reply: CourtReply): CourtAnswer {
     const day = readDay(reply.Schedule.AdjDate);
     return day ? { outcome: 'hearing', hearing: readHearing(day, reply), ...record } : { outcome: 'error' };
   }
-  // A move to another court closes the proceeding, but the case goes on.
-  const isDecided = readText(reply.Proceeding.CompDate) && findings.at(-1)?.kind !== 'moved';
+  // A move to another court, or an answer about bond, closes a proceeding, but the case goes on.
+  const goesOn = findings.some(({ kind }) => kind === 'moved' || kind === 'bondOnly');
+  const isDecided = readText(reply.Proceeding.CompDate) && !goesOn;
   return { outcome: isDecided ? 'decided' : 'noHearing', ...record };
 }
 

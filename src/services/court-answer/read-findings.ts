@@ -1,35 +1,26 @@
 import type { Finding, FindingKind } from '@/interfaces/court-answer';
 import type { CourtReply } from '@/interfaces/court-reply';
 import { readCode, readDay, readText } from './court-text';
+import {
+  BOARD_DECISIONS,
+  BOARD_MOTION_DECISIONS,
+  JUDGE_DECISIONS,
+  kindOf,
+  MOTION_DECISIONS,
+  OTHER_COMPLETIONS,
+} from './decision-codes';
 
-/** Each kind with its codes, separated by spaces. */
-type Codes = Partial<Record<FindingKind, string>>;
-
-// These letters mean other things in cases that are not removal cases.
-const REMOVAL_DECISIONS: Codes = {
-  removalOrdered: 'X',
-  voluntaryDeparture: 'V',
-  granted: 'R Q',
-  protection: 'E Z G H',
-  terminated: 'T I',
-  dismissed: 'U',
-  closed: 'O',
-  moved: 'C',
-};
-const OTHER_COMPLETIONS: Codes = { closed: 'A H K M O X Y', moved: 'C T' };
-const BOARD_DECISIONS: Codes = { appealDismissed: 'DIS SAF SUD', appealRemanded: 'REM', appealSustained: 'SUS' };
-const MOTION_DECISIONS: Codes = { motionGranted: 'G', motionDenied: 'D' };
-
-function kindOf(codes: Codes, raw: string | null | undefined): FindingKind | undefined {
-  return (Object.keys(codes) as FindingKind[]).find((kind) => codes[kind]?.split(' ').includes(readCode(raw)));
+function decisionKind({ Data, Proceeding }: CourtReply): FindingKind | undefined {
+  // With no Notice to Appear the record is of a bond request, whatever its code says.
+  if (Data.OSC_Date !== undefined && !readText(Data.OSC_Date)) return 'bondOnly';
+  return readText(Proceeding.DecisionCode)
+    ? kindOf(JUDGE_DECISIONS[readCode(Proceeding.CaseType)] ?? {}, Proceeding.DecisionCode)
+    : kindOf(OTHER_COMPLETIONS, Proceeding.OtherComp);
 }
 
-function decision({ Proceeding }: CourtReply): Finding | undefined {
-  if (!readText(Proceeding.CompDate)) return undefined;
-  const kind = readText(Proceeding.DecisionCode)
-    ? kindOf(readCode(Proceeding.CaseType) === 'RMV' ? REMOVAL_DECISIONS : {}, Proceeding.DecisionCode)
-    : kindOf(OTHER_COMPLETIONS, Proceeding.OtherComp);
-  return { kind: kind ?? 'unknownDecision', day: readDay(Proceeding.CompDate) };
+function decision(reply: CourtReply): Finding | undefined {
+  const { CompDate } = reply.Proceeding;
+  return readText(CompDate) ? { kind: decisionKind(reply) ?? 'unknownDecision', day: readDay(CompDate) } : undefined;
 }
 
 function appeal({ Data, Appeal }: CourtReply): Finding | undefined {
@@ -52,7 +43,8 @@ function motion({ Data, Reopen, MTR }: CourtReply): Finding | undefined {
     return { kind: 'motionPending', day: readDay(MTR?.MTRAppealFiledDate) };
   const byJudge = readDay(Reopen?.CompDate);
   const byBoard = readDay(MTR?.MTRDecisionDate);
-  if (byBoard && byBoard > (byJudge ?? '')) return { kind: 'motionDecided', day: byBoard };
+  if (byBoard && byBoard > (byJudge ?? ''))
+    return { kind: kindOf(BOARD_MOTION_DECISIONS, MTR?.MTRDecision) ?? 'motionDecided', day: byBoard };
   return byJudge ? { kind: kindOf(MOTION_DECISIONS, Reopen?.Decision) ?? 'motionDecided', day: byJudge } : undefined;
 }
 

@@ -1,18 +1,8 @@
 <script setup lang="ts">
-import type { Finding, FindingKind } from '@/interfaces/court-answer';
+import { isUrgentFinding, type Finding } from '@/interfaces/court-answer';
 import { calendarDay } from '@/pipes/dates';
 import { locale, t } from '@/services/language/language';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
-
-const URGENT: FindingKind[] = [
-  'removalOrdered',
-  'voluntaryDeparture',
-  'dismissed',
-  'unknownDecision',
-  'appealDismissed',
-  'appealEnded',
-  'motionDenied',
-];
 
 /** Only the first finding has its next step: the later ones are what led to it. */
 defineProps<{ findings: Finding[] }>();
@@ -20,7 +10,7 @@ defineProps<{ findings: Finding[] }>();
 
 <template>
   <template v-for="({ kind, day }, index) in findings" :key="kind">
-    <NoticeBox v-if="index === 0" :danger="URGENT.includes(kind)" :title="t(`court.outcome.${kind}.title`)">
+    <NoticeBox v-if="index === 0" :danger="isUrgentFinding(kind)" :title="t(`court.outcome.${kind}.title`)">
       <p v-if="day">{{ calendarDay(day, locale) }}</p>
       <p>{{ t(`court.outcome.${kind}.next`) }}</p>
     </NoticeBox>

@@ -5,7 +5,7 @@ import onlineIcon from '@icons/videocam-outline.svg';
 import { computed } from 'vue';
 import type { SavedHearing } from '@/interfaces/hearing';
 import { countdown } from '@/pipes/countdown';
-import { judgeName, placeText } from '@/pipes/court-place';
+import { courtNameBeside, judgeName, placeText } from '@/pipes/court-place';
 import { capitalized, courtTime, hearingDay, phoneTime } from '@/pipes/court-time';
 import { calendarDay } from '@/pipes/dates';
 import { now, phoneZone } from '@/services/platform/clock';
@@ -20,6 +20,8 @@ const { hearing } = defineProps<{ hearing: SavedHearing; sure: boolean; namesSou
 
 const phase = computed(() => hearingPhase(hearing, now.value));
 const onPhone = computed(() => phoneTime(hearing, phoneZone.value, locale.value));
+const showsAddress = computed(() => hearing.medium !== 'online' || phase.value === 'started');
+const courtName = computed(() => courtNameBeside(hearing.court, showsAddress.value ? hearing.address : null));
 </script>
 
 <template>
@@ -42,8 +44,8 @@ const onPhone = computed(() => phoneTime(hearing, phoneZone.value, locale.value)
     </div>
     <FactLine :icon="hearing.medium === 'online' ? onlineIcon : placeIcon">
       <p class="strong">{{ t(`court.medium.${hearing.medium ?? 'unknown'}`) }}</p>
-      <p v-if="hearing.court">{{ placeText(hearing.court) }}</p>
-      <p v-if="hearing.medium !== 'online' || phase === 'started'">
+      <p v-if="courtName">{{ courtName }}</p>
+      <p v-if="showsAddress">
         {{ hearing.address ? placeText(hearing.address) : t('court.noAddress') }}
       </p>
     </FactLine>

@@ -41,6 +41,7 @@ export const found = (hearing?, parts = {}) => ({
   outcome: hearing ? 'hearing' : 'noHearing',
   hearing,
   findings: [],
+  deadlines: [],
   asylumClock: null,
   phone: null,
   ...parts,
