@@ -1,39 +1,43 @@
-import { PGlite } from '@electric-sql/pglite';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import pg from 'pg';
+import { sql } from 'drizzle-orm';
 import { expect, it, onTestFinished } from 'vitest';
 import { startDemo } from '../../../cli/start-demo';
 import { everyRow, mentioning } from '../../testing/every-row';
-import { createDatabase, POSTGRES_URL } from '../../testing/test-database';
-import { visitor } from '../../testing/test-server';
-import { readStartingLibrary } from '../articles/starting-library';
+import { client, visitor } from '../../testing/test-server';
+import { createLog } from '../log';
+import { openDatabase } from './open-database';
+import { readTables, restoreDump } from './testing/restore-dump';
 
-async function restore(dump, dataDir) {
-  if (!POSTGRES_URL) {
-    const embedded = await PGlite.create(join(dataDir, 'database'));
-    await embedded.exec(dump).finally(() => embedded.close());
-    return undefined;
+const MARTAS_REFRESH_TOKEN = 'zXtyXtlTsgERXJkxKMuSKRCORReaSmQMZWkaD0iRYPA';
+
+/** Migrates a fixture, checks that each row still has each of its values, and starts the server on it. */
+async function upgrade(fixture: string) {
+  const { stored, settings } = await restoreDump(fixture);
+  const { db, close } = await openDatabase(settings, createLog('silent'));
+  const migrated = await readTables((text) => db.execute(sql.raw(text))).finally(close);
+  for (const [table, rows] of Object.entries(stored)) {
+    expect(migrated[table], table).toHaveLength(rows.length);
+    for (const row of rows) expect(migrated[table], table).toContainEqual(expect.objectContaining(row));
   }
-  const database = await createDatabase(POSTGRES_URL);
-  const client = new pg.Client(database.url);
-  await client.connect();
-  await client.query(dump).finally(() => client.end());
-  return database;
+
+  const demo = await startDemo({ port: 0, dataDir: settings.DATA_DIR, runJobs: false, environment: settings });
+  onTestFinished(demo.close);
+  return { demo, stored, ...visitor(demo.url, demo.standInsUrl) };
+}
+
+/** The fixtures' editors had deleted nearly all articles. Those that ship only since may be added. */
+function expectNoArticleRevived(before, after) {
+  const wasLoaded = ({ slug }) => before.loaded_articles.some(({ name }) => name.includes(slug));
+  const ids = ({ articles }) =>
+    articles
+      .filter(wasLoaded)
+      .map(({ id }) => id)
+      .sort();
+  expect(ids(before)).not.toEqual([]);
+  expect(ids(after)).toEqual(ids(before));
 }
 
 it('opens a database made by 1.0.0 whole, and carries on from it', async () => {
-  const dataDir = mkdtempSync(join(tmpdir(), 'tracker-upgrade-'));
-  const dump = readFileSync(new URL('testing/server-1.0.0.sql', import.meta.url), 'utf8');
-  const database = await restore(dump, dataDir);
-  const demo = await startDemo({ port: 0, dataDir, runJobs: false, environment: { DATABASE_URL: database?.url } });
-  onTestFinished(async () => {
-    await demo.close();
-    await database?.drop();
-    rmSync(dataDir, { recursive: true });
-  });
-  const { signIn, standIns } = visitor(demo.url, demo.standInsUrl);
+  const { demo, stored, signIn, standIns } = await upgrade('server-1.0.0.sql');
 
   const rosa = await signIn('rosa@example.org', 'en');
   expect((await rosa.get('/profile')).body.language).toBe('es');
@@ -46,15 +50,7 @@ it('opens a database made by 1.0.0 whole, and carries on from it', async () => {
   expect(timeline.map(({ date }) => date)).toEqual(['2026-10-06', '2026-04-20', '2026-03-02']);
   const rows = await everyRow(demo.services.db);
   expect(mentioning(rows, ['Rosa Inventada'])).toHaveLength(1);
-  // Its editors had deleted all articles but one, which they had not changed.
-  const library = await readStartingLibrary();
-  const expected = library.filter(
-    ({ slug, language }) =>
-      !dump.includes(`('${slug}.${language}')`) || `${slug}.${language}` === 'fee-increases-2027.en',
-  );
-  const published = await demo.services.publishedArticles.download();
-  expect(published).toHaveLength(expected.length);
-  expect(published).toEqual(expect.arrayContaining(expected.map((article) => expect.objectContaining(article))));
+  expectNoArticleRevived(stored, await readTables((text) => demo.services.db.execute(sql.raw(text))));
 
   await demo.services.outbox.makeAllDue();
   await demo.jobs.runNow('pushes');
@@ -65,4 +61,40 @@ it('opens a database made by 1.0.0 whole, and carries on from it', async () => {
     'notFound',
     'found',
   ]);
+});
+
+it('opens one that has rows in all 20 tables, with its sessions, Plus, rates and edits', async () => {
+  const { demo, stored, api, signIn, standIns } = await upgrade('server-1.0.0-full.sql');
+  const { db } = demo.services;
+  expect(Object.values(stored).filter((rows) => rows.length > 0)).toHaveLength(20);
+
+  const tables = await readTables((text) => db.execute(sql.raw(text)));
+  expectNoArticleRevived(stored, tables);
+  expect(tables.articles.map(({ title }) => title)).toEqual(
+    expect.arrayContaining(['Un título del editor', 'un-borrador', 'un-aviso-futuro']),
+  );
+
+  // The fixture grows older, and its session would expire.
+  await db.execute(sql`update sessions set expires_at = now() + interval '1 day'`);
+  const { accessToken } = (await api.post('/auth/refresh', { refreshToken: MARTAS_REFRESH_TOKEN })).body;
+  const marta = client(demo.url, { authorization: `Bearer ${accessToken}` });
+  expect((await marta.get('/profile')).body).toMatchObject({ email: 'marta@example.org', isPlus: true });
+  const { body: cases } = await marta.get('/uscis-cases');
+  expect(cases).toMatchObject([
+    { label: 'Permiso de Marta' },
+    { label: 'Asilo de Iñaki', action: 'respond', alertEventId: expect.any(String) },
+    { label: 'Residencia de Inés' },
+    { label: 'O’Brien', alertsOn: false, pausedSince: null },
+  ]);
+  const sam = await signIn('sam@example.org');
+  expect((await sam.get('/profile')).body).toMatchObject({ isPlus: false, uscisAlerts: false });
+
+  const { body: rates } = await api.get('/grant-rates?period=all');
+  expect(rates).toMatchObject({ source: { through: '2026-09-01' }, nation: { decisions: 140, rate: 42.1 } });
+  expect(rates.judges).toContainEqual(expect.objectContaining({ code: '2AA', decisions: 44, rate: 88.6 }));
+
+  await demo.services.outbox.makeAllDue();
+  await demo.jobs.runNow('pushes');
+  const pushed = (await standIns.get('/control/pushes')).body.map(({ data }) => data.eventId);
+  expect(pushed).toContain(cases[1].alertEventId);
 });
