@@ -77,6 +77,11 @@ it.each([
   expect(output).not.toMatch(/hunter2|\n\s+at /);
 });
 
+it('uses the embedded database only when it is named', async () => {
+  const output = expect.stringMatching(/DATABASE_URL: missing.*postgres:.*embedded/);
+  expect(await serveOnce({ DATABASE_URL: '' })).toEqual({ code: 1, output });
+});
+
 it('says plainly that a port is in use', async () => {
   const other = createServer().listen(0, '127.0.0.1');
   await once(other, 'listening');

@@ -34,6 +34,12 @@ program
   .addHelpText('after', '\nIt stores in DATABASE_URL, or else in DATA_DIR (.data). See docs/grant-rates.md.')
   .action(async (options: object) => (await import('./commands/import-rates')).importRatesCommand(options));
 
+program
+  .command('delete-again')
+  .description("after a restore, delete the accounts that the servers' logs say were deleted")
+  .addHelpText('after', '\nIt reads the logs from standard input, and takes the settings of serve.')
+  .action(async () => (await import('./commands/delete-again')).deleteAgain());
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -1,14 +1,15 @@
 import { exec } from 'node:child_process';
-import { cpSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { promisify } from 'node:util';
 import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
 import { packageFile } from './services/package-files';
+import { mentioning } from './testing/every-row';
 import { startOwnPostgres } from './testing/own-postgres';
 import { buildCli } from './testing/server-process';
 import { createDatabase, POSTGRES_URL, postgresPrograms } from './testing/test-database';
-import { client, startTestServer } from './testing/test-server';
+import { client, startTestServer, visitor } from './testing/test-server';
 import { PATIENT, startWriteLoad } from './testing/write-load';
 
 vi.setConfig({ testTimeout: 240_000 });
@@ -85,33 +86,61 @@ it.runIf(POSTGRES_URL)('loses no acknowledged write when PostgreSQL restarts or 
   expect((await server.kill('SIGTERM')).code).toBe(0);
 });
 
-it.runIf(POSTGRES_URL)("restores a backup that the manual's commands made under load", async () => {
-  const [database, empty, cwd] = [await newDatabase(), await newDatabase(), newFolder()];
-  const { load } = await serveUnderLoad(database);
-  const manual = readFileSync(packageFile('docs/production.md'), 'utf8');
-  const [commands] = /^pg_dump .*\npg_restore .*$/m.exec(manual);
-  const PATH = [await postgresPrograms(), process.env.PATH].join(delimiter);
+/** The line of the manual that begins with this word. */
+const manualsCommand = (start) =>
+  new RegExp(`^${start} .*$`, 'm').exec(readFileSync(packageFile('docs/production.md'), 'utf8'))[0];
 
-  const beforeBackup = load.snapshot();
-  const env = { PATH, ...database, NEW_DATABASE_URL: empty.DATABASE_URL };
-  await promisify(exec)(`set -e\n${commands}`, { cwd, env });
-  await load.stop();
+async function runManual(start, cwd, settings) {
+  const PATH = [POSTGRES_URL && (await postgresPrograms()), process.env.PATH].filter(Boolean).join(delimiter);
+  const command = manualsCommand(start).replace('immigration-case-tracker', cli.command);
+  return (await promisify(exec)(command, { cwd, env: { ...host.environment, ...settings, PATH } })).stdout;
+}
 
-  const restored = await serve(empty);
-  await load.expectKept(restored.url, beforeBackup);
-  await (await startWriteLoad(restored, host)).moreWrites();
-});
+/** Deletes an account, stops the server, and keeps the server's log as the manual expects it. */
+async function deleteAndKeepLog(server, leaver, cwd) {
+  await client(server.url, { authorization: `Bearer ${leaver.accessToken}` }).delete('/profile');
+  const { output } = await server.kill('SIGTERM');
+  expect(mentioning([output], [leaver.userId, leaver.email])).toEqual([]);
+  writeFileSync(join(cwd, 'server.log'), output);
+}
 
-it.skipIf(POSTGRES_URL)("restores a copy of the embedded database's folder", async () => {
-  const [database, backup] = [await newDatabase(), newFolder()];
-  const { server, load } = await serveUnderLoad(database);
+const renewal = async ({ url }, { refreshToken }) => (await client(url).post('/auth/refresh', { refreshToken })).status;
+
+it.runIf(POSTGRES_URL)(
+  "restores by the manual's commands a backup made under load, less those deleted since",
+  async () => {
+    const [database, empty, cwd] = [await newDatabase(), await newDatabase(), newFolder()];
+    const { server, load } = await serveUnderLoad(database);
+    const leaver = await visitor(server.url, host.standInsUrl).signIn();
+
+    const beforeBackup = load.snapshot();
+    await runManual('pg_dump', cwd, database);
+    await load.stop();
+    await deleteAndKeepLog(server, leaver, cwd);
+    await runManual('pg_restore', cwd, empty);
+    await expect(runManual('cat', cwd, { ...empty, SECRET: 'another'.repeat(5) })).rejects.toThrow('another SECRET');
+    expect(await runManual('cat', cwd, empty)).toContain('deleted again: 1.');
+
+    const restored = await serve(empty);
+    expect(await renewal(restored, leaver)).toBe(401);
+    await load.expectKept(restored.url, beforeBackup);
+    await (await startWriteLoad(restored, host)).moreWrites();
+  },
+);
+
+it.skipIf(POSTGRES_URL)("restores a copy of the embedded database's folder, less those deleted since", async () => {
+  const [database, backup, cwd] = [await newDatabase(), { DATA_DIR: newFolder() }, newFolder()];
+  const { server, load, restart } = await serveUnderLoad(database);
+  const leaver = await visitor(server.url, host.standInsUrl).signIn();
   await server.kill('SIGTERM');
   await load.stop();
-  cpSync(database.DATA_DIR, backup, { recursive: true });
-  rmSync(database.DATA_DIR, { recursive: true });
-  cpSync(backup, database.DATA_DIR, { recursive: true });
+  cpSync(database.DATA_DIR, backup.DATA_DIR, { recursive: true });
+  await restart();
+  await deleteAndKeepLog(server, leaver, cwd);
+  expect(await runManual('cat', cwd, { ...backup, DATABASE_URL: 'embedded' })).toContain('deleted again: 1.');
 
-  const restored = await serve(database);
+  const restored = await serve(backup);
+  expect(await renewal(restored, leaver)).toBe(401);
   await load.expectKept(restored.url);
   await (await startWriteLoad(restored, host)).moreWrites();
 });

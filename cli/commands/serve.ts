@@ -1,10 +1,10 @@
-import { settingsSchema } from '../../server/interfaces/settings';
+import { serveSettingsSchema } from '../../server/interfaces/settings';
 import { readSettings } from '../../server/services/read-settings';
 import { startServer } from '../../server/start-server';
 import { closeOnSignal } from '../close-on-signal';
 
 export async function serve(): Promise<void> {
-  const settings = readSettings(settingsSchema, process.env);
+  const settings = readSettings(serveSettingsSchema, process.env);
   const { url, services, close } = await startServer(settings);
   const { log } = services;
   closeOnSignal(async () => {
@@ -12,7 +12,7 @@ export async function serve(): Promise<void> {
     await close();
   });
 
-  if (!settings.DATABASE_URL) log.warn('DATABASE_URL is not set: the embedded database can lose data in a power cut');
+  if (!settings.DATABASE_URL) log.warn('the embedded database can lose its latest writes in a power cut');
   if (!settings.USCIS_URL) log.warn('USCIS_URL is not set: live status is not available');
   if (!settings.FCM_SERVICE_ACCOUNT) log.warn('FCM_SERVICE_ACCOUNT is not set: push is not available');
   log.info({ url }, 'listening');

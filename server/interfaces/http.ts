@@ -15,6 +15,8 @@ export type App = FastifyInstance<
   ZodTypeProvider
 >;
 
+export type Routes<Services> = (app: App, services: Services) => void | Promise<void>;
+
 export interface Caller {
   userId: string;
   sessionId: string;

@@ -2,8 +2,28 @@ import { IANAZone } from 'luxon';
 import { createPrivateKey } from 'node:crypto';
 import { z } from 'zod';
 
+/** `Number` would read 400.000 as 400. */
 export const wholeNumber = (least: number, most = Number.MAX_SAFE_INTEGER) =>
-  z.coerce.number('must be a number').int('must be a whole number').min(least).max(most);
+  z
+    .string()
+    .regex(/^\d+$/, 'must be a whole number in digits alone, with no point, comma or space between thousands')
+    .transform(Number)
+    .pipe(z.number().min(least, `must be ${least} or more`).max(most, `must be ${most} or less`));
+
+export const positiveNumber = (most: number) =>
+  z
+    .string()
+    .regex(/^\d*\.?\d{1,2}$/, 'must be a number in digits, with a point before at most two decimals, such as 1.5')
+    .transform(Number)
+    .pipe(z.number().positive('must be more than 0').max(most, `must be ${most} or less`));
+
+/** Gives nothing for the embedded database. */
+export const databaseAddress = z
+  .union(
+    [z.url({ protocol: /^postgres(ql)?$/ }), z.literal('embedded')],
+    'must be a postgres:// address, or the word embedded',
+  )
+  .transform((address) => (address === 'embedded' ? undefined : address));
 
 export const webAddress = z
   .url({ protocol: /^https?$/, error: 'must be an http or https address' })

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import {
   commaList,
+  databaseAddress,
   domainOrOrigin,
+  positiveNumber,
   proxyAddress,
   serviceAccount,
   timeZone,
@@ -19,7 +21,7 @@ export const settingsSchema = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   SECRET: z.string().min(32, 'must have 32 characters or more'),
 
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
+  DATABASE_URL: databaseAddress.optional(),
   DATABASE_CONNECTIONS: wholeNumber(2).default(10),
   DATABASE_TIMEOUT_SECONDS: wholeNumber(0, 3600).default(30),
   DATA_DIR: z.string().default('.data'),
@@ -30,9 +32,10 @@ export const settingsSchema = z.object({
   OPERATOR_NAME: z.string().max(200),
   OPERATOR_CONTACT: z.email('must be an e-mail address'),
 
-  REQUESTS_PER_IP_PER_MINUTE: wholeNumber(1).default(1200),
-  CODES_PER_IP_PER_HOUR: wholeNumber(1).default(100),
-  CODES_PER_HOUR: wholeNumber(1).default(5000),
+  // A mobile carrier puts hundreds of phones behind one address.
+  REQUESTS_PER_IP_PER_MINUTE: wholeNumber(1).default(6000),
+  CODES_PER_IP_PER_HOUR: wholeNumber(1).default(500),
+  CODES_PER_HOUR: wholeNumber(1).default(10_000),
 
   JOB_RETRY_SECONDS: wholeNumber(1, 3600).default(60),
   JOB_LEASE_SECONDS: wholeNumber(1, 3600).default(120),
@@ -41,7 +44,7 @@ export const settingsSchema = z.object({
   USCIS_CLIENT_ID: z.string().optional(),
   USCIS_CLIENT_SECRET: z.string().optional(),
   USCIS_DEMO_ID: z.string().regex(/^\d+$/, 'must be digits').optional(),
-  USCIS_CHECK_HOURS: z.coerce.number('must be a number').positive().max(720).default(6),
+  USCIS_CHECK_HOURS: positiveNumber(720).default(6),
   USCIS_CALLS_PER_SECOND: wholeNumber(1).default(10),
   USCIS_CALLS_PER_DAY: wholeNumber(1, 1e9).default(10_000),
   USCIS_ACCOUNT_SHARE_PERCENT: wholeNumber(1, 100).default(5),
@@ -65,6 +68,9 @@ export const settingsSchema = z.object({
   CONSULTATION_CONTACT_NAME: z.string().trim().max(200).optional(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
+
+/** A power cut can cost the embedded database its latest writes, so real users get it only when it is named. */
+export const serveSettingsSchema = settingsSchema.extend({ DATABASE_URL: databaseAddress });
 
 /** Optional settings that make sense only all together. */
 export const SETTING_GROUPS: (keyof Settings)[][] = [

@@ -1,21 +1,23 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import view from '@fastify/view';
 import { Eta } from 'eta';
 import fastify, { type FastifyError } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { version } from '../../package.json';
 import type { App } from '../interfaces/http';
 import { Refusal } from '../services/errors';
 import { packageFile } from '../services/package-files';
-import { takeOrRefuse } from '../services/rate-limit';
 import type { Services } from '../services/service-list';
+import { limitCallers, trustedProxies } from './caller-limits';
 import { replyWithError } from './error-replies';
 import { ROUTES } from './route-list';
-import { securityHeaders } from './security-headers';
 
 const BODY_LIMIT_BYTES = 16 * 1024;
+/** Less than this takes under a second at 64 kbit/s. */
+const COMPRESS_FROM_BYTES = 8000;
 const PHONE_ORIGINS = ['capacitor://localhost', 'https://localhost'];
 
 function readJsonBodies(app: App) {
@@ -34,7 +36,7 @@ export async function createApp(services: Services): Promise<App> {
   const app: App = fastify({
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: 30_000,
-    trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
+    trustProxy: trustedProxies(settings),
     return503OnClosing: false,
     frameworkErrors: (error, _request, reply) => replyWithError(error, reply, log),
   }).withTypeProvider();
@@ -55,18 +57,14 @@ export async function createApp(services: Services): Promise<App> {
   });
   readJsonBodies(app);
 
-  const headers = await securityHeaders();
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply.headers(headers);
-    done();
-  });
+  await app.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
   await app.register(cors, {
     origin: [...PHONE_ORIGINS, ...settings.CORS_ORIGINS],
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     maxAge: 7200,
   });
-  const perIp = new RateLimiterMemory({ points: settings.REQUESTS_PER_IP_PER_MINUTE, duration: 60 });
-  app.addHook('onRequest', (request) => takeOrRefuse(perIp, request.ip));
+  limitCallers(app, services);
+  await app.register(compress, { threshold: COMPRESS_FROM_BYTES, globalDecompression: false });
 
   await app.register(view, { engine: { eta: new Eta() }, root: packageFile('server/views'), production: true });
   await app.register(swagger, {

@@ -3,8 +3,8 @@ import type { Logger } from 'pino';
 import { ERROR_STATUS, type ApiErrorBody } from '../../src/interfaces/api/errors';
 import { Refusal, rootCause } from '../services/errors';
 
-/** SQLSTATE classes and socket errors that mean the database is away, and pg's own, which have no code. */
-const OUTAGE_CODE = /^(08|53|57P|40|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH)/;
+/** SQLSTATE classes and socket errors that mean the database is away, full or read-only, and pg's own, which have no code. */
+const OUTAGE_CODE = /^(08|25006|53|57P|40|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH)/;
 /** Each has many codes. A stopped PostgreSQL takes its Unix socket with it, for one. */
 const OUTAGE_CALLS = ['connect', 'getaddrinfo'];
 const OUTAGE_MESSAGE =

@@ -1,4 +1,4 @@
-import type { App } from '../interfaces/http';
+import type { Routes } from '../interfaces/http';
 import type { Services } from '../services/service-list';
 import { articleRoutes } from './articles';
 import { authRoutes } from './auth';
@@ -8,22 +8,24 @@ import { legalRoutes } from './legal';
 import { consoleRoutes } from './console/console';
 import { consultationRoutes, consultationTermsRoutes } from './consultations';
 import { profileRoutes } from './profile';
-import { statusRoutes } from './status';
+import { sameForEveryone } from './same-for-everyone';
+import { healthRoutes, statusRoutes } from './status';
 import { revenueCatRoutes, subscriptionRoutes } from './subscription';
 import { uscisRoutes } from './uscis';
 
-export const ROUTES: ((app: App, services: Services) => void | Promise<void>)[] = [
-  statusRoutes,
+export const ROUTES: Routes<Services>[] = [
+  healthRoutes,
+  sameForEveryone(statusRoutes),
   authRoutes,
   profileRoutes,
   subscriptionRoutes,
   revenueCatRoutes,
-  legalRoutes,
+  sameForEveryone(legalRoutes),
   deleteAccountRoutes,
   uscisRoutes,
   grantRateRoutes,
-  articleRoutes,
-  consultationTermsRoutes,
+  sameForEveryone(articleRoutes),
+  sameForEveryone(consultationTermsRoutes),
   consultationRoutes,
   consoleRoutes,
 ];

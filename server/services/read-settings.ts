@@ -12,7 +12,8 @@ export function readSettings<Schema extends z.ZodObject>(schema: Schema, environ
   const problems = (result.error?.issues ?? []).map(({ path, message }) => {
     // Without its place in a list, a fault that every item has is told once.
     const name = path.filter((part) => typeof part === 'string').join('.');
-    return `${name}: ${given[String(path[0])] ? message : 'missing'}`;
+    if (given[String(path[0])]) return `${name}: ${message}`;
+    return name === 'DATABASE_URL' ? `${name}: missing, and ${message}` : `${name}: missing`;
   });
   for (const group of SETTING_GROUPS) {
     const present = group.find((name) => given[name]);

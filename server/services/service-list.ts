@@ -1,5 +1,6 @@
 import type { Core, DeletionStep } from '../interfaces/core';
 import { createAccounts } from './accounts/accounts';
+import { createDeletionLog } from './accounts/deletion-log';
 import { createEmailCodes } from './accounts/email-codes';
 import { createSessions } from './accounts/sessions';
 import { createCustomerErasure } from './billing/customer-erasure';
@@ -27,7 +28,13 @@ export function createServices(core: Core) {
   const uscisChecks = createUscisChecks(core, receiptQueue, outbox);
   const uscisCases = createUscisCases(core, receiptQueue, uscisChecks, subscriptions);
 
-  const deletionSteps: DeletionStep[] = [codes.forgetAccount, uscisCases.forgetAccount, customerErasure.queue];
+  const deletionLog = createDeletionLog(core);
+  const deletionSteps: DeletionStep[] = [
+    codes.forgetAccount,
+    uscisCases.forgetAccount,
+    customerErasure.queue,
+    deletionLog.record,
+  ];
   const accounts = createAccounts(core, deletionSteps);
 
   return {
@@ -35,6 +42,7 @@ export function createServices(core: Core) {
     codes,
     sessions,
     accounts,
+    deletionLog,
     subscriptions,
     customerErasure,
     outbox,

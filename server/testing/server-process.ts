@@ -11,6 +11,7 @@ import { packageFile } from '../services/package-files';
 /** The settings without which `serve` does not start. Nothing listens at the mail address. */
 export const REQUIRED_SETTINGS: Environment = {
   SECRET: 'a secret for tests, of 32 characters or more',
+  DATABASE_URL: 'embedded',
   SMTP_URL: 'smtp://127.0.0.1:1',
   MAIL_FROM: 'tracker@example.org',
   OPERATOR_NAME: 'Example Operator',
@@ -46,7 +47,12 @@ export async function buildCli() {
   }
 
   async function serve(env: Environment) {
-    const server = run(['serve'], { ...REQUIRED_SETTINGS, PORT: '0', ...env });
+    const server = run(['serve'], {
+      ...REQUIRED_SETTINGS,
+      PORT: '0',
+      ...env,
+      DATABASE_URL: env.DATABASE_URL ?? 'embedded',
+    });
     const lines = createInterface(server.child.stdout);
     for await (const line of lines) {
       if (!line.includes('"listening"')) continue;
@@ -61,5 +67,5 @@ export async function buildCli() {
     await Promise.all(started.map((kill) => kill()));
     rmSync(outdir, { recursive: true });
   }
-  return { run, serve, close };
+  return { run, serve, close, command: `"${process.execPath}" "${join(outdir, 'main.js')}"` };
 }

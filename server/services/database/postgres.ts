@@ -4,31 +4,32 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import type { OpenDatabase } from '../../interfaces/core';
 import { Refusal } from '../errors';
+import { connectionConfig, forgetStatementNames, isBehindPooler, withConnection } from './postgres-client';
 
 const MIGRATION_LOCK = 4_100_589;
-const CONNECT_MS = 10_000;
 
-/** Drizzle's migrator takes no lock, and servers often start together. */
-async function migrateAlone(connectionString: string, migrationsFolder: string) {
-  const client = new pg.Client({ connectionString, connectionTimeoutMillis: CONNECT_MS });
-  client.on('error', () => undefined);
-  await client.connect();
-  try {
-    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await migrate(drizzle(client), { migrationsFolder });
-  } finally {
-    await client.end();
-  }
+/**
+ * Drizzle's migrator takes no lock, and servers often start together. Ours ends with the transaction, which the
+ * migrator joins and commits. A session's lock would stay behind in a pooler's connection, and hang the next start.
+ */
+async function migrateAlone(client: pg.Client, migrationsFolder: string) {
+  await client.query('begin isolation level read committed');
+  await client.query('select pg_advisory_xact_lock($1)', [MIGRATION_LOCK]);
+  await migrate(drizzle(client), { migrationsFolder });
 }
 
 export async function openPostgres(
-  config: { connectionString: string; max?: number; query_timeout?: number },
+  { connectionString, ...limits }: { connectionString: string; max?: number; query_timeout?: number },
   migrationsFolder: string,
   log: Logger,
 ): Promise<OpenDatabase> {
-  await migrateAlone(config.connectionString, migrationsFolder);
+  const hasPooler = await withConnection(connectionString, async (client) => {
+    await migrateAlone(client, migrationsFolder);
+    return isBehindPooler(client);
+  });
 
-  const pool = new pg.Pool({ ...config, connectionTimeoutMillis: CONNECT_MS, keepAlive: true });
+  const pool = new pg.Pool({ ...connectionConfig(connectionString), ...limits, keepAlive: true });
+  if (hasPooler) pool.on('connect', forgetStatementNames);
   // Unheard, the error of a dropped connection ends the process. The pool opens a new one when it is next needed.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')));

@@ -3,6 +3,7 @@ import { expect, it, onTestFinished } from 'vitest';
 import { startDemo } from '../../../cli/start-demo';
 import { everyRow, mentioning } from '../../testing/every-row';
 import { client, visitor } from '../../testing/test-server';
+import { readStartingLibrary } from '../articles/starting-library';
 import { createLog } from '../log';
 import { openDatabase } from './open-database';
 import { readTables, restoreDump } from './testing/restore-dump';
@@ -24,7 +25,7 @@ async function upgrade(fixture: string) {
   return { demo, stored, ...visitor(demo.url, demo.standInsUrl) };
 }
 
-/** The fixtures' editors had deleted nearly all articles. Those that ship only since may be added. */
+/** The editors had deleted nearly all articles. Those that ship only since may be added. */
 function expectNoArticleRevived(before, after) {
   const wasLoaded = ({ slug }) => before.loaded_articles.some(({ name }) => name.includes(slug));
   const ids = ({ articles }) =>
@@ -50,7 +51,14 @@ it('opens a database made by 1.0.0 whole, and carries on from it', async () => {
   expect(timeline.map(({ date }) => date)).toEqual(['2026-10-06', '2026-04-20', '2026-03-02']);
   const rows = await everyRow(demo.services.db);
   expect(mentioning(rows, ['Rosa Inventada'])).toHaveLength(1);
-  expectNoArticleRevived(stored, await readTables((text) => demo.services.db.execute(sql.raw(text))));
+  // Its editors had deleted all articles but one, which they had not changed.
+  const deleted = stored.loaded_articles.map(({ name }) => name).filter((name) => name !== 'fee-increases-2027.en');
+  const expected = (await readStartingLibrary()).filter(
+    ({ slug, language }) => !deleted.includes(`${slug}.${language}`),
+  );
+  const published = await demo.services.publishedArticles.download();
+  expect(published).toHaveLength(expected.length);
+  expect(published).toEqual(expect.arrayContaining(expected.map((article) => expect.objectContaining(article))));
 
   await demo.services.outbox.makeAllDue();
   await demo.jobs.runNow('pushes');
