@@ -6,10 +6,17 @@ export type ArticleKind = (typeof ARTICLE_KINDS)[number];
 /** The guides that other screens link to. The app can say their gist before it has downloaded them. */
 export const LINKED_GUIDES = [
   'checking-your-hearing',
+  'hearing-day',
   'missed-hearing',
+  'changing-your-address',
   'appeals',
-  'uscis-statuses',
   'asylum-clock',
+  'uscis-statuses',
+  'fingerprints',
+  'fees',
+  'ice-check-ins',
+  'detained-relative',
+  'family-plan',
   'free-help',
 ] as const;
 
