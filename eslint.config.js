@@ -63,7 +63,11 @@ export default defineConfig(
       'vue/no-deprecated-slot-attribute': 'off',
       'vue/no-v-html': 'error',
       // Ionic's own elements dispatch these names as they are.
-      'vue/v-on-event-hyphenation': ['error', 'always', { ignore: ['ionChange', 'ionRefresh'] }],
+      'vue/v-on-event-hyphenation': [
+        'error',
+        'always',
+        { ignore: ['ionChange', 'ionRefresh', 'ionInput', 'ionInfinite'] },
+      ],
       'vue/require-default-prop': 'off',
       'vue/multi-word-component-names': ['error', { ignores: ['App'] }],
     },

@@ -1,12 +1,17 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { SMALL_PHONE, USER_AGENTS, type Platform } from './e2e/harness/browser-options';
 
 const DEMO_TESTS = '**/*.demo.spec.ts';
 
+// A test runs as Android. The tag @ios runs it as an iPhone instead. @both, and the acceptance checks, run as each.
+const TESTS_OF = { android: { grepInvert: /@ios\b/ }, ios: { grep: /@ios\b|@both\b|Acceptance check/ } };
+
 const build = (mode: string) => ({ name: `build ${mode}`, testMatch: 'harness/build.setup.ts', metadata: { mode } });
 
 const phone = (platform: Platform) => ({
   name: platform,
+  ...TESTS_OF[platform],
   testIgnore: DEMO_TESTS,
   dependencies: ['build phone'],
   use: { userAgent: USER_AGENTS[platform] },
@@ -17,14 +22,13 @@ export default defineConfig({
   testMatch: '**/*.spec.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
-  // A test that needs its second try is still listed, as flaky.
-  retries: process.env.CI ? 1 : 0,
+  workers: Math.min(availableParallelism(), 8),
   reporter: 'list',
-  // Generous, since only a failing test waits this long, and a passing one may share two cores.
+  // Generous, since only a failing test waits this long, and a passing one may share its core.
   timeout: 120_000,
   expect: { timeout: 20_000 },
-  use: { ...SMALL_PHONE, actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  // Tests of transitions, and of what races with them, turn the motion back on.
+  use: { ...SMALL_PHONE, reducedMotion: 'reduce', actionTimeout: 20_000, screenshot: 'only-on-failure' },
   projects: [
     build('phone'),
     build('demo'),

@@ -102,7 +102,7 @@ test('a double tap buys once', async ({ phone, page, backend }) => {
   expect(phone.callsTo('Purchases', 'purchasePackage')).toHaveLength(1);
 });
 
-test('Account follows the plan through a cancellation, a failed payment and a refund', async ({
+test('Account follows the plan through a cancellation, a failed payment and a refund @both', async ({
   phone,
   page,
   backend,

@@ -25,7 +25,7 @@ test('an article published in the console is read in the app, and again offline'
   const requested = [];
   page.on('request', (request) => requested.push(request.url()));
   async function read() {
-    await page.getByRole('radio', { name: 'News' }).check();
+    await page.getByRole('tab', { name: 'News' }).click();
     await articleLink(page, 'Courts close for snow').click();
     await expect(heading(page, 'Where')).toBeVisible();
     await expect(page.getByRole('article').locator('strong')).toHaveText('Denver');

@@ -36,14 +36,14 @@ test('the form names each fault, groups digits, and asks before losing what was 
   await number.pressSequentially('1234567');
   await expect(number).toHaveValue('123-456-7');
   await tap(page, 'Guardar y consultar');
-  await expect(page.getByRole('alert')).toHaveText([/Escriba un nombre/, /Faltan dígitos/, /Elija la nacionalidad/]);
+  await expect(page.getByRole('alert')).toHaveText([/Escriba un nombre/, /Son 7 dígitos/, /Elija la nacionalidad/]);
   await expect(page.getByRole('textbox', { name: 'Nombre' })).toBeFocused();
   await expectAccessible(page);
 
   await page.getByRole('combobox').click();
   for (const query of ['haiti', 'HAITÍ']) {
     await page.getByRole('searchbox').fill(query);
-    await expect(page.getByRole('dialog').getByRole('button')).toHaveText(['Haití', 'Cancelar']);
+    await expect(page.locator('ion-modal .options button')).toHaveText(['Haití']);
   }
   await page.getByRole('searchbox').fill('germany');
   await expectAccessible(page);
@@ -102,7 +102,11 @@ test('deleting asks first, cancels every reminder and offers to remove the event
   await addCourtCase(page, ANA);
 });
 
-test('a change offers to update the event, also when the person has deleted it', async ({ phone, page, court }) => {
+test('a change offers to update the event, also when the person has deleted it @both', async ({
+  phone,
+  page,
+  court,
+}) => {
   await launchWithRosa(phone, court, june);
   await openCourtCase(page, 'Rosa');
   await tap(page, 'Add to calendar');
@@ -138,7 +142,7 @@ test('a case that the court cannot find takes a typed hearing, with full reminde
   await expect.poll(() => hearingReminders(phone)).toEqual(defaultReminders('2031-06-17T08:30'));
 });
 
-test('reminders follow the case’s choices, hold no name, and open the case from a cold start', async ({
+test('reminders follow the case’s choices, hold no name, and open the case from a cold start @both', async ({
   phone,
   page,
   court,
@@ -161,7 +165,7 @@ test('reminders follow the case’s choices, hold no name, and open the case fro
   await expect(hearingCard(page, 'Rosa')).toBeVisible();
 });
 
-test('denied notifications show on the list and in the detail, until they are allowed', async ({
+test('denied notifications show on the list and in the detail, until they are allowed @both', async ({
   phone,
   page,
   court,
@@ -254,7 +258,7 @@ test('the notice after a typed hearing keeps the court, and not the old hour', a
   expect(eventStarts(phone)).toEqual(['2031-03-04T13:00', '2031-06-17T08:30'].map(inNewYork));
 });
 
-test('a phone with no calendar says so, and claims no event', async ({ phone, page, court }) => {
+test('a phone with no calendar says so, and claims no event @both', async ({ phone, page, court }) => {
   phone.calendar.hasCalendar = false;
   await launchWithRosa(phone, court, june);
   await openCourtCase(page, 'Rosa');

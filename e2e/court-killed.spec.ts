@@ -32,7 +32,11 @@ async function expectHearings(phone, ...times) {
   expect(stored.sort()).toEqual(times.map((time) => inNewYork(time).toISOString()));
 }
 
-test('killed while making its database and saving a case, the app keeps it once', async ({ phone, page, court }) => {
+test('killed while making its database and saving a case, the app keeps it once @both', async ({
+  phone,
+  page,
+  court,
+}) => {
   await court.answer(june);
   await phone.setClock(TODAY);
   phone.notifications.permission.state = 'granted';

@@ -66,7 +66,7 @@ test('after a refusal it asks nothing for a week, and never opens the page by it
   await expect(hearingCard(page, 'Rosa').getByRole('button', { name: 'Check now' })).toBeVisible();
 });
 
-test('the page goes from one case to the next', async ({ phone, page, court }) => {
+test('the page goes from one case to the next @both', async ({ phone, page, court }) => {
   await phone.launch();
   await addCourtCase(page, ANA);
   await addCourtCase(page, BRUNO);

@@ -126,7 +126,7 @@ test('in the background it asks nothing, so an unread reminder and a change wait
   await expect(hearingCard(page, 'Rosa').locator('s')).toHaveCount(0);
 });
 
-test('a network that fails at each step of a check leaves the hearing, and a way to try again', async ({
+test('a network that fails at each step of a check leaves the hearing, and a way to try again @both', async ({
   phone,
   page,
   court,

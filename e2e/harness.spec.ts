@@ -14,7 +14,10 @@ test.beforeEach(async ({ phone, page }) => {
   await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
 });
 
-test('the app runs as the platform, on its clock and in its zone, also after a relaunch', async ({ phone, page }) => {
+test('the app runs as the platform, on its clock and in its zone, also after a relaunch @both', async ({
+  phone,
+  page,
+}) => {
   await phone.setZone('America/Denver');
   await phone.passTime(40 * DAY);
   await phone.relaunch();
@@ -74,7 +77,7 @@ test('the privacy check finds a planted leak, wherever and however it is written
     );
 });
 
-test('a kill in the middle of a transaction leaves none of it', async ({ phone, page }) => {
+test('a kill in the middle of a transaction leaves none of it @both', async ({ phone, page }) => {
   const sql = (method, options = {}) => callNative(page, 'CapacitorSQLite', method, { database: 'trial', ...options });
   const insert = (value) => ({ statement: 'INSERT INTO trial VALUES (?)', values: [value] });
   // The app closes every connection when it opens its own.
@@ -91,7 +94,10 @@ test('a kill in the middle of a transaction leaves none of it', async ({ phone, 
   expect(phone.database.select('SELECT value FROM trial')).toEqual([{ value: 1 }]);
 });
 
-test("the in-app browser carries the court's page, with its API and check on other hosts", async ({ phone, page }) => {
+test("the in-app browser carries the court's page, with its API and check on other hosts @both", async ({
+  phone,
+  page,
+}) => {
   await callNative(page, 'CapgoInAppBrowser', 'openWebView', { url: `${COURT_SITE_URL}/en/` });
   const person = courtPageOf(await phone.browser.shownPage());
   await person.acceptDisclaimer();

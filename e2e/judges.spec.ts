@@ -80,9 +80,9 @@ test.describe('with imported figures', () => {
     await goBack(page);
     await expect(page.getByRole('heading', { level: 1 })).toHaveText(['Judge’s asylum rate']);
     await goBack(page);
-    await page.getByRole('tab', { name: 'Court' }).click();
+    await openTab(page, 'Court');
     await expect(page.getByRole('searchbox')).toBeHidden();
-    await page.getByRole('tab', { name: 'Judges' }).click();
+    await openTab(page, 'Judges');
     await expect(page.getByRole('searchbox')).toHaveValue('samplemebaba');
     await expect(row(page, JUDGE.name)).toContainText(expected({ country: 'CH' }).decisions);
   });

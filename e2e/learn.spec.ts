@@ -4,7 +4,7 @@ import { openTab } from './support/account';
 import { articleLink, heading, test } from './support/learn';
 
 const LEARN = '/home/learn';
-const show = (page, kind) => page.getByRole('radio', { name: kind }).check();
+const show = (page, kind) => page.getByRole('tab', { name: kind }).click();
 const goBack = (page) => page.getByRole('button', { name: /^(Back|Atrás|Volver)$/ }).click();
 // The app's own first update can come at this very moment, and take the button away.
 const tryAgain = (page) => page.getByRole('button', { name: 'Try again' }).evaluateAll(([button]) => button?.click());

@@ -16,7 +16,7 @@ import { card } from './support/uscis';
 const FILE = new URL('fixtures/phone-1.0.0/tracker1.sqlite', import.meta.url);
 const MARCO_REMINDERS = ['13T13:00', '14T11:00', '14T12:00'].map((time) => new Date(`2027-09-${time}-06:00`));
 
-test('opens all that version 1.0.0 stored on a phone, with no network', async ({ phone, page, leaks }) => {
+test('opens all that version 1.0.0 stored on a phone, with no network @both', async ({ phone, page, leaks }) => {
   phone.database.importFile('tracker1', readFileSync(FILE));
   for (const [key, value] of Object.entries(preferences)) phone.preferences.values.set(key, value);
   for (const aNumber of ['087654329', '076543218', '065432107']) leaks.aNumbers.add(aNumber);

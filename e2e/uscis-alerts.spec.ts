@@ -146,7 +146,7 @@ test("the banner shows also when the family's other phone showed it first", asyn
   await expect(banner(page)).toBeVisible();
 });
 
-test('a token that comes late is still uploaded', async ({ phone, page, backend }) => {
+test('a token that comes late is still uploaded @both', async ({ phone, page, backend }) => {
   phone.push.token = undefined;
   const { receipt } = await launchWithCases(phone, backend, 'Ana');
   await Promise.all([registration(page), phone.push.issueToken()]);

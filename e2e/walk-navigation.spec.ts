@@ -1,14 +1,14 @@
 import { expect, test } from './harness';
 import { completeSignIn, goBack, openTab } from './support/account';
 import { addCourtCase, hearingCard, hearingReminders, openCourtCase } from './support/court';
-import { expectMove, expectScreen, openScreen, screensOverTabs } from './support/screens';
+import { expectMove, expectScreen, openScreen, picker, screensOverTabs } from './support/screens';
+
+test.use({ reducedMotion: 'no-preference' });
 
 const title = (page, name) => page.getByRole('heading', { level: 1, name });
 const nameField = (page) => page.getByRole('textbox', { name: 'Name', exact: true });
 
 test.describe("Android's back button", () => {
-  test.skip(({ userAgent }) => !userAgent.includes('Android'), 'iOS has none');
-
   test('leaves each screen for its tab, a tab for Court, and Court for the phone', async ({ phone, page, backend }) => {
     await phone.launch();
     await addCourtCase(page);
@@ -104,14 +104,17 @@ test('a case can be added with the keyboard alone, and the focus follows the scr
   await page.keyboard.type('000000001');
   await tabTo(nationality);
   await page.keyboard.press('Enter');
-  await expect(page.getByRole('dialog').getByRole('heading')).toBeFocused();
+  await expect(page.getByRole('dialog', { name: 'Nationality' })).toBeFocused();
   await page.keyboard.press('Escape');
   await expect(nationality).toBeFocused();
   await page.keyboard.press('Enter');
+  await expect(page.getByRole('dialog')).toBeFocused();
   await tabTo(page.getByRole('searchbox'));
   await page.keyboard.type('mexico');
+  await tabTo(page.getByRole('button', { name: 'Clear the search' }));
   await tabTo(page.getByRole('button', { name: 'Mexico' }));
   await page.keyboard.press('Enter');
+  await expect(nationality).toBeFocused();
   await tabTo(page.getByRole('button', { name: 'Save and look up' }));
   await page.keyboard.press('Enter');
   await expect(title(page, 'Court hearings')).toBeFocused();
@@ -128,7 +131,7 @@ test('a case can be added with the keyboard alone, and the focus follows the scr
   }
 });
 
-test('nothing sits under the notch, the home bar or the keyboard', async ({ phone, page }) => {
+test('nothing sits under the notch, the home bar or the keyboard @both', async ({ phone, page }) => {
   const [NOTCH, HOME_BAR] = [47, 640 - 34];
   async function expectClear(part) {
     await expect.poll(async () => (await part.boundingBox()).y).toBeGreaterThanOrEqual(NOTCH);
@@ -146,8 +149,8 @@ test('nothing sits under the notch, the home bar or the keyboard', async ({ phon
 
   await page.getByRole('link', { name: 'Edit case' }).click();
   await page.getByRole('combobox', { name: 'Nationality' }).click();
-  await expectClear(page.getByRole('dialog').getByRole('heading'));
-  await expectClear(page.getByRole('dialog').getByRole('button', { name: 'Cancel' }));
+  await expectClear(picker(page).getByRole('heading'));
+  await expectClear(picker(page).getByRole('button', { name: 'Cancel' }));
   await page.getByRole('searchbox').fill('gua');
   await phone.keyboard.show();
   await expect(page.getByRole('searchbox')).toBeInViewport({ ratio: 1 });

@@ -5,7 +5,7 @@ import { expectMove, expectScreen, openScreen, routeNames, screensOverTabs } fro
 
 const RELATIVE = { ...CARLA, name: 'Carla Guadalupe Inventada Ejemplar' };
 
-test('every screen is accessible and fits, in light and in dark at 200% text', async ({
+test('every screen is accessible and fits, in light and in dark at 200% text @both', async ({
   phone,
   page,
   backend,
@@ -60,7 +60,6 @@ test('every screen is accessible and fits, in light and in dark at 200% text', a
 });
 
 test('the check for cut text finds text that is cut', async ({ phone, page }) => {
-  test.skip(phone.platform === 'ios', 'One platform is enough');
   await phone.launch();
   await addCourtCase(page);
   for (const [style, words] of [

@@ -13,8 +13,9 @@ export const lastCode = async (backend: Backend, email: string) =>
 
 /** Returns once the tab before it has gone. */
 export async function openTab(page: Page, name: string | RegExp) {
-  await page.getByRole('tab', { name }).click();
-  await page.getByRole('tab', { name, selected: true, includeHidden: true }).waitFor({ state: 'attached' });
+  const tabBar = page.locator('ion-tab-bar');
+  await tabBar.getByRole('tab', { name }).click();
+  await tabBar.getByRole('tab', { name, selected: true, includeHidden: true }).waitFor({ state: 'attached' });
   await expect(page.getByRole('main')).toHaveCount(1);
 }
 

@@ -23,8 +23,9 @@ export async function fillCourtCase(page: Page, { name, aNumber, nationality } =
   await page.getByRole('textbox', { name: /^(Name|Nombre)$/ }).fill(name);
   await page.getByRole('textbox', { name: /^(A-Number|Número A)$/ }).fill(aNumber);
   await page.getByRole('combobox', { name: /^Na[ct]ionali/ }).click();
-  await page.getByRole('dialog').getByRole('searchbox').fill(nationality);
-  await page.getByRole('dialog').getByRole('button').first().click();
+  await page.locator('ion-modal').getByRole('searchbox').fill(nationality);
+  await page.locator('ion-modal .options button').first().click();
+  await expect(page.locator('ion-modal')).toHaveCount(0);
 }
 
 /** From the court list, in either language. It returns when the lookup has begun. */

@@ -30,7 +30,8 @@ async function reload({ rates }: Backend['services']) {
 
 export async function chooseFilter(page: Page, filter: string, choice: string, typed?: string) {
   await page.getByRole('combobox', { name: filter }).click();
-  const dialog = page.getByRole('dialog');
+  const dialog = page.locator('ion-modal');
   if (typed) await dialog.getByRole('searchbox').fill(typed);
   await dialog.getByRole('button', { name: choice, exact: true }).click();
+  await dialog.waitFor({ state: 'detached' });
 }

@@ -3,12 +3,16 @@ import type { Backend, Phone } from '../harness';
 import { otherDevice, signIn } from './account';
 import { EVIDENCE, newReceipt, RECEIVED, setStatus } from './uscis';
 
-const ROUTER = `document.querySelector('#app').__vue_app__.config.globalProperties.$router`;
+export const ROUTER = `document.querySelector('#app').__vue_app__.config.globalProperties.$router`;
 
-const routeName = (page: Page) => page.evaluate<string>(`${ROUTER}.currentRoute.value.name`);
+const routeName = (page: Page) =>
+  page.evaluate<string>(`document.querySelector('ion-app') && ${ROUTER}.currentRoute.value.name`);
 
 /** The names that the running app's router knows. */
 export const routeNames = (page: Page) => page.evaluate<string[]>(`${ROUTER}.getRoutes().flatMap((r) => r.name ?? [])`);
+
+/** The open list of a PickerField. Its role lies in Ionic's shadow DOM, apart from what it holds. */
+export const picker = (page: Page) => page.locator('ion-modal');
 
 /** Waits until this screen is the only one in view, and has loaded. */
 export async function expectScreen(page: Page, name: string) {

@@ -2,14 +2,14 @@ import { createRouter, createWebHashHistory } from '@ionic/vue-router';
 import { languageGuard } from './language-guard';
 import { limitGuard } from './limit-guard';
 import { followTappedNotifications } from './notification-targets';
+import { moveOneAtATime } from './one-move-at-a-time';
 import { routes } from './routes';
 import { followLostSession, signInGuard } from './sign-in-guard';
 
 // Hash addresses never reach a server, and cannot collide with the API's paths in the demo.
 export const router = createRouter({ history: createWebHashHistory(), routes });
 
-// Building a screen takes several frames. A task of its own lets the tap be answered first.
-router.beforeEach(() => new Promise<void>((resolve) => setTimeout(resolve)));
+moveOneAtATime(router);
 router.beforeEach(languageGuard);
 router.beforeEach(signInGuard);
 router.beforeEach(limitGuard);

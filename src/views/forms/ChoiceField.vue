@@ -1,15 +1,15 @@
 <script setup lang="ts" generic="Value extends string">
 import { useId } from 'vue';
 
-/** A few choices side by side, of which one is on. */
-defineProps<{ label: string; hideLabel?: boolean; options: { value: Value; label: string; lang?: string }[] }>();
+/** A form's answer among a few, side by side. To switch between views of a screen, use SegmentField. */
+defineProps<{ label: string; options: { value: Value; label: string; lang?: string }[] }>();
 const chosen = defineModel<Value>({ required: true });
 const name = useId();
 </script>
 
 <template>
   <fieldset>
-    <legend class="strong" :class="{ 'visually-hidden': hideLabel }">{{ label }}</legend>
+    <legend class="strong">{{ label }}</legend>
     <div class="choices">
       <label v-for="option in options" :key="option.value" class="pressable" :lang="option.lang">
         <input v-model="chosen" type="radio" :name="name" :value="option.value" />{{ option.label }}

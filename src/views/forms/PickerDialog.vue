@@ -4,7 +4,6 @@ import { computed, ref } from 'vue';
 import type { PickerOption } from '@/interfaces/picker';
 import { foldText, matchesSearch } from '@/interfaces/typed-text';
 import { t } from '@/services/language/language';
-import AppButton from '@/views/shared/AppButton.vue';
 import AppDialog from '@/views/overlays/AppDialog.vue';
 import AppIcon from '@/views/shared/AppIcon.vue';
 import GrowingList from '@/views/shared/GrowingList.vue';
@@ -30,37 +29,36 @@ const matches = computed(() => {
 </script>
 
 <template>
-  <AppDialog tall :title="title" @dismiss="emit('dismiss')">
-    <SearchField v-model="query" :label="t('common.search')" @keydown.enter.prevent />
-    <p v-if="matches.length === 0" class="soft" role="status">{{ t('common.noMatches') }}</p>
-    <GrowingList
-      v-slot="{ shown }"
-      class="options rows"
-      :items="matches"
-      :step="OPTIONS_ON_SCREEN"
-      :at-least="matches.length"
-      :list-key="query"
-    >
-      <button
-        v-for="option in shown"
-        :key="option.value"
-        type="button"
-        :aria-current="option.value === chosen"
-        @click="emit('choose', option.value)"
+  <AppDialog :title="title" @dismiss="emit('dismiss')">
+    <template #pinned><SearchField v-model="query" :label="t('common.search')" /></template>
+    <template #default="{ close }">
+      <p v-if="matches.length === 0" class="soft" role="status">{{ t('common.noMatches') }}</p>
+      <GrowingList
+        v-slot="{ shown }"
+        class="options rows"
+        :items="matches"
+        :step="OPTIONS_ON_SCREEN"
+        :at-least="matches.length"
+        :list-key="query"
       >
-        {{ option.label }}<AppIcon v-if="option.value === chosen" :icon="checkIcon" />
-      </button>
-    </GrowingList>
-    <AppButton kind="soft" @click="emit('dismiss')">{{ t('common.cancel') }}</AppButton>
+        <button
+          v-for="option in shown"
+          :key="option.value"
+          type="button"
+          :aria-current="option.value === chosen"
+          @click="
+            emit('choose', option.value);
+            close();
+          "
+        >
+          {{ option.label }}<AppIcon v-if="option.value === chosen" :icon="checkIcon" />
+        </button>
+      </GrowingList>
+    </template>
   </AppDialog>
 </template>
 
 <style scoped>
-.options {
-  flex: 1;
-  min-height: 96px;
-  overflow-y: auto;
-}
 .options button {
   display: flex;
   align-items: center;

@@ -17,11 +17,6 @@ const chosenLabel = computed(() => options.find((option) => option.value === cho
 
 // A tapped notification can cover this screen, and a dialog left open under it would block every tap.
 watch(useIsInFront(), () => (isOpen.value = false));
-
-function choose(value: string) {
-  chosen.value = value;
-  isOpen.value = false;
-}
 </script>
 
 <template>
@@ -45,7 +40,7 @@ function choose(value: string) {
       :title="label"
       :options="options"
       :chosen="chosen"
-      @choose="choose"
+      @choose="chosen = $event"
       @dismiss="isOpen = false"
     />
   </FormField>

@@ -8,7 +8,7 @@ import { useRateList } from '@/services/judges/use-rates';
 import { t } from '@/services/language/language';
 import AppButton from '@/views/shared/AppButton.vue';
 import AppPage from '@/views/page/AppPage.vue';
-import ChoiceField from '@/views/forms/ChoiceField.vue';
+import SegmentField from '@/views/forms/SegmentField.vue';
 import EmptyState from '@/views/shared/EmptyState.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
 import SearchField from '@/views/forms/SearchField.vue';
@@ -44,7 +44,7 @@ const found = computed(() => lists.value.reduce((sum, { subjects }) => sum + sub
   <AppPage :title="t('judges.title')" :refresh="load">
     <template #pinned><RateDisclaimer /></template>
 
-    <div class="stack" role="search">
+    <div class="stack">
       <SearchField v-model="query" :label="t('judges.search')" />
       <RateFilterFields
         :class="{ 'gives-way': isSearching }"
@@ -60,7 +60,7 @@ const found = computed(() => lists.value.reduce((sum, { subjects }) => sum + sub
 
     <template v-if="rates">
       <NationSheet v-if="!isSearching" :rates="rates" />
-      <ChoiceField v-if="showsOneKind" v-model="browsing" hide-label :label="t('judges.show')" :options="kinds" />
+      <SegmentField v-if="showsOneKind" v-model="browsing" :label="t('judges.show')" :options="kinds" />
       <RateRows
         v-for="{ kind, subjects } in lists"
         :key="kind"

@@ -24,11 +24,13 @@ const inBatches = (rows: SubjectRate[]) =>
       <h2>{{ t(`judges.${kind}`) }}</h2>
       <span class="soft">{{ t('judges.granted') }}</span>
     </div>
-    <!-- A fresh copy of the same list must not throw the reader back to its start. -->
+    <!-- A fresh copy of the same list must not throw the reader back to its start. Judges can follow
+         the courts, so those few are all drawn without waiting for a scroll to the end. -->
     <GrowingList
       v-slot="{ shown }"
       :items="subjects"
       :step="BATCH"
+      :at-least="kind === 'courts' ? subjects.length : 0"
       :list-key="`${subjects.length} ${subjects[0]?.code}`"
       class="sheet rows list"
       role="list"

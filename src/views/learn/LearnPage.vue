@@ -9,7 +9,7 @@ import { useArticleList } from '@/services/articles/use-article-list';
 import { t } from '@/services/language/language';
 import AppButton from '@/views/shared/AppButton.vue';
 import AppPage from '@/views/page/AppPage.vue';
-import ChoiceField from '@/views/forms/ChoiceField.vue';
+import SegmentField from '@/views/forms/SegmentField.vue';
 import EmptyState from '@/views/shared/EmptyState.vue';
 import FailureNotice from '@/views/shared/FailureNotice.vue';
 import LoadingState from '@/views/shared/LoadingState.vue';
@@ -46,7 +46,7 @@ onShown(updateLibrary);
           {{ list.length ? t('learn.matches', { count: list.length }) : t('common.noMatches') }}
         </template>
       </p>
-      <ChoiceField v-if="!isSearching" v-model="kind" hide-label :label="t('learn.show')" :options="tabs" />
+      <SegmentField v-if="!isSearching" v-model="kind" :label="t('learn.show')" :options="tabs" />
       <ArticleList
         v-if="list.length"
         :key="isSearching ? 'search' : kind"
@@ -70,7 +70,6 @@ onShown(updateLibrary);
   flex: 0 1 auto;
   width: auto;
   /* Like the title beside it, this grows only so far with large text. */
-  max-width: 45%;
   padding-inline: 12px;
   font-size: min(1rem, 22px);
 }

@@ -1,44 +1,51 @@
 <script setup lang="ts">
-import { useBackButton } from '@ionic/vue';
-import { onUnmounted, useId } from 'vue';
-import { vModal } from '@/directives/modal';
+import { defineCustomElement } from '@ionic/core/components/ion-modal.js';
+import { IonContent } from '@ionic/vue';
+import { t } from '@/services/language/language';
+import AppButton from '@/views/shared/AppButton.vue';
+import { useDialog } from './use-overlay';
 
-/** Open for as long as it is rendered. `tall` fills the screen, for a long list. */
-defineProps<{ title: string; tall?: boolean }>();
+/** A sheet that fills the screen while it is rendered. `close` slides it away, and `dismiss` says that it has gone. */
+const { title, id } = defineProps<{ title: string; id?: string }>();
 const emit = defineEmits<{ dismiss: [] }>();
+defineSlots<{ pinned?: () => unknown; default: (props: { close: () => void }) => unknown }>();
 
-const OVER_PAGES = 100;
-const titleId = useId();
-onUnmounted(useBackButton(OVER_PAGES, () => emit('dismiss')).unregister);
+defineCustomElement();
+const inside = document.createElement('div');
+const modal = Object.assign(document.createElement('ion-modal'), { component: inside, ariaLabel: title }, id && { id });
+modal.addEventListener('didDismiss', () => emit('dismiss'));
+const close = useDialog(modal);
 </script>
 
 <template>
-  <dialog v-modal :class="{ tall }" :aria-labelledby="titleId" @cancel.prevent="emit('dismiss')">
-    <div class="inside stack">
-      <h2 :id="titleId" tabindex="-1">{{ title }}</h2>
-      <slot />
+  <Teleport :to="inside">
+    <div class="head stack">
+      <h2>{{ title }}</h2>
+      <slot name="pinned" />
     </div>
-  </dialog>
+    <IonContent><slot :close="close" /></IonContent>
+    <div class="foot stack">
+      <AppButton kind="soft" @click="close">{{ t('common.cancel') }}</AppButton>
+    </div>
+  </Teleport>
 </template>
 
 <style scoped>
-dialog {
-  width: min(100%, 480px);
-  max-width: none;
-  max-height: calc(100% - 16px - var(--ion-safe-area-top, 0px));
-  margin: auto auto 0;
-  padding: 20px 16px calc(16px + var(--ion-safe-area-bottom, 0px));
-  border: 0;
-  border-radius: var(--sheet-radius) var(--sheet-radius) 0 0;
-  background: var(--sheet);
-  color: var(--ink);
-  box-shadow: 0 -4px 24px rgb(0 0 0 / 25%);
+.head {
+  padding: 20px 16px 8px;
 }
-dialog::backdrop {
-  background: rgb(15 10 22 / 60%);
+ion-content {
+  --background: var(--sheet);
+  --padding-start: 16px;
+  --padding-end: 16px;
 }
-.tall,
-.tall .inside {
-  height: 100%;
+.foot {
+  padding: 8px 16px calc(16px + var(--ion-safe-area-bottom, 0px));
+}
+/* An open keyboard covers the home bar, and leaves little room. */
+@media (max-height: 480px) {
+  .foot {
+    padding-bottom: 8px;
+  }
 }
 </style>

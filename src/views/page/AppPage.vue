@@ -1,7 +1,6 @@
 <script setup lang="ts">
-import backIcon from '@icons/arrow-back.svg';
-import { IonContent, IonPage, useBackButton } from '@ionic/vue';
-import { defineAsyncComponent, onUnmounted, watchEffect } from 'vue';
+import { IonContent, IonPage, useBackButton, type RefresherCustomEvent } from '@ionic/vue';
+import { onUnmounted, watchEffect } from 'vue';
 import { useRoute, type RouteLocationRaw } from 'vue-router';
 import { vScreenFocus } from '@/directives/screen-focus';
 import { ROUTES } from '@/interfaces/routes';
@@ -9,11 +8,10 @@ import { leaveApp } from '@/services/platform/lifecycle';
 import { hasUnsavedWork, isFirstScreenShown } from '@/services/screen/navigation-state';
 import { ask } from '@/services/screen/questions';
 import { t } from '@/services/language/language';
-import IconButton from '@/views/shared/IconButton.vue';
 import PageHeader from './PageHeader.vue';
 import { useIsInFront, useNavigation } from './use-page';
 
-const { back, unsaved } = defineProps<{
+const { back, unsaved, refresh } = defineProps<{
   title: string;
   /** Shows the back button, which leads here when there is no screen behind. Tabs have none. */
   back?: RouteLocationRaw;
@@ -21,8 +19,6 @@ const { back, unsaved } = defineProps<{
   unsaved?: boolean;
   refresh?: () => Promise<unknown>;
 }>();
-
-const PullToRefresh = defineAsyncComponent(() => import('./PullToRefresh.vue'));
 
 const OVER_HISTORY = 10;
 const route = useRoute();
@@ -44,6 +40,10 @@ async function goBack() {
   else navigation.home({ name: ROUTES.court });
 }
 
+async function pull({ target }: RefresherCustomEvent) {
+  await refresh?.().finally(() => void target.complete());
+}
+
 // Not awaited: Ionic ignores the button until a handler ends, so it could not close the question.
 onUnmounted(useBackButton(OVER_HISTORY, (passOn) => (inFront.value ? void goBack() : passOn())).unregister);
 watchEffect(() => {
@@ -52,26 +52,21 @@ watchEffect(() => {
 </script>
 
 <template>
-  <IonPage v-screen-focus class="page">
-    <PageHeader :title="title" :is-tab="!back">
-      <template v-if="back" #back><IconButton :icon="backIcon" :label="t('common.back')" @click="goBack" /></template>
-      <template #actions><slot name="actions" /></template>
-      <div v-if="$slots.pinned" class="pinned column stack"><slot name="pinned" /></div>
+  <IonPage v-screen-focus>
+    <PageHeader :title="title" :is-tab="!back" @back="goBack">
+      <template v-if="$slots.actions" #actions><slot name="actions" /></template>
+      <template v-if="$slots.pinned" #pinned><slot name="pinned" /></template>
     </PageHeader>
     <IonContent>
-      <PullToRefresh v-if="refresh && isFirstScreenShown" :refresh="refresh" />
+      <ion-refresher v-if="refresh && isFirstScreenShown" slot="fixed" aria-hidden="true" @ionRefresh="pull">
+        <ion-refresher-content />
+      </ion-refresher>
       <div class="page-body column stack loose" :class="{ 'reaches-edge': back }"><slot /></div>
     </IonContent>
   </IonPage>
 </template>
 
 <style scoped>
-.page {
-  background: var(--ground);
-}
-.pinned {
-  padding-bottom: 8px;
-}
 .reaches-edge {
   padding-bottom: calc(24px + var(--ion-safe-area-bottom, 0px));
 }

@@ -1,47 +1,75 @@
 <script setup lang="ts">
+import { IonButtons, IonHeader, IonTitle, IonToolbar } from '@ionic/vue';
 import { defineAsyncComponent } from 'vue';
+import { t } from '@/services/language/language';
 
 defineProps<{ title: string; isTab: boolean }>();
+const emit = defineEmits<{ back: [] }>();
 
 const DemoMark = import.meta.env.MODE === 'demo' && defineAsyncComponent(() => import('./DemoMark.vue'));
 </script>
 
 <template>
-  <header>
+  <IonHeader class="ion-no-border">
     <component :is="DemoMark" v-if="DemoMark" />
-    <div class="bar column" :class="{ 'is-tab': isTab }">
-      <slot name="back" />
-      <h1 tabindex="-1">{{ title }}</h1>
-      <slot name="actions" />
+    <IonToolbar>
+      <IonButtons v-if="!isTab" slot="start">
+        <!-- The element, not Ionic's Vue wrapper, which would leave without asking about unsaved work. -->
+        <ion-back-button :key="t('common.back')" text="" :aria-label="t('common.back')" @click="emit('back')" />
+      </IonButtons>
+      <IonTitle>
+        <h1 tabindex="-1" :class="{ 'is-tab': isTab }">{{ title }}</h1>
+      </IonTitle>
+      <IonButtons v-if="$slots.actions" slot="end"><slot name="actions" /></IonButtons>
+    </IonToolbar>
+    <div v-if="$slots.pinned" class="pinned">
+      <div class="column stack"><slot name="pinned" /></div>
     </div>
-    <slot />
-  </header>
+  </IonHeader>
 </template>
 
 <style scoped>
-header {
-  padding-top: var(--ion-safe-area-top, 0);
+ion-toolbar {
+  --min-height: 56px;
+  --padding-top: 4px;
+  --padding-bottom: 4px;
+  --padding-start: max(4px, 50vw - 316px);
+  --padding-end: var(--padding-start);
 }
-.bar {
-  display: flex;
-  align-items: center;
-  gap: 4px;
-  min-height: 56px;
-  padding-block: 4px;
+ion-back-button {
+  --color: var(--accent);
+  --icon-font-size: 26px;
+  --min-width: var(--target);
+  --min-height: var(--target);
+  display: block;
+  width: var(--target);
+  height: var(--target);
+  margin: 0;
 }
-.bar > :deep(.icon-button:first-child) {
-  margin-left: -12px;
+ion-buttons {
+  max-width: 50%;
+  margin: 0;
 }
-.bar > :deep(.icon-button:last-child) {
-  margin-right: -12px;
+/* In the flow of the bar on iOS too, so that a long name wraps and is never cut. */
+ion-title {
+  position: static;
+  padding: 0 4px 0 12px;
+  letter-spacing: 0;
+  text-align: start;
+}
+ion-buttons + ion-title {
+  padding-left: 4px;
 }
 /* The bar never scrolls away, so it grows less than the text beneath it. */
 h1 {
-  flex: 1;
-  min-width: 0;
   font-size: min(1.25rem, 26px);
+  white-space: normal;
 }
-.is-tab h1 {
+h1.is-tab {
   font-size: min(1.625rem, 32px);
+}
+.pinned {
+  padding-bottom: 8px;
+  background: var(--ground);
 }
 </style>

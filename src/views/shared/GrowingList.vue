@@ -1,6 +1,6 @@
 <script setup lang="ts" generic="Item">
-import { computed, ref, watch, watchEffect } from 'vue';
-import { vWhenSeen } from '@/directives/when-seen';
+import type { InfiniteScrollCustomEvent } from '@ionic/vue';
+import { computed, nextTick, ref, useTemplateRef, watch, watchEffect } from 'vue';
 
 /** Draws a list a step at a time, and only a little further than it has been scrolled, so that its length slows nothing. */
 const {
@@ -21,23 +21,45 @@ defineSlots<{ default: (props: { shown: Item[] }) => unknown }>();
 
 const count = ref(step);
 const shown = computed(() => items.slice(0, count.value));
+const hasMore = computed(() => count.value < items.length);
 const grow = () => (count.value += step);
+
+async function growOnScroll({ target }: InfiniteScrollCustomEvent) {
+  grow();
+  await nextTick();
+  await target.complete();
+}
+
+// Ionic asks for more only on a scroll, so the list must first be long enough to scroll, also on a tablet.
+const list = useTemplateRef<HTMLElement>('list');
+const isTooShort = ref(false);
+watch(list, (element, _, onCleanup) => {
+  if (!element) return;
+  const observer = new ResizeObserver(() => {
+    isTooShort.value = element.offsetHeight > 0 && element.offsetHeight < innerHeight;
+  });
+  observer.observe(element);
+  onCleanup(() => observer.disconnect());
+});
 
 watch(
   () => listKey,
   () => (count.value = step),
 );
 watchEffect((onCleanup) => {
-  if (count.value >= Math.min(atLeast, items.length)) return;
-  const timer = setTimeout(grow);
+  if (count.value >= items.length || (count.value >= atLeast && !isTooShort.value)) return;
+  const timer = setTimeout(() => {
+    isTooShort.value = false;
+    grow();
+  });
   onCleanup(() => clearTimeout(timer));
 });
 </script>
 
 <template>
-  <div class="growing">
+  <div ref="list" class="growing">
     <slot :shown="shown" />
-    <div v-if="count < items.length" :key="count" v-when-seen="grow" class="more" />
+    <ion-infinite-scroll v-if="hasMore" threshold="1200px" @ionInfinite="growOnScroll" />
   </div>
 </template>
 
@@ -45,12 +67,11 @@ watchEffect((onCleanup) => {
 .growing {
   position: relative;
 }
-.more {
+ion-infinite-scroll {
   position: absolute;
   bottom: 0;
   width: 1px;
-  height: min(100%, 1200px);
+  height: 1px;
   border: 0;
-  pointer-events: none;
 }
 </style>

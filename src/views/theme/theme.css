@@ -31,6 +31,8 @@
   --ion-text-color: var(--ink);
   --ion-color-primary: var(--accent);
   --ion-color-primary-contrast: var(--on-accent);
+  --ion-toolbar-background: var(--ground);
+  --ion-backdrop-color: #0f0a16;
   --ion-tab-bar-background: var(--sheet);
   --ion-tab-bar-border-color: var(--line);
   --ion-tab-bar-color: var(--ink-soft);
