@@ -27,6 +27,7 @@ export const test = base.extend<{ editor: Page; library: { publish; withdraw } }
           position: 1000,
           title: 'A new rule',
           summary: 'It starts soon.',
+          keywords: '',
           bodyMarkdown: 'The text of the rule.',
           sources: ['An invented notice'],
           asOf: '2027-01-04',

@@ -4,7 +4,7 @@ import { REQUEST_STATUSES } from '../../src/interfaces/consultation';
 export const ROWS_PER_PAGE = 25;
 
 export type ArticleState = 'draft' | 'scheduled' | 'published';
-export type Publication = 'now' | 'never' | 'asBefore' | Date;
+export type Publication = 'now' | 'asBefore' | Date;
 
 const ARTICLE_FILTERS = ['all', 'published', 'scheduled', 'draft', 'untranslated'] as const;
 export type ArticleFilter = (typeof ARTICLE_FILTERS)[number];
@@ -27,6 +27,7 @@ export const articleFormSchema = z.object({
   /** The other editor's revision, once this one has agreed to replace it. */
   replace: revisionField,
   slug: typed,
+  renameTranslation: typed,
   language: typed,
   kind: typed,
   topic: typed,
@@ -45,8 +46,15 @@ export const requestListQuery = z.object({
   status: z.enum([...REQUEST_STATUSES, 'all']).default('new'),
   olderThan: counter.optional(),
   newerThan: counter.optional(),
+  deleted: z.string().optional(),
 });
 export type RequestListQuery = z.infer<typeof requestListQuery>;
+
+/** The first problem of each field. */
+export function fieldErrors(error: z.ZodError | undefined): Record<string, string> {
+  const issues = error?.issues.toReversed() ?? [];
+  return Object.fromEntries(issues.map(({ path, message }) => [String(path[0]), message]));
+}
 
 declare module 'fastify' {
   interface FastifyReply {

@@ -12,6 +12,7 @@ import { createUscisCases } from './uscis/cases';
 import { createUscisChecks } from './uscis/checks';
 import { createReceiptQueue } from './uscis/receipt-queue';
 import { createArticleEditing } from './articles/article-editing';
+import { createPinnedNotice } from './articles/pinned-notice';
 import { createPublishedArticles } from './articles/published-articles';
 import { createConsultations } from './consultations/consultations';
 import { createRequestDesk } from './consultations/request-desk';
@@ -51,6 +52,7 @@ export function createServices(core: Core) {
     rates: createRates(core),
     publishedArticles: createPublishedArticles(core),
     articleEditing: createArticleEditing(core),
+    pinnedNotice: createPinnedNotice(core),
     consultations: createConsultations(core),
     requestDesk: createRequestDesk(core),
     editors: createEditors(core, codes),

@@ -20,6 +20,7 @@ async function write(fields = {}) {
 }
 const inApp = async (page) =>
   (await server.services.publishedArticles.download([Number((await ana.open(page.path)).fields().revision)]))[0];
+const problems = (page) => page.texts('.error');
 const listed = async (query) => (await ana.open(`/admin/articles?${query}`)).texts('td.lead a');
 
 describe('writing an article', () => {
@@ -51,12 +52,20 @@ describe('writing an article', () => {
     expect(edited.fields().publishAt).toBe('2099-07-01T09:30');
     expect(await inApp(edited)).toBeUndefined();
     expect(await listed('show=scheduled')).toEqual(['Más tarde']);
+    expect(problems(await edited.submit({ action: 'save', publishAt: '' }))).toEqual([
+      expect.stringContaining('does not cancel'),
+    ]);
   });
 
   it.each([
     [{ title: '  ' }, 'title'],
     [{ sources: '\n' }, 'sources'],
     [{ asOf: '2026-02-30' }, 'asOf'],
+    [{ asOf: '2099-01-01' }, 'asOf'],
+    [{ bodyMarkdown: '[Apelar](article:apeals)' }, 'bodyMarkdown'],
+    [{ bodyMarkdown: '[Apelar][a]\n\n[a]: article:Appeals' }, 'bodyMarkdown'],
+    [{ sources: '[Apelar](article:apeals)' }, 'sources'],
+    [{ action: 'publish', publishAt: '2099-01-01T09:00' }, 'publishAt'],
     [{ position: 'first' }, 'position'],
     [{ slug: 'Appeals' }, 'slug'],
     [{ bodyMarkdown: 'ñ'.repeat(20_001) }, 'bodyMarkdown'],
@@ -69,6 +78,30 @@ describe('writing an article', () => {
     expect(page.status).toBe(400);
     expect([...page.document.querySelectorAll('[aria-invalid=true]')].map(({ name }) => name)).toEqual([wrong]);
     expect(page.fields().summary).toBe('Kept.');
+  });
+
+  it('gives phones the search words, tidied', async () => {
+    const page = await write({
+      keywords: ' me mudé,,nueva  dirección\r\nAR-11',
+      bodyMarkdown: '[Apelar](article:appeals)',
+    });
+    expect((await inApp(page)).keywords).toBe('me mudé, nueva dirección, AR-11');
+  });
+
+  it('does once, and with success, what a button pressed twice asks for', async () => {
+    async function twice(page, typed, said) {
+      const pages = await Promise.all([page.submit(typed), page.submit(typed)]);
+      for (const shown of pages)
+        expect(shown.texts('[role=status], [role=alert]')).toEqual([expect.stringContaining(said)]);
+      return pages[1];
+    }
+    const preview = await write({ action: 'preview', title: 'Doble' });
+    const published = await twice(preview, { action: 'publish' }, 'Saved and published');
+    expect(await listed('search=doble')).toEqual(['Doble']);
+    const saved = await twice(published, { action: 'save', summary: 'Otro.' }, 'Saved and published');
+    const withdrawn = await twice(saved, { action: 'withdraw' }, 'Withdrawn');
+    const scheduled = await twice(withdrawn, { action: 'schedule', publishAt: '2099-01-01T09:00' }, 'from the time');
+    await twice(await ana.open(scheduled.link('Delete')), {}, 'was deleted');
   });
 
   it('shows what an editor typed as text', async () => {
@@ -88,7 +121,7 @@ describe('writing an article', () => {
 });
 
 describe('translations', () => {
-  it('lists an article until its translation is published, and warns when only one is withdrawn', async () => {
+  it('lists an article until its translation is published', async () => {
     const original = await write({ slug: 'solitario', title: 'Solitario' });
     const lacking = () => listed('show=untranslated&search=solitario');
     expect(await lacking()).toEqual(['Solitario']);
@@ -98,9 +131,51 @@ describe('translations', () => {
 
     expect(await inApp(await draft.submit({ action: 'publish' }))).toMatchObject({ slug: 'solitario', language: 'en' });
     expect(await lacking()).toEqual([]);
-    expect((await original.submit({ action: 'withdraw' })).text).toContain(
-      'Spanish readers see it in place of this one',
+  });
+
+  async function pair() {
+    const spanish = await write();
+    const english = await (await ana.open(spanish.link('Translate'))).submit({ action: 'publish' });
+    return [await ana.open(spanish.path), english];
+  }
+
+  it('withdraws both whatever the form holds, and keeps what was typed', async () => {
+    const [spanish, english] = await pair();
+    const withdrawn = await spanish.submit({ action: 'withdraw', title: '', bodyMarkdown: 'A medias' });
+    expect([await inApp(spanish), await inApp(english)]).toEqual([undefined, undefined]);
+    expect([withdrawn.status, withdrawn.fields().bodyMarkdown]).toEqual([200, 'A medias']);
+
+    const back = await withdrawn.submit({ action: 'publish', title: 'Corregido' });
+    expect(back.text).toContain('The translation is not published');
+    expect((await ana.open(english.path)).text).toContain('English readers see it in place of this one');
+  });
+
+  it('renames both or neither', async () => {
+    const [spanish, english] = await pair();
+    const refused = await spanish.submit({ action: 'save', slug: 'pareja' });
+    expect(problems(refused)).toEqual([expect.stringContaining('no longer be a pair')]);
+
+    await refused.submit({
+      action: 'save',
+      renameTranslation: refused.document.querySelector('[name=renameTranslation]').value,
+    });
+    expect([(await inApp(spanish)).slug, (await inApp(english)).slug]).toEqual(['pareja', 'pareja']);
+    expect((await inApp(english)).revision).not.toBe(Number(english.fields().revision));
+  });
+
+  it('keeps a link name that another article or the app links to', async () => {
+    const target = await write({ slug: 'destino' });
+    await write({ title: 'Origen', bodyMarkdown: '[Ver](article:destino)' });
+    expect(problems(await target.submit({ action: 'save', slug: 'otro' }))).toEqual([
+      expect.stringContaining('“Origen”'),
+    ]);
+    expect((await ana.open(target.link('Delete'))).text).toContain('These link to it: Origen');
+
+    const guide = await ana.open(
+      (await ana.open('/admin/articles?search=appeals')).document.querySelector('td.lead a').href,
     );
+    const renamed = await guide.submit({ action: 'save', slug: 'otro', renameTranslation: 'on' });
+    expect(problems(renamed)).toEqual([expect.stringContaining('link')]);
   });
 });
 

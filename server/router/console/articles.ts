@@ -8,10 +8,12 @@ import { articleFormSchema, articleListQuery, revisionField, type ArticleForm } 
 import type { App } from '../../interfaces/http';
 import type { SavedArticle } from '../../services/articles/article-editing';
 import { formOf, newForm, readArticleForm } from '../../services/articles/article-form';
+import { linkProblems } from '../../services/articles/article-links';
+import { isSameArticle } from '../../services/articles/article-row';
 import { Refusal } from '../../services/errors';
 import type { Services } from '../../services/service-list';
 import { articlePreview } from '../../views/console/helpers';
-import { NOT_SAVED, SAVED } from '../../views/console/messages';
+import { NOT_SAVED, SAVED, WITHDRAWN } from '../../views/console/messages';
 
 /** Room for the longest article, when a form spells each accented letter with six bytes. */
 const FORM_LIMIT_BYTES = 256 * 1024;
@@ -43,16 +45,36 @@ export function articlePages(app: App, { articleEditing, settings }: Services): 
       isLinkedGuide: isLinkedGuide(page.form.slug),
     });
 
+  /** It is urgent, so it waits for no field. Changes in the form come back, unsaved. */
+  async function withdraw(reply: FastifyReply, form: ArticleForm, id: string) {
+    await articleEditing.withdraw((await existing(id)).slug);
+    const saved = await existing(id);
+    const read = readArticleForm(form, now(), saved);
+    if ('content' in read && isSameArticle(read.content, saved))
+      return reply.redirect(`/admin/articles/${id}?withdrawn`, 303);
+    return showEditor(reply, {
+      form: { ...form, publishAt: '' },
+      saved,
+      preview: saved,
+      notice: `${WITHDRAWN} ${NOT_SAVED.stillTyped}`,
+    });
+  }
+
   /** Whatever goes wrong, the form comes back as it was typed. */
   async function submit(reply: FastifyReply, form: ArticleForm, id?: string) {
+    if (form.action === 'withdraw' && id) return withdraw(reply, form, id);
     const current = async () => ({ form, saved: id ? await articleEditing.find(id) : undefined });
-    const refuse = async (errors: Record<string, string>) =>
-      showEditor(reply.code(400), { ...(await current()), problem: NOT_SAVED.invalid, errors });
+    const page = await current();
+    const refuse = (errors: Record<string, string>) =>
+      showEditor(reply.code(400), { ...page, problem: NOT_SAVED.invalid, errors });
 
-    const read = readArticleForm(form, now(), (await current()).saved);
+    const read = readArticleForm(form, now(), page.saved);
     if ('errors' in read) return refuse(read.errors);
+    const withTranslation = form.renameTranslation !== '';
+    const brokenLinks = await linkProblems(articleEditing, read.content, { ...page, withTranslation });
+    if (Object.keys(brokenLinks).length > 0) return refuse(brokenLinks);
     if (form.action === 'preview')
-      return showEditor(reply, { ...(await current()), preview: read.content, notice: NOT_SAVED.previewed });
+      return showEditor(reply, { ...page, preview: read.content, notice: NOT_SAVED.previewed });
 
     const seen = id ? { id, revision: form.replace || form.revision } : undefined;
     const outcome = await articleEditing.save(read.content, read.publication, seen);
@@ -88,13 +110,14 @@ export function articlePages(app: App, { articleEditing, settings }: Services): 
     ({ body }, reply) => submit(reply, body),
   );
 
-  const justSaved = z.object({ saved: z.string().optional() });
+  const justSaved = z.object({ saved: z.string().optional(), withdrawn: z.string().optional() });
   app.get(
     '/admin/articles/:id',
     { schema: { params: idParams, querystring: justSaved } },
     async ({ params, query }, reply) => {
       const saved = await existing(params.id);
-      const notice = query.saved === undefined ? undefined : SAVED[saved.state];
+      const wasWithdrawn = query.withdrawn !== undefined && saved.state === 'draft';
+      const notice = wasWithdrawn ? WITHDRAWN : query.saved === undefined ? undefined : SAVED[saved.state];
       return showEditor(reply, { form: formOf(saved, now()), saved, preview: saved, notice });
     },
   );
@@ -107,7 +130,8 @@ export function articlePages(app: App, { articleEditing, settings }: Services): 
 
   async function askToDelete(reply: FastifyReply, id: string, changed = false) {
     const saved = await existing(id);
-    return reply.consolePage('delete-article', { saved, changed, isLinkedGuide: isLinkedGuide(saved.slug) });
+    const linking = saved.translation ? [] : await articleEditing.titlesLinkingTo(saved.slug);
+    return reply.consolePage('delete-article', { saved, changed, linking, isLinkedGuide: isLinkedGuide(saved.slug) });
   }
   app.get('/admin/articles/:id/delete', { schema: { params: idParams } }, ({ params }, reply) =>
     askToDelete(reply, params.id),
@@ -117,9 +141,10 @@ export function articlePages(app: App, { articleEditing, settings }: Services): 
   app.post(
     '/admin/articles/:id/delete',
     { schema: { params: idParams, body: confirmation } },
-    async ({ params, body }, reply) =>
-      (await articleEditing.delete({ ...params, ...body }))
-        ? reply.redirect('/admin/articles?deleted', 303)
-        : askToDelete(reply.code(409), params.id, true),
+    async ({ params, body }, reply) => {
+      // A second press finds it gone, which is what was asked for.
+      const isGone = (await articleEditing.delete({ ...params, ...body })) || !(await articleEditing.find(params.id));
+      return isGone ? reply.redirect('/admin/articles?deleted', 303) : askToDelete(reply.code(409), params.id, true);
+    },
   );
 }

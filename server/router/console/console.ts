@@ -10,12 +10,16 @@ import { consoleHelpers } from '../../views/console/helpers';
 import { CLOSED, errorMessage, SESSION_ENDED } from '../../views/console/messages';
 import { startErrorReply } from '../error-replies';
 import { articlePages } from './articles';
+import { noticePages } from './notice';
 import { requestPages } from './requests';
 import { COOKIE_OPTIONS, SESSION_COOKIE, signInPages } from './sign-in';
 
 /** No script runs, and nothing loads from elsewhere. */
 const CONTENT_POLICY =
   "default-src 'none'; style-src 'self'; img-src data:; form-action 'self'; frame-ancestors 'none'; base-uri 'none'";
+
+/** Going back restores what was typed only to a page that the browser may keep. These hold nothing about a person. */
+const WRITING_PAGES = ['article', 'notice'];
 
 function requireEditor(app: App) {
   app.addHook('onRequest', async (request, reply) => {
@@ -26,7 +30,7 @@ function requireEditor(app: App) {
   });
 }
 
-/** The editors' console: the admin view of articles and consultation requests, and of no other table. */
+/** The editors' console: the admin view of articles, the notice and consultation requests, and of no other table. */
 export async function consoleRoutes(app: App, services: Services): Promise<void> {
   const { settings, editors, digest, log } = services;
   const helpers = consoleHelpers(settings.EDITOR_TIME_ZONE);
@@ -42,7 +46,7 @@ export async function consoleRoutes(app: App, services: Services): Promise<void>
   app.decorateRequest('editor');
   app.decorateReply('consolePage', function (this: FastifyReply, template: string, data?: object) {
     this.type('text/html; charset=utf-8').headers({
-      'cache-control': 'no-store',
+      'cache-control': WRITING_PAGES.includes(template) ? 'private, no-cache' : 'no-store',
       'content-security-policy': CONTENT_POLICY,
     });
     // An error page can come before the cookies are read, and then has no editor and no form.
@@ -77,6 +81,7 @@ export async function consoleRoutes(app: App, services: Services): Promise<void>
       for (const path of ['/admin', '/admin/'])
         tables.get(path, (_request, reply) => reply.redirect('/admin/articles'));
       articlePages(tables, services);
+      noticePages(tables, services);
       requestPages(tables, services);
       done();
     });

@@ -42,6 +42,17 @@ it('shows a request whole and as text, and closes it', async () => {
   expect((await page.submit({ status: 'deleted' })).status).toBe(400);
 });
 
+it('deletes one request after a question, also when the button is pressed twice', async () => {
+  const question = await editor.open(
+    (await editor.open((await editor.open('/admin/requests')).link('Person 590'))).link('Delete'),
+  );
+  expect(question.text).toContain('Person 590');
+  for (const list of await Promise.all([question.submit(), question.submit()])) {
+    expect(list.texts('[role=status]')).toEqual(['The request was deleted.']);
+    expect(names(list).slice(0, 2)).toEqual(['Person 580', 'Person 570']);
+  }
+});
+
 it.each([
   [`/admin/requests/${randomUUID()}`, 404],
   ['/admin/requests/1', 400],

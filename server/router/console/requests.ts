@@ -13,15 +13,26 @@ export function requestPages(app: App, { requestDesk }: Services): void {
     return reply.consolePage('requests', {
       rows,
       status,
+      deleted: query.deleted,
       previous: newerThan && `?status=${status}&newerThan=${newerThan}`,
       next: olderThan && `?status=${status}&olderThan=${olderThan}`,
     });
   });
 
-  app.get('/admin/requests/:id', { schema: { params: idParams } }, async ({ params }, reply) => {
-    const row = await requestDesk.find(params.id);
-    if (!row) throw new Refusal('not_found', 'There is no such request.');
-    return reply.consolePage('request', { row });
+  for (const [path, template] of [
+    ['/admin/requests/:id', 'request'],
+    ['/admin/requests/:id/delete', 'delete-request'],
+  ] as const) {
+    app.get(path, { schema: { params: idParams } }, async ({ params }, reply) => {
+      const row = await requestDesk.find(params.id);
+      if (!row) throw new Refusal('not_found', 'There is no such request.');
+      return reply.consolePage(template, { row });
+    });
+  }
+
+  app.post('/admin/requests/:id/delete', { schema: { params: idParams } }, async ({ params }, reply) => {
+    await requestDesk.delete(params.id);
+    return reply.redirect('/admin/requests?deleted', 303);
   });
 
   const body = z.object({ status: z.enum(REQUEST_STATUSES) });

@@ -12,7 +12,14 @@ const { url, api, db, mailTo, lastCode, signIn, services } = server;
 const newEditor = () => signInAsEditor(server, editors.pop());
 
 const [{ id }] = await db.select().from(articles).limit(1);
-const FORMS = ['/admin/articles/new', `/admin/articles/${id}`, `/admin/articles/${id}/delete`, `/admin/requests/${id}`];
+const FORMS = [
+  '/admin/articles/new',
+  `/admin/articles/${id}`,
+  `/admin/articles/${id}/delete`,
+  `/admin/requests/${id}`,
+  `/admin/requests/${id}/delete`,
+  '/admin/notice',
+];
 const PAGES = ['/admin', '/admin/', '/admin/articles', '/admin/requests', ...FORMS];
 
 describe('signing in to the console', () => {

@@ -65,10 +65,21 @@ describe('reading an article file', () => {
     ['at most 8 columns', `${FILE}\n${'|a'.repeat(2000)}\n${'|-'.repeat(2000)}\n${'a\n'.repeat(5000)}`],
     ['formatting marks', `${FILE}${'*a '.repeat(5000)}`],
     ['at most 20,000 characters', FILE + 'a'.repeat(20_000)],
+    ['fields under 14000', FILE.replace('kind:', `${']'.repeat(90_000)}\nkind:`)],
     ['under 100000 bytes', FILE + 'a'.repeat(100_000)],
   ])('says "%s" of a faulty file', (reason, content) => {
     expect(() => read(content)).toThrow(reason);
   });
+
+  it.each(['Regla #2', '#2 de la lista', 'Regla # 2 y #3'])(
+    'keeps the title %s whole, and a source like it',
+    (words) => {
+      const file = FILE.replace('title: 2026', `title: ${words}`)
+        .replace('8 CFR 1003.38', `${words}\n  # Not a source.\n  - 'Otra #1' # A comment.`)
+        .replace('kind: guide', 'kind: guide # or news');
+      expect(read(file)).toMatchObject({ kind: 'guide', title: words, sources: [words, 'Otra #1'] });
+    },
+  );
 
   it('wants the language in the name', () => {
     expect(() => read(FILE, 'appeals.md')).toThrow('name it like');

@@ -1,16 +1,25 @@
 import { DateTime } from 'luxon';
 import { cleanText } from '../../../src/interfaces/clean-text';
 import { articleContentSchema, toSlug, UNORDERED, type ArticleContent } from '../../interfaces/article-content';
-import { articleFormSchema, type ArticleForm, type Publication } from '../../interfaces/console';
+import { articleFormSchema, fieldErrors, type ArticleForm, type Publication } from '../../interfaces/console';
 import type { SavedArticle } from './article-editing';
 
-const PUBLICATIONS = { preview: 'asBefore', save: 'asBefore', publish: 'now', withdraw: 'never' } as const;
 const WALL_CLOCK = "yyyy-MM-dd'T'HH:mm";
 
 type FormReading = { content: ArticleContent; publication: Publication } | { errors: Record<string, string> };
 
 function scheduledFor(saved: SavedArticle | undefined, { zone }: DateTime): string {
   return saved?.publishedAt ? DateTime.fromJSDate(saved.publishedAt, { zone }).toFormat(WALL_CLOCK) : '';
+}
+
+/** Only Schedule takes a time, so no other button may look as if it had taken one, or dropped one. */
+function timeProblem({ action, publishAt }: ArticleForm, later: DateTime, now: DateTime, saved?: SavedArticle) {
+  if (action === 'schedule') return later > now ? undefined : 'Choose a day and a time in the future.';
+  if ((action !== 'save' && action !== 'publish') || publishAt === scheduledFor(saved, now)) return undefined;
+  if (publishAt !== '') return 'Press Schedule to use this time, or clear it.';
+  return action === 'save' && saved?.state === 'scheduled'
+    ? 'Clearing the time does not cancel the schedule. Give a time and press Schedule, or press Withdraw or Publish now.'
+    : undefined;
 }
 
 /** `now` is in the editors' time zone. */
@@ -23,20 +32,19 @@ export function readArticleForm(form: ArticleForm, now: DateTime, saved?: SavedA
       .map((line) => line.replace(/^\s*[-*•](\s|$)/, ''))
       .filter(Boolean),
   });
-  const issues = read.error?.issues.toReversed() ?? [];
-  const errors = Object.fromEntries(issues.map(({ path, message }) => [String(path[0]), message]));
+  const errors = fieldErrors(read.error);
   // The link name will come from the title, once there is one.
   if (errors.title && !form.slug) delete errors.slug;
-
-  const later = DateTime.fromFormat(form.publishAt, WALL_CLOCK, { zone: now.zone });
-  if (form.action === 'schedule' && !(later > now)) errors.publishAt = 'Choose a day and a time in the future.';
-  // Saving must not look as if it had taken a time that only Schedule takes.
-  if (form.action === 'save' && form.publishAt !== '' && form.publishAt !== scheduledFor(saved, now)) {
-    errors.publishAt = 'Press Schedule to use this time, or clear it.';
+  if (!errors.asOf && cleanText(form.asOf) > now.toFormat('yyyy-MM-dd')) {
+    errors.asOf = 'This day is in the future. Give the day on which the facts were checked.';
   }
+  const later = DateTime.fromFormat(form.publishAt, WALL_CLOCK, { zone: now.zone });
+  const publishAt = timeProblem(form, later, now, saved);
+  if (publishAt) errors.publishAt = publishAt;
 
-  if (!read.success || errors.publishAt) return { errors };
-  return { content: read.data, publication: form.action === 'schedule' ? later.toJSDate() : PUBLICATIONS[form.action] };
+  if (!read.success || Object.keys(errors).length > 0) return { errors };
+  if (form.action === 'schedule') return { content: read.data, publication: later.toJSDate() };
+  return { content: read.data, publication: form.action === 'publish' ? 'now' : 'asBefore' };
 }
 
 export function formOf(saved: SavedArticle, now: DateTime): ArticleForm {

@@ -29,3 +29,6 @@ export function digestOf({
   const said = JSON.stringify([kind, topic, position, title, summary, keywords, bodyMarkdown, sources, asOf]);
   return createHash('sha256').update(said).digest('hex').slice(0, 16);
 }
+
+export const isSameArticle = (one: ArticleContent, other: ArticleContent) =>
+  one.slug === other.slug && one.language === other.language && digestOf(one) === digestOf(other);

@@ -1,7 +1,8 @@
 import { and, eq, gt } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 import type { Consultation } from '../../../src/interfaces/api/consultations';
 import type { Core, Database } from '../../interfaces/core';
-import { NOW, secondsFromNow } from '../database/columns';
+import { secondsFromNow } from '../database/columns';
 import { profiles } from '../database/schema/accounts';
 import { consultationRequests as requests } from '../database/schema/consultations';
 import { Refusal } from '../errors';
@@ -14,17 +15,13 @@ async function store(tx: Database, userId: string, request: Consultation) {
   if (!account) throw new Refusal('unauthorized', 'The account no longer exists.');
 
   const own = eq(requests.userId, userId);
-  const [earlier] = await tx
-    .select()
-    .from(requests)
-    .where(and(own, eq(requests.id, request.id)));
-  if (earlier) {
-    const fields = Object.keys(request) as (keyof Consultation)[];
-    if (fields.every((field) => earlier[field] === request[field])) return [earlier];
-    // The reply was lost, and the person corrected something before trying again.
-    const corrected = { ...request, status: 'new' as const, consentedAt: NOW };
-    return tx.update(requests).set(corrected).where(eq(requests.id, request.id)).returning();
-  }
+  const { id, ...details } = request;
+  const fields = Object.keys(details) as (keyof typeof details)[];
+  const earlier = await tx.select().from(requests).where(own);
+  // A form whose reply was lost comes again with its id. With the same details it is a retry; with others, a new request.
+  const isSentAgain = earlier.some((row) => row.id === id);
+  const same = isSentAgain && earlier.find((row) => fields.every((field) => row[field] === details[field]));
+  if (same) return [same];
 
   const today = await tx.$count(requests, and(own, gt(requests.createdAt, secondsFromNow(-86_400))));
   if (today >= REQUESTS_PER_DAY) {
@@ -32,7 +29,7 @@ async function store(tx: Database, userId: string, request: Consultation) {
   }
   return tx
     .insert(requests)
-    .values({ ...request, userId })
+    .values({ ...details, id: isSentAgain ? randomUUID() : id, userId })
     .onConflictDoNothing()
     .returning();
 }

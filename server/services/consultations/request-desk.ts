@@ -36,5 +36,9 @@ export function createRequestDesk({ db }: Core) {
     async mark(requestId: string, marked: RequestStatus): Promise<void> {
       await db.update(requests).set({ status: marked }).where(eq(id, requestId));
     },
+
+    async delete(requestId: string): Promise<void> {
+      await db.delete(requests).where(eq(id, requestId));
+    },
   };
 }

@@ -35,12 +35,16 @@ export function errorMessage(code: ErrorCode) {
 }
 
 export const SAVED = {
-  draft: 'Saved as a draft. Readers do not see it, and phones drop it when they next connect.',
+  draft: 'Saved as a draft. Readers do not see it.',
   scheduled: 'Saved. Readers will see it from the time shown above.',
   published: 'Saved and published. Phones get it when they next open Learn.',
 };
 
+export const WITHDRAWN =
+  'Withdrawn in every language. Readers do not see it, and phones drop it when they next connect.';
+
 export const NOT_SAVED = {
+  stillTyped: 'What you typed is still in the form, and is not saved yet.',
   previewed: 'This is only a preview. What you typed is not saved yet.',
   invalid: 'Nothing was saved. Correct the fields marked below.',
   changed:

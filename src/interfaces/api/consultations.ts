@@ -25,7 +25,7 @@ const orNothing = <Field extends z.ZodType>(field: Field) =>
 /** `POST /consultations`, and the app's form. Each error message names a ConsultationProblem. */
 export const consultationSchema = z
   .object({
-    /** Chosen by the phone, so that sending again makes no second row. */
+    /** Chosen by the phone, so that sending the same details again makes no second row. */
     id: z.uuid(),
     name: freeTextField(100)
       .overwrite((name) => name.replace(/\s+/g, ' '))

@@ -1,0 +1,47 @@
+import { DateTime } from 'luxon';
+import { expect, it } from 'vitest';
+import { signInAsEditor } from '../../testing/console-visitor';
+import { startTestServer } from '../../testing/test-server';
+
+const server = await startTestServer();
+const editor = await signInAsEditor(server);
+
+const day = (days) => DateTime.now().setZone('America/New_York').plus({ days }).toISODate();
+const send = async (typed) => (await editor.open('/admin/notice')).submit({ action: 'pin', ...typed });
+const onPhones = async () => (await server.api.get('/notice')).body.notice;
+
+it('pins one dated notice, replaces it, and takes it down', async () => {
+  expect(await onPhones()).toBeNull();
+  await send({ es: ' La corte de Denver\r\ncierra hoy. ', en: 'The Denver court is closed today.' });
+  expect(await onPhones()).toEqual({
+    es: 'La corte de Denver cierra hoy.',
+    en: 'The Denver court is closed today.',
+    postedOn: day(0),
+    lastDay: day(7),
+  });
+
+  const page = await send({ es: '', en: '<b>Open</b> again', lastDay: day(0) });
+  expect(page.texts('aside .notice')).toEqual(['<b>Open</b> again']);
+  expect(await onPhones()).toMatchObject({ es: '', en: '<b>Open</b> again' });
+
+  await page.submit({ action: 'unpin', lastDay: 'not a day' });
+  expect(await onPhones()).toBeNull();
+});
+
+it('stops giving a notice after its last day', async () => {
+  await server.services.pinnedNotice.pin({ es: 'Viejo', en: 'Old', postedOn: day(-5), lastDay: day(-2) });
+  expect(await onPhones()).toBeNull();
+});
+
+it.each([
+  [{ es: ' ', en: '' }, 'Write the notice'],
+  [{ es: 'ñ'.repeat(201) }, 'at most 200 characters'],
+  [{ lastDay: '' }, 'Choose the last day'],
+  [{ lastDay: day(-1) }, 'has passed'],
+  [{ lastDay: day(61) }, 'at most 60 days'],
+])('names what is wrong, and keeps what was typed (%#)', async (typed, problem) => {
+  const page = await send({ es: 'Cerrada', en: 'Closed', ...typed });
+  expect(page.texts('.error')).toEqual([expect.stringContaining(problem)]);
+  expect(page.fields()).toMatchObject(typed);
+  expect(await onPhones()).toBeNull();
+});
