@@ -88,6 +88,7 @@ for (const [source, findPackage] of Object.entries(SOURCES)) {
       const url = await start(test, 'serve', {
         PORT: '0',
         SECRET: randomUUID(),
+        DATABASE_URL: 'embedded',
         SMTP_URL: 'smtp://127.0.0.1:1',
         MAIL_FROM: 'tracker@example.org',
         OPERATOR_NAME: 'Example',

@@ -1,8 +1,10 @@
+import { isAscii, isUtf8 } from 'node:buffer';
 import type { TableReport } from '../../../interfaces/rate-import';
 import type { Archive, Member } from './archive';
 import { ImportRefused } from './import-refused';
 import { isPlaceholderJudge } from './placeholder-judges';
 import { readTable } from './read-table';
+import { cleanField } from './row';
 
 /** EOIR's largest lookup has about 2,000 rows and 200 kB. */
 const MAX_SMALL_MEMBER_BYTES = 20_000_000;
@@ -10,6 +12,18 @@ const MAX_SMALL_MEMBER_BYTES = 20_000_000;
 function small(member: Member): Member {
   if (member.size > MAX_SMALL_MEMBER_BYTES) throw new ImportRefused(`${member.name} is larger than 20 MB.`);
   return member;
+}
+
+const windows1252 = new TextDecoder('windows-1252');
+
+/** EOIR writes Windows-1252. A table saved as UTF-8 would publish "MuÃ±oz". */
+function readName(bytes: Buffer, table: string): string {
+  if (!isAscii(bytes) && isUtf8(bytes)) {
+    throw new ImportRefused(`${table} has "${cleanField(bytes.toString())}" in UTF-8. Save it as Windows-1252.`);
+  }
+  // Unless it streams, Node 20 reads this encoding as Latin-1, and loses the apostrophe of "O’Brien".
+  const text = windows1252.decode(bytes, { stream: true });
+  return cleanField(text.replace(/\s/g, ' ')).replace(/ +/g, ' ');
 }
 
 /** EOIR writes some names in capitals. */
@@ -27,7 +41,7 @@ export async function readLookups(archive: Archive) {
     const entries = new Map<string, string[]>();
     if (!member) return [];
     const report = await readTable(small(member), [code, ...parts], (at) => (row) => {
-      const names = parts.map((part) => row.name(at[part] ?? 0));
+      const names = parts.map((part) => readName(row.raw(at[part] ?? 0), member.name));
       entries.set(row.code(at[code] ?? 0), names);
     });
     tables.push(report);

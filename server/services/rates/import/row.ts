@@ -2,7 +2,6 @@ import { TAB } from './scan-lines';
 
 const ZERO = 0x30;
 const MAX_ID_DIGITS = 15;
-const windows1252 = new TextDecoder('windows-1252');
 
 /** A field without the control characters, quote marks and padding that EOIR's export leaves in it. */
 export function cleanField(field: string): string {
@@ -67,9 +66,8 @@ export class Row {
     return id < 10 ** MAX_ID_DIGITS ? id : 0;
   }
 
-  name(column: number): string {
-    const text = windows1252.decode(this.bytes.subarray(this.start(column), this.end(column)));
-    return cleanField(text.replace(/\s/g, ' ')).replace(/ +/g, ' ');
+  raw(column: number): Buffer {
+    return this.bytes.subarray(this.start(column), this.end(column));
   }
 
   private decodeCode(start: number, end: number): string {
