@@ -7,7 +7,7 @@ import { afterAll, describe, expect, it } from 'vitest';
 import { FCM_REFUSALS } from '../stand-ins/fcm';
 import { REFUSALS, statusReply } from '../stand-ins/uscis/replies';
 import { spoiltJson } from './testing/bad-input';
-import { DAY, subscriberBody } from './testing/billing-scenes';
+import { subscriptionsBody } from './testing/billing-scenes';
 import { runs, startCappedReaders } from './testing/capped-readers';
 import { EVIDENCE, RECEIVED } from './testing/uscis-scenes';
 
@@ -88,7 +88,7 @@ describe('FCM', () => {
 });
 
 it('RevenueCat gives dates that the database can store, or a refusal', () =>
-  forSpoilt(subscriberBody({ at: 1_800_000_000_000, expires: 1_800_000_000_000 + DAY }), async (body) => {
+  forSpoilt(subscriptionsBody({ ends: 4_000_000_000_000 }), async (body) => {
     const { value, refusal } = await play('revenueCat', { body });
     if (refusal) return void expect(refusal).toContain('unknown shape');
     for (const date of [value.answeredAt, value.endsAt ?? value.answeredAt]) {

@@ -42,6 +42,7 @@ export async function startServer(settings: Settings, { logTo, runJobs = true, p
       await Promise.all([app.close(), jobs.stop()]);
       clearInterval(sweep);
       clearTimeout(deadline);
+      services.closeMail();
       await database.close();
     };
     return { url, app, services, jobs, close };

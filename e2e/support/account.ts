@@ -9,7 +9,7 @@ export async function mailTo(backend: Backend, email: string): Promise<{ subject
 }
 
 export const lastCode = async (backend: Backend, email: string) =>
-  /\d{6}/.exec((await mailTo(backend, email)).at(-1)!.text)![0];
+  /^\d[\d ]+$/m.exec((await mailTo(backend, email)).at(-1)!.text)![0];
 
 /** Returns once the tab before it has gone. */
 export async function openTab(page: Page, name: string | RegExp) {

@@ -33,8 +33,9 @@ export interface Mail {
 
 export interface RateLimit {
   /** Counts one use, and throws a `rate_limited` refusal past the limit. */
-  take: (key: string) => Promise<void>;
-  giveBack: (key: string) => Promise<void>;
+  take: (key: string, uses?: number) => Promise<void>;
+  giveBack: (key: string, uses?: number) => Promise<void>;
+  hasUsesLeft: (key: string) => Promise<boolean>;
 }
 
 /** What every service may build on. */
@@ -44,6 +45,7 @@ export interface Core {
   db: Database;
   query: RawQuery;
   sendMail: (mail: Mail) => Promise<void>;
+  closeMail: () => void;
   /** A limit that all servers share. Its keys are stored only as keyed hashes. */
   rateLimit: (name: string, limit: { uses: number; perSeconds: number }) => RateLimit;
   /** A keyed hash. With only a purpose, it is a secret for that purpose. */

@@ -54,6 +54,7 @@ export const settingsSchema = z.object({
   FCM_URL: webAddress.default('https://fcm.googleapis.com'),
 
   REVENUECAT_SECRET_KEY: z.string().startsWith('sk_', 'must be a secret key, which begins with sk_').optional(),
+  REVENUECAT_PROJECT_ID: z.string().regex(/^\w+$/, "must be the project's id, such as proj1ab2c3d4").optional(),
   REVENUECAT_WEBHOOK_AUTHORIZATION: z.string().min(16, 'must have 16 characters or more').optional(),
   REVENUECAT_URL: webAddress.default('https://api.revenuecat.com'),
 
@@ -62,6 +63,12 @@ export const settingsSchema = z.object({
   DATA_GOV_KEY: z.string().default('DEMO_KEY'),
   EOIR_ARCHIVE_URL: webAddress.default('https://fileshare.eoir.justice.gov/EOIR%20Case%20Data.zip'),
   RATES_ALLOWED_HOSTS: commaList(domainOrOrigin).default(['justice.gov']),
+
+  REVIEW_EMAIL: z.email('must be an e-mail address').toLowerCase().optional(),
+  REVIEW_CODE: z
+    .string()
+    .regex(/^\d{6}$/, 'must be six digits')
+    .optional(),
 
   EDITOR_EMAILS: commaList(z.email('must list e-mail addresses').toLowerCase()),
   EDITOR_TIME_ZONE: timeZone.default('America/New_York'),
@@ -75,7 +82,8 @@ export const serveSettingsSchema = settingsSchema.extend({ DATABASE_URL: databas
 /** Optional settings that make sense only all together. */
 export const SETTING_GROUPS: (keyof Settings)[][] = [
   ['USCIS_URL', 'USCIS_CLIENT_ID', 'USCIS_CLIENT_SECRET'],
-  ['REVENUECAT_SECRET_KEY', 'REVENUECAT_WEBHOOK_AUTHORIZATION'],
+  ['REVENUECAT_SECRET_KEY', 'REVENUECAT_PROJECT_ID', 'REVENUECAT_WEBHOOK_AUTHORIZATION'],
+  ['REVIEW_EMAIL', 'REVIEW_CODE'],
 ];
 
 export type Environment = Record<string, string | undefined>;

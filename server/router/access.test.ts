@@ -35,6 +35,7 @@ const ROUTES = {
   'POST /auth/refresh': ['anyone', 401, { refreshToken: rosa.userId }],
   'POST /auth/sign-out': ['anyone', 204, { refreshToken: rosa.userId }],
   'GET /delete-account': ['anyone', 200],
+  'GET /delete-account/confirm': ['anyone', 302],
   'POST /delete-account': ['anyone', 200, { email: rosa.email }],
   'POST /delete-account/confirm': ['anyone', 400, { email: rosa.email, code: '' }],
   'GET /profile': ['account', 200],

@@ -71,8 +71,13 @@ it.each([
 });
 
 it('runs without USCIS and FCM keys, and says so', async () => {
-  expect((await api.get('/features')).body).toEqual({ liveStatus: true, push: true });
-  expect((await bare.api.get('/features')).body).toEqual({ liveStatus: false, push: false });
+  expect((await api.get('/features')).body).toEqual({
+    liveStatus: true,
+    push: true,
+    consultations: true,
+    operator: { name: 'Demo Operator', contact: 'privacy@example.org' },
+  });
+  expect((await bare.api.get('/features')).body).toMatchObject({ liveStatus: false, push: false });
   const added = await uscisScenes(bare).follow(await bare.signIn());
   await bare.standIns.post('/control/check-now');
   expect((await added.read()).checkState).toBe('pending');

@@ -1,9 +1,9 @@
 import {
-  CODE_MINUTES,
   codeRequestSchema,
   codeSentSchema,
   refreshRequestSchema,
   sessionSchema,
+  signOutRequestSchema,
   verifyRequestSchema,
 } from '../../src/interfaces/api/auth';
 import type { App } from '../interfaces/http';
@@ -16,8 +16,8 @@ export function authRoutes(app: App, { codes, accounts, sessions }: Services): v
     { schema: { body: codeRequestSchema, response: { 200: codeSentSchema } } },
     async (request) => {
       const { email, language = requestLanguage(request) } = request.body;
-      await codes.send({ purpose: 'signIn', email, language, ip: request.ip });
-      return { expiresInSeconds: CODE_MINUTES * 60 };
+      const { minutes, digits } = await codes.send({ purpose: 'signIn', email, language, ip: request.ip });
+      return { expiresInSeconds: minutes * 60, codeLength: digits };
     },
   );
 
@@ -30,10 +30,10 @@ export function authRoutes(app: App, { codes, accounts, sessions }: Services): v
   });
 
   app.post('/auth/refresh', { schema: { body: refreshRequestSchema, response } }, ({ body }) =>
-    sessions.refresh(body.refreshToken),
+    sessions.refresh(body.refreshToken, body.userId),
   );
 
-  app.post('/auth/sign-out', { schema: { body: refreshRequestSchema } }, async ({ body }, reply) => {
+  app.post('/auth/sign-out', { schema: { body: signOutRequestSchema } }, async ({ body }, reply) => {
     await sessions.end(body.refreshToken);
     return reply.code(204).send();
   });

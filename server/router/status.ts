@@ -18,10 +18,12 @@ export function healthRoutes(app: App, { query, log }: Services): void {
   });
 }
 
-export function statusRoutes(app: App, { settings }: Services): void {
+export function statusRoutes(app: App, { settings, consultations }: Services): void {
   app.get('/features', { schema: { response: { 200: featuresSchema } } }, () => ({
     liveStatus: settings.USCIS_URL !== undefined,
     push: settings.FCM_SERVICE_ACCOUNT !== undefined,
+    consultations: consultations.terms().contactName !== null,
+    operator: { name: settings.OPERATOR_NAME, contact: settings.OPERATOR_CONTACT },
   }));
 
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());

@@ -1,12 +1,19 @@
+import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { billingScenes, DAY, subscriberBody } from '../testing/billing-scenes';
+import { secondsFromNow } from '../services/database/columns';
+import { subscribers } from '../services/database/schema/subscribers';
+import { billingScenes, DAY, subscriptionsBody } from '../testing/billing-scenes';
 import { startTestServer } from '../testing/test-server';
 
 const server = await startTestServer();
-const unset = await startTestServer({ REVENUECAT_SECRET_KEY: undefined, REVENUECAT_WEBHOOK_AUTHORIZATION: undefined });
-const { api, signIn, standIns, environment } = server;
-const { buy, change, answer, webhook, withoutWebhooks, plan, customers } = billingScenes(server);
+const unset = await startTestServer({
+  REVENUECAT_SECRET_KEY: undefined,
+  REVENUECAT_PROJECT_ID: undefined,
+  REVENUECAT_WEBHOOK_AUTHORIZATION: undefined,
+});
+const { api, db, signIn, standIns, environment } = server;
+const { buy, change, answer, webhook, withoutWebhooks, plan } = billingScenes(server);
 
 const ANONYMOUS = '$RCAnonymousID:00000000000000000000000000000001';
 const NOW = Date.now();
@@ -51,19 +58,33 @@ describe('the webhook’s authorisation', () => {
 
 describe('a webhook', () => {
   it.each([
-    ['INITIAL_PURCHASE', {}, { expires: NOW + 30 * DAY }, true],
-    ['CANCELLATION', { cancel_reason: 'UNSUBSCRIBE' }, { expires: NOW + 20 * DAY }, true],
-    ['CANCELLATION', { cancel_reason: 'CUSTOMER_SUPPORT' }, { expires: NOW - 600_000 }, false],
-    ['BILLING_ISSUE', {}, { expires: NOW - 4 * DAY, grace: NOW + 12 * DAY }, true],
-    ['EXPIRATION', { expiration_reason: 'UNSUBSCRIBE' }, { expires: NOW - 4 * DAY }, false],
-    ['EXPIRATION', { entitlement_ids: null }, { expires: NOW + 300 * DAY }, true],
-    ['SOMETHING_NEW', { novel: { field: 1 } }, { expires: NOW + 45 * DAY }, true],
-  ])('%s %j ends in the state that the subscriber has', async (type, fields, dates, isPlus) => {
+    ['renew', true, 60],
+    ['cancel', true, 30],
+    ['failPayment', true, 1],
+    ['refund', false, 0],
+    ['end', false, 0],
+  ])('after "%s" ends in the state that the subscriber has', async (what, isPlus, days) => {
     const rosa = await signIn();
     await buy(rosa);
-    await answer(rosa, subscriberBody(dates));
+    await change(rosa, what);
+    expect(await plan(rosa)).toEqual({ isPlus, until: expect.closeTo(Date.now() + days * DAY, -5) });
+  });
+
+  it.each([
+    ['EXPIRATION', { entitlement_ids: null }],
+    ['SOMETHING_NEW', { novel: { field: 1 } }],
+  ])('%s %j is only a reason to ask', async (type, fields) => {
+    const rosa = await signIn();
+    await withoutWebhooks(() => buy(rosa));
     expect((await webhook(event(rosa, type, fields))).status).toBe(200);
-    expect(await plan(rosa)).toEqual({ isPlus, until: dates.grace ?? dates.expires });
+    expect((await plan(rosa)).isPlus).toBe(true);
+  });
+
+  it('counts the sandbox purchase of a store’s reviewer', async () => {
+    const reviewer = await signIn();
+    const order = { customerId: reviewer.userId, storeAccount: 'review', productId: 'plus_monthly', isSandbox: true };
+    await standIns.post('/store/purchase', order);
+    expect((await plan(reviewer)).isPlus).toBe(true);
   });
 
   it('grants nothing by its own word', async () => {
@@ -101,11 +122,9 @@ describe('a webhook', () => {
     expect(await plan(rosa)).toEqual({ isPlus: false, until: expect.closeTo(Date.now(), -5) });
   });
 
-  it('creates no customer for an id that has no account', async () => {
-    const before = await customers();
+  it('is accepted for an id that has no account', async () => {
     expect((await webhook(event({ userId: randomUUID() }, 'TEST'))).status).toBe(200);
     expect((await webhook({ type: 'TEST' })).status).toBe(200);
-    expect(await customers()).toEqual(before);
   });
 
   it.each([null, 'text', { aliases: 'one' }, { app_user_id: 7 }])('refuses %j as an event', async (malformed) => {
@@ -132,7 +151,11 @@ describe('POST /subscription/refresh', () => {
   it('ignores an answer that is older than the stored one', async () => {
     const rosa = await signIn();
     await buy(rosa);
-    await answer(rosa, subscriberBody({ at: NOW - 60_000 }));
+    await db
+      .update(subscribers)
+      .set({ answeredAt: secondsFromNow(60) })
+      .where(eq(subscribers.userId, rosa.userId));
+    await answer(rosa, subscriptionsBody());
     expect((await rosa.post('/subscription/refresh')).body.isPlus).toBe(true);
   });
 
@@ -140,8 +163,9 @@ describe('POST /subscription/refresh', () => {
     [500, { message: 'Down' }],
     [429, { message: 'Slow down' }],
     [200, 'a page of HTML'],
-    [200, { request_date_ms: NOW + DAY, subscriber: {} }],
-    [200, { request_date_ms: NOW + DAY, subscriber: { entitlements: { plus: { expires_date: 'soon' } } } }],
+    [200, { object: 'list' }],
+    [404, 'a page of a proxy'],
+    [200, { items: [{ gives_access: 'yes' }] }],
   ])('changes nothing when RevenueCat answers %i %j', async (status, body) => {
     const rosa = await signIn();
     await buy(rosa);

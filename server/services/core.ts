@@ -8,13 +8,15 @@ import { createRateLimits } from './rate-limit';
 export function createCore(settings: Settings, log: Logger, { db, query }: OpenDatabase): Core {
   const digest = (purpose: string, value = '') =>
     createHmac('sha256', settings.SECRET).update(`${purpose}\n${value}`).digest('base64url');
+  const mailer = createMailer(settings, log);
   return {
     settings,
     log,
     db,
     query,
     digest,
-    sendMail: createMailer(settings, log),
+    sendMail: mailer.send,
+    closeMail: mailer.close,
     rateLimit: createRateLimits(query, digest),
   };
 }

@@ -2,9 +2,9 @@ import { RateLimiterPostgres, RateLimiterRes, type RateLimiterAbstract } from 'r
 import type { Core, RawQuery } from '../interfaces/core';
 import { Refusal } from './errors';
 
-export async function takeOrRefuse(limiter: RateLimiterAbstract, key: string): Promise<void> {
+export async function takeOrRefuse(limiter: RateLimiterAbstract, key: string, uses = 1): Promise<void> {
   try {
-    await limiter.consume(key);
+    await limiter.consume(key, uses);
   } catch (reason) {
     if (!(reason instanceof RateLimiterRes)) throw reason;
     const retryAfterSeconds = Math.ceil(reason.msBeforeNext / 1000);
@@ -25,10 +25,11 @@ export function createRateLimits(query: RawQuery, digest: Core['digest']): Core[
       duration: perSeconds,
     });
     return {
-      take: (key) => takeOrRefuse(limiter, digest(name, key)),
-      async giveBack(key) {
-        await limiter.reward(digest(name, key));
+      take: (key, count) => takeOrRefuse(limiter, digest(name, key), count),
+      async giveBack(key, count) {
+        await limiter.reward(digest(name, key), count);
       },
+      hasUsesLeft: async (key) => (await limiter.get(digest(name, key)))?.remainingPoints !== 0,
     };
   };
 }

@@ -5,19 +5,14 @@ import type { startTestServer } from './test-server';
 
 export const DAY = 86_400_000;
 
-/** RevenueCat's reply about a subscriber, with times in epoch milliseconds. */
-export function subscriberBody({ at = Date.now(), expires = undefined as number | null | undefined, grace = 0 } = {}) {
-  const iso = (time?: number | null) => (time ? new Date(time).toISOString().replace('.000', '') : null);
-  const plus = {
-    expires_date: iso(expires),
-    grace_period_expires_date: iso(grace),
-    product_identifier: 'plus_monthly',
-  };
-  return {
-    request_date: iso(at),
-    request_date_ms: at,
-    subscriber: { entitlements: expires === undefined ? {} : { plus }, subscriptions: {}, management_url: null },
-  };
+/** RevenueCat's list of a customer's subscriptions, with times in epoch milliseconds. */
+export function subscriptionsBody(...subscriptions: { ends: number | null; access?: boolean; key?: string }[]) {
+  const items = subscriptions.map(({ ends, access = true, key = 'plus' }) => ({
+    gives_access: access,
+    current_period_ends_at: ends,
+    entitlements: { object: 'list', items: [{ id: 'entl1', lookup_key: key }] },
+  }));
+  return { object: 'list', items, next_page: null };
 }
 
 /** The steps that tests of Plus share. */

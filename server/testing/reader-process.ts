@@ -16,7 +16,10 @@ const READERS = {
   article: (text) => JSON.stringify(articlePreview(readArticleFile('appeals.es.md', Buffer.from(text)))).length,
   archive: async (path) => (await countArchive(path)).report,
   dataGov: findArchiveLinks,
-  revenueCat: (url) => createRevenueCat({ REVENUECAT_URL: url, REVENUECAT_SECRET_KEY: 'sk_' }).fetchSubscriber('id'),
+  revenueCat: (url) =>
+    createRevenueCat({ REVENUECAT_URL: url, REVENUECAT_SECRET_KEY: 'sk_', REVENUECAT_PROJECT_ID: 'p' }).fetchSubscriber(
+      'id',
+    ),
   fcm: (url, account) => createFcm(url, account)({ token: 'phone' }),
   async uscis(url, receiptNumber) {
     const api = createUscisApi({ USCIS_URL: url });

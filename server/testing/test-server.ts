@@ -32,7 +32,7 @@ export function visitor(url: string, standInsUrl: string) {
   const api = client(url);
   const standIns = client(standInsUrl);
   const mailTo = async (email: string) => (await standIns.get('/control/mail')).body.filter(({ to }) => to === email);
-  const lastCode = async (email: string): Promise<string> => /\d{6}/.exec((await mailTo(email)).at(-1).text)![0];
+  const lastCode = async (email: string): Promise<string> => /^\d[\d ]+$/m.exec((await mailTo(email)).at(-1).text)![0];
 
   async function signIn(email = newEmail(), language = 'en') {
     await api.post('/auth/code', { email, language });

@@ -13,6 +13,7 @@ export interface Purchase {
   productId: ProductId;
   /** The Apple or Google account that pays. */
   storeAccount: string;
+  isSandbox?: boolean;
   purchasedAt: number;
   expiresAt: number;
   unsubscribedAt?: number;
@@ -25,7 +26,7 @@ export interface Customer {
   firstSeen: number;
   purchase?: Purchase;
   /** A purchase whose payment awaits approval. */
-  pending?: Pick<Purchase, 'productId' | 'storeAccount'>;
+  pending?: Pick<Purchase, 'productId' | 'storeAccount' | 'isSandbox'>;
 }
 
 const MANAGEMENT_URL = 'https://play.google.com/store/account/subscriptions';
@@ -35,42 +36,12 @@ const iso = (time?: number) => (time === undefined ? null : new Date(time).toISO
 export const isActive = (purchase: Purchase | undefined, now: number) =>
   !!purchase && Math.max(purchase.expiresAt, purchase.graceEndsAt ?? 0) > now;
 
-export function newPurchase({ productId, storeAccount }: NonNullable<Customer['pending']>, now: number): Purchase {
-  return { productId, storeAccount, purchasedAt: now, expiresAt: now + PRODUCTS[productId].days * DAY };
+export function newPurchase(order: NonNullable<Customer['pending']>, now: number): Purchase {
+  const { productId, storeAccount, isSandbox } = order;
+  return { productId, storeAccount, isSandbox, purchasedAt: now, expiresAt: now + PRODUCTS[productId].days * DAY };
 }
 
-/** The reply of `GET /v1/subscribers/:id`, which the server reads. */
-export function subscriberReply(id: string, { firstSeen, purchase }: Customer, now: number) {
-  const dates = purchase && {
-    expires_date: iso(purchase.expiresAt),
-    grace_period_expires_date: iso(purchase.graceEndsAt),
-    purchase_date: iso(purchase.purchasedAt),
-  };
-  return {
-    request_date: iso(now),
-    request_date_ms: now,
-    subscriber: {
-      entitlements: purchase ? { [ENTITLEMENT]: { ...dates, product_identifier: purchase.productId } } : {},
-      subscriptions: purchase
-        ? {
-            [purchase.productId]: {
-              ...dates,
-              billing_issues_detected_at: iso(purchase.billingIssueAt),
-              refunded_at: iso(purchase.refundedAt),
-              unsubscribe_detected_at: iso(purchase.unsubscribedAt),
-              is_sandbox: true,
-              store: 'play_store',
-            },
-          }
-        : {},
-      first_seen: iso(firstSeen),
-      management_url: isActive(purchase, now) ? MANAGEMENT_URL : null,
-      original_app_user_id: id,
-    },
-  };
-}
-
-/** The same customer as the phone's plugin describes them. */
+/** A customer as the phone's plugin describes them. */
 export function customerInfo(id: string, { firstSeen, purchase }: Customer, now: number) {
   const plus = purchase && {
     identifier: ENTITLEMENT,

@@ -8,7 +8,7 @@ export function createLedger({ dataDir, serverUrl }: StandInContext) {
   const customers = savedMap<Customer>(dataDir, 'revenuecat');
   const authorization = `Bearer ${randomBytes(24).toString('hex')}`;
 
-  /** As in RevenueCat, asking after a customer creates them. */
+  /** As in RevenueCat, a phone that asks after a customer creates them. */
   function meet(id: string): Customer {
     const known = customers.get(id);
     if (known) return known;

@@ -1,10 +1,9 @@
-import { randomBytes } from 'node:crypto';
 import { z } from 'zod';
 import type { App } from '../../server/interfaces/http';
 import { replySchema, type Reply, type StandInSetup } from '../stand-in';
 import { controlRoutes, controlSection } from './controls';
-import { subscriberReply } from './customers';
 import { createLedger } from './ledger';
+import { KEYS, PROJECT_ID, restApi } from './rest-api';
 import { storeRoutes } from './store';
 
 const params = z.object({ id: z.string() });
@@ -12,26 +11,10 @@ const params = z.object({ id: z.string() });
 /** RevenueCat's REST API and webhooks, with a store behind them. */
 export const revenueCatStandIn: StandInSetup = async (app, context) => {
   const ledger = createLedger(context);
-  const secretKey = `sk_${randomBytes(16).toString('hex')}`;
   const setReplies = new Map<string, Reply>();
 
   await app.register((api: App, _options, done) => {
-    api.addHook('onRequest', async (request, response) => {
-      if (request.headers.authorization !== `Bearer ${secretKey}`) {
-        return response.code(401).send({ code: 7225, message: 'Invalid API Key.' });
-      }
-      const set = setReplies.get(params.parse(request.params).id);
-      return set && response.code(set.status).send(set.body);
-    });
-
-    api.get('/v1/subscribers/:id', { schema: { params } }, ({ params: { id } }, response) =>
-      response.code(ledger.customers.get(id) ? 200 : 201).send(subscriberReply(id, ledger.meet(id), Date.now())),
-    );
-
-    api.delete('/v1/subscribers/:id', { schema: { params } }, ({ params: { id } }) => {
-      ledger.customers.set(id, undefined);
-      return { app_user_id: id, deleted: true };
-    });
+    restApi(api, ledger, setReplies);
     done();
   });
 
@@ -56,7 +39,8 @@ export const revenueCatStandIn: StandInSetup = async (app, context) => {
   return {
     settings: {
       REVENUECAT_URL: context.url,
-      REVENUECAT_SECRET_KEY: secretKey,
+      REVENUECAT_SECRET_KEY: KEYS.v2,
+      REVENUECAT_PROJECT_ID: PROJECT_ID,
       REVENUECAT_WEBHOOK_AUTHORIZATION: ledger.authorization,
     },
     section: { title: 'Subscriptions', render: () => controlSection(ledger) },

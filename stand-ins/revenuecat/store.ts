@@ -10,6 +10,7 @@ const UNPAID = { declined: '3', pending: '20' };
 const buyer = z.object({ customerId: z.string().min(1).max(100), storeAccount: z.string().max(100) });
 const order = buyer.extend({
   productId: z.enum(Object.keys(PRODUCTS) as ProductId[]),
+  isSandbox: z.boolean().optional(),
   payment: z.enum(['paid', 'pending', 'declined']).default('paid'),
 });
 

@@ -1,4 +1,4 @@
-import { eq, type SQL } from 'drizzle-orm';
+import { and, eq, lte, type SQL } from 'drizzle-orm';
 import type { Profile, ProfileChange } from '../../../src/interfaces/api/profile';
 import type { Language } from '../../../src/interfaces/language';
 import type { Core, DeletionStep } from '../../interfaces/core';
@@ -25,12 +25,16 @@ export function createAccounts({ db }: Core, deletionSteps: DeletionStep[]) {
   const byId = (userId: string) => eq(profiles.userId, userId);
   const read = async (userId: string) => describe(await db.select().from(profiles).where(byId(userId)));
 
-  const remove = (which: SQL) =>
+  const remove = (...conditions: [SQL, ...SQL[]]) =>
     db.transaction(async (tx) => {
-      const [profile] = await tx.select().from(profiles).where(which).for('no key update');
+      const [profile] = await tx
+        .select()
+        .from(profiles)
+        .where(and(...conditions))
+        .for('no key update');
       if (!profile) return;
       for (const step of deletionSteps) await step(tx, profile.userId);
-      await tx.delete(profiles).where(which);
+      await tx.delete(profiles).where(byId(profile.userId));
     });
 
   return {
@@ -52,6 +56,7 @@ export function createAccounts({ db }: Core, deletionSteps: DeletionStep[]) {
     },
 
     delete: (userId: string) => remove(byId(userId)),
-    deleteByEmail: (email: string) => remove(eq(profiles.email, email)),
+    deleteByEmail: (email: string, askedAt: Date) =>
+      remove(eq(profiles.email, email), lte(profiles.createdAt, askedAt)),
   };
 }

@@ -1,77 +1,152 @@
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import { randomInt } from 'node:crypto';
-import { CODE_LENGTH, CODE_MINUTES } from '../../../src/interfaces/api/auth';
+import { and, eq, gt, isNull, lt, not, sql } from 'drizzle-orm';
+import { randomInt, randomUUID } from 'node:crypto';
+import { LONG_CODE, SHORT_CODE, type CodeKind } from '../../../src/interfaces/api/auth';
 import type { Language } from '../../../src/interfaces/language';
 import type { Core, Database } from '../../interfaces/core';
 import { codeMail, type CodePurpose } from '../../views/code-mail';
 import { NOW, onlyRow, secondsFromNow } from '../database/columns';
 import { emailCodes, profiles } from '../database/schema/accounts';
 import { Refusal } from '../errors';
+import { MailFailure } from '../mail';
+import { createCodeLimits } from './code-limits';
 
 const ATTEMPTS_PER_CODE = 5;
-const HOUR = 3600;
+const USE_REMEMBERED_SECONDS = 3600;
 
-interface CodeRequest {
+interface Inbox {
   purpose: CodePurpose;
   email: string;
+}
+type Attempt = Inbox & { code: string };
+
+interface CodeRequest extends Inbox {
   language: Language;
   ip: string;
   /** False counts against the limits and sends nothing, so that the reply does not tell who is on a list. */
   deliver?: boolean;
 }
 
-/** One-time codes that prove an address. Addresses come already read by `emailField`. */
-export function createEmailCodes({ db, settings, digest, rateLimit, sendMail }: Core) {
-  const perIp = rateLimit('codes-ip', { uses: settings.CODES_PER_IP_PER_HOUR, perSeconds: HOUR });
-  const perAddress = rateLimit('codes-address', { uses: 5, perSeconds: HOUR });
-  const overall = rateLimit('codes', { uses: settings.CODES_PER_HOUR, perSeconds: HOUR });
-  // Asking for a new code does not reset this one.
-  const wrongGuesses = rateLimit('guesses', { uses: 15, perSeconds: 24 * HOUR });
+const randomCode = ({ digits }: CodeKind) => Array.from({ length: digits }, () => randomInt(10)).join('');
+const wrongCode = () => new Refusal('wrong_code', 'The code is wrong or no longer valid.');
+const isLimit = (error: unknown): error is Refusal => error instanceof Refusal && error.code === 'rate_limited';
+
+/**
+ * One-time codes that prove an address. Addresses come already read by `emailField`.
+ *
+ * Anyone can ask for an address's codes and guess at them, and so use up its limits. The owner is then sent a long
+ * code, which is beyond guessing and so needs no limit.
+ */
+export function createEmailCodes(core: Core) {
+  const { db, settings, digest, sendMail } = core;
+  const limits = createCodeLimits(core);
 
   const hashAddress = (email: string) => digest('address', email);
-  const hashCode = (purpose: CodePurpose, email: string, code: string) => digest('code', `${purpose} ${email} ${code}`);
-  const wrongCode = () => new Refusal('wrong_code', 'The code is wrong or no longer valid.');
+  const hashCode = ({ purpose, email, code }: Attempt) => digest('code', `${purpose} ${email} ${code}`);
+  const sentTo = ({ purpose, email }: Inbox) =>
+    and(eq(emailCodes.addressHash, hashAddress(email)), eq(emailCodes.purpose, purpose));
+  const isLive = and(isNull(emailCodes.usedAt), gt(emailCodes.expiresAt, NOW));
+
+  async function store({ purpose, email }: Inbox, codeHash: string, kind: CodeKind) {
+    const row = {
+      addressHash: hashAddress(email),
+      purpose,
+      isLong: kind === LONG_CODE,
+      attempts: 0,
+      usedAt: null,
+      expiresAt: secondsFromNow(kind.minutes * 60),
+    };
+    await db
+      .insert(emailCodes)
+      .values({ codeHash, ...row })
+      .onConflictDoUpdate({ target: emailCodes.codeHash, set: row });
+  }
+
+  /** A refusal for too many codes says so if one that was sent still works. */
+  async function reserve({ purpose, email, ip }: CodeRequest) {
+    try {
+      return await limits.reserve(purpose, email, ip);
+    } catch (error) {
+      if (!isLimit(error)) throw error;
+      const waiting = await db.$count(emailCodes, and(sentTo({ purpose, email }), isLive, emailCodes.isLong));
+      if (waiting === 0) throw error;
+      throw new Refusal(error.code, error.message, { ...error.details, codeLength: LONG_CODE.digits });
+    }
+  }
+
+  /** Counted before they are compared, so parallel guesses gain nothing. Gives the codes that may be compared. */
+  async function countGuess(attempt: Attempt): Promise<string[]> {
+    const open = await db
+      .update(emailCodes)
+      .set({ attempts: sql`${emailCodes.attempts} + 1` })
+      .where(and(sentTo(attempt), isLive, not(emailCodes.isLong), lt(emailCodes.attempts, ATTEMPTS_PER_CODE)))
+      .returning({ codeHash: emailCodes.codeHash });
+    if (open.length === 0) throw wrongCode();
+    // One guess at three codes is three guesses.
+    await limits.wrongGuesses.take(attempt.email, open.length).catch((error: unknown) => {
+      throw isLimit(error) ? wrongCode() : error;
+    });
+    return open.map(({ codeHash }) => codeHash);
+  }
 
   return {
-    async send({ purpose, email, language, ip, deliver = true }: CodeRequest): Promise<void> {
-      await perIp.take(ip);
-      await perAddress.take(email);
-      await overall.take('all');
-
-      const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-      if (deliver) {
-        // Sent before it is stored: a mail outage neither cancels the last code nor uses up the address's five.
-        await sendMail({ to: email, ...codeMail(purpose, language, code) }).catch(async (error: unknown) => {
-          await perAddress.giveBack(email);
-          throw error;
-        });
+    /** Earlier codes go on working, since mails can arrive late and out of order. */
+    async send(request: CodeRequest): Promise<CodeKind> {
+      const { purpose, email, language, deliver = true } = request;
+      const mayGuess = await limits.wrongGuesses.hasUsesLeft(email);
+      const reviewCode = email === settings.REVIEW_EMAIL ? settings.REVIEW_CODE : undefined;
+      if (reviewCode && purpose === 'signIn' && mayGuess) {
+        await store(request, hashCode({ purpose, email, code: reviewCode }), SHORT_CODE);
+        return SHORT_CODE;
       }
-      const codeHash = deliver ? hashCode(purpose, email, code) : '';
-      const fresh = { codeHash, attempts: 0, expiresAt: secondsFromNow(CODE_MINUTES * 60) };
-      await db
-        .insert(emailCodes)
-        .values({ addressHash: hashAddress(email), purpose, ...fresh })
-        .onConflictDoUpdate({ target: [emailCodes.addressHash, emailCodes.purpose], set: fresh });
+
+      const takeBack = await reserve(request);
+      // The hour's last code has to serve until another may be sent.
+      const kind = mayGuess && (await limits.hasCodesLeft(purpose, email)) ? SHORT_CODE : LONG_CODE;
+      // The stores' reviewers share their address, so it is never an editor's.
+      if (!deliver || (reviewCode && purpose === 'editor')) {
+        await store(request, randomUUID(), kind);
+        return kind;
+      }
+
+      const code = randomCode(kind);
+      const codeHash = hashCode({ purpose, email, code });
+      try {
+        await store(request, codeHash, kind);
+        await sendMail({ to: email, ...codeMail(purpose, language, code, kind) });
+      } catch (error) {
+        if (error instanceof MailFailure && error.mayHaveGone) return kind;
+        await Promise.all([takeBack(), db.delete(emailCodes).where(eq(emailCodes.codeHash, codeHash))]);
+        throw error;
+      }
+      return kind;
     },
 
-    /** Uses the code up, or throws `wrong_code` or `rate_limited`. */
-    async redeem({ purpose, email, code }: { purpose: CodePurpose; email: string; code: string }): Promise<void> {
-      const thisCode = and(eq(emailCodes.addressHash, hashAddress(email)), eq(emailCodes.purpose, purpose));
-      // Each attempt is counted before it is compared, so parallel guesses gain nothing.
-      const live = await db
-        .update(emailCodes)
-        .set({ attempts: sql`${emailCodes.attempts} + 1` })
-        .where(and(thisCode, lt(emailCodes.attempts, ATTEMPTS_PER_CODE), gt(emailCodes.expiresAt, NOW)))
-        .returning({ attempts: emailCodes.attempts });
-      if (live.length === 0) throw wrongCode();
-      await wrongGuesses.take(email);
+    /** Uses the code up, with the others of its purpose, and says when. Throws `wrong_code`. */
+    async redeem(attempt: Attempt): Promise<Date> {
+      const codeHash = hashCode(attempt);
+      const isLong = attempt.code.length === LONG_CODE.digits;
+      const guessedAt = isLong ? [] : await countGuess(attempt);
+      if (!isLong && !guessedAt.includes(codeHash)) throw wrongCode();
+      if (!isLong) await limits.wrongGuesses.giveBack(attempt.email, guessedAt.length);
 
-      const used = await db
-        .delete(emailCodes)
-        .where(and(thisCode, eq(emailCodes.codeHash, hashCode(purpose, email, code))))
-        .returning({ purpose: emailCodes.purpose });
-      if (used.length === 0) throw wrongCode();
-      await wrongGuesses.giveBack(email);
+      const [used] = await db
+        .update(emailCodes)
+        .set({ usedAt: NOW, addressHash: null, expiresAt: secondsFromNow(USE_REMEMBERED_SECONDS) })
+        .where(and(eq(emailCodes.codeHash, codeHash), isLive))
+        .returning({ at: emailCodes.usedAt });
+      if (!used?.at) throw wrongCode();
+      await db.delete(emailCodes).where(sentTo(attempt));
+      await limits.allowAnother(attempt.purpose, attempt.email);
+      return used.at;
+    },
+
+    /** When this very code was used, if within the hour. It proves nothing new, since guesses at it are not counted. */
+    async findUse(attempt: Attempt): Promise<Date | undefined> {
+      const [code] = await db
+        .select({ usedAt: emailCodes.usedAt })
+        .from(emailCodes)
+        .where(and(eq(emailCodes.codeHash, hashCode(attempt)), gt(emailCodes.expiresAt, NOW)));
+      return code?.usedAt ?? undefined;
     },
 
     forgetAccount: async (tx: Database, userId: string) => {

@@ -4,7 +4,7 @@ import type { Session } from '../../../src/interfaces/api/auth';
 import type { Core } from '../../interfaces/core';
 import type { Caller } from '../../interfaces/http';
 import { NOW, onlyRow, secondsFromNow } from '../database/columns';
-import { sessions } from '../database/schema/accounts';
+import { profiles, sessions } from '../database/schema/accounts';
 import { Refusal } from '../errors';
 import { ACCESS_TOKEN_SECONDS, createAccessTokens } from './access-tokens';
 
@@ -38,14 +38,16 @@ export function createSessions({ db, digest }: Core) {
       return describe(onlyRow(await db.insert(sessions).values(values).returning(asCaller)), refreshToken);
     },
 
-    async refresh(refreshToken: string): Promise<Session> {
+    async refresh(refreshToken: string, userId?: string): Promise<Session> {
       const [caller] = await db
         .update(sessions)
         .set({ expiresAt: secondsFromNow(SESSION_SECONDS) })
         .where(and(eq(sessions.refreshTokenHash, hash(refreshToken)), gt(sessions.expiresAt, NOW)))
         .returning(asCaller);
-      if (!caller) throw signedOut();
-      return describe(caller, refreshToken);
+      if (caller) return describe(caller, refreshToken);
+      // A deleted account leaves no session behind, and neither does one that expired long ago.
+      const accountGone = !!userId && (await db.$count(profiles, eq(profiles.userId, userId))) === 0;
+      throw accountGone ? new Refusal('unauthorized', 'The account has been deleted.', { accountGone }) : signedOut();
     },
 
     async end(refreshToken: string): Promise<void> {

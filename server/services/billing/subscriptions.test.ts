@@ -1,8 +1,10 @@
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { billingScenes, DAY, subscriberBody } from '../../testing/billing-scenes';
+import { billingScenes, DAY, subscriptionsBody } from '../../testing/billing-scenes';
 import { startTestServer } from '../../testing/test-server';
 import { NOW } from '../database/columns';
-import { customerErasures } from '../database/schema/subscribers';
+import { profiles } from '../database/schema/accounts';
+import { customerErasures, subscribers } from '../database/schema/subscribers';
 
 const server = await startTestServer();
 const { signIn, jobs, db } = server;
@@ -12,15 +14,16 @@ const { buy, change, answer, webhook, withoutWebhooks, plan, customers, runJobLa
 async function subscriberEnding(fromNow: number) {
   const user = await signIn();
   const expires = Date.now() + fromNow;
-  await answer(user, subscriberBody({ at: expires - DAY / 2, expires }));
-  await user.post('/subscription/refresh');
+  const [endsAt, answeredAt] = [new Date(expires), new Date(expires - DAY / 2)];
+  await db.insert(subscribers).values({ userId: user.userId, endsAt, answeredAt, dueAt: endsAt });
+  await db.update(profiles).set({ plusUntil: endsAt }).where(eq(profiles.userId, user.userId));
   return { ...user, expires };
 }
 
 describe('when the end of Plus comes', () => {
   it('finds a renewal whose webhook was lost', async () => {
     const rosa = await subscriberEnding(-1000);
-    await answer(rosa, subscriberBody({ expires: rosa.expires + 30 * DAY }));
+    await answer(rosa, subscriptionsBody({ ends: rosa.expires + 30 * DAY }));
     await runJobLater(rosa);
     expect(await plan(rosa)).toEqual({ isPlus: true, until: rosa.expires + 30 * DAY });
   });
@@ -37,7 +40,7 @@ describe('when the end of Plus comes', () => {
     await runJobLater(rosa);
     expect((await plan(rosa)).isPlus).toBe(true);
 
-    await answer(rosa, subscriberBody({ expires: rosa.expires }));
+    await answer(rosa, subscriptionsBody({ ends: rosa.expires, access: false }));
     await runJobLater(rosa);
     await runJobLater(rosa);
     expect(await plan(rosa)).toEqual({ isPlus: false, until: rosa.expires });

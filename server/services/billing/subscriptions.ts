@@ -21,7 +21,7 @@ const CLAIM = { userId: subscribers.userId, prompts: subscribers.prompts };
 
 /** A running Plus is asked after when it ends, and daily, in case a refund's webhook was lost. */
 function nextFetch({ endsAt, answeredAt }: Subscriber) {
-  if (!endsAt || endsAt <= answeredAt) return null;
+  if (!endsAt) return null;
   return secondsFromNow(Math.min((endsAt.getTime() - answeredAt.getTime()) / 1000, DAY_SECONDS));
 }
 
@@ -38,7 +38,7 @@ export function createSubscriptions({ db, log, settings, rateLimit }: Core, reve
       const [known] = await tx.select().from(subscribers).where(ofSubscriber).for('update');
       if (!profile || !known || (known.answeredAt && known.answeredAt > answer.answeredAt)) return;
 
-      // A purchase that moved to another account leaves no date behind, and has ended by now.
+      // A Plus that no longer runs has ended by now, also if it was refunded or moved to another account.
       const endsAt = answer.endsAt ?? (known.endsAt && new Date(Math.min(+known.endsAt, +answer.answeredAt)));
       const dueAt = known.prompts === prompts ? nextFetch(answer) : known.dueAt;
       await tx.update(subscribers).set({ endsAt, answeredAt: answer.answeredAt, dueAt }).where(ofSubscriber);

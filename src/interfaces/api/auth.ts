@@ -2,24 +2,33 @@ import { z } from 'zod';
 import { withoutSeparators } from '../typed-text';
 import { emailField, languageField } from './fields';
 
-export const CODE_LENGTH = 6;
+export interface CodeKind {
+  digits: number;
+  minutes: number;
+}
 export const CODE_MINUTES = 10;
+export const SHORT_CODE: CodeKind = { digits: 6, minutes: CODE_MINUTES };
+/** Sent when an address has had all its guesses or its codes, so that a stranger cannot shut its owner out. */
+export const LONG_CODE: CodeKind = { digits: 16, minutes: 60 };
 
 /** Problem: `notCode`. */
 export const codeField = z
   .string()
   .overwrite(withoutSeparators)
-  .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), 'notCode');
+  .regex(new RegExp(`^(\\d{${SHORT_CODE.digits}}|\\d{${LONG_CODE.digits}})$`), 'notCode');
 
-/** `POST /auth/code`. The reply is the same for every address. */
+/** `POST /auth/code`. The reply is the same with and without an account. */
 export const codeRequestSchema = z.object({ email: emailField, language: languageField.optional() });
-export const codeSentSchema = z.object({ expiresInSeconds: z.number() });
+export const codeSentSchema = z.object({ expiresInSeconds: z.number(), codeLength: z.int() });
 
 /** `POST /auth/verify`, which gives a session. `language` is kept only for a new account. */
 export const verifyRequestSchema = codeRequestSchema.extend({ code: codeField });
 
-/** `POST /auth/refresh`, which gives a session or 401, and `POST /auth/sign-out`, which always gives 204. */
-export const refreshRequestSchema = z.object({ refreshToken: z.string().min(1).max(200) });
+/** `POST /auth/sign-out`, which always gives 204. It also ends an expired session's pushes. */
+export const signOutRequestSchema = z.object({ refreshToken: z.string().min(1).max(200) });
+
+/** `POST /auth/refresh`, which gives a session or 401. Given `userId`, a 401 says whether that account is gone. */
+export const refreshRequestSchema = signOutRequestSchema.extend({ userId: z.uuid().optional() });
 
 /** The refresh token stays the same, so a lost reply costs nothing. Each refresh extends it to 30 days. */
 export const sessionSchema = z.object({

@@ -30,6 +30,10 @@ export const apiErrorSchema = z.object({
   fields: z.record(z.string(), z.string()).optional(),
   /** With `rate_limited`. */
   retryAfterSeconds: z.number().optional(),
+  /** With `rate_limited` for a code: one of this many digits was sent, and still works. */
+  codeLength: z.int().optional(),
+  /** With `unauthorized` for a refresh: the account has been deleted. */
+  accountGone: z.boolean().optional(),
   /** With `duplicate_receipt`: the case that already follows it. */
   caseId: z.uuid().optional(),
 });

@@ -24,6 +24,11 @@ export const deviceSchema = z.object({ token: z.string().regex(/^[\x21-\x7e]{1,1
 /** The Android channel that pushes name. The app creates it. */
 export const PUSH_CHANNEL = 'case-updates';
 
-/** `GET /features`, with no sign-in: what this server has the keys for. */
-export const featuresSchema = z.object({ liveStatus: z.boolean(), push: z.boolean() });
+/** `GET /features`, with no sign-in: what this server is set up for, and who runs it. */
+export const featuresSchema = z.object({
+  liveStatus: z.boolean(),
+  push: z.boolean(),
+  consultations: z.boolean().optional(),
+  operator: z.object({ name: z.string(), contact: z.string() }).optional(),
+});
 export type Features = z.infer<typeof featuresSchema>;

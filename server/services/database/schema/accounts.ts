@@ -1,4 +1,4 @@
-import { bigint, boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { LANGUAGES } from '../../../../src/interfaces/language';
 import { instant } from '../columns';
 
@@ -34,16 +34,17 @@ export const sessions = pgTable(
 export const emailCodes = pgTable(
   'email_codes',
   {
-    addressHash: text().notNull(),
+    /** Of the purpose, the address and the code together. */
+    codeHash: text().primaryKey(),
+    /** Null once the code is used. */
+    addressHash: text(),
     purpose: text().notNull(),
-    codeHash: text().notNull(),
+    isLong: boolean().notNull().default(false),
     attempts: integer().notNull().default(0),
+    usedAt: instant(),
     expiresAt: instant().notNull(),
   },
-  (table) => [
-    primaryKey({ name: 'email_codes_pk', columns: [table.addressHash, table.purpose] }),
-    index('email_codes_expiry').on(table.expiresAt),
-  ],
+  (table) => [index('email_codes_address').on(table.addressHash), index('email_codes_expiry').on(table.expiresAt)],
 );
 
 /** The columns, and their order, are rate-limiter-flexible's. */

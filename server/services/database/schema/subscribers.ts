@@ -8,7 +8,6 @@ export const subscribers = pgTable(
   {
     userId: owner().primaryKey(),
     endsAt: instant(),
-    /** By RevenueCat's clock. */
     answeredAt: instant(),
     dueAt: instant(),
     /** Counts the reasons to ask, so that a fetch does not cancel one that came after it began. */
