@@ -259,7 +259,7 @@ test('the notice after a typed hearing keeps the court, and not the old hour', a
 });
 
 test('a phone with no calendar says so, and claims no event @both', async ({ phone, page, court }) => {
-  phone.calendar.hasCalendar = false;
+  phone.calendar.calendars = [];
   await launchWithRosa(phone, court, june);
   await openCourtCase(page, 'Rosa');
   await tap(page, 'Add to calendar');

@@ -109,3 +109,42 @@ test("the in-app browser carries the court's page, with its API and check on oth
   await callNative(page, 'CapgoInAppBrowser', 'clearAllBrowsingData');
   expect(await phone.browser.leftoverData()).toEqual([]);
 });
+
+test('an iPhone loses a call that cannot be cloned, and the test is told @both', async ({ phone, page }) => {
+  await page.evaluate(() => {
+    void window.Capacitor.nativePromise('Preferences', 'set', { key: 'planted', value: '1', extra: new Proxy({}, {}) });
+  });
+  const { keys } = await callNative(page, 'Preferences', 'keys');
+  expect(keys.includes('planted')).toBe(phone.platform === 'android');
+  expect(phone.bridge.lostCalls.splice(0)).toEqual(phone.platform === 'ios' ? ['Preferences.set'] : []);
+});
+
+test('the privacy check sees the share sheet and the cache, on a second phone too', async ({
+  phone,
+  otherPhone,
+  leaks,
+}) => {
+  const { page } = otherPhone;
+  await otherPhone.launch();
+  expect(await page.evaluate(() => window.Capacitor.getPlatform())).toBe(phone.platform === 'ios' ? 'android' : 'ios');
+
+  const file = { path: 'out/a.txt', directory: 'CACHE', data: btoa('A 012-345-678') };
+  await expect(callNative(page, 'Filesystem', 'writeFile', file)).rejects.toThrow('Missing parent');
+  const { uri } = await callNative(page, 'Filesystem', 'writeFile', { ...file, recursive: true });
+  await callNative(page, 'Share', 'share', { text: A_NUMBER, files: [uri] });
+  expect(String(otherPhone.share.sent[0].files[0].bytes)).toBe('A 012-345-678');
+  expect(leaks.find(A_NUMBER).map((leak) => leak.split(':')[0])).toEqual(['cached file', 'Share.share']);
+});
+
+test("the lock's prompt pauses an Android app, and Settings any app @both", async ({ phone, page }) => {
+  await page.evaluate(() => {
+    window.heard = [];
+    for (const name of ['pause', 'resume']) document.addEventListener(name, () => window.heard.push(name));
+  });
+  const heard = () => page.evaluate(() => window.heard);
+  phone.lock.answer = 'userCancel';
+  await expect(callNative(page, 'BiometricAuthNative', 'internalAuthenticate')).rejects.toThrow();
+  if (phone.platform === 'ios') await page.evaluate(() => location.assign('app-settings:'));
+  await expect.poll(heard).toEqual(['pause', 'resume']);
+  expect(phone.settings.opened).toEqual(phone.platform === 'ios' ? ['app-settings:'] : []);
+});

@@ -1,45 +1,28 @@
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import type { Page } from '@playwright/test';
 import { APP_URL } from './addresses';
+import { bridgeScript } from './bridge-script';
 import type { Platform } from './browser-options';
 import type { LeakFinder } from './leaks';
-import type { NativeError, NativePlugin, Options } from './plugin';
+import { NativeError, type NativePlugin, type Options } from './plugin';
 
 export interface Call {
   callbackId: string;
   pluginId: string;
   methodName: string;
   options: Options;
+  /** Set on what is left of a call that WebKit could not clone. */
+  isLost?: boolean;
 }
 
 type Interceptor = (options: Options, proceed: () => Promise<unknown>) => unknown;
 
-const NATIVE_BRIDGE: Record<Platform, string> = {
-  android: '@capacitor/android/capacitor/src/main/assets/native-bridge.js',
-  ios: '@capacitor/ios/Capacitor/Capacitor/assets/native-bridge.js',
-};
-
-const TRANSPORT: Record<Platform, string> = {
-  android: 'window.androidBridge = { postMessage: send };',
-  // iOS asks through prompt() whether to patch cookies and fetch.
-  ios: `window.webkit = { messageHandlers: { bridge: { postMessage: (call) => send(JSON.stringify(call)) } } };
-        window.prompt = () => 'false';`,
-};
-
-const header = ({ name, methods, callbacks = [] }: NativePlugin) => ({
-  name,
-  methods: [
-    ...[...Object.keys(methods), 'removeAllListeners'].map((method) => ({ name: method, rtype: 'promise' })),
-    ...callbacks.map((method) => ({ name: method, rtype: 'callback' })),
-    { name: 'addListener' },
-    { name: 'removeListener' },
-  ],
-});
-
 /** The native end of Capacitor's bridge. The page's end is Capacitor's own script. */
 export class Bridge {
   readonly calls: Call[] = [];
+  /** Calls that an iPhone would drop without a word. A test fails if any is left here when it ends. */
+  readonly lostCalls: string[] = [];
+  /** Goes up each time that the app's process ends. */
+  process = 0;
   private plugins: NativePlugin[] = [];
   private listeners: Call[] = [];
   private retained: { pluginId: string; eventName: string; data: unknown }[] = [];
@@ -60,26 +43,33 @@ export class Bridge {
       this.isConnected = true;
     });
     await this.page.exposeFunction('callNative', (json: string) => this.answer(JSON.parse(json)));
-    await this.page.addInitScript(`if (location.origin === '${APP_URL}') {
-      const send = (json) => callNative(json).then((replies) => replies.forEach((reply) => Capacitor.fromNative(reply)));
-      ${TRANSPORT[this.platform]}
-      window.Capacitor = { DEBUG: false, isLoggingEnabled: false, Plugins: {} };
-      window.Capacitor.PluginHeaders = ${JSON.stringify(plugins.map(header))};
-      ${readFileSync(createRequire(import.meta.url).resolve(NATIVE_BRIDGE[this.platform]), 'utf8')}
-    }`);
+    await this.page.addInitScript(`if (location.origin === '${APP_URL}') { ${bridgeScript(this.platform, plugins)} }`);
   }
 
   /** The app's process has ended: whatever its page still asks goes unheard. */
   disconnect() {
     this.isConnected = false;
+    this.process += 1;
     this.listeners = [];
     for (const plugin of this.plugins) plugin.onKill?.();
   }
 
   /** Puts a function in front of one method, to fail, delay or change it. Returns the way to remove it. */
   intercept(pluginId: string, methodName: string, interceptor: Interceptor) {
+    const plugin = this.plugins.find(({ name }) => name === pluginId);
+    if (!plugin?.methods[methodName]) throw new Error(`This phone has no ${pluginId}.${methodName}`);
     this.interceptors.set(`${pluginId}.${methodName}`, interceptor);
     return () => void this.interceptors.delete(`${pluginId}.${methodName}`);
+  }
+
+  /** Makes one method reject. Returns the way to mend it. */
+  fail(pluginId: string, methodName: string, error = new NativeError('The phone refused.')) {
+    return this.intercept(pluginId, methodName, () => Promise.reject(error));
+  }
+
+  /** Makes one method never answer. Returns the way to mend it for later calls. */
+  stall(pluginId: string, methodName: string) {
+    return this.intercept(pluginId, methodName, () => new Promise(() => undefined));
   }
 
   hasListener(pluginId: string, eventName: string) {
@@ -103,10 +93,13 @@ export class Bridge {
     return this.listeners.filter((call) => call.pluginId === pluginId && call.options.eventName === eventName);
   }
 
-  private async answer(call: Call) {
+  /** The replies that the page gets for one call. */
+  async answer(call: Call) {
     const { callbackId, pluginId, methodName, options = {} } = call;
     const plugin = this.plugins.find(({ name }) => name === pluginId);
-    if (!plugin || !this.isConnected) return [];
+    if (call.isLost) this.lostCalls.push(`${pluginId}.${methodName}`);
+    if (!plugin || !this.isConnected || call.isLost) return [];
+    const { process } = this;
     this.calls.push(call);
     if (methodName === 'addListener') return this.addListener(call);
     if (plugin.callbacks?.includes(methodName))
@@ -133,7 +126,7 @@ export class Bridge {
       outcome = { success: false, error: { message, code, data } };
     }
     if (!isPrivate) this.leaks.record(`${name} result`, outcome);
-    return this.isConnected ? [{ callbackId, pluginId, methodName, ...outcome }] : [];
+    return process === this.process ? [{ callbackId, pluginId, methodName, ...outcome }] : [];
   }
 
   private addListener(call: Call) {

@@ -2,7 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import samples from '../../data/sample-court-cases.json' with { type: 'json' };
 import { COURT_API_URL } from './addresses';
 import { startBackend, type Backend } from './backend';
-import { launchOptions, type Platform } from './browser-options';
+import { launchOptions, SMALL_PHONE, USER_AGENTS, type Platform } from './browser-options';
 import { bundleFolder } from './bundles';
 import { courtControl, type Court } from './court';
 import { LeakFinder } from './leaks';
@@ -10,10 +10,20 @@ import { createPhone, type Phone } from './phone';
 
 interface TestFixtures {
   phone: Phone;
+  /** A second phone, of the other platform, with a page of its own. */
+  otherPhone: Phone;
   court: Court;
   leaks: LeakFinder;
   /** A test fails if any is left here when it ends. */
   pageErrors: Error[];
+}
+
+async function switchOffAndInspect(phone: Phone) {
+  await phone.switchOff();
+  expect(phone.bridge.lostCalls, 'Calls that WebKit cannot clone, and so drops').toEqual([]);
+  // The app keeps its errors out of the console, so a mistake in its code shows only here.
+  const mistakes = phone.crashReports.reports.filter(({ message }) => /^(Type|Reference|Range)Error/.test(message));
+  expect(mistakes, 'Programming errors in the crash reports').toEqual([]);
 }
 
 export const test = base.extend<TestFixtures, { backend: Backend }>({
@@ -68,9 +78,18 @@ export const test = base.extend<TestFixtures, { backend: Backend }>({
     const platform = project.name as Platform;
     const phone = await createPhone({ page, platform, bundle: bundleFolder('phone'), servers: backend, leaks });
     await use(phone);
-    await phone.switchOff();
-    // The app keeps its errors out of the console, so a mistake in its code shows only here.
-    const mistakes = phone.crashReports.reports.filter(({ message }) => /^(Type|Reference|Range)Error/.test(message));
-    expect(mistakes, 'Programming errors in the crash reports').toEqual([]);
+    await switchOffAndInspect(phone);
+  },
+
+  otherPhone: async ({ browser, backend, leaks, pageErrors }, use, { project }) => {
+    const platform = project.name === 'ios' ? 'android' : 'ios';
+    const context = await browser.newContext({ ...SMALL_PHONE, userAgent: USER_AGENTS[platform] });
+    context.on('weberror', (failure) => pageErrors.push(failure.error()));
+    leaks.watch(context);
+    const page = await context.newPage();
+    const phone = await createPhone({ page, platform, bundle: bundleFolder('phone'), servers: backend, leaks });
+    await use(phone);
+    await leaks.recordWebStorage(page);
+    await switchOffAndInspect(phone).finally(() => context.close());
   },
 });

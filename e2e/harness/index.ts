@@ -8,3 +8,4 @@ export { test } from './fixtures';
 export type { Phone } from './phone';
 export { NativeError } from './plugin';
 export { cutText, expectNothingCut, setTextSize } from './layout';
+export { CALENDARS } from './plugins/calendar';

@@ -34,6 +34,8 @@ class SimulatedPhone implements Device {
   readonly leaks: LeakFinder;
   readonly bridge: Bridge;
   readonly plugins: ReturnType<typeof createPlugins>;
+  /** Set it before the launch. */
+  androidVersion: Device['androidVersion'] = 16;
   zone = 'America/New_York';
   isOnline = true;
   private clockOffset?: number;
@@ -83,6 +85,14 @@ class SimulatedPhone implements Device {
   async relaunch({ path }: Pick<LaunchOptions, 'path'> = {}) {
     await this.kill();
     await this.launch({ language: null, path });
+  }
+
+  /** Switches the phone off, and on again after a while. The app stays closed. */
+  async restart(millisecondsOff: number) {
+    await this.kill();
+    this.plugins.notifications.switchOff();
+    await this.setClock(this.now() + millisecondsOff);
+    this.plugins.notifications.switchOn();
   }
 
   now() {

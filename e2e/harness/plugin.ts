@@ -14,6 +14,8 @@ export interface NativePlugin {
   methods: Record<string, (options: Options) => unknown>;
   /** Methods that take a listener. Each hears the event that has its name. */
   callbacks?: string[];
+  /** Runs in the app's page before the app does. */
+  script?: string;
   /** Exempts one call and its result from the search for leaks. */
   mayHoldANumber?(methodName: string, options: Options): boolean;
   /** Forgets what lives in the app's process. */
@@ -23,6 +25,8 @@ export interface NativePlugin {
 /** What a plugin can use of the phone. */
 export interface Device {
   readonly platform: Platform;
+  /** The oldest Android that the app runs on, or the latest. */
+  readonly androidVersion: 7 | 16;
   readonly page: Page;
   readonly bridge: Bridge;
   readonly servers: Servers;
@@ -44,6 +48,9 @@ export class NativeError extends Error {
     super(message);
   }
 }
+
+/** What Capacitor answers for a method that this version of the system lacks. */
+export const unavailable = () => new NativeError('not available', 'UNAVAILABLE');
 
 /** A system permission, which the person is asked for once. */
 export class Permission {

@@ -17,7 +17,7 @@ export function installFixture(phone: Phone, name: string) {
   for (const aNumber of A_NUMBERS) phone.leaks.aNumbers.add(aNumber);
 
   phone.notifications.permission.state = 'granted';
-  phone.notifications.methods.schedule({ notifications: json('reminders.json') });
+  phone.notifications.restore(json('reminders.json'));
   if (files.includes('calendar.json')) phone.calendar.permission.state = 'granted';
   // Both number their events from 1, so on Android the ids come out as they were.
   for (const event of json('calendar.json')) phone.calendar.methods.createEvent(event);

@@ -1,20 +1,56 @@
-import type { Device } from '../plugin';
+import type { Device, Permission } from '../plugin';
+
+/** A `prompt` asks for a finger or a permission, a `sheet` shares or picks, and Settings is `anotherApp`. */
+type Cover = 'prompt' | 'sheet' | 'anotherApp';
+
+/** Long enough for a call's result to reach the page first. */
+const RETURN_MS = 30;
 
 export function app(device: Device) {
   const { bridge, page, platform } = device;
 
-  async function setActive(isActive: boolean) {
-    plugin.isActive = isActive;
-    const change = isActive ? 'resume' : 'pause';
-    await bridge.run(`
+  const setVisible = (isVisible: boolean) =>
+    bridge.run(`
       Object.defineProperties(document, {
-        hidden: { value: ${!isActive}, configurable: true },
-        visibilityState: { value: '${isActive ? 'visible' : 'hidden'}', configurable: true },
+        hidden: { value: ${!isVisible}, configurable: true },
+        visibilityState: { value: '${isVisible ? 'visible' : 'hidden'}', configurable: true },
       });
-      document.dispatchEvent(new Event('visibilitychange'));
-      Capacitor.triggerEvent('${change}', 'document');`);
-    await bridge.emit('App', 'appStateChange', { isActive });
+      document.dispatchEvent(new Event('visibilitychange'));`);
+
+  async function announce(change: 'pause' | 'resume') {
+    await bridge.run(`Capacitor.triggerEvent('${change}', 'document')`);
     await bridge.emit('App', change);
+  }
+
+  async function announceState(isActive: boolean) {
+    plugin.isActive = isActive;
+    await bridge.emit('App', 'appStateChange', { isActive });
+  }
+
+  async function setActive(isActive: boolean) {
+    await setVisible(isActive);
+    await announceState(isActive);
+    await announce(isActive ? 'resume' : 'pause');
+  }
+
+  /** On Android each cover is an activity, which pauses the app. iOS only turns inactive, and not for a sheet. */
+  async function setCovered(cover: Cover, isCovered: boolean) {
+    if (cover === 'anotherApp') return setActive(!isCovered);
+    if (platform === 'ios') return cover === 'prompt' ? announceState(!isCovered) : undefined;
+    if (!isCovered) await announceState(true);
+    return announce(isCovered ? 'pause' : 'resume');
+  }
+
+  /** Puts a screen of the system over the app. As on a phone, its result comes before the app is told that it is back. */
+  async function coverWith<Result>(cover: Cover, act: () => Result | Promise<Result>) {
+    const { process } = bridge;
+    await setCovered(cover, true);
+    try {
+      await plugin.whileCovered?.();
+      return await act();
+    } finally {
+      setTimeout(() => process === bridge.process && setCovered(cover, false), RETURN_MS);
+    }
   }
 
   const androidOnly = {
@@ -35,6 +71,19 @@ export function app(device: Device) {
       plugin.isActive = true;
     },
 
+    coverWith,
+    /** What happens while any screen of the system is over the app, such as time passing. */
+    whileCovered: undefined as (() => unknown) | undefined,
+    askFor: async (permission: Permission) =>
+      permission.state === 'prompt' ? coverWith('prompt', () => permission.request()) : permission.state,
+
+    /** Chooses a file in the system's picker, which `open` brings up. */
+    async pickFile(open: () => Promise<unknown>, name: string, bytes: Uint8Array) {
+      const [picker] = await Promise.all([page.waitForEvent('filechooser'), open()]);
+      const file = { name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) };
+      await coverWith('sheet', () => picker.setFiles(file));
+    },
+
     sendToBackground: () => setActive(false),
     resume: () => setActive(true),
 
@@ -51,3 +100,5 @@ export function app(device: Device) {
   };
   return plugin;
 }
+
+export type Lifecycle = ReturnType<typeof app>;

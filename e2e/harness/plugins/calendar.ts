@@ -1,7 +1,9 @@
 import { Permission, type Device, type Options } from '../plugin';
+import type { Lifecycle } from './app';
 
 export interface CalendarEvent {
   id: string;
+  calendarId: string;
   title: string;
   startDate: number;
   endDate: number;
@@ -15,7 +17,31 @@ export interface CalendarEvent {
 
 const SCOPES = ['readCalendar', 'writeCalendar'];
 
-export function calendar({ platform }: Device) {
+const ACCOUNT = 'rosa@example.org';
+
+/** Calendars that a phone may have. The first that is primary is the one that the system offers. */
+export const CALENDARS = {
+  personal: { id: '1', title: 'Personal', account: ACCOUNT, owner: ACCOUNT, isPrimary: true },
+  hidden: {
+    id: '2',
+    title: 'Old job',
+    account: 'old@example.org',
+    owner: 'old@example.org',
+    isPrimary: true,
+    isHidden: true,
+  },
+  holidays: {
+    id: '3',
+    title: 'Holidays',
+    account: ACCOUNT,
+    owner: 'en.usa#holiday@group.v.calendar.google.com',
+    isReadOnly: true,
+  },
+};
+
+type Calendar = Options & { id: string };
+
+export function calendar({ platform }: Device, { askFor }: Lifecycle) {
   const isAndroid = platform === 'android';
   const permission = new Permission();
   const events = new Map<string, CalendarEvent>();
@@ -26,11 +52,34 @@ export function calendar({ platform }: Device) {
     throw new Error(isAndroid ? 'Permission Denial: opening provider CalendarProvider2' : 'Access denied');
   }
 
+  /** Android's list does not say what can be written, and iOS's does not say what is hidden. */
+  const describe = ({ id, title, account, owner, isHidden, isReadOnly }: Calendar) => ({
+    id,
+    title,
+    visible: isAndroid ? !isHidden : null,
+    accountName: isAndroid ? account : null,
+    ownerAccount: isAndroid ? owner : null,
+    allowsContentModifications: isAndroid ? null : !isReadOnly,
+    isSubscribed: isAndroid ? null : Boolean(isReadOnly),
+  });
+
+  // iOS offers only a calendar that it shows and can write to.
+  const offered = () =>
+    plugin.calendars.find(({ isPrimary, isHidden }: Calendar) => isPrimary && (isAndroid || !isHidden));
+
+  function calendarFor(id?: string): Calendar {
+    const chosen = plugin.calendars.find((one) => one.id === id) ?? offered() ?? (isAndroid && plugin.calendars[0]);
+    if (!chosen) throw new Error(isAndroid ? 'No calendars available.' : 'No calendar has been set.');
+    // Android takes the event, and loses it at the next sync.
+    if (chosen.isReadOnly && !isAndroid) throw new Error('The calendar is read only.');
+    return chosen;
+  }
+
   const plugin = {
     name: 'CapacitorCalendar',
     permission,
     /** An Android phone with no account may have none. */
-    hasCalendar: true,
+    calendars: [CALENDARS.personal] as Calendar[],
     get events() {
       return [...events.values()];
     },
@@ -39,15 +88,26 @@ export function calendar({ platform }: Device) {
     methods: {
       checkPermission: () => ({ result: permission.state }),
       checkAllPermissions: () => ({ result: Object.fromEntries(SCOPES.map((scope) => [scope, permission.state])) }),
-      requestFullCalendarAccess: () => ({ result: permission.request() }),
+      requestFullCalendarAccess: async () => ({ result: await askFor(permission) }),
       openCalendar: () => undefined,
+
+      listCalendars() {
+        if (isAndroid) requireAccess();
+        return { result: permission.state === 'granted' ? plugin.calendars.map(describe) : [] };
+      },
+
+      getDefaultCalendar({ useFallbackCalendar }: Options) {
+        if (isAndroid) requireAccess();
+        const chosen = permission.state === 'granted' && (offered() ?? (useFallbackCalendar && plugin.calendars[0]));
+        return { result: chosen ? describe(chosen) : null };
+      },
 
       createEvent(event: Options) {
         requireAccess();
-        if (!plugin.hasCalendar) throw new Error(isAndroid ? 'No calendars available.' : 'No calendar has been set.');
+        const calendarId = calendarFor(event.calendarId).id;
         lastId += 1;
         const id = isAndroid ? String(lastId) : `EVENT:${lastId}`;
-        events.set(id, { ...event, id } as CalendarEvent);
+        events.set(id, { ...event, id, calendarId } as CalendarEvent);
         return { id };
       },
 

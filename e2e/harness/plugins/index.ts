@@ -1,7 +1,9 @@
 import type { Device } from '../plugin';
 import { app } from './app';
+import { biometricAuth } from './biometric-auth';
 import { calendar } from './calendar';
 import { crashlytics } from './crashlytics';
+import { filesystem } from './filesystem';
 import { firebaseMessaging } from './firebase-messaging';
 import { http } from './http';
 import { inAppBrowser } from './in-app-browser';
@@ -9,26 +11,36 @@ import { keyboard } from './keyboard';
 import { localNotifications } from './local-notifications';
 import { network } from './network';
 import { preferences } from './preferences';
+import { privacyScreen } from './privacy-screen';
 import { purchases } from './purchases';
+import { settings } from './settings';
+import { share } from './share';
 import { sqlite } from './sqlite';
 import { systemBars } from './system-bars';
 
 /** Each plugin is a member of the phone, under its name here. */
 export function createPlugins(device: Device) {
-  const notifications = localNotifications(device);
+  const lifecycle = app(device);
+  const files = filesystem(device);
+  const notifications = localNotifications(device, lifecycle);
   return {
-    app: app(device),
+    app: lifecycle,
     browser: inAppBrowser(device),
-    calendar: calendar(device),
+    calendar: calendar(device, lifecycle),
     crashReports: crashlytics(),
     database: sqlite(device),
+    files,
     http: http(device),
     keyboard: keyboard(device),
+    lock: biometricAuth(device, lifecycle),
     network: network(device),
     notifications,
     preferences: preferences(),
+    privacyScreen: privacyScreen(),
     purchases: purchases(device),
     push: firebaseMessaging(device, notifications.permission),
+    settings: settings(device, lifecycle),
+    share: share(device, lifecycle, files),
     systemBars: systemBars(device),
   };
 }

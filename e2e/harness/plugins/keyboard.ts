@@ -1,5 +1,5 @@
 import { SMALL_PHONE } from '../browser-options';
-import type { Device } from '../plugin';
+import type { Device, Options } from '../plugin';
 
 const KEYBOARD_HEIGHT = 280;
 
@@ -22,7 +22,7 @@ export function keyboard({ bridge, page, platform }: Device) {
 
   const iosOnly = {
     getResizeMode: () => ({ mode: 'native' }),
-    setAccessoryBarVisible: () => undefined,
+    setAccessoryBarVisible: ({ isVisible }: Options) => void (plugin.hasDoneKey = isVisible),
     setScroll: () => undefined,
     setStyle: () => undefined,
   };
@@ -30,6 +30,9 @@ export function keyboard({ bridge, page, platform }: Device) {
   const plugin = {
     name: 'Keyboard',
     isShown: false,
+    /** The plugin hides the bar that holds it each time that the app starts. */
+    hasDoneKey: false,
+    onKill: () => void (plugin.hasDoneKey = false),
     methods: { hide: () => setShown(false), ...(platform === 'ios' ? iosOnly : { show: () => setShown(true) }) },
     show: () => setShown(true),
     hide: () => setShown(false),

@@ -1,140 +1,180 @@
-import { DateTime } from 'luxon';
-import { NativeError, Permission, type Device, type Options } from '../plugin';
-
-export interface Reminder extends Options {
-  id: number;
-  title: string;
-  body: string;
-  /** When the phone will show it next. */
-  firesAt: Date;
-}
+import { NativeError, Permission, unavailable, type Device, type Options } from '../plugin';
+import { alarms, type Reminder } from './alarms';
+import type { Lifecycle } from './app';
 
 const IOS_PENDING_LIMIT = 64;
-const DAY = 86_400_000;
-const INTERVALS: Record<string, number> = { hour: DAY / 24, day: DAY, week: 7 * DAY, 'two-weeks': 14 * DAY };
+const NO_LIST = 'Must provide a notifications array as the notifications option.';
 
 const refusal = (number: string, message: string) => new NativeError(message, `OS-PLUG-LNOT-${number}`);
+const asRequest = ({ firesAt, ...request }: Reminder) => request;
 
-/** The next time after `now` that matches `on`, whose weekdays start with Sunday as 1. */
-function nextMatch({ weekday, hour, minute }: Options, now: number, zone: string) {
-  let time = DateTime.fromMillis(now, { zone }).set({ hour, minute, second: 0, millisecond: 0 });
-  while (time.toMillis() <= now || (weekday && (time.weekday % 7) + 1 !== weekday)) time = time.plus({ days: 1 });
-  return time.toMillis();
-}
-
-export function localNotifications(device: Device) {
+export function localNotifications(device: Device, { askFor, coverWith }: Lifecycle) {
   const isAndroid = device.platform === 'android';
+  const isAndroid7 = () => isAndroid && device.androidVersion === 7;
   const permission = new Permission();
-  const scheduled = new Map<number, { request: Options; due: number; interval?: number }>();
   const delivered = new Map<number, Reminder>();
   const channels = new Map<string, Options>();
+  /** Android's plugin keeps each request until it is cancelled, tapped or swiped away. */
+  const records = new Map<number, Options>();
+  let exactAlarms: 'granted' | 'denied' = 'granted';
+
+  /** Android 7 never asks: notifications are on until they are turned off. */
+  function currentPermission() {
+    if (isAndroid7() && permission.state === 'prompt') permission.state = 'granted';
+    return permission.state;
+  }
+
+  const requestPermission = () => (currentPermission() === 'prompt' ? askFor(permission) : permission.state);
+  const mayBeExact = () => !isAndroid || isAndroid7() || exactAlarms === 'granted';
+  const isExact = (request: Options) => mayBeExact() && (!isAndroid || request.isExactNotification !== false);
+  const exactAlarmSetting = () => ({ exact_alarm: mayBeExact() ? 'granted' : 'denied' });
+  const isOverdue = ({ schedule }: Options) => Date.parse(schedule?.at) <= device.now();
+
+  function show(reminder: Reminder) {
+    const channel = channels.get(reminder.channelId);
+    const isSilenced = isAndroid && !isAndroid7() && reminder.channelId && !(channel && channel.importance !== 0);
+    if (currentPermission() !== 'granted' || isSilenced) return;
+    delivered.set(reminder.id, reminder);
+    plugin.history.push(reminder);
+  }
+
+  const clock = alarms(device, show);
 
   function add(request: Options) {
-    const { at, on, every, count = 1, repeats } = request.schedule ?? {};
-    const now = device.now();
     // Android takes down a shown notification whose id is scheduled again.
     if (isAndroid) delivered.delete(request.id);
-    if (at) scheduled.set(request.id, { request, due: Date.parse(at), interval: repeats && Date.parse(at) - now });
-    else if (on) scheduled.set(request.id, { request, due: nextMatch(on, now, device.zone) });
-    else {
-      const interval = every && INTERVALS[every]! * count;
-      scheduled.set(request.id, { request, due: now + (interval ?? 0), interval });
+    records.set(request.id, request);
+    clock.arm(request, isExact(request));
+  }
+
+  function takeDown(id: number) {
+    delivered.delete(id);
+    if (!clock.armed.has(id)) records.delete(id);
+  }
+
+  function cancel(ids: number[]) {
+    clock.catchUp();
+    for (const id of ids) {
+      clock.armed.delete(id);
+      records.delete(id);
     }
   }
 
-  /** Shows what has fallen due, which a time in the past does at once, and gives the rest, soonest first. */
-  function catchUp() {
-    const now = device.now();
-    for (const [id, entry] of scheduled) {
-      if (entry.due > now) continue;
-      const { request, due, interval = 0 } = entry;
-      if (permission.state === 'granted') delivered.set(id, { ...request, firesAt: new Date(due) } as Reminder);
-      if (request.schedule?.on) entry.due = nextMatch(request.schedule.on, now, device.zone);
-      else if (interval > 0) entry.due += (Math.floor((now - due) / interval) + 1) * interval;
-      else scheduled.delete(id);
-    }
-    return [...scheduled.values()]
-      .sort((one, other) => one.due - other.due)
-      .map(({ request, due }) => ({ ...request, firesAt: new Date(due) }) as Reminder);
-  }
-
-  const asRequest = ({ firesAt, ...request }: Reminder) => request;
-  const exactAlarmSetting = () => ({ exact_alarm: plugin.exactAlarms });
-
-  function openExactAlarmSettings() {
+  async function openExactAlarmSettings() {
+    if (isAndroid7()) return exactAlarmSetting();
     plugin.exactAlarmSettingsOpened += 1;
-    plugin.exactAlarms = plugin.exactAlarmsAnswer ?? plugin.exactAlarms;
+    await coverWith('anotherApp', () => (plugin.exactAlarms = plugin.exactAlarmsAnswer ?? exactAlarms));
     return exactAlarmSetting();
   }
 
   const androidOnly = {
     checkExactNotificationSetting: exactAlarmSetting,
     changeExactNotificationSetting: openExactAlarmSettings,
-    createChannel: (channel: Options) => void channels.set(channel.id, channel),
-    listChannels: () => ({ channels: [...channels.values()] }),
+    createChannel(channel: Options) {
+      if (isAndroid7()) throw unavailable();
+      // An app cannot raise a channel that the person has lowered.
+      channels.set(channel.id, { ...channel, importance: channels.get(channel.id)?.importance ?? channel.importance });
+    },
+    listChannels() {
+      if (isAndroid7()) throw unavailable();
+      return { channels: [...channels.values()] };
+    },
   };
 
   const plugin = {
     name: 'LocalNotifications',
     permission,
     channels,
-    exactAlarms: 'granted' as 'granted' | 'denied',
+    /** Android 14 and later begin with `denied`. Withdrawing them deletes those that are set. */
+    get exactAlarms() {
+      return exactAlarms;
+    },
+    set exactAlarms(setting) {
+      clock.catchUp();
+      exactAlarms = setting;
+      for (const [id, alarm] of clock.armed) if (alarm.isExact && !mayBeExact()) clock.armed.delete(id);
+    },
     /** What the person chooses on Android's "Alarms & reminders" page; by default they change nothing. */
     exactAlarmsAnswer: undefined as 'granted' | 'denied' | undefined,
     exactAlarmSettingsOpened: 0,
+    /** Android gives an app that is seldom opened one inexact alarm a day. */
+    enterStandby: () => void (clock.isInStandby = true),
+    /** All that was shown, oldest first, up to the last look at `pending` or `delivered`. */
+    history: [] as Reminder[],
     get pending() {
-      return catchUp();
+      return clock.catchUp();
     },
     get delivered() {
-      catchUp();
+      clock.catchUp();
       return [...delivered.values()];
     },
+    /** Sets what an earlier version of the app had scheduled. */
+    restore: (requests: Options[]) => requests.forEach(add),
+    swipeAway: ({ id }: Reminder) => takeDown(id),
 
     /** While the app is closed, the tap waits for the next launch. */
     async tap(reminder: Reminder) {
-      delivered.delete(reminder.id);
+      takeDown(reminder.id);
       const action = { actionId: 'tap', notification: asRequest(reminder) };
       await device.bridge.emit(plugin.name, 'localNotificationActionPerformed', action, { retain: true });
     },
 
+    switchOff() {
+      clock.catchUp();
+      if (!isAndroid) return;
+      clock.armed.clear();
+      delivered.clear();
+    },
+
+    /** Android's plugin sets again only what is still to come. The app's MissedReminders.java adds what is still true. */
+    switchOn() {
+      if (!isAndroid) return;
+      for (const request of records.values()) {
+        if (!isOverdue(request)) add(request);
+        else if (request.extra?.trueUntil > device.now())
+          show({ ...request, firesAt: new Date(device.now()) } as Reminder);
+      }
+    },
+
     methods: {
-      checkPermissions: () => ({ display: permission.state }),
-      requestPermissions: () => ({ display: permission.request() }),
-      areEnabled: () => ({ value: permission.state === 'granted' }),
+      checkPermissions: () => ({ display: currentPermission() }),
+      requestPermissions: async () => ({ display: await requestPermission() }),
+      areEnabled: () => ({ value: currentPermission() === 'granted' }),
       getDeliveredNotifications: () => ({ notifications: plugin.delivered.map(asRequest) }),
-      removeAllDeliveredNotifications: () => delivered.clear(),
-      removeDeliveredNotifications({ notifications }: Options) {
-        for (const { id } of notifications) delivered.delete(id);
-      },
+      removeAllDeliveredNotifications: () => plugin.delivered.forEach(({ id }) => takeDown(id)),
+      removeDeliveredNotifications: ({ notifications }: Options) =>
+        notifications.forEach(({ id }: Options) => takeDown(id)),
 
-      /** Android also lists those that it is still showing. */
-      getPending() {
-        const shown = isAndroid ? plugin.delivered.filter(({ id }) => !scheduled.has(id)) : [];
-        return { notifications: [...catchUp(), ...shown].map(asRequest) };
-      },
+      /** Android lists its records, whether or not they still have an alarm. */
+      getPending: () => ({ notifications: isAndroid ? [...records.values()] : clock.catchUp().map(asRequest) }),
 
-      schedule({ notifications }: { notifications?: Options[] }) {
-        if (permission.request() !== 'granted') throw refusal('0005', 'Notifications are not enabled on this device.');
-        if (!notifications) throw refusal('0001', 'Must provide a notifications array as the notifications option.');
+      async schedule({ notifications }: { notifications?: Options[] }) {
+        if ((await requestPermission()) !== 'granted')
+          throw refusal('0005', 'Notifications are not enabled on this device.');
+        if (!notifications) throw refusal('0001', NO_LIST);
         if (notifications.some(({ id }) => id !== (id | 0))) {
           throw refusal('0009', 'The identifier must be a 32-bit integer.');
         }
         const wantsExact = notifications.some(({ isExactNotification }) => isExactNotification !== false);
-        if (isAndroid && wantsExact && plugin.exactAlarms === 'denied') openExactAlarmSettings();
-        catchUp();
+        if (wantsExact && !mayBeExact()) await openExactAlarmSettings();
+        clock.catchUp();
         notifications.forEach(add);
         // iOS keeps the soonest, and does not say that it dropped the rest.
-        if (!isAndroid) for (const { id } of catchUp().slice(IOS_PENDING_LIMIT)) scheduled.delete(id);
+        if (!isAndroid)
+          cancel(
+            clock
+              .catchUp()
+              .slice(IOS_PENDING_LIMIT)
+              .map(({ id }) => id),
+          );
         return { notifications: notifications.map(({ id }) => ({ id })) };
       },
 
       cancel({ notifications }: Options) {
-        if (!notifications?.length) {
-          throw refusal('0001', 'Must provide a notifications array as the notifications option.');
-        }
-        catchUp();
-        for (const { id } of notifications) scheduled.delete(id);
+        if (!notifications?.length) throw refusal('0001', NO_LIST);
+        cancel(notifications.map(({ id }: Options) => id));
       },
+      cancelAll: () => cancel([...records.keys()]),
 
       ...(isAndroid && androidOnly),
     },

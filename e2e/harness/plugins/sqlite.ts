@@ -93,7 +93,11 @@ export function sqlite(device: Device) {
 
     query(options) {
       if (!options.values) throw new Error('Must provide an Array of values');
-      const rows = openFile(options).select(options.statement, options.values);
+      const file = openFile(options);
+      const asksForCipher = plugin.hasCipher && /^\s*PRAGMA cipher_version/i.test(options.statement);
+      const rows = asksForCipher
+        ? [{ cipher_version: '4.10.0 community' }]
+        : file.select(options.statement, options.values);
       const columnRow = isAndroid || rows.length === 0 ? [] : [{ ios_columns: Object.keys(rows[0]!) }];
       return { values: [...columnRow, ...rows] };
     },
@@ -115,6 +119,8 @@ export function sqlite(device: Device) {
 
     /** In the Keychain or Keystore. Unset it to lose the key. */
     secret: undefined as string | undefined,
+    /** Unset it for a build in which the system's SQLite took SQLCipher's place. It ignores the key, and says nothing. */
+    hasCipher: true,
     get fileNames() {
       return [...files.keys()];
     },

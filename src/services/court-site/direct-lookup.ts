@@ -17,7 +17,7 @@ export async function askCourtDirectly({ aNumber, nationality }: CaseIdentity): 
     readTimeout: TIMEOUT_MS,
     // A redirect could carry the number to another host.
     disableRedirects: true,
-    webFetchExtra: { signal: AbortSignal.timeout(TIMEOUT_MS), redirect: 'error', cache: 'no-store' },
+    webFetchExtra: { redirect: 'error', cache: 'no-store' },
     // The error is dropped unread: its text can quote the address, and so the number.
   }).catch(() => null);
   if (!reply) return { outcome: 'error' };
