@@ -7,10 +7,11 @@ import {
   verifyRequestSchema,
 } from '../../src/interfaces/api/auth';
 import type { App } from '../interfaces/http';
+import { Refusal } from '../services/errors';
 import type { Services } from '../services/service-list';
 import { requestLanguage } from './request-language';
 
-export function authRoutes(app: App, { codes, accounts, sessions }: Services): void {
+export function authRoutes(app: App, { codes, accounts, sessions, customerErasure }: Services): void {
   app.post(
     '/auth/code',
     { schema: { body: codeRequestSchema, response: { 200: codeSentSchema } } },
@@ -30,7 +31,12 @@ export function authRoutes(app: App, { codes, accounts, sessions }: Services): v
   });
 
   app.post('/auth/refresh', { schema: { body: refreshRequestSchema, response } }, ({ body }) =>
-    sessions.refresh(body.refreshToken, body.userId),
+    sessions.refresh(body.refreshToken, body.userId).catch(async (error: unknown) => {
+      if (body.userId && error instanceof Refusal && error.details.accountGone) {
+        await customerErasure.queueAgain(body.userId);
+      }
+      throw error;
+    }),
   );
 
   app.post('/auth/sign-out', { schema: { body: signOutRequestSchema } }, async ({ body }, reply) => {

@@ -36,6 +36,7 @@ it('states all that USCIS requires of a privacy policy, and covers consultations
     'If there is a breach',
     'an account that you stop using',
     'How to delete it',
+    'A few things remain',
     'California',
     'If we are sold',
     'If this policy changes',

@@ -18,7 +18,10 @@ export function signInPages(app: App, { editors }: Services): void {
   app.post('/admin/sign-in', { schema: { body: z.object({ email: z.string() }) } }, async ({ body, ip }, reply) => {
     const { data: email } = emailField.safeParse(body.email);
     if (!email) return reply.code(400).consolePage('sign-in', { form: body, errors: { email: 'Check the address.' } });
-    await editors.sendCode(email, ip);
+    await editors.sendCode(email, ip).catch((error: unknown) => {
+      // No more may be sent, and the last one still works.
+      if (!(error instanceof Refusal && error.details.codeLength)) throw error;
+    });
     return reply.consolePage('sign-in', { form: { email }, codeSent: true });
   });
 

@@ -1,16 +1,33 @@
 import { eq, inArray, lte } from 'drizzle-orm';
-import type { Core, DeletionStep } from '../../interfaces/core';
+import type { Core, Database, DeletionStep } from '../../interfaces/core';
 import { NOW, secondsFromNow } from '../database/columns';
 import { customerErasures } from '../database/schema/subscribers';
 import type { RevenueCat } from './revenuecat';
 
-/** Erases a deleted account's customer through an outbox, so that deleting never depends on RevenueCat. */
-export function createCustomerErasure({ db, settings }: Core, revenueCat: RevenueCat) {
-  const { customerId, dueAt } = customerErasures;
+const PHONE_SETTLES_SECONDS = 60;
 
-  const queue: DeletionStep = async (tx, userId) => {
-    if (revenueCat) await tx.insert(customerErasures).values({ customerId: userId });
-  };
+/** Erases a deleted account's customer through an outbox, so that deleting never depends on RevenueCat. */
+export function createCustomerErasure({ db, settings, rateLimit }: Core, revenueCat: RevenueCat) {
+  const { customerId, dueAt } = customerErasures;
+  // Anyone can name an id that has no account, and each erasure uses some of RevenueCat's own limit.
+  const repeats = rateLimit('repeated-erasures', { uses: 30, perSeconds: 60 });
+
+  async function owe(tx: Database, userId: string, afterSeconds: number) {
+    const erasure = { customerId: userId, dueAt: secondsFromNow(afterSeconds) };
+    if (revenueCat)
+      await tx.insert(customerErasures).values(erasure).onConflictDoUpdate({ target: customerId, set: erasure });
+  }
+
+  const queue: DeletionStep = (tx, userId) => owe(tx, userId, 0);
+
+  /** A phone that is only now hearing of the deletion has gone on asking RevenueCat, which makes the customer again. */
+  async function queueAgain(userId: string): Promise<void> {
+    const isAllowed = await repeats.take('all').then(
+      () => true,
+      () => false,
+    );
+    if (isAllowed) await owe(db, userId, PHONE_SETTLES_SECONDS);
+  }
 
   async function claim() {
     const due = db.select({ customerId }).from(customerErasures).where(lte(dueAt, NOW)).orderBy(dueAt).limit(1);
@@ -31,5 +48,5 @@ export function createCustomerErasure({ db, settings }: Core, revenueCat: Revenu
     }
   }
 
-  return { queue, eraseDue };
+  return { queue, queueAgain, eraseDue };
 }

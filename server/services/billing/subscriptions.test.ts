@@ -7,7 +7,7 @@ import { profiles } from '../database/schema/accounts';
 import { customerErasures, subscribers } from '../database/schema/subscribers';
 
 const server = await startTestServer();
-const { signIn, jobs, db } = server;
+const { api, standIns, signIn, jobs, db } = server;
 const { buy, change, answer, webhook, withoutWebhooks, plan, customers, runJobLater } = billingScenes(server);
 
 /** An account that was active when last fetched, and whose end is this far from now. */
@@ -79,6 +79,19 @@ describe('the job', () => {
 });
 
 describe('deleting an account', () => {
+  it('erases again the customer whom a phone made before it heard', async () => {
+    const { userId, refreshToken, ...rosa } = await signIn();
+    await rosa.delete('/profile');
+    await jobs.runNow('customer-erasure');
+    await standIns.post('/store/customer', { customerId: userId, storeAccount: 'phone' });
+    expect(await customers()).toContain(userId);
+
+    await api.post('/auth/refresh', { refreshToken, userId });
+    await db.update(customerErasures).set({ dueAt: NOW });
+    await jobs.runNow('customer-erasure');
+    expect(await customers()).not.toContain(userId);
+  });
+
   it('erases its customer, also when RevenueCat is down at first, and a late webhook brings none back', async () => {
     const rosa = await signIn();
     await buy(rosa);
