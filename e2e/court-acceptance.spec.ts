@@ -43,7 +43,7 @@ for (const route of ['direct', 'page']) {
       await expect(person.page.getByText('EXAMPLE, ROSA')).toBeVisible();
       await person.page.getByRole('button', { name: 'Continue' }).click();
       await expect.poll(() => phone.browser.isOpen).toBe(false);
-      expect(await phone.browser.leftoverData()).toEqual([]);
+      await expect.poll(() => phone.browser.leftoverData()).toEqual([]);
       expect(phone.browser.log.join()).toContain('AdjDate');
       expect(phone.browser.log.join()).not.toMatch(/ROSA|BatteredSpouse|CaseID/);
     } else {

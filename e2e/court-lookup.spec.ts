@@ -14,7 +14,6 @@ import {
   passCourtPage,
   ROSA,
   screen,
-  submitCourtCase,
   typeNotice,
 } from './support/court';
 
@@ -103,15 +102,6 @@ test('keeps no answer for another number, nor a message that the court’s page 
   await phone.browser.closeByHand();
   await expect(hearingCard(page, 'Rosa')).toContainText('The check was not finished');
   await expect(hearingCard(page, 'Rosa')).toContainText('June 17, 2031');
-});
-
-test('fills in India, not the British Indian Ocean Territory', async ({ phone, page, court }) => {
-  await court.setDirectReply('captcha');
-  await phone.launch({ language: 'es' });
-  await submitCourtCase(page, { name: 'Indira', aNumber: '000000009', nationality: 'india' });
-  const person = courtPageOf(await phone.browser.shownPage());
-  await person.expectFilledWith('000000009', 'IN');
-  expect(person.page.url()).toContain('/es/');
 });
 
 test('no failed answer erases the hearing, stops its reminders or confirms it', async ({ phone, page, court }) => {

@@ -20,7 +20,7 @@ test("the court's page takes the first country that contains the text", async ({
   await page.goto(`${backend.standInsUrl}/en/`);
   const person = courtPageOf(page);
   await person.acceptDisclaimer();
-  await page.getByLabel('digit 1').click();
+  await page.locator('.react-code-input input').first().click();
   await page.keyboard.type('000000009');
   await page.getByRole('combobox').fill('india');
   await page.keyboard.press('Enter');

@@ -104,10 +104,12 @@ test("the in-app browser carries the court's page, with its API and check on oth
   await person.type('000000002', 'VE');
   await person.complete();
   await expect(person.page.getByText('Name: EXAMPLE, BRUNO')).toBeVisible();
-  expect(await phone.browser.leftoverData()).toHaveLength(1);
+  await expect.poll(() => phone.browser.leftoverData()).toEqual(['disclaimer', 'case', 'cases']);
 
   await callNative(page, 'CapgoInAppBrowser', 'clearAllBrowsingData');
-  expect(await phone.browser.leftoverData()).toEqual([]);
+  await expect
+    .poll(() => phone.browser.leftoverData())
+    .toEqual(phone.platform === 'ios' ? [] : ['disclaimer', 'cases']);
 });
 
 test('an iPhone loses a call that cannot be cloned, and the test is told @both', async ({ phone, page }) => {

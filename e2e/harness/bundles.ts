@@ -20,5 +20,6 @@ export async function buildBundle(mode: 'phone' | 'demo', folder = bundleFolder(
   const addresses = { VITE_API_URL: API_URL, VITE_COURT_SITE_URL: COURT_SITE_URL, VITE_COURT_API_URL: COURT_API_URL };
   const keys = { VITE_REVENUECAT_APPLE_KEY: 'appl_invented', VITE_REVENUECAT_GOOGLE_KEY: 'goog_invented' };
   await viteBuild(['--mode', mode, '--outDir', folder], mode === 'phone' ? { ...addresses, ...keys } : {});
+  await promisify(execFile)('npm', ['run', 'build:court-site'], { cwd: ROOT });
   return folder;
 }

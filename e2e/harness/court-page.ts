@@ -1,7 +1,7 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Frame, type Page } from '@playwright/test';
 
 /** What a person does on the stand-in of the court's page. */
-export function courtPageOf(page: Page) {
+export function courtPageOf<View extends Page | Frame>(page: View) {
   const digits = page.locator('.react-code-input input');
   const nationality = page.locator('[class$="-singleValue"]');
   const submitButton = page.locator('#btn_submit');
@@ -17,13 +17,17 @@ export function courtPageOf(page: Page) {
 
     /** The page remembers an accepted disclaimer, so there may be none. */
     async acceptDisclaimer() {
-      await submitButton.waitFor();
+      await page.locator('html[data-react-helmet]').waitFor({ state: 'attached' });
       const accept = page.locator('.ReactModal__Overlay button');
       if (await accept.isVisible()) await accept.click();
     },
 
     async type(aNumber: string, nationalityCode: string) {
       for (const [place, digit] of [...aNumber].entries()) await digits.nth(place).fill(digit);
+      await person.choose(nationalityCode);
+    },
+
+    async choose(nationalityCode: string) {
       await page.getByRole('combobox').fill(`(${nationalityCode})`);
       await page.getByRole('listbox').getByText(`(${nationalityCode})`).click();
     },
@@ -33,6 +37,8 @@ export function courtPageOf(page: Page) {
     async passCheck() {
       await page.frameLocator('iframe').getByRole('button').click();
     },
+
+    openPrivacyLink: () => page.frameLocator('iframe').getByRole('link', { name: 'Privacy' }).click(),
 
     /** Accepts the disclaimer, waits for the form to be filled in, submits it and passes the check. */
     async complete() {

@@ -1,5 +1,5 @@
-import type { HearingMove } from '../../stand-ins/court/hearing-moves';
-import type { CourtRecords } from '../../stand-ins/court/records';
+import type { CaseMove } from '../../stand-ins/court/case-moves';
+import type { CourtRecords, CourtSettings } from '../../stand-ins/court/records';
 import type { CourtReply } from '../../stand-ins/court/samples';
 import type { Backend } from './backend';
 import type { LeakFinder } from './leaks';
@@ -13,8 +13,9 @@ export function courtControl({ control }: Backend, leaks: LeakFinder) {
   return {
     reply,
     answer: (body: { AlienNumber: string }) => reply(body.AlienNumber, { status: 200, body }),
-    moveHearing: (aNumber: string, move: HearingMove) => control('POST', `/control/court/${aNumber}/${move}`),
-    setDirectReply: (directReply: CourtRecords['directReply']) => control('PUT', '/control/court', { directReply }),
+    moveHearing: (aNumber: string, move: CaseMove) => control('POST', `/control/court/${aNumber}/${move}`),
+    setDirectReply: (directReply: CourtSettings['directReply']) => control('PUT', '/control/court', { directReply }),
+    set: (settings: Partial<CourtSettings>) => control('PUT', '/control/court', settings),
     lookups: async (): Promise<CourtRecords['lookups']> => (await control('GET', '/control/court')).lookups,
     reset: () => control('DELETE', '/control/court'),
   };

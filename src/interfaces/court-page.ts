@@ -1,16 +1,35 @@
 import type { CourtAnswer } from './court-answer';
 import type { Language } from './language';
 
+/** What the app says in its note above the court's page. */
+export interface PageWords {
+  /** Whose turn it is, when several cases are checked in a row. */
+  turn?: string;
+  /** What to enter by hand, when the form could not be filled. */
+  enter?: string;
+  answered: string;
+  otherNumber: string;
+  otherNationality?: string;
+  goOn: string;
+  skip?: string;
+}
+
 export interface PageVisit {
   aNumber: string;
   /** The form's own wording for the nationality, such as `MEXICO (MX)`. */
   nationalityOption: string;
   title: string;
   language: Language;
-  words: { answered: string; otherNumber: string; goOn: string };
-  /** Gets each answer that came from the court for this number. Says whether the page has done its job. */
-  onAnswer(answer: CourtAnswer): Promise<'close' | 'stayOpen'>;
+  words: PageWords;
+  /**
+   * Gets each answer that came from the court for this number, and the nationality that the person asked with if it is
+   * not the case's. Says whether the page has done its job.
+   */
+  onAnswer(answer: CourtAnswer, otherNationality?: string): Promise<'close' | 'stayOpen'>;
 }
 
+/** `left` when the person closed the page, and `done` when it did its job or they asked to go on. */
+export type VisitEnd = 'done' | 'left';
+
 /** Shows the court's own page until it is closed. Rejects when it cannot be shown. */
-export type VisitCourtPage = (visit: PageVisit) => Promise<void>;
+export type VisitCourtPage = (visit: PageVisit) => Promise<VisitEnd>;

@@ -61,7 +61,7 @@ export interface HearingOptions extends CaseOptions {
 
 export const dayFromToday = (days: number, today = DateTime.utc()) => today.plus({ days }).toISODate();
 
-const midnight = (day: string) => `${day}T00:00:00`;
+export const midnight = (day: string) => `${day}T00:00:00`;
 const daysAgo = (days: number, options?: CaseOptions) => midnight(dayFromToday(-days, options?.today));
 
 /** The court sends every field of every section, as null when it has no value. */
@@ -79,7 +79,7 @@ export function noHearingAnswer(options: CaseOptions = {}) {
       ValidAlienNumber: true,
       AlienName: name,
       CaseID: 90_000_000 + (Number(aNumber) % 1000),
-      OSC_Date: daysAgo(673, options),
+      OSC_Date: daysAgo(673, options) as string | null,
       DocketDate: daysAgo(671, options),
       ClockStatus: 'R',
       ElapsedDays: '400',
@@ -116,7 +116,9 @@ export function noHearingAnswer(options: CaseOptions = {}) {
 }
 
 export type CourtAnswer = ReturnType<typeof noHearingAnswer>;
-type Sections = { [Name in Exclude<keyof CourtAnswer, 'Language' | 'AlienNumber'>]?: Partial<CourtAnswer[Name]> };
+export type Sections = {
+  [Name in Exclude<keyof CourtAnswer, 'Language' | 'AlienNumber'>]?: Partial<CourtAnswer[Name]>;
+};
 
 /** A copy of an answer with some of its fields changed. */
 export const amended = (answer: CourtAnswer, changes: Sections): CourtAnswer => ({
@@ -166,7 +168,14 @@ export function decidedAnswer(decision: Sections['Proceeding'], options: CaseOpt
   });
 }
 
-export const grantedAnswer = (options?: CaseOptions) => decidedAnswer({ DecisionCode: 'R' }, options);
+export const grantedAnswer = (options?: CaseOptions) =>
+  decidedAnswer({ DecisionCode: 'R', DateAppealDue: daysAgo(-9, options) }, options);
+
+export const protectionAnswer = (options?: CaseOptions) =>
+  decidedAnswer({ DecisionCode: 'E', DateAppealDue: daysAgo(-9, options) }, options);
+
+export const bondOnlyAnswer = (options?: CaseOptions) =>
+  amended(decidedAnswer({ OtherComp: 'X' }, options), { Data: { OSC_Date: null, ElapsedDays: '0' } });
 
 export const closedAnswer = (options?: CaseOptions) => decidedAnswer({ OtherComp: 'A' }, options);
 

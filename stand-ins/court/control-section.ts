@@ -1,40 +1,42 @@
+import { DateTime } from 'luxon';
 import { actionButton, html } from '../html';
-import type { HearingMove } from './hearing-moves';
+import type { CourtAnswer } from './answers';
+import { CASE_MOVE_NAMES, CASE_MOVES } from './case-moves';
 import type { CourtRecords } from './records';
-
-const MOVE_LABELS: Record<HearingMove, string> = {
-  earlier: 'Two weeks earlier',
-  later: 'Two weeks later',
-  newJudge: 'New judge',
-  online: 'Online',
-  inPerson: 'In person',
-  dropped: 'Drop it',
-};
 
 const FORM = '/control/court';
 
-function hearingControls({ aNumber, name, schedule }: ReturnType<CourtRecords['hearings']>[number]) {
-  if (!schedule)
-    return html`<h3>${name} (${aNumber})</h3>
-      <p>The court lists no hearing.</p>`;
-  const isOnline = schedule.HearingMedium === 'C';
-  const moves = Object.entries(MOVE_LABELS).filter(([move]) => move !== (isOnline ? 'online' : 'inPerson'));
+function standing({ Schedule, Proceeding, Appeal }: CourtAnswer): string {
+  const day = (date: string | null) => date?.slice(0, 10) ?? '';
+  const medium = Schedule.HearingMedium === 'C' ? 'online' : 'in person';
+  const facts = [
+    Schedule.AdjDate
+      ? `${day(Schedule.AdjDate)} at ${Schedule.AdjTime ?? ''}, ${medium}, before Judge ${Schedule.IJ_Name ?? ''}`
+      : 'The court lists no hearing',
+    Proceeding.CompDate && `Decided on ${day(Proceeding.CompDate)}`,
+    Appeal.FiledDate
+      ? `Appealed on ${day(Appeal.FiledDate)}, with the brief due on ${day(Appeal.AlienBriefDue)}`
+      : Proceeding.DateAppealDue && `An appeal is due on ${day(Proceeding.DateAppealDue)}`,
+  ];
+  return `${facts.filter(Boolean).join('. ')}.`;
+}
+
+function caseControls({ aNumber, name, answer }: ReturnType<CourtRecords['foundSamples']>[number]) {
+  const changesIt = (moved = answer) => JSON.stringify(moved) !== JSON.stringify(answer);
+  const moves = CASE_MOVE_NAMES.filter((move) => changesIt(CASE_MOVES[move].apply(answer, DateTime.utc())));
   return html`<h3>${name} (${aNumber})</h3>
-    <p>
-      ${schedule.AdjDate?.slice(0, 10)} at ${schedule.AdjTime}, ${isOnline ? 'online' : 'in person'}, before Judge
-      ${schedule.IJ_Name}
-    </p>
-    <div>${moves.map(([move, label]) => html`${actionButton(FORM, label, { aNumber, move })} `)}</div>`;
+    <p>${standing(answer)}</p>
+    <div>${moves.map((move) => html`${actionButton(FORM, CASE_MOVES[move].label, { aNumber, move })} `)}</div>`;
 }
 
 export function controlSection(records: CourtRecords) {
-  const isRefusing = records.directReply !== 'answer';
-  return html`<p>Change a hearing here, then pull down the app's list or tap “Check now”.</p>
-    ${records.hearings().map(hearingControls)}
+  const isRefusing = records.settings.directReply !== 'answer';
+  return html`<p>Change a case here, then pull down the app's list or tap “Check now”.</p>
+    ${records.foundSamples().map(caseControls)}
     <h3>Direct requests</h3>
     <p>
-      The real court refuses a request that has no CAPTCHA. A phone then shows <a href="/en/">the court's page</a>,
-      which a browser cannot read. This stand-in is <strong>${isRefusing ? 'refusing' : 'answering'}</strong> them.
+      The real court refuses a request that has no CAPTCHA, and the app then shows <a href="/en/">the court's page</a>.
+      This stand-in is <strong>${isRefusing ? 'refusing' : 'answering'}</strong> them. It always refuses Luis's.
     </p>
     <div>
       ${actionButton(FORM, isRefusing ? 'Answer them' : 'Refuse them', { directReply: isRefusing ? 'answer' : 'captcha' })}

@@ -1,16 +1,15 @@
 import staticFiles from '@fastify/static';
 import { z } from 'zod';
-import nationalities from '../../data/nationalities.json';
 import type { App } from '../../server/interfaces/http';
 import { packageFile } from '../../server/services/package-files';
 import type { StandInSetup } from '../stand-in';
+import { CASE_MOVE_NAMES } from './case-moves';
 import { controlSection } from './control-section';
-import { HEARING_MOVES, type HearingMove } from './hearing-moves';
-import { CourtRecords, DIRECT_REPLIES } from './records';
+import { CourtRecords, settingsSchema } from './records';
 
 const aNumber = z.string().regex(/^\d{9}$/);
-const move = z.enum(Object.keys(HEARING_MOVES) as HearingMove[]);
-const directReply = z.enum(DIRECT_REPLIES);
+const move = z.enum(CASE_MOVE_NAMES);
+const { directReply } = settingsSchema.shape;
 
 const lookupSchema = {
   querystring: z.object({ alienNumber: z.string().default(''), natCode: z.string().default('') }),
@@ -37,26 +36,28 @@ function addApi(app: App, records: CourtRecords) {
 }
 
 async function addSite(app: App, records: CourtRecords) {
-  await app.register(staticFiles, { root: packageFile('stand-ins/court/site'), prefix: '/court-site/' });
-  for (const path of ['/en/', '/es/', '/en/caseInformation', '/es/caseInformation']) {
-    app.get(path, (_request, reply) => reply.sendFile('index.html'));
+  await app.register(staticFiles, { root: packageFile('dist/court-site'), prefix: '/court-site/' });
+  for (const language of ['en', 'es']) {
+    for (const page of ['', 'caseInformation']) {
+      app.get(`/${language}/${page}`, (_request, reply) => reply.sendFile(`${language}.html`));
+    }
   }
-  app.get('/court-site/nationalities', () =>
-    nationalities
-      .filter(({ active }) => active)
-      .map(({ code, courtName }) => ({ code, label: `${courtName} (${code})` }))
-      .sort((one, other) => one.label.localeCompare(other.label)),
+  app.get('/court-site/settings.js', (_request, reply) =>
+    reply
+      .type('text/javascript')
+      .header('cache-control', 'no-store')
+      .send(`var pageSettings = ${JSON.stringify(records.settings)};`),
   );
   app.post('/court-site/token', () => ({ token: records.issueToken() }));
 }
 
 function addControls(app: App, records: CourtRecords) {
-  const state = () => ({ directReply: records.directReply, lookups: records.lookups });
+  const state = () => ({ ...records.settings, lookups: records.lookups });
 
   app.get('/control/court', state);
 
-  app.put('/control/court', { schema: { body: z.object({ directReply }) } }, ({ body }) => {
-    records.directReply = body.directReply;
+  app.put('/control/court', { schema: { body: settingsSchema.partial() } }, ({ body }) => {
+    Object.assign(records.settings, body);
     return state();
   });
 
@@ -71,15 +72,15 @@ function addControls(app: App, records: CourtRecords) {
   });
 
   app.post('/control/court/:aNumber/:move', { schema: { params: z.object({ aNumber, move }) } }, ({ params }, reply) =>
-    records.moveHearing(params.aNumber, params.move)
+    records.move(params.aNumber, params.move)
       ? reply.send({ move: params.move })
-      : reply.code(409).send({ message: 'That case has no hearing to move' }),
+      : reply.code(409).send({ message: 'That case is not at a stage that allows this' }),
   );
 
   // The control page's buttons.
   app.post('/control/court', { schema: formSchema }, ({ body }, reply) => {
-    if ('move' in body) records.moveHearing(body.aNumber, body.move);
-    else if ('directReply' in body) records.directReply = body.directReply;
+    if ('move' in body) records.move(body.aNumber, body.move);
+    else if ('directReply' in body) records.settings.directReply = body.directReply;
     else records.reset();
     return reply.redirect('/#court', 303);
   });

@@ -1,13 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { DateTime } from 'luxon';
+import { z } from 'zod';
 import nationalities from '../../data/nationalities.json';
 import { savedMap } from '../saved-map';
 import { REFUSALS, type CourtAnswer } from './answers';
-import { HEARING_MOVES, type HearingMove } from './hearing-moves';
+import { CASE_MOVES, type CaseMove } from './case-moves';
 import { sampleCases, type CourtReply } from './samples';
 
-/** What a request without a CAPTCHA token gets. The real site gives `captcha`, or its gateway `blockPage`. */
-export const DIRECT_REPLIES = ['answer', 'captcha', 'blockPage'] as const;
+export const settingsSchema = z.object({
+  /** What a request without a CAPTCHA token gets. The real site gives `captcha`, or its gateway `blockPage`. */
+  directReply: z.enum(['answer', 'captcha', 'blockPage']),
+  /** How long after the page has loaded React takes it over. */
+  pageDelayMs: z.int().min(0).max(10_000),
+  pageRequests: z.enum(['fetch', 'xhr']),
+});
+export type CourtSettings = z.infer<typeof settingsSchema>;
+
+const USUAL_SETTINGS: CourtSettings = { directReply: 'answer', pageDelayMs: 300, pageRequests: 'fetch' };
 
 export interface Lookup {
   aNumber: string;
@@ -17,11 +26,18 @@ export interface Lookup {
 
 const UNKNOWN_NUMBER = { status: 503, body: { message: 'The demo cannot reach the court' } };
 
-const hasHearing = (body: unknown): body is CourtAnswer =>
-  typeof (body as Partial<CourtAnswer> | null)?.Schedule?.AdjDate === 'string';
+const isRecord = (body: unknown): body is CourtAnswer =>
+  ['Data', 'Schedule', 'Proceeding', 'Appeal'].every((section) => (body as Record<string, unknown> | null)?.[section]);
 
-const moved = (reply: CourtReply, move: HearingMove): CourtReply =>
-  hasHearing(reply.body) ? { ...reply, body: HEARING_MOVES[move](reply.body) } : reply;
+/** A move with the day on which it was made, as `later 2027-01-05`. */
+type DatedMove = string;
+
+function moved(reply: CourtReply, datedMove: DatedMove): CourtReply | undefined {
+  const [move, day = ''] = datedMove.split(' ') as [CaseMove, string?];
+  const madeOn = DateTime.fromISO(day, { zone: 'utc' });
+  const body = isRecord(reply.body) && CASE_MOVES[move].apply(reply.body, madeOn.isValid ? madeOn : DateTime.utc());
+  return body ? { ...reply, body } : undefined;
+}
 
 /** The samples are dated afresh before their first hearing comes. */
 const SAMPLES_LAST = { weeks: 6 };
@@ -37,7 +53,7 @@ function samplesDay(dataDir: string) {
 
 /** What the stand-in knows, and how it answers. It writes no A-Number to disk. */
 export class CourtRecords {
-  directReply: (typeof DIRECT_REPLIES)[number] = 'answer';
+  settings = { ...USUAL_SETTINGS };
   readonly lookups: (Omit<Lookup, 'token'> & { isDirect: boolean })[] = [];
   private readonly samples;
   private readonly movesByName;
@@ -46,7 +62,7 @@ export class CourtRecords {
 
   constructor(dataDir: string) {
     this.samples = sampleCases(samplesDay(dataDir));
-    this.movesByName = savedMap<HearingMove[]>(dataDir, 'court-moves');
+    this.movesByName = savedMap<DatedMove[]>(dataDir, 'court-moves');
   }
 
   issueToken() {
@@ -57,7 +73,10 @@ export class CourtRecords {
 
   answer({ aNumber, nationality, token }: Lookup): CourtReply {
     this.lookups.push({ aNumber, nationality, isDirect: token === undefined });
-    if (token === undefined && this.directReply !== 'answer') return REFUSALS[this.directReply];
+    const { directReply } = this.settings;
+    if (token === undefined && directReply !== 'answer') return REFUSALS[directReply];
+    if (token === undefined && this.sample(aNumber)?.demandsCheck && !this.replies.has(aNumber))
+      return REFUSALS.captcha;
     if (token !== undefined && !this.tokens.delete(token)) return { ...REFUSALS.captcha, status: 401 };
     if (!nationality) return REFUSALS.nationalityMissing;
 
@@ -74,28 +93,29 @@ export class CourtRecords {
     this.replies.set(aNumber, reply);
   }
 
-  /** The samples that began with a hearing, and where it stands now. */
-  hearings() {
-    return this.samples
-      .filter(({ reply }) => hasHearing(reply.body))
-      .map(({ aNumber, name }) => {
-        const body = this.replyFor(aNumber)?.body;
-        return { aNumber, name, schedule: hasHearing(body) ? body.Schedule : undefined };
-      });
+  /** The samples that the court has a record of, as they stand now. */
+  foundSamples() {
+    return this.samples.flatMap(({ aNumber, name }) => {
+      const answer = this.replyFor(aNumber)?.body;
+      return isRecord(answer) ? [{ aNumber, name, answer }] : [];
+    });
   }
 
-  /** Whether there was a hearing to move. */
-  moveHearing(aNumber: string, move: HearingMove) {
+  /** Whether the case was at a stage that allows the move. */
+  move(aNumber: string, move: CaseMove) {
+    const datedMove = `${move} ${DateTime.utc().toISODate()}`;
     const reply = this.replyFor(aNumber);
-    if (!reply || !hasHearing(reply.body)) return false;
+    const next = reply && moved(reply, datedMove);
+    if (!next) return false;
     const name = this.sample(aNumber)?.name;
-    if (name && !this.replies.has(aNumber)) this.movesByName.set(name, [...(this.movesByName.get(name) ?? []), move]);
-    else this.setReply(aNumber, moved(reply, move));
+    if (name && !this.replies.has(aNumber))
+      this.movesByName.set(name, [...(this.movesByName.get(name) ?? []), datedMove]);
+    else this.setReply(aNumber, next);
     return true;
   }
 
   reset() {
-    this.directReply = 'answer';
+    this.settings = { ...USUAL_SETTINGS };
     this.lookups.length = 0;
     this.replies.clear();
     for (const [name] of this.movesByName.entries()) this.movesByName.set(name, undefined);
@@ -107,7 +127,9 @@ export class CourtRecords {
 
   private replyFor(aNumber: string) {
     const sample = this.sample(aNumber);
-    const sampleReply = sample && (this.movesByName.get(sample.name) ?? []).reduce(moved, sample.reply);
+    const sampleReply =
+      sample &&
+      (this.movesByName.get(sample.name) ?? []).reduce((reply, move) => moved(reply, move) ?? reply, sample.reply);
     return this.replies.get(aNumber) ?? sampleReply;
   }
 }

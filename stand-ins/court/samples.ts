@@ -1,7 +1,7 @@
 import type { DateTime } from 'luxon';
 import people from '../../data/sample-court-cases.json';
 import * as answers from './answers';
-import { COURTS, REFUSALS, type CaseOptions } from './answers';
+import { amended, COURTS, REFUSALS, type CaseOptions } from './answers';
 
 export interface CourtReply {
   status: number;
@@ -17,6 +17,8 @@ const found = (body: unknown) => ({ status: 200, body });
 
 const SITUATIONS: Record<string, (person: Person) => CourtReply> = {
   inPerson: (person) => found(answers.hearingAnswer({ ...person, day: tuesday(person, 7) })),
+  throughPage: (person) =>
+    found(amended(answers.hearingAnswer({ ...person, day: tuesday(person, 12) }), { Data: { ElapsedDays: '120' } })),
   online: (person) =>
     found(
       answers.hearingAnswer({
@@ -41,6 +43,8 @@ const SITUATIONS: Record<string, (person: Person) => CourtReply> = {
   noHearing: (person) => found(answers.noHearingAnswer(person)),
   removalOrdered: (person) => found(answers.removalOrderedAnswer(person)),
   granted: (person) => found(answers.grantedAnswer(person)),
+  protection: (person) => found(answers.protectionAnswer(person)),
+  bondOnly: (person) => found(answers.bondOnlyAnswer(person)),
   closed: (person) => found(answers.closedAnswer(person)),
   onAppeal: (person) => found(answers.appealPendingAnswer(person)),
   appealDismissed: (person) => found(answers.appealDismissedAnswer(person)),
@@ -52,6 +56,6 @@ export function sampleCases(today: DateTime<true>) {
   return people.map(({ aNumber, nationality, name, situation }) => {
     const reply = SITUATIONS[situation]?.({ aNumber, today, name: `EXAMPLE, ${name.toUpperCase()}` });
     if (!reply) throw new Error(`The court stand-in has no situation called ${situation}.`);
-    return { aNumber, nationality, name, reply };
+    return { aNumber, nationality, name, reply, demandsCheck: situation === 'throughPage' };
   });
 }

@@ -9,6 +9,13 @@ const MESSAGE_BRIDGE = `window.mobileApp = {
   postMessage: (message) => void postToNative(typeof message === 'string' ? message : JSON.stringify(message)),
 };`;
 
+interface View {
+  id: string;
+  page: Page;
+  options: Options;
+  isPresented: boolean;
+}
+
 function readMessage(text: string) {
   try {
     const message = JSON.parse(text);
@@ -19,11 +26,15 @@ function readMessage(text: string) {
   return { rawMessage: text };
 }
 
-/** The Capgo in-app browser, as a real second page with storage of its own. */
+/** The caller hears neither what a script returns nor what it throws. */
+const runScript = (page: Page, code: string) => page.evaluate(`${code}\n;undefined`).catch(() => undefined);
+
+/** The Capgo in-app browser. Each view is a real page, in storage apart from the app's. */
 export function inAppBrowser(device: Device) {
   const isAndroid = device.platform === 'android';
   let storage: BrowserContext | undefined;
-  let view: { id: string; page: Page; options: Options; isPresented: boolean } | undefined;
+  /** The last is the active one, which a call with no id reaches. */
+  let views: View[] = [];
   let opening: Promise<unknown> = Promise.resolve();
 
   /** The plugin writes these to the phone's log, whatever `loggingBehavior` says. */
@@ -32,70 +43,86 @@ export function inAppBrowser(device: Device) {
     device.leaks.record('device log', line);
   }
 
-  function openView() {
+  const emit = ({ id }: View, eventName: string, data = {}) => device.bridge.emit(NAME, eventName, { ...data, id });
+  const findView = (id?: string) => (id ? views.find((view) => view.id === id) : views.at(-1));
+  const shownView = () => views.findLast(({ isPresented }) => isPresented);
+
+  function openView(id?: string) {
+    const view = findView(id);
     if (!view) throw new Error('WebView is not initialized');
     return view;
   }
 
-  /** The caller hears neither what a script returns nor what it throws. */
-  const runScript = (page: Page, code: string) => page.evaluate(`${code}\n;undefined`).catch(() => undefined);
+  async function register(page: Page, options: Options) {
+    const view = { id: randomUUID(), page, options, isPresented: false };
+    views.push(view);
+    const { preShowScript, preShowScriptInjectionTime } = options;
+    const isEarly = preShowScriptInjectionTime === 'documentStart';
+    page.on(
+      'framenavigated',
+      (frame) => frame === page.mainFrame() && emit(view, 'urlChangeEvent', { url: frame.url() }),
+    );
+    page.on('load', async () => {
+      // iOS has no error page, and never shows a view whose first load failed.
+      if (!isAndroid && page.url().startsWith('chrome-error:')) return;
+      if (preShowScript && !isEarly) await runScript(page, preShowScript);
+      await emit(view, 'browserPageLoaded');
+    });
+    // A link to a new window opens another view with the same options, in front of its parent.
+    page.on('popup', async (window) => {
+      const popup = await register(window, options);
+      popup.isPresented = true;
+      await emit(popup, 'popupWindowOpened', { parentId: view.id, url: window.url(), visible: true });
+    });
+    await page.exposeFunction('postToNative', (text: string) => {
+      log(`Received message from JavaScript: ${text}`);
+      void emit(view, 'messageFromWebview', readMessage(text));
+    });
+    await page.addInitScript(`${MESSAGE_BRIDGE}\n${(isEarly && preShowScript) || ''}`);
+    if (preShowScript) log(`PreShowScript script: ${preShowScript}`);
+    return view;
+  }
 
   async function openWebView(options: Options) {
-    const { url, preShowScript, preShowScriptInjectionTime, isPresentAfterPageLoad } = options;
+    const { url, preShowScript, isPresentAfterPageLoad } = options;
     if (preShowScript && !isPresentAfterPageLoad) {
       throw new Error('preShowScript requires isPresentAfterPageLoad to be true');
     }
     storage ??= await device.newWebViewContext();
     await storage.setOffline(!device.isOnline);
-    const page = await storage.newPage();
-    const id = randomUUID();
-    const emit = (eventName: string, data = {}) => device.bridge.emit(NAME, eventName, { ...data, id });
-    const opened = { id, page, options, isPresented: false };
-    view = opened;
+    const view = await register(await storage.newPage(), options);
 
-    await page.exposeFunction('postToNative', (text: string) => {
-      log(`Received message from JavaScript: ${text}`);
-      void emit('messageFromWebview', readMessage(text));
-    });
-    const isEarly = preShowScriptInjectionTime === 'documentStart';
-    await page.addInitScript(`${MESSAGE_BRIDGE}\n${(isEarly && preShowScript) || ''}`);
-    if (preShowScript && !isAndroid) log(`PreShowScript script: ${preShowScript}`);
-    page.on('framenavigated', (frame) => frame === page.mainFrame() && emit('urlChangeEvent', { url: frame.url() }));
-    page.on('load', async () => {
-      // iOS has no error page, and never shows a view whose first load failed.
-      if (!isAndroid && page.url().startsWith('chrome-error:')) return;
-      if (preShowScript && !isEarly) await runScript(page, preShowScript);
-      await emit('browserPageLoaded');
-    });
-
-    const loading = page.goto(url).then(
+    const loading = view.page.goto(url).then(
       () => true,
-      () => emit('pageLoadError').then(() => false),
+      () => emit(view, 'pageLoadError').then(() => false),
     );
     if (isPresentAfterPageLoad && isAndroid && !(await loading)) {
-      view = undefined;
-      await page.close();
+      await remove(view);
       throw new Error('Initial page load failed: net::ERR_INTERNET_DISCONNECTED');
     }
-    void loading.then((hasLoaded) => (opened.isPresented = hasLoaded && !options.hidden));
-    return { id };
+    void loading.then((hasLoaded) => (view.isPresented = hasLoaded && !options.hidden));
+    return { id: view.id };
   }
 
-  async function close() {
-    await opening;
-    const { id, page, options } = openView();
-    view = undefined;
-    const url = page.url();
-    // On Android this option spares local storage.
-    if (options.persistWebViewData === false && !isAndroid) await clearData(page);
-    await page.close();
-    await device.bridge.emit(NAME, 'closeEvent', { id, url });
+  async function remove(view: View) {
+    views = views.filter((other) => other !== view);
+    await view.page.close();
+    // On Android this option spares the sites' storage.
+    if (view.options.persistWebViewData === false && !isAndroid && views.length === 0) await plugin.eraseStorage();
   }
 
-  async function clearData(page: Page) {
+  async function close(view: View) {
+    const url = view.page.url();
+    await remove(view);
+    await emit(view, 'closeEvent', { url });
+  }
+
+  /** Android leaves IndexedDB, and the cookie jar, which it shares with the app's own web view. */
+  async function clearData({ page }: View) {
     await runScript(page, 'localStorage.clear(); sessionStorage.clear()');
-    // Android's cookie jar is shared with the app's own web view, so the plugin leaves it.
-    if (!isAndroid) await page.context().clearCookies();
+    if (isAndroid) return;
+    await runScript(page, 'indexedDB.databases().then((all) => all.map(({ name }) => indexedDB.deleteDatabase(name)))');
+    await page.context().clearCookies();
   }
 
   const plugin = {
@@ -103,8 +130,15 @@ export function inAppBrowser(device: Device) {
     log: [] as string[],
     /** Addresses handed to the system's browser. */
     openedOutside: [] as string[],
+    /** Whether any view exists, shown or hidden. */
     get isOpen() {
-      return view !== undefined;
+      return views.length > 0;
+    },
+    get viewCount() {
+      return views.length;
+    },
+    get title() {
+      return shownView()?.options.title;
     },
 
     methods: {
@@ -114,54 +148,61 @@ export function inAppBrowser(device: Device) {
         opening = opened.catch(() => undefined);
         return opened;
       },
-      setUrl: ({ url }: Options) =>
-        void openView()
-          .page.goto(url)
-          .catch(() => undefined),
-      reload: () =>
-        void openView()
-          .page.reload()
-          .catch(() => undefined),
-      executeScript: ({ code }: Options) => void runScript(openView().page, code),
-      close: () => (view || !isAndroid ? close() : undefined),
-      /** Reaches only a web view that is still open. */
-      clearAllBrowsingData: () => view && clearData(view.page),
-      clearCookies: ({ url }: Options) =>
-        openView()
-          .page.context()
-          .clearCookies({ domain: new URL(url).hostname }),
+      /** With no id it runs in every view. */
+      executeScript({ id, code }: Options) {
+        for (const { page } of id || views.length === 0 ? [openView(id)] : views) void runScript(page, code);
+      },
+      async close({ id }: Options) {
+        await opening;
+        // With an id that it does not know, iOS closes the active view instead.
+        const view = isAndroid ? findView(id) : (findView(id) ?? openView());
+        if (view) await close(view);
+      },
+      /** Reaches only views that are still open. */
+      clearAllBrowsingData: async () => void (await Promise.all(views.map(clearData))),
     },
 
-    mayHoldANumber: (methodName: string) =>
-      methodName === 'executeScript' && view?.page.url().startsWith(`${COURT_SITE_URL}/`) === true,
+    mayHoldANumber(methodName: string, { id }: Options) {
+      const reached = views.filter((view) => !id || view.id === id);
+      return methodName === 'executeScript' && reached.every(({ page }) => page.url().startsWith(`${COURT_SITE_URL}/`));
+    },
 
     onKill() {
-      void view?.page.close();
-      view = undefined;
+      for (const view of views) void remove(view);
     },
 
-    /** Waits until the person sees a page, and gives it. */
+    /** Waits until the person sees a page, and gives the one in front. */
     async shownPage() {
-      await expect.poll(() => view?.isPresented, { message: 'The in-app browser is shown' }).toBe(true);
-      return view!.page;
+      await expect.poll(() => shownView() !== undefined, { message: 'The in-app browser is shown' }).toBe(true);
+      return shownView()!.page;
     },
 
-    /** The person taps the toolbar's close button. */
+    /** The person taps the close button of the view in front. */
     async closeByHand() {
-      const shown = openView();
-      if (shown.options.closeAction !== 'hide') return close();
+      const shown = shownView()!;
+      if (shown.options.closeAction !== 'hide') return close(shown);
       shown.isPresented = false;
-      await device.bridge.emit(NAME, 'hideEvent', { id: shown.id, url: shown.page.url() });
+      await emit(shown, 'hideEvent', { url: shown.page.url() });
     },
 
-    /** Android's back button closes the page, whatever `closeAction` says. */
+    /** Android's back button closes the view in front, whatever `closeAction` says. */
     async pressBack() {
-      if (!openView().options.disableGoBackOnNativeApplication) await close();
+      const shown = shownView()!;
+      if (!shown.options.disableGoBackOnNativeApplication) await close(shown);
     },
 
-    /** What pages have left in the web view's local storage. */
+    /** What pages have left in the web view's cookies, local storage and IndexedDB. */
     async leftoverData() {
-      return (await storage?.storageState())?.origins.flatMap(({ localStorage }) => localStorage) ?? [];
+      const state = await storage?.storageState({ indexedDB: true }).catch(() => undefined);
+      const stored = state?.origins.flatMap(({ localStorage, indexedDB = [] }) => [...localStorage, ...indexedDB]);
+      return [...(state?.cookies ?? []), ...(stored ?? [])].map(({ name }) => name);
+    },
+
+    async eraseStorage() {
+      if (views.length > 0) return void (await Promise.all(views.map(clearData)));
+      const erased = storage;
+      storage = undefined;
+      await erased?.close();
     },
   };
   return plugin;

@@ -17,15 +17,17 @@ import { settings } from './settings';
 import { share } from './share';
 import { sqlite } from './sqlite';
 import { systemBars } from './system-bars';
+import { webData } from './web-data';
 
 /** Each plugin is a member of the phone, under its name here. */
 export function createPlugins(device: Device) {
   const lifecycle = app(device);
   const files = filesystem(device);
   const notifications = localNotifications(device, lifecycle);
+  const browser = inAppBrowser(device);
   return {
     app: lifecycle,
-    browser: inAppBrowser(device),
+    browser,
     calendar: calendar(device, lifecycle),
     crashReports: crashlytics(),
     database: sqlite(device),
@@ -42,5 +44,6 @@ export function createPlugins(device: Device) {
     settings: settings(device, lifecycle),
     share: share(device, lifecycle, files),
     systemBars: systemBars(device),
+    ...(device.platform === 'android' && { webData: webData(browser) }),
   };
 }

@@ -1,135 +1,129 @@
+import type { PageWords } from '@/interfaces/court-page';
+
 // These functions are sent to the court's page as source text, so each uses only its argument and the page's globals.
-// They read the page's own reply and fill two fields. They send no request, and never touch the check or Submit.
+// They read the page's own reply. They send no request, and never touch the check or Submit.
 
 export interface PageMessage {
   pass: string;
   kind: 'reply' | 'goOn';
   body?: unknown;
+  otherNationality?: string;
 }
 
-interface CourtWindow extends Window {
+export interface CourtWindow extends Window {
   mobileApp: { postMessage(message: { detail: PageMessage }): void };
-  onCourtReply?: (askedNumber: string | null, body: unknown) => void;
+  /** A reply can come before the script that reads it, on a page that is slow to finish loading. */
+  unreadCourtReply?: [asked: URLSearchParams, body: unknown];
+  onCourtReply?: (asked: URLSearchParams, body: unknown) => void;
+  onCourtFormReady?: () => void;
   isFillingCourtForm?: boolean;
 }
 
 /** Runs before the page's own code, and passes on a copy of each reply to the page's case request. */
 export function tapCourtReplies({ apiOrigin }: { apiOrigin: string }): void {
   const page = window as unknown as CourtWindow;
+  const passOn = async (address: string, read: () => unknown) => {
+    const url = new URL(address, location.href);
+    if (url.origin !== apiOrigin || url.pathname.toLowerCase() !== '/api/case/getcaseinfo') return;
+    const body = await new Promise((resolve) => resolve(read())).catch(() => null);
+    if (page.onCourtReply) page.onCourtReply(url.searchParams, body);
+    else page.unreadCourtReply = [url.searchParams, body];
+  };
+
   const pageFetch = window.fetch.bind(window);
   window.fetch = async (input, init) => {
     const response = await pageFetch(input, init);
-    const url = new URL(input instanceof Request ? input.url : input, location.href);
-    if (url.origin === apiOrigin && url.pathname.toLowerCase() === '/api/case/getcaseinfo') {
-      void response
-        .clone()
-        .json()
-        .catch(() => null)
-        .then((body: unknown) => page.onCourtReply?.(url.searchParams.get('alienNumber'), body));
-    }
+    void passOn(input instanceof Request ? input.url : String(input), () => response.clone().json());
     return response;
+  };
+
+  const pageSend = Reflect.get(XMLHttpRequest.prototype, 'send');
+  XMLHttpRequest.prototype.send = function (body) {
+    const read = (): unknown =>
+      this.responseType === 'json' ? this.response : new Response(this.response as BodyInit).json();
+    this.addEventListener('load', () => void passOn(this.responseURL, read), { once: true });
+    pageSend.call(this, body);
   };
 }
 
 interface Assistance {
   aNumber: string;
+  nationality: string;
   pass: string;
   fields: Record<string, string[]>;
-  words: { answered: string; otherNumber: string; goOn: string };
+  words: PageWords;
 }
 
 /** Hands the app each reply that is for the expected number. The plugin logs it, so it holds no name or number. */
-export function assistOnCourtPage({ aNumber, pass, fields, words }: Assistance): void {
+export function assistOnCourtPage({ aNumber, nationality, pass, fields, words }: Assistance): void {
+  const FILLING_MS = 4000;
   const page = window as unknown as CourtWindow;
-  const post = (kind: PageMessage['kind'], body?: unknown) =>
-    page.mobileApp.postMessage({ detail: { pass, kind, body } });
+  if (page.onCourtReply) return;
+  const post = (message: Omit<PageMessage, 'pass'>) => page.mobileApp.postMessage({ detail: { pass, ...message } });
   const isExpected = (number: unknown) => Number(number) === Number(aNumber);
-
-  const say = (text: string, offersToGoOn: boolean) => {
-    document.getElementById('case-tracker-note')?.remove();
-    const note = Object.assign(document.createElement('div'), {
-      id: 'case-tracker-note',
-      role: 'status',
-      textContent: text,
-    });
-    note.style.cssText =
-      'position:sticky;top:0;z-index:9999;padding:12px 16px;background:#ebe3f7;color:#221a2e;font:16px/1.4 sans-serif';
-    if (offersToGoOn) {
-      const button = Object.assign(document.createElement('button'), {
-        textContent: words.goOn,
-        onclick: () => post('goOn'),
-      });
-      button.style.cssText =
-        'display:block;width:100%;min-height:48px;margin-top:8px;border:0;border-radius:14px;background:#563490;color:#fff;font:bold 16px sans-serif';
-      note.append(button);
-    }
-    // Above the page's content, not over it.
-    document.body.prepend(note);
+  const element = (tag: string, textContent: string, style: string) => {
+    const made = Object.assign(document.createElement(tag), { textContent });
+    made.style.cssText = style;
+    return made;
   };
 
-  page.onCourtReply = (askedNumber, body) => {
+  const note = element(
+    'div',
+    '',
+    'position:sticky;top:0;z-index:9999;padding:8px 16px;background:#ebe3f7;color:#221a2e;font:16px/1.4 sans-serif;overflow-wrap:anywhere',
+  );
+  Object.assign(note, { id: 'case-tracker-note', role: 'status' });
+  const say = (text?: string, offersToGoOn = false) => {
+    const look = offersToGoOn ? 'background:#563490;color:#fff' : 'background:none;color:#563490';
+    const label = offersToGoOn ? words.goOn : words.skip;
+    const button = element(
+      'button',
+      label ?? '',
+      `display:block;width:100%;min-height:48px;margin:4px 0;border:0;border-radius:14px;font:bold 16px sans-serif;${look}`,
+    );
+    button.onclick = () => post({ kind: 'goOn' });
+    note.replaceChildren(
+      ...(words.turn ? [element('p', words.turn, 'margin:4px 0;font-weight:bold')] : []),
+      ...(text ? [element('p', text, 'margin:4px 0')] : []),
+      ...(label ? [button] : []),
+    );
+    // Above the page's content, not over it.
+    if (note.hasChildNodes()) document.body.prepend(note);
+    else note.remove();
+  };
+  say();
+
+  let isAskingToEnter = false;
+  const fillingTime = setTimeout(() => {
+    isAskingToEnter = true;
+    say(words.enter);
+  }, FILLING_MS);
+  page.onCourtFormReady = () => {
+    clearTimeout(fillingTime);
+    if (isAskingToEnter) say();
+    isAskingToEnter = false;
+  };
+
+  page.onCourtReply = (asked, body) => {
+    page.onCourtFormReady?.();
     const reply = (body ?? {}) as Record<string, Record<string, unknown> | null | undefined>;
-    const isRecord = Boolean(reply.Data);
-    if (
-      !isExpected(askedNumber) ||
-      (isRecord && reply.Data?.ValidAlienNumber !== false && !isExpected(reply.AlienNumber))
-    ) {
-      say(words.otherNumber, false);
+    const isRecord = Boolean(reply.Data) && reply.Data?.ValidAlienNumber !== false;
+    if (!isExpected(asked.get('alienNumber')) || (isRecord && !isExpected(reply.AlienNumber))) {
+      say(words.otherNumber);
       return;
     }
     const message: unknown = reply.message;
-    const inUse: Record<string, unknown> = {
-      message: typeof message === 'string' ? message.replace(/\d/g, '') : undefined,
-    };
+    const refusal = typeof message === 'string' ? message.replace(/\d/g, '') : undefined;
+    const inUse: Record<string, unknown> = { message: refusal };
     for (const [section, names] of Object.entries(fields)) {
       const values = reply[section];
       if (values) inUse[section] = Object.fromEntries(names.map((name) => [name, values[name]]));
     }
-    post('reply', inUse);
+    const askedWith = asked.get('natCode')?.toUpperCase() ?? '';
+    const isOther = /^[A-Z]{2}$/.test(askedWith) && askedWith !== nationality;
+    post({ kind: 'reply', body: inUse, otherNationality: isOther ? askedWith : undefined });
     if (isRecord) say(words.answered, true);
+    else if (/nationality code/i.test(refusal ?? '')) say(words.otherNationality, true);
   };
-}
-
-/** Fills the number and the nationality once each, as soon as the page has drawn their controls. */
-export function fillCourtForm({ aNumber, nationalityOption }: { aNumber: string; nationalityOption: string }): void {
-  const page = window as unknown as CourtWindow;
-  if (page.isFillingCourtForm) return;
-  page.isFillingCourtForm = true;
-
-  // React ignores a value that is set on the element itself.
-  const type = (input: HTMLInputElement, value: string) => {
-    Reflect.set(HTMLInputElement.prototype, 'value', value, input);
-    input.dispatchEvent(new Event('input', { bubbles: true }));
-  };
-  // The page's controls take the focus as they fill, which would raise the keyboard.
-  const dropFocus = () => {
-    if (document.activeElement instanceof HTMLInputElement) document.activeElement.blur();
-  };
-
-  const fillNumber = () => {
-    const boxes = [...document.querySelectorAll<HTMLInputElement>('.react-code-input input')];
-    if (boxes.length !== aNumber.length) return false;
-    boxes.forEach((box, index) => type(box, aNumber.charAt(index)));
-    return true;
-  };
-
-  let triesLeft = 10;
-  const fillNationality = () => {
-    const input = document.querySelector<HTMLInputElement>('input[id^="react-select"][id$="-input"]');
-    if (!input) return false;
-    const options = [...document.querySelectorAll<HTMLElement>('[id^="react-select"][id*="-option-"]')];
-    const option = options.find(({ textContent }) => textContent.trim() === nationalityOption);
-    const givesUp = --triesLeft === 0;
-    if (option) option.click();
-    else type(input, givesUp ? '' : nationalityOption);
-    return Boolean(option) || givesUp;
-  };
-
-  const steps = [fillNumber, fillNationality];
-  const timer = setInterval(() => {
-    if (!steps[0]?.()) return;
-    steps.shift();
-    dropFocus();
-    if (steps.length === 0) clearInterval(timer);
-  }, 100);
+  if (page.unreadCourtReply) page.onCourtReply(...page.unreadCourtReply);
 }

@@ -1,99 +1,111 @@
 import { CloseAction, InAppBrowser } from '@capgo/capacitor-inappbrowser';
-import type { VisitCourtPage } from '@/interfaces/court-page';
-import { COURT_REPLY_SECTIONS } from '@/interfaces/court-reply';
-import { courtApiUrl, courtSiteUrl } from '@/services/platform/addresses';
+import type { PageVisit, VisitCourtPage, VisitEnd } from '@/interfaces/court-page';
+import { courtSiteUrl } from '@/services/platform/addresses';
 import { reportFault } from '@/services/platform/faults';
-import { assistOnCourtPage, fillCourtForm, tapCourtReplies, type PageMessage } from './court-page-scripts';
-import { readCourtAnswer } from '@/services/court-answer/read-court-answer';
+import { clearCourtData } from './court-data.phone';
+import { pageConversation } from './page-conversation';
+import { withTimeLimit } from './time-limit';
 
-const FIELDS_IN_USE = Object.fromEntries(
-  Object.entries(COURT_REPLY_SECTIONS).map(([section, fields]) => [section, Object.keys(fields)]),
-);
-
+const MOST_CALL_MS = 5000;
 const MOST_LOADING_MS = 60_000;
 /** iOS also reports an error when one load gives way to another, so that one gets a moment to arrive. */
 const AFTER_LOAD_ERROR_MS = 5000;
+/** Ends a visit whose closing was never reported, and takes a forgotten record off the screen. */
+const MOST_VISIT_MS = 30 * 60_000;
 
-/** Source text that calls a function in the page, but only in the top frame of the court's own origin. */
-function onCourtPage<Settings>(script: (settings: Settings) => void, settings: Settings): string {
-  const origin = JSON.stringify(new URL(courtSiteUrl).origin);
-  return `if (window === top && location.origin === ${origin}) (${script.toString()})(${JSON.stringify(settings)});`;
-}
+/** A view can be gone by the time that a call reaches it, which is no fault. */
+const attempt = (call: Promise<unknown>) => withTimeLimit(MOST_CALL_MS, call).catch(() => undefined);
 
-async function clearAndClose(): Promise<void> {
-  // The plugin clears only views that are still open.
-  await Promise.allSettled([InAppBrowser.clearAllBrowsingData(), InAppBrowser.clearCookies({ url: courtSiteUrl })]);
-  // iOS cannot show the next case's page while this one is still sliding away.
-  await InAppBrowser.close({ isAnimated: false });
+// iOS cannot show the next case's page while this one is still sliding away.
+const closeView = (id: string | undefined) => attempt(InAppBrowser.close({ id, isAnimated: false }));
+
+const openView = ({ title, language }: PageVisit, preShowScript: string) =>
+  InAppBrowser.openWebView({
+    url: `${courtSiteUrl}/${language}/`,
+    title,
+    showReloadButton: true,
+    enableZoom: true,
+    persistWebViewData: false,
+    // Hidden first, so that its data can be cleared before it closes.
+    closeAction: CloseAction.HIDE,
+    isPresentAfterPageLoad: true,
+    preShowScript,
+    preShowScriptInjectionTime: 'documentStart',
+  });
+
+function deferred<Value>() {
+  let resolve!: (value: Value) => void;
+  const promise = new Promise<Value>((settle) => (resolve = settle));
+  return { promise, resolve };
 }
 
 export const visitCourtPage: VisitCourtPage | null = async (visit) => {
-  const { aNumber, nationalityOption, words } = visit;
-  // Any frame can post a message. Only the court's page is told this, so only its messages carry it.
-  const pass = crypto.randomUUID();
-  const code =
-    onCourtPage(assistOnCourtPage, { aNumber, pass, words, fields: FIELDS_IN_USE }) +
-    onCourtPage(fillCourtForm, { aNumber, nationalityOption });
-  // The page can be gone by the time that this runs; the next load brings another try.
-  const assist = () => void InAppBrowser.executeScript({ code }).catch(() => undefined);
+  const view = deferred<string>();
+  const loaded = deferred<boolean>();
+  const ended = deferred<VisitEnd>();
+  const conversation = pageConversation(visit, 'top', () => ended.resolve('done'));
+  /** The page, then the windows that its links opened. Each has events of its own. */
+  const openViews = new Set<string | undefined>();
+  let isOver = false;
 
-  let onClosed = () => {};
-  const closed = new Promise<void>((resolve) => (onClosed = resolve));
-  let closing: Promise<void> | undefined;
-  const finish = () => (closing ??= clearAndClose().catch(reportFault).finally(onClosed));
-  let reading = Promise.resolve();
+  // An event can come before the view's id does.
+  const onView =
+    (ofPage: (id: string) => unknown, ofOther?: (id: string) => unknown) =>
+    ({ id = '' }: { id?: string }) =>
+      void view.promise.then((pageId) => isOver || (id === pageId ? ofPage(id) : ofOther?.(id)));
 
-  async function receive(message: Partial<PageMessage>): Promise<void> {
-    if (message.kind === 'goOn') await finish();
-    if (message.kind === 'reply' && (await visit.onAnswer(readCourtAnswer(message.body))) === 'close') await finish();
+  const listening = [
+    InAppBrowser.addListener(
+      'browserPageLoaded',
+      onView((id) => {
+        loaded.resolve(true);
+        return attempt(InAppBrowser.executeScript({ id, code: conversation.loadedScript }));
+      }),
+    ),
+    InAppBrowser.addListener(
+      'pageLoadError',
+      onView(() => setTimeout(() => loaded.resolve(false), AFTER_LOAD_ERROR_MS)),
+    ),
+    InAppBrowser.addListener('popupWindowOpened', ({ id }) => openViews.add(id)),
+    InAppBrowser.addListener(
+      'hideEvent',
+      onView(() => ended.resolve('left'), closeView),
+    ),
+    InAppBrowser.addListener(
+      'closeEvent',
+      onView(
+        (id) => {
+          openViews.delete(id);
+          ended.resolve('left');
+        },
+        (id) => openViews.delete(id),
+      ),
+    ),
+    InAppBrowser.addListener('messageFromWebview', ({ detail }) => conversation.receive(detail)),
+  ];
+
+  async function show(): Promise<void> {
+    await Promise.all(listening);
+    if (isOver) return;
+    // Until Android gives the id, the view can be closed only as "the one in front".
+    openViews.add(undefined);
+    const { id } = await openView(visit, conversation.firstScript);
+    openViews.delete(undefined);
+    openViews.add(id);
+    view.resolve(id);
+    // The page is shown only once it has loaded. Until then the person cannot close it, and iOS never gives up.
+    if (!(await Promise.race([loaded.promise, ended.promise]))) throw new Error('The court’s page did not load.');
   }
 
-  // The page is shown only once it has loaded. Until then the person cannot close it, and iOS never gives up.
-  let hasLoaded = false;
-  let giveUpAfter: (milliseconds: number) => void = () => {};
-  const neverLoaded = new Promise<never>((_, reject) => {
-    giveUpAfter = (milliseconds) =>
-      setTimeout(() => hasLoaded || reject(new Error('The court’s page did not load.')), milliseconds);
-  });
-
-  const listeners = await Promise.all([
-    InAppBrowser.addListener('browserPageLoaded', () => {
-      hasLoaded = true;
-      // Android reports its own error page as loaded too.
-      if (!closing) assist();
-    }),
-    InAppBrowser.addListener('pageLoadError', () => giveUpAfter(AFTER_LOAD_ERROR_MS)),
-    InAppBrowser.addListener('hideEvent', () => void finish()),
-    InAppBrowser.addListener('closeEvent', onClosed),
-    InAppBrowser.addListener('messageFromWebview', ({ detail }) => {
-      if (detail?.pass === pass) reading = reading.then(() => receive(detail)).catch(reportFault);
-    }),
-  ]);
   try {
-    giveUpAfter(MOST_LOADING_MS);
-    const opened = InAppBrowser.openWebView({
-      url: `${courtSiteUrl}/${visit.language}/`,
-      title: visit.title,
-      showReloadButton: true,
-      enableZoom: true,
-      persistWebViewData: false,
-      // Hidden first, so that its data can be cleared before it closes.
-      closeAction: CloseAction.HIDE,
-      // Android's back button would close it uncleared.
-      disableGoBackOnNativeApplication: true,
-      isPresentAfterPageLoad: true,
-      // This one runs in every frame and is logged on iOS, so it holds nothing about the person.
-      preShowScript: onCourtPage(tapCourtReplies, { apiOrigin: new URL(courtApiUrl).origin }),
-      preShowScriptInjectionTime: 'documentStart',
-    });
-    await Promise.race([opened.then(() => closed), neverLoaded]);
-    await reading;
-    await closing;
-  } catch (error) {
-    // Android would go on to show its own error page, with nobody listening.
-    await finish();
-    throw error;
+    await withTimeLimit(MOST_LOADING_MS, show());
+    return await withTimeLimit(MOST_VISIT_MS, ended.promise).catch(() => 'left' as const);
   } finally {
-    await Promise.all(listeners.map((listener) => listener.remove()));
+    isOver = true;
+    // The plugin clears only views that are still open.
+    if (openViews.size > 0) await attempt(InAppBrowser.clearAllBrowsingData());
+    for (const id of [...openViews].reverse()) await closeView(id);
+    for (const listener of listening) listener.then(({ remove }) => remove()).catch(reportFault);
+    await Promise.all([clearCourtData(), conversation.allRead()]);
   }
 };

@@ -4,13 +4,14 @@ import type { CaseIdentity } from '@/interfaces/court-case';
 import { courtIdentitySchema } from '@/interfaces/court-reply';
 import { courtApiUrl } from '@/services/platform/addresses';
 import { readCourtAnswer } from '@/services/court-answer/read-court-answer';
+import { withTimeLimit } from './time-limit';
 
 const TIMEOUT_MS = 10_000;
 const REFUSING_STATUSES = [401, 403, 429];
 
 /** Asks the court's service with no CAPTCHA token. `checkRequired` means that it refused to answer that way. */
 export async function askCourtDirectly({ aNumber, nationality }: CaseIdentity): Promise<CourtAnswer> {
-  const reply = await CapacitorHttp.get({
+  const request = CapacitorHttp.get({
     url: `${courtApiUrl}/api/Case/GetCaseInfo`,
     params: { alienNumber: aNumber, languageCode: 'EN', natCode: nationality },
     connectTimeout: TIMEOUT_MS,
@@ -18,8 +19,9 @@ export async function askCourtDirectly({ aNumber, nationality }: CaseIdentity): 
     // A redirect could carry the number to another host.
     disableRedirects: true,
     webFetchExtra: { redirect: 'error', cache: 'no-store' },
-    // The error is dropped unread: its text can quote the address, and so the number.
-  }).catch(() => null);
+  });
+  // The error is dropped unread: its text can quote the address, and so the number.
+  const reply = await withTimeLimit(TIMEOUT_MS, request).catch(() => null);
   if (!reply) return { outcome: 'error' };
 
   const body: unknown = reply.data;

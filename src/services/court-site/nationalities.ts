@@ -1,9 +1,12 @@
+import demonyms from '@data/demonyms.json';
 import nationalities from '@data/nationalities.json';
 import type { Language } from '@/interfaces/language';
 import type { PickerOption } from '@/interfaces/picker';
 
 /** Countries for which EOIR has two codes. A case is found only under the one in its record. */
 const TWINS = ['BZ BS', 'CC CB', 'DC CG', 'NL HL', 'BN DM', 'BO UV', 'SC SK'].map((pair) => pair.split(' '));
+
+const DEMONYMS: Partial<Record<string, string>> = demonyms;
 
 const byCode = (code: string | undefined) => nationalities.find((nationality) => nationality.code === code);
 
@@ -14,7 +17,7 @@ export function nationalityOptions(language: Language): PickerOption[] {
     .map(({ code, ...names }) => ({
       value: code,
       label: isShared(names[language]) ? `${names[language]} (${code})` : names[language],
-      aliases: `${names.es} ${names.en}`,
+      aliases: `${names.es} ${names.en} ${DEMONYMS[code] ?? ''}`,
     }))
     .sort((a, b) => a.label.localeCompare(b.label, language));
 }

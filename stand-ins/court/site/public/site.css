@@ -1,5 +1,6 @@
 body {
   margin: 16px;
+  background: white;
   font: 16px/1.4 sans-serif;
 }
 button,
@@ -8,28 +9,29 @@ input {
   min-height: 44px;
   font: inherit;
 }
-.react-code-input {
-  display: flex;
-  gap: 2px;
+h1 {
+  font-size: 20px;
 }
-.react-code-input input {
-  width: 100%;
+fieldset {
   min-width: 0;
-  text-align: center;
+  margin: 0 0 16px;
+  padding: 0;
+  border: 0;
 }
-[class$='-container'] {
-  margin-block: 16px;
-}
-[class$='-control'] input {
+.digits {
   width: 100%;
 }
-[class$='-menu'] {
-  max-height: 180px;
-  overflow: auto;
-  border: 1px solid;
+.digits input {
+  width: calc(100% / 9);
+  padding: 0;
+  text-align: center;
+  appearance: textfield;
 }
-[class$='-option'] {
-  padding: 10px;
+.digits input::-webkit-inner-spin-button {
+  appearance: none;
+}
+#btn_submit {
+  margin-top: 16px;
 }
 .ReactModal__Overlay {
   position: fixed;
@@ -43,7 +45,6 @@ input {
 }
 iframe {
   width: 100%;
-  height: 90px;
-  margin-top: 16px;
+  height: 110px;
   border: 0;
 }

@@ -7,6 +7,7 @@
   </head>
   <body>
     <button>I am a person / Soy una persona</button>
+    <a href="/court-site/privacy.html" target="_blank">Privacy</a>
     <script>
       document.querySelector('button').addEventListener('click', async (event) => {
         // A script's click does not pass.

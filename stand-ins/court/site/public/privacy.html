@@ -3,11 +3,11 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
-    <title>Court stand-in</title>
+    <title>Privacy</title>
     <link rel="stylesheet" href="/court-site/site.css" />
-    <script type="module" src="/court-site/page.js"></script>
   </head>
   <body>
-    <main></main>
+    <h1>Privacy</h1>
+    <p>The real check links to its maker’s privacy policy, which opens in a window of its own, as this did.</p>
   </body>
 </html>

@@ -1,0 +1,91 @@
+import { hearingAnswer } from '../stand-ins/court/answers';
+import { courtPageOf, expect, test } from './harness';
+import { checkAllCases, hearingCard, launchWithRosa, ROSA, submitCourtCase } from './support/court';
+
+const june = hearingAnswer({ aNumber: ROSA.aNumber, day: '2031-06-17' });
+const april = hearingAnswer({ aNumber: ROSA.aNumber, day: '2031-04-22' });
+
+/** Rosa's hearing has moved to April, and the court's page is open for her. */
+async function openForRosa(phone, court, settings = {}) {
+  await launchWithRosa(phone, court, june);
+  await court.answer(april);
+  await court.set({ directReply: 'captcha', ...settings });
+  await checkAllCases(phone.page);
+  return courtPageOf(await phone.browser.shownPage());
+}
+
+test('a form that starts late says what to enter, is then filled, and its reply by XMLHttpRequest is read', async ({
+  phone,
+  page,
+  court,
+}) => {
+  const person = await openForRosa(phone, court, { pageDelayMs: 5500, pageRequests: 'xhr' });
+  const note = person.page.locator('#case-tracker-note');
+  await expect(note).toContainText(/087-654-329.*MEXICO \(MX\)/, { timeout: 15_000 });
+  await person.complete();
+  await expect(hearingCard(page, 'Rosa')).toContainText('April 22, 2031');
+});
+
+test('India is found by its code on the Spanish page, and digits typed before React starts are kept', async ({
+  phone,
+  page,
+  court,
+}) => {
+  await court.set({ directReply: 'captcha', pageDelayMs: 2000 });
+  await phone.launch({ language: 'es' });
+  await submitCourtCase(page, { name: 'Indira', aNumber: '000000009', nationality: 'india' });
+  const person = courtPageOf(await phone.browser.shownPage());
+  expect(person.page.url()).toContain('/es/');
+  await person.page.locator('.react-code-input input').first().fill('7');
+  await person.acceptDisclaimer();
+  await expect(person.page.locator('[class$="-singleValue"]')).toHaveText('INDIA (IN)');
+  await expect(person.page.locator('.react-code-input input').first()).toHaveValue('7');
+});
+
+test('opening and closing the check’s Privacy link does not end the visit @both', async ({ phone, page, court }) => {
+  const person = await openForRosa(phone, court, { pageDelayMs: 0 });
+  await person.acceptDisclaimer();
+  await person.expectFilledWith(ROSA.aNumber, 'MX');
+  await person.submit();
+  await person.openPrivacyLink();
+  await expect.poll(() => phone.browser.viewCount).toBe(2);
+  await expect.poll(async () => (await phone.browser.shownPage()).url()).toContain('privacy');
+  await phone.browser.closeByHand();
+  await expect.poll(() => phone.browser.viewCount).toBe(1);
+  await person.passCheck();
+  await expect(hearingCard(page, 'Rosa')).toContainText('April 22, 2031');
+  await expect.poll(() => phone.browser.isOpen).toBe(false);
+});
+
+test('Android’s back button closes the page, and what it stored is erased', async ({ phone, page, court }) => {
+  await court.setDirectReply('captcha');
+  await phone.launch();
+  await submitCourtCase(page);
+  const person = courtPageOf(await phone.browser.shownPage());
+  await person.complete();
+  await expect.poll(() => phone.browser.leftoverData()).toEqual(['disclaimer', 'case', 'cases']);
+  await phone.browser.pressBack();
+  await expect.poll(() => phone.browser.leftoverData()).toEqual([]);
+  await expect(hearingCard(page, 'Ana')).toContainText('Confirmed by the court');
+});
+
+test('a plugin that never answers holds up neither this check nor the next', async ({ phone, page, court }) => {
+  await launchWithRosa(phone, court, june);
+  await court.answer(april);
+  const never = () => new Promise(() => undefined);
+  phone.bridge.intercept('CapacitorHttp', 'get', never);
+  phone.bridge.intercept('CapgoInAppBrowser', 'clearAllBrowsingData', never);
+  const waitFor = (isMet) => expect.poll(() => phone.passTime(5000).then(isMet), { intervals: [100] }).toBe(true);
+
+  await checkAllCases(page);
+  await waitFor(() => phone.browser.isOpen);
+  await phone.browser.shownPage();
+  await phone.browser.closeByHand();
+  await waitFor(() => !phone.browser.isOpen);
+  await expect(hearingCard(page, 'Rosa')).toContainText('The check was not finished');
+
+  await checkAllCases(page);
+  await waitFor(() => phone.browser.isOpen);
+  await courtPageOf(await phone.browser.shownPage()).complete();
+  await expect(hearingCard(page, 'Rosa')).toContainText('April 22, 2031');
+});

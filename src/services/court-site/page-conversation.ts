@@ -1,0 +1,57 @@
+import type { PageVisit } from '@/interfaces/court-page';
+import { COURT_REPLY_SECTIONS } from '@/interfaces/court-reply';
+import { fullANumber } from '@/pipes/a-number';
+import { t } from '@/services/language/language';
+import { readCourtAnswer } from '@/services/court-answer/read-court-answer';
+import { courtApiUrl, courtSiteUrl } from '@/services/platform/addresses';
+import { reportFault } from '@/services/platform/faults';
+import { assistOnCourtPage, tapCourtReplies, type PageMessage } from './court-page-scripts';
+import { fillCourtForm } from './fill-court-form';
+import { withTimeLimit } from './time-limit';
+
+const MOST_STORING_MS = 10_000;
+
+const FIELDS_IN_USE = Object.fromEntries(
+  Object.entries(COURT_REPLY_SECTIONS).map(([section, fields]) => [section, Object.keys(fields)]),
+);
+
+/** The scripts of one visit, and the reader of what they send back. `frame` is the one that the court's page is in. */
+export function pageConversation(visit: PageVisit, frame: 'top' | 'self', onDone: () => void) {
+  const { aNumber, nationalityOption } = visit;
+  const words = {
+    ...visit.words,
+    enter: t('courtCase.page.enter', { number: fullANumber(aNumber), nationality: nationalityOption }),
+  };
+  // Any frame can post a message. Only the court's page is told this, so only its messages carry it.
+  const pass = crypto.randomUUID();
+  const guard = `window === ${frame} && location.origin === ${JSON.stringify(new URL(courtSiteUrl).origin)}`;
+  const source = <Settings>(script: (settings: Settings) => void, settings: Settings) =>
+    `if (${guard}) (${script.toString()})(${JSON.stringify(settings)});`;
+
+  async function read({ kind, body, otherNationality }: Partial<PageMessage>): Promise<void> {
+    if (kind === 'goOn') onDone();
+    if (kind === 'reply' && (await visit.onAnswer(readCourtAnswer(body), otherNationality)) === 'close') onDone();
+  }
+  let reading = Promise.resolve();
+
+  return {
+    /** This one runs in every frame and is logged, so it holds nothing about the person. */
+    firstScript: source(tapCourtReplies, { apiOrigin: new URL(courtApiUrl).origin }),
+    loadedScript:
+      source(assistOnCourtPage, {
+        aNumber,
+        nationality: nationalityOption.slice(-3, -1),
+        pass,
+        words,
+        fields: FIELDS_IN_USE,
+      }) + source(fillCourtForm, { aNumber, nationalityOption }),
+
+    receive(message: Partial<PageMessage> | undefined): void {
+      if (message?.pass !== pass) return;
+      reading = reading.then(() => withTimeLimit(MOST_STORING_MS, read(message))).catch(reportFault);
+    },
+
+    /** An answer that came just before the page closed still counts. */
+    allRead: () => reading,
+  };
+}

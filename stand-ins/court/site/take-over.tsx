@@ -1,0 +1,11 @@
+import { hydrateRoot } from 'react-dom/client';
+import { CourtSite } from './CourtSite';
+import { startingDelay } from './look-up';
+import type { Language } from './words';
+
+// As on the real site, the form is on screen when the load event fires, but does not work yet.
+addEventListener('load', () => {
+  const root = document.getElementById('___gatsby') as HTMLElement;
+  const language = document.documentElement.lang as Language;
+  setTimeout(() => hydrateRoot(root, <CourtSite language={language} />), startingDelay());
+});
