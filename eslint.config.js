@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import prettier from 'eslint-config-prettier';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
@@ -22,7 +23,27 @@ const appFoldersBut = (allowed) =>
     .filter((folder) => !allowed.includes(folder))
     .map((folder) => `./src/${folder}`);
 
+/** The subjects of `services`, from the bottom up. One imports only those in the rows above its own. */
+const SERVICE_LAYERS = [
+  ['platform', 'court-answer', 'search'],
+  ['storage', 'http'],
+  ['language', 'session', 'plan', 'settings', 'family'],
+  ['api', 'court-site', 'court-cases', 'own-dates'],
+  ['agenda', 'push', 'billing', 'articles', 'judges', 'consultations', 'crash-reports'],
+  ['reminders', 'calendar', 'sharing', 'uscis'],
+  ['court-checks', 'account', 'backup', 'lock'],
+  // `screen` has the dialogs, which only views and the router open.
+  ['startup', 'screen'],
+];
+const subjectZones = readdirSync(`${import.meta.dirname}/src/services`).map((subject) => {
+  const layer = SERVICE_LAYERS.findIndex((subjects) => subjects.includes(subject));
+  if (layer < 0) throw new Error(`Give services/${subject} its place in SERVICE_LAYERS.`);
+  const below = [subject, ...SERVICE_LAYERS.slice(0, layer).flat()];
+  return { target: `./src/services/${subject}`, from: './src/services', except: below.map((name) => `./${name}`) };
+});
+
 const zones = [
+  ...subjectZones,
   ...Object.entries(APP_IMPORTS).map(([folder, allowed]) => ({
     target: `./src/${folder}`,
     from: appFoldersBut([folder, ...allowed]),

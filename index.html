@@ -10,7 +10,6 @@
     <title>Immigration Case Tracker</title>
   </head>
   <body>
-    <div id="early"></div>
     <div id="app"></div>
     <script type="module" src="/src/main.ts"></script>
   </body>

@@ -18,7 +18,7 @@ async function expectWipedPhone(phone) {
   await expect.poll(() => phone.notifications.pending).toEqual([]);
   await phone.relaunch();
   await expect(phone.page.getByText('Add your first A-Number')).toBeVisible();
-  expect(phone.database.select('SELECT * FROM stored_values')).toEqual([]);
+  expect(phone.database.select("SELECT * FROM records WHERE id = ''")).toEqual([]);
 }
 
 /** The server deletes the account, and the phone never hears of it. */

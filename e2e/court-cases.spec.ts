@@ -60,7 +60,7 @@ test('a number that is already saved leads to its case', async ({ phone, page, c
   await fillCourtCase(page, { ...ROSA, name: 'Again', aNumber: 'a87654329' });
   await tap(page, 'Save and look up');
   await expect(page.getByRole('heading', { level: 1, name: 'Rosa' })).toBeVisible();
-  expect(phone.database.select('SELECT id FROM court_cases')).toHaveLength(1);
+  expect(phone.database.select("SELECT id FROM records WHERE kind = 'courtCase'")).toHaveLength(1);
 });
 
 test('another A-Number is another person: the old hearing, history, reminders and event go', async ({
@@ -83,7 +83,7 @@ test('another A-Number is another person: the old hearing, history, reminders an
   await expect(page.getByText('June 17')).toHaveCount(0);
   await expect.poll(() => hearingReminders(phone)).toEqual([]);
   expect(phone.calendar.events).toEqual([]);
-  expect(phone.database.select('SELECT id FROM hearing_changes')).toEqual([]);
+  expect(phone.database.select("SELECT id FROM records WHERE kind = 'hearingChange'")).toEqual([]);
 });
 
 test('deleting asks first, cancels every reminder and offers to remove the event', async ({ phone, page, court }) => {

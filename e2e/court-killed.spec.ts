@@ -28,7 +28,7 @@ const april = hearingAnswer({ aNumber: ROSA.aNumber, day: '2031-04-08', judge: J
 /** The stored hearings, and the phone's reminders, are of these times and no others. */
 async function expectHearings(phone, ...times) {
   await expect.poll(() => hearingReminders(phone)).toEqual(defaultReminders(...times));
-  const stored = storedRows(phone, 'court_cases').flatMap(({ hearings }) => hearings.map(({ at }) => at));
+  const stored = storedRows(phone, 'courtCase').flatMap(({ hearings }) => hearings.map(({ at }) => at));
   expect(stored.sort()).toEqual(times.map((time) => inNewYork(time).toISOString()));
 }
 
@@ -50,7 +50,7 @@ test('killed while making its database and saving a case, the app keeps it once 
     await phone.launch({ path: '/court/new' });
     await fillCourtCase(page, ROSA);
     await untilKilled(kill(), () => tap(page, 'Save and look up'));
-    expect(storedRows(phone, 'court_cases')).toHaveLength(casesKept);
+    expect(storedRows(phone, 'courtCase')).toHaveLength(casesKept);
   }
   await phone.launch();
   await expect(hearingCard(page, 'Rosa')).toContainText('June 17, 2031');
@@ -69,14 +69,14 @@ test('killed while storing an answer, it keeps the hearing and its changes toget
   for (const statement of [2, 3]) {
     await untilKilled(killInWrite(phone, statement), () => phone.launch());
     await expectHearings(phone, JUNE);
-    expect(storedRows(phone, 'hearing_changes')).toEqual([]);
+    expect(storedRows(phone, 'hearingChange')).toEqual([]);
   }
 
   await untilKilled(killAfterWrite(phone), () => phone.launch());
   await phone.launch();
   await expect(hearingCard(page, 'Rosa')).toContainText('Your hearing is now EARLIER');
   await expectHearings(phone, APRIL);
-  expect(storedRows(phone, 'hearing_changes').map(({ field }) => field)).toEqual(['judge', 'date']);
+  expect(storedRows(phone, 'hearingChange').map(({ field }) => field)).toEqual(['judge', 'date']);
 });
 
 test('killed while typing, choosing and deleting, its reminders follow what was stored', async ({
@@ -86,7 +86,7 @@ test('killed while typing, choosing and deleting, its reminders follow what was 
 }) => {
   await launchWithRosa(phone, court, june);
   await court.setDirectReply('captcha');
-  const path = `/court/case/${storedRows(phone, 'court_cases')[0].id}`;
+  const path = `/court/case/${storedRows(phone, 'courtCase')[0].id}`;
   const notice = { day: '2031-04-08', time: '08:30', address: '1 Main St, Newark NJ 07102' };
   await openCourtCase(page, 'Rosa');
   await untilKilled(killInWrite(phone, 1), () => typeNotice(page, notice));
@@ -113,7 +113,7 @@ test('killed while writing to the calendar, it still knows of the event, and men
   court,
 }) => {
   await launchWithRosa(phone, court, june);
-  const path = `/court/case/${storedRows(phone, 'court_cases')[0].id}`;
+  const path = `/court/case/${storedRows(phone, 'courtCase')[0].id}`;
   await openCourtCase(page, 'Rosa');
   await untilKilled(killAfterCall(phone, 'CapacitorCalendar.createEvent'), () => tap(page, 'Add to calendar'));
 

@@ -57,8 +57,8 @@ test('a full phone keeps its event, shows a new date, and stores it once there i
   await court.setDirectReply('captcha');
   phone.database.setDiskFull(false);
   await leaveAndReturn(phone);
-  await expect.poll(() => storedRows(phone, 'hearing_changes')).toHaveLength(1);
-  expect(storedRows(phone, 'court_cases')).toMatchObject([{ hearings: [{ day: '2031-04-08' }] }]);
+  await expect.poll(() => storedRows(phone, 'hearingChange')).toHaveLength(1);
+  expect(storedRows(phone, 'courtCase')).toMatchObject([{ hearings: [{ day: '2031-04-08' }] }]);
 });
 
 test('a clock that runs years ahead and is mended, in another zone, loses no reminder', async ({
@@ -71,7 +71,7 @@ test('a clock that runs years ahead and is mended, in another zone, loses no rem
   await phone.setClock('2034-01-01T12:00Z');
   await phone.relaunch();
   await expect(card).toContainText('Hearing date passed');
-  await expect.poll(() => storedRows(phone, 'court_cases')[0].record.confirmedAt).toContain('2034');
+  await expect.poll(() => storedRows(phone, 'courtCase')[0].record.confirmedAt).toContain('2034');
   await expectReminders(phone);
 
   // The phone mends its own clock, with the app still in front.

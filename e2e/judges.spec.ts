@@ -101,9 +101,7 @@ test.describe('with imported figures', () => {
     const figure = page.getByText(`${expected({ country: 'CH' }).decisions} ·`);
     await phone.launch({ path });
     await expect(figure).toBeVisible();
-    await expect
-      .poll(() => phone.database.select("SELECT 1 FROM stored_values WHERE name = 'rates.index'"))
-      .toHaveLength(1);
+    await expect.poll(() => phone.database.select("SELECT 1 FROM records WHERE kind = 'rates.index'")).toHaveLength(1);
 
     await phone.network.setAirplaneMode(true);
     await phone.relaunch({ path });
@@ -193,9 +191,7 @@ test.describe("a hearing's judge", () => {
     await addCourtCase(page, ROSA);
     await openCourtCase(page, ROSA.name);
 
-    await expect
-      .poll(() => phone.database.select("SELECT 1 FROM stored_values WHERE name = 'rates.judges'"))
-      .toHaveLength(1);
+    await expect.poll(() => phone.database.select("SELECT 1 FROM records WHERE kind = 'rates.judges'")).toHaveLength(1);
     await expect(link(page)).toHaveCount(0);
   });
 });

@@ -66,6 +66,6 @@ test('opens all that version 1.0.0 stored on a phone, with no network @both', as
     await tap(page, 'Delete this case');
     await tap(page, 'Delete');
     await expect(page.getByRole('dialog')).toContainText('The hearing is still in your calendar');
-    expect(storedRows(phone, 'court_cases').map(({ label }) => label)).toEqual(['Rosa', 'Inés']);
+    expect(storedRows(phone, 'courtCase').map(({ label }) => label)).toEqual(['Rosa', 'Inés']);
   });
 });

@@ -16,7 +16,7 @@ import {
   title,
 } from './support/uscis';
 
-const stored = (phone) => JSON.stringify(phone.database.select('SELECT * FROM stored_values'));
+const stored = (phone) => JSON.stringify(phone.database.select("SELECT * FROM records WHERE id = ''"));
 
 test('an expired access token is renewed without a word', async ({ phone, page, backend }) => {
   const { receipt } = await launchWithCases(phone, backend, 'Ana');
@@ -176,14 +176,14 @@ test("a second account sees nothing of the first's, even from a cache left behin
 }) => {
   const { account, receipt } = await launchWithCases(phone, backend, 'Ana');
   await expect.poll(() => stored(phone)).toContain(receipt);
-  const [{ sealed }] = phone.database.select("SELECT sealed FROM stored_values WHERE name = 'uscisCases'");
+  const [{ body }] = phone.database.select("SELECT body FROM records WHERE kind = 'uscisCases'");
   const held = [];
   await page.route(`${API_URL}/uscis-cases`, (route) => (held.length === 0 ? held.push(route) : route.abort()));
   await phone.app.resume();
   await expect.poll(() => held).toHaveLength(1);
 
   await signOut(page);
-  phone.database.select("INSERT INTO stored_values (name, sealed) VALUES ('uscisCases', ?)", [sealed]);
+  phone.database.select("INSERT INTO records VALUES ('uscisCases', '', 1, ?)", [body]);
   await signIn(page, backend);
   await openTab(page, 'USCIS');
   await held[0].fulfill({ json: await account.call('GET', '/uscis-cases') });

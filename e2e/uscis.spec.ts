@@ -126,7 +126,9 @@ test('the list and an opened case work offline, and say how old they are', async
   await launchWithCases(phone, backend, 'Ana');
   await openCase(page, 'Ana');
   await expect(page.getByRole('listitem')).toHaveCount(1);
-  await expect.poll(() => JSON.stringify(phone.database.select('SELECT * FROM stored_values'))).toContain('timeline');
+  await expect
+    .poll(() => JSON.stringify(phone.database.select("SELECT * FROM records WHERE id = ''")))
+    .toContain('timeline');
 
   await phone.kill();
   await phone.network.setAirplaneMode(true);

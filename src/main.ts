@@ -1,33 +1,40 @@
 import '@/views/theme/theme.css';
-import { createApp, h, watch, type FunctionalComponent } from 'vue';
-import { afterPaint, startClock } from '@/services/platform/clock';
+import { IonicVue } from '@ionic/vue';
+import { createPinia } from 'pinia';
+import { createApp } from 'vue';
+import { createAppRouter } from '@/router';
+import { preloadScreens } from '@/router/preload-screens';
+import { language, loadMessages, t } from '@/services/language/language';
+import { afterPaint } from '@/services/platform/clock';
 import { catchStrayFaults, reportFault } from '@/services/platform/faults';
-import { isFirstScreenShown } from '@/services/screen/navigation-state';
-import { watchNetwork } from '@/services/platform/network';
-import { restorePlus } from '@/services/billing/plus';
-import { courtCases, loadCases } from '@/services/court-cases/cases';
-import { loadAllMessages, restoreLanguage } from '@/services/language/language';
-import EarlyCards from '@/views/court-list/EarlyCards.vue';
-
-const opensOnCourtList = ['', '#/', '#/home/court'].includes(location.hash);
-const IdleLink: FunctionalComponent = (_, { slots }) => h('a', slots.default?.());
-
-/** The next hearings show before Ionic and the router have loaded. The court list then takes their place. */
-async function showEarlyCards() {
-  const early = createApp(EarlyCards).component('RouterLink', IdleLink);
-  early.config.errorHandler = reportFault;
-  early.mount('#early');
-  watch(isFirstScreenShown, () => early.unmount(), { once: true });
-  await afterPaint();
-}
+import { useScreen } from '@/services/screen/screen';
+import { showToast } from '@/services/screen/toast';
+import { startBackground } from '@/services/startup/background';
+import { prepareFirstScreen } from '@/services/startup/first-screen';
+import App from './App.vue';
 
 async function start() {
+  const app = createApp(App).use(createPinia());
+  app.config.errorHandler = (error) => {
+    reportFault(error);
+    showToast(t('common.failed'));
+  };
   catchStrayFaults();
-  await Promise.all([loadCases(), restoreLanguage(), restorePlus(), watchNetwork()]);
-  if (opensOnCourtList && courtCases.value.length > 0) await showEarlyCards();
-  startClock();
-  const [{ launch }] = await Promise.all([import('./launch'), loadAllMessages()]);
-  await launch();
+  const prepared = prepareFirstScreen();
+  app.use(IonicVue, { animated: !matchMedia('(prefers-reduced-motion: reduce)').matches });
+  const router = createAppRouter();
+  await prepared;
+  app.use(router);
+  await router.isReady();
+  app.mount('#app');
+
+  // Ionic takes a frame to reveal its first page.
+  await afterPaint();
+  await afterPaint();
+  await loadMessages(language.value);
+  useScreen().isFirstShown = true;
+  startBackground();
+  await preloadScreens(router);
 }
 
 void start();

@@ -12,7 +12,8 @@ export const planSheet = (page: Page) => page.getByRole('region', { name: 'Your 
 export const tapAddCourtCase = (page: Page) => page.getByRole('link', { name: 'Add a case' }).click();
 export const tapSubscribe = (page: Page) => page.getByRole('button', { name: /^Subscribe for/ }).click();
 export const tapRestore = (page: Page) => page.getByRole('button', { name: 'Restore a purchase' }).click();
-export const savedCourtCases = (phone: Phone) => phone.database.select('SELECT id FROM court_cases').length;
+export const savedCourtCases = (phone: Phone) =>
+  phone.database.select("SELECT id FROM records WHERE kind = 'courtCase'").length;
 
 export const changeSubscription = (backend: Backend, customerId: string, change: string) =>
   backend.control('POST', '/control/subscriptions', { customerId, change });

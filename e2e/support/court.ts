@@ -92,8 +92,10 @@ export async function typeNotice(page: Page, { day, time = '', address = '' }) {
 
 export const tap = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 
-export const storedRows = (phone: Phone, table: 'court_cases' | 'hearing_changes') =>
-  phone.database.select(`SELECT sealed FROM ${table} ORDER BY rowid`).map(({ sealed }) => JSON.parse(String(sealed)));
+export const storedRows = (phone: Phone, kind: string) =>
+  phone.database
+    .select('SELECT body FROM records WHERE kind = ? ORDER BY rowid', [kind])
+    .map(({ body }) => JSON.parse(String(body)));
 
 export const eventStarts = (phone: Phone) => phone.calendar.events.map(({ startDate }) => new Date(startDate));
 
@@ -111,9 +113,9 @@ export async function leaveAndReturn(phone: Phone) {
 /** While the app is closed: stores a copy of the first case for someone else, with its hearing on another day. */
 export function copyFirstCase(phone: Phone, { name, aNumber, day }) {
   phone.database.select(
-    `INSERT INTO court_cases (id, sealed)
-     SELECT ?1, json_set(replace(sealed, sealed ->> '$.hearings[0].day', ?4), '$.id', ?1, '$.label', ?2, '$.aNumber', ?3)
-     FROM court_cases LIMIT 1`,
+    `INSERT INTO records
+     SELECT kind, ?1, version, json_set(replace(body, body ->> '$.hearings[0].day', ?4), '$.id', ?1, '$.label', ?2, '$.aNumber', ?3)
+     FROM records WHERE kind = 'courtCase' LIMIT 1`,
     [crypto.randomUUID(), name, aNumber, day],
   );
 }

@@ -15,7 +15,7 @@ function onNextCall(phone: Phone, call: string, about: RegExp, handle) {
 /** Ends the app before the nth statement of its next write to the court cases. */
 export const killInWrite = (phone: Phone, nth: number, call = `${SQLITE}.executeSet`) =>
   new Promise((gone) =>
-    onNextCall(phone, call, /court_cases/, (proceed) => {
+    onNextCall(phone, call, /courtCase/, (proceed) => {
       gone(phone.database.killAtStatement(nth));
       return proceed();
     }),
@@ -32,7 +32,7 @@ export const killAfterCall = (phone: Phone, call: string, about = /./) =>
     }),
   );
 
-export const killAfterWrite = (phone: Phone) => killAfterCall(phone, `${SQLITE}.executeSet`, /court_cases/);
+export const killAfterWrite = (phone: Phone) => killAfterCall(phone, `${SQLITE}.executeSet`, /courtCase/);
 
 /** Does something that the app's end may cut short, and waits for that end. */
 export async function untilKilled(killed: Promise<unknown>, action: () => Promise<unknown>) {

@@ -40,7 +40,7 @@ export async function screensOverTabs(phone: Phone, backend: Backend) {
   const receiptNumber = newReceipt();
   await setStatus(backend, receiptNumber, EVIDENCE, [RECEIVED]);
   const uscis = await account.call('POST', '/uscis-cases', { label: 'María Guadalupe, residencia', receiptNumber });
-  const [court] = phone.database.select('SELECT id FROM court_cases');
+  const [court] = phone.database.select("SELECT id FROM records WHERE kind = 'courtCase'");
   return [
     { name: 'addCourtCase' },
     ...['courtCase', 'editCourtCase', 'noticeHearing'].map((name) => ({ name, params: { id: court.id } })),

@@ -1,3 +1,23 @@
+import * as v from 'valibot';
+import { zoneSchema } from './hearing';
+import { daySchema } from './time';
+
+/** The note of an event that the app put in this phone's calendar. No backup carries it. */
+export const calendarEventSchema = v.object({
+  id: v.string(),
+  /** The calendar's own id. Null for a downloaded .ics file, and for an event that is about to be made. */
+  eventId: v.nullable(v.string()),
+  /** The `ownerId` of the agenda items that it stands for. */
+  ownerIds: v.array(v.string()),
+  /** Finds the event again when its id was never stored, or the calendar has changed it. */
+  title: v.string(),
+  day: daySchema,
+  zone: v.nullable(zoneSchema),
+  /** Tells whether the event still says what the agenda does. Empty until the event is made. */
+  stamp: v.string(),
+});
+export type SavedCalendarEvent = v.InferOutput<typeof calendarEventSchema>;
+
 export interface CalendarEntry {
   title: string;
   location?: string;

@@ -1,4 +1,6 @@
+import * as v from 'valibot';
 import type { Hearing } from './hearing';
+import { daySchema } from './time';
 
 /** After these, the person may be removed or lose a right within days. */
 const URGENT_FINDINGS = [
@@ -48,28 +50,26 @@ export type FindingKind = (typeof FINDING_KINDS)[number];
 export const isUrgentFinding = (kind: FindingKind) => URGENT_FINDINGS.some((urgent) => urgent === kind);
 
 /** A decision, an appeal or a motion in the court's record. */
-export interface Finding {
-  kind: FindingKind;
-  day: string | null;
-}
+const findingSchema = v.object({ kind: v.picklist(FINDING_KINDS), day: v.nullable(daySchema) });
+export type Finding = v.InferOutput<typeof findingSchema>;
 
 /** A paper that the person has still to file, and the day that the court's site gives for it, which may have passed. */
-export interface CourtDeadline {
-  kind: 'appeal' | 'brief';
-  day: string;
-}
+const deadlineSchema = v.object({ kind: v.picklist(['appeal', 'brief']), day: daySchema });
+export type CourtDeadline = v.InferOutput<typeof deadlineSchema>;
 
 /** What the court's record says, apart from the hearing. */
-export interface CourtRecord {
-  outcome: 'hearing' | 'noHearing' | 'decided';
+export const courtRecordSchema = v.object({
+  outcome: v.picklist(['hearing', 'noHearing', 'decided']),
   /** The latest first. */
-  findings: Finding[];
-  deadlines: CourtDeadline[];
-  asylumClock: { days: number; running: boolean | null } | null;
-  phone: string | null;
-}
+  findings: v.array(findingSchema),
+  deadlines: v.array(deadlineSchema),
+  asylumClock: v.nullable(v.object({ days: v.number(), running: v.nullable(v.boolean()) })),
+  phone: v.nullable(v.string()),
+});
+export type CourtRecord = v.InferOutput<typeof courtRecordSchema>;
 
-export type FailedOutcome = 'notFound' | 'nationalityRefused' | 'withheld' | 'checkRequired' | 'error';
+export const FAILED_OUTCOMES = ['notFound', 'nationalityRefused', 'withheld', 'checkRequired', 'error'] as const;
+export type FailedOutcome = (typeof FAILED_OUTCOMES)[number];
 
 export interface FoundAnswer extends CourtRecord {
   hearing?: Hearing;

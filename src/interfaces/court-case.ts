@@ -1,54 +1,45 @@
-import type { CourtRecord, FailedOutcome } from './court-answer';
-import type { CourtZone, SavedHearing } from './hearing';
+import * as v from 'valibot';
+import { courtRecordSchema, FAILED_OUTCOMES } from './court-answer';
+import { savedHearingSchema } from './hearing';
+import { instantSchema } from './time';
 
-export interface CaseIdentity {
-  label: string;
-  aNumber: string;
+export const courtCaseSchema = v.object({
+  id: v.string(),
+  label: v.string(),
+  aNumber: v.pipe(v.string(), v.digits(), v.length(9)),
   /** EOIR's code, which is not ISO's. */
-  nationality: string;
-}
-
-export interface SavedCalendarEvent {
-  /** Null for a downloaded .ics file, and for an event that is about to be made. */
-  id: string | null;
-  /** Finds the event again when its id was never stored, or the calendar has changed it. */
-  title: string;
-  day: string;
-  zone: CourtZone | null;
-  /** Tells whether the event still says what the hearing does. Empty until the event is made. */
-  stamp: string;
-}
-
-export interface CourtCase extends CaseIdentity {
-  id: string;
-  createdAt: string;
+  nationality: v.string(),
+  createdAt: instantSchema,
   /** Minutes before a hearing. */
-  reminderOffsets: number[];
+  reminderOffsets: v.array(v.number()),
   /** More than one when the court and the paper notice disagree. */
-  hearings: SavedHearing[];
+  hearings: v.array(savedHearingSchema),
   /** The court's last readable answer, and when it came. */
-  record: (CourtRecord & { confirmedAt: string }) | null;
+  record: v.nullable(v.object({ ...courtRecordSchema.entries, confirmedAt: instantSchema })),
   /** The last check, when it did not confirm anything. */
-  failure: { outcome: FailedOutcome; at: string } | null;
+  failure: v.nullable(v.object({ outcome: v.picklist(FAILED_OUTCOMES), at: instantSchema })),
   /** The name in the court's first direct answer, until the person says that it is the right one. */
-  nameToConfirm: string | null;
-  calendarEvents: SavedCalendarEvent[];
-}
+  nameToConfirm: v.nullable(v.string()),
+});
+export type CourtCase = v.InferOutput<typeof courtCaseSchema>;
+export type CaseIdentity = Pick<CourtCase, 'label' | 'aNumber' | 'nationality'>;
 
-export type ChangedField = 'date' | 'time' | 'judge' | 'court' | 'address' | 'medium' | 'outcome';
-
-export interface Difference {
-  field: ChangedField;
+const differenceSchema = v.object({
+  field: v.picklist(['date', 'time', 'judge', 'court', 'address', 'medium', 'outcome']),
   /** Raw values, so that they can be shown in either language. Empty when there was none. */
-  oldValue: string;
-  newValue: string;
+  oldValue: v.string(),
+  newValue: v.string(),
   /** Whether the person must now be in court sooner than they were told. */
-  earlier: boolean;
-}
+  earlier: v.boolean(),
+});
+export type Difference = v.InferOutput<typeof differenceSchema>;
+export type ChangedField = Difference['field'];
 
-export interface HearingChange extends Difference {
-  id: string;
-  courtCaseId: string;
-  detectedAt: string;
-  seen: boolean;
-}
+export const hearingChangeSchema = v.object({
+  ...differenceSchema.entries,
+  id: v.string(),
+  courtCaseId: v.string(),
+  detectedAt: instantSchema,
+  seen: v.boolean(),
+});
+export type HearingChange = v.InferOutput<typeof hearingChangeSchema>;

@@ -1,3 +1,6 @@
+import * as v from 'valibot';
+import { daySchema, instantSchema, timeSchema } from './time';
+
 /** Every time zone of the United States and its territories, with the word for it in the messages. */
 export const COURT_ZONES = {
   'America/New_York': 'eastern',
@@ -14,33 +17,39 @@ export const COURT_ZONES = {
 } as const;
 export type CourtZone = keyof typeof COURT_ZONES;
 
-export type HearingType = 'master' | 'individual' | 'custody';
-export type HearingMedium = 'inPerson' | 'online';
+export const zoneSchema = v.picklist(Object.keys(COURT_ZONES) as CourtZone[]);
 
-export interface Hearing {
-  /** `2027-06-15`, on the court's calendar. */
-  day: string;
-  /** `08:30`, on the court's clock. */
-  time: string | null;
-  zone: CourtZone | null;
-  /** An ISO instant. Null while the zone or the time is unknown. */
-  at: string | null;
-  type: HearingType | null;
-  medium: HearingMedium | null;
+const text = v.nullable(v.string());
+
+const hearingSchema = v.object({
+  /** On the court's calendar. */
+  day: daySchema,
+  /** On the court's clock. */
+  time: v.nullable(timeSchema),
+  zone: v.nullable(zoneSchema),
+  /** Null while the zone or the time is unknown. */
+  at: v.nullable(instantSchema),
+  type: v.nullable(v.picklist(['master', 'individual', 'custody'])),
+  medium: v.nullable(v.picklist(['inPerson', 'online'])),
   /** Only for an online hearing, and only on EOIR's Webex host. */
-  link: string | null;
-  judge: string | null;
-  court: string | null;
-  address: string | null;
-  phone: string | null;
-}
+  link: text,
+  judge: text,
+  court: text,
+  address: text,
+  phone: text,
+});
+export type Hearing = v.InferOutput<typeof hearingSchema>;
+export type HearingType = NonNullable<Hearing['type']>;
+export type HearingMedium = NonNullable<Hearing['medium']>;
 
-export interface SavedHearing extends Hearing {
+export const savedHearingSchema = v.object({
+  ...hearingSchema.entries,
   /** `listed` is in the court's last answer, `dropped` was in an earlier one, and `notice` was typed in. */
-  source: 'listed' | 'dropped' | 'notice';
+  source: v.picklist(['listed', 'dropped', 'notice']),
   /** What the person decided when the sources disagreed. Only a listed hearing is muted; others are removed. */
-  choice?: 'kept' | 'muted';
-}
+  choice: v.optional(v.picklist(['kept', 'muted'])),
+});
+export type SavedHearing = v.InferOutput<typeof savedHearingSchema>;
 
 /** `started` lasts from the hour of the hearing until the court's day ends. */
 export type HearingPhase = 'coming' | 'started' | 'past';

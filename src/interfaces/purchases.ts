@@ -11,4 +11,7 @@ export type Purchases = Pick<
   | 'restorePurchases'
   | 'getCustomerInfo'
   | 'addCustomerInfoUpdateListener'
->;
+> & { apiKey: string | undefined };
+
+/** How the demo's person pays at its simulated store. Null when they back out. */
+export type DemoPayment = 'paid' | 'pending' | 'declined' | null;

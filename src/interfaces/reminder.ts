@@ -1,4 +1,4 @@
-import type { SavedHearing } from './hearing';
+import type { AgendaItem } from './agenda';
 import type { NotificationTarget } from './routes';
 
 const HOUR = 60;
@@ -8,9 +8,7 @@ const DAY = 24 * HOUR;
 export const OFFSET_CHOICES = [30 * DAY, 14 * DAY, 7 * DAY, 3 * DAY, DAY, 4 * HOUR, 2 * HOUR, HOUR];
 export const DEFAULT_OFFSETS = [7 * DAY, DAY, 2 * HOUR];
 
-export type PlannedReminder =
-  | { kind: 'hearing'; at: number; caseId: string; hearing: SavedHearing; inDoubt: boolean }
-  | { kind: 'check'; at: number };
+export type PlannedReminder = { kind: 'item'; at: number; item: AgendaItem } | { kind: 'check'; at: number };
 
 export interface PhoneNotification {
   id: number;
@@ -27,8 +25,9 @@ export type ReminderHealth = 'ready' | 'notAsked' | 'denied' | 'inexact' | 'fail
 export interface Notifier {
   health(): Promise<ReminderHealth>;
   /** Shows the phone's own question or settings page for what is missing. */
-  mend(health: ReminderHealth): Promise<void>;
+  askForWhatIsMissing(health: ReminderHealth): Promise<void>;
   schedule(notifications: PhoneNotification[], channelName: string): Promise<void>;
-  cancelUnless(isWanted: (pending: Pick<PhoneNotification, 'id' | 'body'>) => boolean): Promise<void>;
+  pending(): Promise<{ id: number; body: string; target?: NotificationTarget }[]>;
+  cancel(ids: number[]): Promise<void>;
   onTap(listener: (target: NotificationTarget) => void): void;
 }

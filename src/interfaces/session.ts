@@ -1,10 +1,15 @@
-import type { Profile } from './api/profile';
+import { z } from 'zod';
+import { profileSchema } from './api/profile';
 
-export type SavedSession =
-  | { state: 'signedIn'; refreshToken: string; profile: Profile; deletionAsked?: boolean }
-  | { state: 'signedOut' }
-  /** The server ended it, and the person did not sign out. */
-  | { state: 'lost'; email: string; deletionAsked?: boolean };
+const deletionAsked = z.boolean().optional();
+
+export const savedSessionSchema = z.discriminatedUnion('state', [
+  z.object({ state: z.literal('signedIn'), refreshToken: z.string(), profile: profileSchema, deletionAsked }),
+  z.object({ state: z.literal('signedOut') }),
+  // The server ended it, and the person did not sign out.
+  z.object({ state: z.literal('lost'), email: z.string(), deletionAsked }),
+]);
+export type SavedSession = z.infer<typeof savedSessionSchema>;
 
 export type SessionState = SavedSession['state'] | 'loading';
 

@@ -1,3 +1,5 @@
+import type { StandardSchemaV1 } from '@standard-schema/spec';
+
 export type SqlValue = string | number | null;
 
 export interface Statement {
@@ -15,6 +17,44 @@ export interface SqlitePlatform {
   persist(database: string): Promise<void>;
   forgetKey(): Promise<void>;
   /** Protects private text that the engine itself would store in the clear. */
-  seal(text: string): Promise<string>;
-  unseal(sealed: string): Promise<string>;
+  encryptText(text: string): Promise<string>;
+  decryptText(text: string): Promise<string>;
+}
+
+export interface Sqlite extends Pick<SqlitePlatform, 'forgetKey' | 'encryptText' | 'decryptText'> {
+  exists(database: string): Promise<boolean>;
+  open(database: string): Promise<void>;
+  select(database: string, statement: string, values: SqlValue[]): Promise<object[]>;
+  /** These two are each one transaction. */
+  runScript(database: string, statements: string[]): Promise<void>;
+  write(database: string, set: Statement[]): Promise<void>;
+  remove(database: string): Promise<void>;
+}
+
+/** A record at any version, before it is checked. */
+export interface RawRecord {
+  kind: string;
+  id: string;
+  version: number;
+  value: unknown;
+}
+
+/** Gives the next version of a value. It may move part of it into a record of another kind, with `split`. */
+export type Upgrade = (old: never, split: (record: RawRecord) => void) => unknown;
+
+export interface RecordKind<Value> {
+  name: string;
+  /** Of the present version. What the first screen reads uses Valibot, which is a tenth of zod's size. */
+  schema: StandardSchemaV1<unknown, Value>;
+  /** The first takes version 1 to version 2, and so on. A released upgrade never changes: add another. */
+  upgrades?: Upgrade[];
+}
+
+export type RecordKey = Pick<RawRecord, 'kind' | 'id'>;
+
+/** Room on the disk that is held back, so that the court's answer can be stored on a full phone. */
+export interface Reserve {
+  fill(): Promise<void>;
+  /** Says whether there was a part left to give up. */
+  releasePart(): Promise<boolean>;
 }

@@ -14,3 +14,15 @@ export function matchesSearch(foldedText: string, query: string): boolean {
 export function withoutSeparators(text: string): string {
   return text.normalize('NFKC').replace(/[\s\p{Pd}\p{Cf}\u2212._/]/gu, '');
 }
+
+/** One line, with single spaces. */
+export const tidy = (typed: string) =>
+  typed
+    .trim()
+    .replace(/\s*\n\s*/g, ', ')
+    .replace(/,+/g, ',')
+    .replace(/\s+/g, ' ');
+
+/** The ten digits of a US phone number, however it is written. */
+export const phoneDigits = (typed: string) =>
+  /^1?(\d{10})$/.exec(withoutSeparators(typed).replace(/[()+]/g, ''))?.[1] ?? null;

@@ -1,9 +1,9 @@
-import type { TimelineStep, UscisCase } from './api/uscis';
+import type { z } from 'zod';
+import { uscisCaseDetailSchema } from './api/uscis';
 
 /** A case as the phone keeps it. The timeline is there once the case has been opened. */
-export interface KeptUscisCase extends UscisCase {
-  timeline?: TimelineStep[];
-}
+export const keptUscisCaseSchema = uscisCaseDetailSchema.omit({ events: true }).partial({ timeline: true });
+export type KeptUscisCase = z.infer<typeof keptUscisCaseSchema>;
 
 /** A stretch of USCIS's message: plain text, or a link's words. */
 export interface TextPiece {

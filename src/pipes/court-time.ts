@@ -1,4 +1,5 @@
-import { COURT_ZONES, type CourtZone, type Hearing } from '@/interfaces/hearing';
+import type { When } from '@/interfaces/agenda';
+import { COURT_ZONES, type CourtZone } from '@/interfaces/hearing';
 import type { Translate } from '@/interfaces/language';
 import { calendarDay } from './dates';
 import { dateFormat } from './formatters';
@@ -17,17 +18,17 @@ export const clockTime = (time: string, locale: string) =>
 export const zoneName = (zone: CourtZone, t: Translate) => t(`court.zone.${COURT_ZONES[zone]}`);
 
 /** "8:30 AM, Eastern time", as the court gives it and never converted. */
-export function courtTime({ time, zone }: Hearing, locale: string, t: Translate): string {
+export function courtTime({ time, zone }: When, locale: string, t: Translate): string {
   if (!time) return t('court.timeUnknown');
   return `${clockTime(time, locale)}, ${zone ? zoneName(zone, t) : t('court.zoneUnknown')}`;
 }
 
-export function hearingWhen(hearing: Hearing, locale: string, t: Translate): string {
+export function hearingWhen(hearing: When, locale: string, t: Translate): string {
   return `${capitalized(hearingDay(hearing.day, locale))}, ${courtTime(hearing, locale, t)}`;
 }
 
 /** The hearing on the phone's clock, when that differs from the court's; with the weekday when that differs too. */
-export function phoneTime({ at, zone }: Hearing, phoneZone: string, locale: string): string | null {
+export function phoneTime({ at, zone }: When, phoneZone: string, locale: string): string | null {
   if (!at || !zone || zone === phoneZone) return null;
   const shown = (timeZone: string, parts: Intl.DateTimeFormatOptions) =>
     dateFormat(locale, { ...parts, timeZone }).format(new Date(at));

@@ -6,14 +6,17 @@ import { moveOneAtATime } from './one-move-at-a-time';
 import { routes } from './routes';
 import { followLostSession, signInGuard } from './sign-in-guard';
 
-// Hash addresses never reach a server, and cannot collide with the API's paths in the demo.
-export const router = createRouter({ history: createWebHashHistory(), routes });
+export function createAppRouter() {
+  // Hash addresses never reach a server, and cannot collide with the API's paths in the demo.
+  const router = createRouter({ history: createWebHashHistory(), routes });
 
-moveOneAtATime(router);
-router.beforeEach(languageGuard);
-router.beforeEach(signInGuard);
-router.beforeEach(limitGuard);
-// Again, because a session can be lost while a screen's code is loading.
-router.beforeResolve(signInGuard);
-followLostSession(router);
-followTappedNotifications(router);
+  moveOneAtATime(router);
+  router.beforeEach(languageGuard);
+  router.beforeEach(signInGuard);
+  router.beforeEach(limitGuard);
+  // Again, because a session can be lost while a screen's code is loading.
+  router.beforeResolve(signInGuard);
+  followLostSession(router);
+  followTappedNotifications(router);
+  return router;
+}

@@ -1,8 +1,8 @@
 import { watch } from 'vue';
 import type { Router } from 'vue-router';
 import { ROUTES } from '@/interfaces/routes';
-import { tappedTarget } from '@/services/screen/navigation-state';
-import { openQuestion } from '@/services/screen/questions';
+import { useTappedNotification } from '@/services/platform/tapped-notification';
+import { useQuestions } from '@/services/screen/questions';
 
 const SCREENS = {
   court: { list: ROUTES.court, detail: ROUTES.courtCase },
@@ -10,13 +10,17 @@ const SCREENS = {
 };
 
 export function followTappedNotifications(router: Router): void {
-  watch(tappedTarget, async (target) => {
-    if (!target) return;
-    tappedTarget.value = null;
-    const { list, detail } = SCREENS[target.type];
-    // Its answer would act on the wrong screen.
-    openQuestion.value?.answer(null);
-    await router.isReady();
-    await router.push(target.caseId ? { name: detail, params: { id: target.caseId } } : { name: list });
-  });
+  const tapped = useTappedNotification();
+  watch(
+    () => tapped.target,
+    async (target) => {
+      if (!target) return;
+      tapped.target = null;
+      const { list, detail } = SCREENS[target.type];
+      // Its answer would act on the wrong screen.
+      useQuestions().open?.answer(null);
+      await router.isReady();
+      await router.push(target.caseId ? { name: detail, params: { id: target.caseId } } : { name: list });
+    },
+  );
 }

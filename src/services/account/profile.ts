@@ -1,39 +1,43 @@
+import { defineStore } from 'pinia';
 import { watch } from 'vue';
+import { languageField } from '@/interfaces/api/fields';
 import { profileSchema, type ProfileChange } from '@/interfaces/api/profile';
-import type { Language } from '@/interfaces/language';
-import { reportUnexpected } from '@/services/http/api-failure';
 import { callWithAccount } from '@/services/api/client';
-import { atEachChance } from '@/services/api/each-chance';
-import { oneAtATime } from '@/services/platform/one-at-a-time';
+import { keepInStepWithServer } from '@/services/api/keep-in-step';
+import { reportUnexpected } from '@/services/http/api-failure';
 import { language } from '@/services/language/language';
+import { oneAtATime } from '@/services/platform/turns';
 import { accountCache } from '@/services/session/account-cache';
-import { keepProfile, userId } from '@/services/session/session';
+import { useSession } from '@/services/session/session';
 
-// In turn, so that a slow read cannot undo a change on screen.
-const inTurn = oneAtATime();
+const sentLanguage = accountCache('sentLanguage', languageField);
 
-export function refreshProfile(): Promise<void> {
-  return inTurn(async () => keepProfile(await callWithAccount({ path: '/profile', reply: profileSchema })));
-}
+/** Keeps the session's profile level with the server's. */
+export const useProfileSync = defineStore('profileSync', () => {
+  const session = useSession();
+  // In turn, so that a slow read cannot undo a change on screen.
+  const inTurn = oneAtATime();
 
-export function changeProfile(body: ProfileChange): Promise<void> {
-  return inTurn(async () =>
-    keepProfile(await callWithAccount({ method: 'PATCH', path: '/profile', body, reply: profileSchema })),
-  );
-}
+  const call = (parts: { method?: 'PATCH'; body?: ProfileChange }) =>
+    inTurn(async () =>
+      session.keepProfile(await callWithAccount({ ...parts, path: '/profile', reply: profileSchema })),
+    );
+  const refresh = () => call({});
+  const change = (body: ProfileChange) => call({ method: 'PATCH', body });
 
-const sentLanguage = accountCache<Language>('sentLanguage');
+  // Each choice is sent once, so that two phones in different languages do not take turns overwriting the profile.
+  async function sync(): Promise<void> {
+    if (!session.userId) return;
+    const choice = language.value;
+    if ((await sentLanguage.read()) === choice) return refresh();
+    await change({ language: choice });
+    await sentLanguage.write(choice);
+  }
 
-// Each choice is sent once, so that two phones in different languages do not take turns overwriting the profile.
-async function syncProfile(): Promise<void> {
-  if (!userId.value) return;
-  const choice = language.value;
-  if ((await sentLanguage.read()) === choice) return refreshProfile();
-  await changeProfile({ language: choice });
-  await sentLanguage.write(choice);
-}
+  function start(): Promise<void> {
+    watch(language, () => sync().catch(reportUnexpected));
+    return keepInStepWithServer(sync);
+  }
 
-export function keepProfileCurrent(): Promise<void> {
-  watch(language, () => syncProfile().catch(reportUnexpected));
-  return atEachChance(syncProfile);
-}
+  return { refresh, change, start };
+});

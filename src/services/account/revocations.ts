@@ -1,35 +1,41 @@
+import { defineStore } from 'pinia';
+import { z } from 'zod';
 import { callWithoutAccount } from '@/services/api/client';
+import { keepInStepWithServer } from '@/services/api/keep-in-step';
 import { reportFault } from '@/services/platform/faults';
-import { readStored, removeStored, writeStored } from '@/services/storage/stored-values';
+import { defineValue } from '@/services/storage/records';
 
-// The refresh tokens of sessions that were signed out here, until the server has heard of it.
-const NAME = 'revocations';
-const waiting = new Set<string>();
-let isRead = false;
+const stored = defineValue({ name: 'revocations', schema: z.string().array() });
 
-async function readWaiting(): Promise<void> {
-  if (isRead) return;
-  for (const token of (await readStored<string[]>(NAME)) ?? []) waiting.add(token);
-  isRead = true;
-}
+/** The refresh tokens of sessions that were signed out here, until the server has heard of it. */
+export const useRevocations = defineStore('revocations', () => {
+  const waiting = new Set<string>();
+  let isRead = false;
 
-// On a full phone they are still sent while the app stays open.
-function saveWaiting(): Promise<void> {
-  return (waiting.size > 0 ? writeStored(NAME, [...waiting]) : removeStored(NAME)).catch(reportFault);
-}
+  async function readWaiting(): Promise<void> {
+    if (isRead) return;
+    for (const token of (await stored.read()) ?? []) waiting.add(token);
+    isRead = true;
+  }
 
-export async function queueRevocation(refreshToken: string): Promise<void> {
-  await readWaiting().catch(reportFault);
-  waiting.add(refreshToken);
-  await saveWaiting();
-}
+  // On a full phone they are still sent while the app stays open.
+  const saveWaiting = () => (waiting.size > 0 ? stored.write([...waiting]) : stored.remove()).catch(reportFault);
 
-/** The server drops a session's push token with it. */
-export async function sendRevocations(): Promise<void> {
-  await readWaiting().catch(reportFault);
-  for (const refreshToken of waiting) {
-    await callWithoutAccount({ method: 'POST', path: '/auth/sign-out', body: { refreshToken } });
-    waiting.delete(refreshToken);
+  async function queue(refreshToken: string): Promise<void> {
+    await readWaiting().catch(reportFault);
+    waiting.add(refreshToken);
     await saveWaiting();
   }
-}
+
+  /** The server drops a session's push token with it. */
+  async function send(): Promise<void> {
+    await readWaiting().catch(reportFault);
+    for (const refreshToken of waiting) {
+      await callWithoutAccount({ method: 'POST', path: '/auth/sign-out', body: { refreshToken } });
+      waiting.delete(refreshToken);
+      await saveWaiting();
+    }
+  }
+
+  return { queue, send, start: () => keepInStepWithServer(send) };
+});

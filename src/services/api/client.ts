@@ -1,6 +1,7 @@
+import { defineStore } from 'pinia';
 import type { ApiCall } from '@/interfaces/api-call';
 import { sessionSchema } from '@/interfaces/api/auth';
-import { loadSession, loseSession, refreshToken } from '@/services/session/session';
+import { useSession } from '@/services/session/session';
 import { ApiFailure, failedWith } from '@/services/http/api-failure';
 import { send } from '@/services/http/send';
 
@@ -10,25 +11,29 @@ interface Access {
 }
 
 /** Kept in memory only. Calls made together wait for the same renewal. */
-let access: Access | undefined;
+const useAccess = defineStore('access', () => {
+  let access: Access | undefined;
 
-async function renew(session: string): Promise<string> {
-  try {
-    const body = { refreshToken: session };
-    return (await send({ method: 'POST', path: '/auth/refresh', body, reply: sessionSchema })).accessToken;
-  } catch (error) {
-    access = undefined;
-    // Only this refusal ends a session. After a timeout or a 5xx, the next call simply renews again.
-    if (!failedWith(error, 'unauthorized')) throw error;
-    await loseSession(session);
-    throw new ApiFailure('signedOut');
+  async function renew(session: string): Promise<string> {
+    try {
+      const body = { refreshToken: session };
+      return (await send({ method: 'POST', path: '/auth/refresh', body, reply: sessionSchema })).accessToken;
+    } catch (error) {
+      access = undefined;
+      // Only this refusal ends a session. After a timeout or a 5xx, the next call simply renews again.
+      if (!failedWith(error, 'unauthorized')) throw error;
+      await useSession().lose(session);
+      throw new ApiFailure('signedOut');
+    }
   }
-}
 
-function accessFor(session: string, expired?: Access): Access {
-  if (access?.session !== session || access === expired) access = { session, token: renew(session) };
-  return access;
-}
+  function accessFor(session: string, expired?: Access): Access {
+    if (access?.session !== session || access === expired) access = { session, token: renew(session) };
+    return access;
+  }
+
+  return { accessFor };
+});
 
 /** A call that no account is tied to: it carries no token and no cookie, also while signed in. */
 export function callWithoutAccount<Reply = void>(call: ApiCall<Reply>): Promise<Reply> {
@@ -37,8 +42,10 @@ export function callWithoutAccount<Reply = void>(call: ApiCall<Reply>): Promise<
 
 /** A call as the signed-in account. It rejects with an `ApiFailure`. */
 export async function callWithAccount<Reply = void>(call: ApiCall<Reply>): Promise<Reply> {
-  await loadSession();
-  const session = refreshToken.value;
+  const { accessFor } = useAccess();
+  const account = useSession();
+  await account.load();
+  const session = account.refreshToken;
   if (!session) throw new ApiFailure('signedOut');
 
   const first = accessFor(session);
@@ -47,6 +54,6 @@ export async function callWithAccount<Reply = void>(call: ApiCall<Reply>): Promi
     return send(call, await accessFor(session, first).token);
   });
   // A reply that comes after a sign-out must not reach the next account's screens.
-  if (refreshToken.value !== session) throw new ApiFailure('signedOut');
+  if (account.refreshToken !== session) throw new ApiFailure('signedOut');
   return reply;
 }

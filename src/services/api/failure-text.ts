@@ -1,5 +1,5 @@
 import { reportFault } from '@/services/platform/faults';
-import { isOnline } from '@/services/platform/network';
+import { useNetwork } from '@/services/platform/network';
 import { t } from '@/services/language/language';
 import { ApiFailure } from '@/services/http/api-failure';
 
@@ -9,6 +9,6 @@ export function explainFailure(error: unknown): string {
     reportFault(error);
     return t('common.failed');
   }
-  if (error.kind === 'unreachable' && !isOnline.value) return t('api.offline');
+  if (error.kind === 'unreachable' && !useNetwork().isOnline) return t('api.offline');
   return t(`api.${error.kind}`);
 }

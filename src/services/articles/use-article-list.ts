@@ -1,12 +1,14 @@
+import { storeToRefs } from 'pinia';
 import { computed, shallowRef, watch, type Ref } from 'vue';
 import type { ArticleCard, ArticleKind } from '@/interfaces/article';
 import { language } from '@/services/language/language';
 import { bestMatchesFirst, inReadersLanguage, listOfKind } from './arrange-articles';
 import { cachedCards, searchCache } from './article-cache';
-import { cacheVersion } from './library';
+import { useLibrary } from './library';
 
 /** The articles of one kind or, during a search, the matches of every kind. */
 export function useArticleList(kind: Ref<ArticleKind>, search: Ref<string>) {
+  const { cacheVersion } = storeToRefs(useLibrary());
   const cards = shallowRef<ArticleCard[] | null>(null);
   const matches = shallowRef<Map<string, number> | null>(null);
 

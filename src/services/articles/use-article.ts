@@ -2,16 +2,17 @@ import { computed, ref, shallowRef, watch } from 'vue';
 import type { Article } from '@/interfaces/api/articles';
 import { language } from '@/services/language/language';
 import { cachedArticle } from './article-cache';
-import { cacheVersion, updateLibrary, updateState } from './library';
+import { useLibrary } from './library';
 
 /** One article, following the reader's language and every download. Reading it tells the server nothing. */
 export function useArticle(slug: () => string) {
+  const library = useLibrary();
   /** Undefined until the cache has first been read. */
   const article = shallowRef<Article | null>();
   const reading = ref<'running' | 'done' | 'failed'>('running');
 
   watch(
-    [slug, language, cacheVersion],
+    [slug, language, () => library.cacheVersion],
     async (_now, _before, onStale) => {
       const stale = new AbortController();
       onStale(() => stale.abort());
@@ -19,7 +20,7 @@ export function useArticle(slug: () => string) {
       const found = await cachedArticle(slug(), language.value).catch(() => undefined);
       if (stale.signal.aborted) return;
       // It may be newer than the phone's copy of the library.
-      if (!found && article.value === undefined) void updateLibrary();
+      if (!found && article.value === undefined) void library.update();
       reading.value = found === undefined ? 'failed' : 'done';
       article.value = found ?? null;
     },
@@ -28,7 +29,7 @@ export function useArticle(slug: () => string) {
 
   /** Why there is no article to show. */
   const absence = computed(() => {
-    const steps = [reading.value, updateState.value];
+    const steps = [reading.value, library.updateState];
     if (steps.includes('running')) return 'downloading';
     return steps.includes('failed') ? 'unreachable' : 'withdrawn';
   });

@@ -1,6 +1,5 @@
+import type { AgendaItem } from '@/interfaces/agenda';
 import type { CalendarEntry } from '@/interfaces/calendar';
-import type { CourtCase } from '@/interfaces/court-case';
-import type { Hearing } from '@/interfaces/hearing';
 import type { Translate } from '@/interfaces/language';
 import { DEFAULT_OFFSETS } from '@/interfaces/reminder';
 import { hearingWhen } from '@/pipes/court-time';
@@ -13,31 +12,27 @@ const LENGTH = 2 * HOUR;
 const allDayAlert = (offset: number) => (9 * HOUR - Math.max(1, Math.floor((offset * MINUTE) / DAY)) * DAY) / MINUTE;
 
 /** The event for a hearing. Calendars sync to other companies' servers, so it has no A-Number. */
-export function calendarEntry(
-  { label, reminderOffsets }: CourtCase,
-  hearing: Hearing,
-  locale: string,
-  t: Translate,
-): CalendarEntry {
+export function calendarEntry(item: AgendaItem, locale: string, t: Translate): CalendarEntry {
+  const { name, hearing, reminderOffsets } = item;
   const offsets = reminderOffsets.length > 0 ? reminderOffsets : DEFAULT_OFFSETS;
   // The plugin reads an all-day event's date on the phone's own clock.
-  const startDate = Date.parse(hearing.at ?? `${hearing.day}T00:00`);
+  const startDate = Date.parse(item.at ?? `${item.day}T00:00`);
   const lines = [
-    hearingWhen(hearing, locale, t),
-    hearing.medium === 'online' && [t('court.medium.online'), hearing.link].filter(Boolean).join(': '),
-    hearing.court && placeText(hearing.court),
-    hearing.judge && t('court.judge', { name: judgeName(hearing.judge) }),
-    hearing.phone && t('court.callCourt', { phone: hearing.phone }),
+    hearingWhen(item, locale, t),
+    hearing?.medium === 'online' && [t('court.medium.online'), hearing.link].filter(Boolean).join(': '),
+    hearing?.court && placeText(hearing.court),
+    hearing?.judge && t('court.judge', { name: judgeName(hearing.judge) }),
+    hearing?.phone && t('court.callCourt', { phone: hearing.phone }),
     t('reminders.calendar.note'),
   ];
   return {
-    title: t('reminders.calendar.title', { name: label }),
-    location: hearing.address ?? undefined,
+    title: t('reminders.calendar.title', { name }),
+    location: item.place ?? undefined,
     description: lines.filter(Boolean).join('\n'),
     startDate,
     endDate: startDate + LENGTH,
-    isAllDay: !hearing.at,
+    isAllDay: !item.at,
     // Battery savers can stop the app's own reminders, so the calendar has its own.
-    alerts: [...new Set(offsets.map((offset) => (hearing.at ? -offset : allDayAlert(offset))))],
+    alerts: [...new Set(offsets.map((offset) => (item.at ? -offset : allDayAlert(offset))))],
   };
 }

@@ -1,8 +1,9 @@
 import { CapacitorCalendar } from '@ebarooni/capacitor-calendar';
 import type { PhoneCalendar } from '@/interfaces/calendar';
 import { DAY } from '@/pipes/dates';
+import { defineAdapter } from '@/services/platform/adapter';
 
-export const phoneCalendar: PhoneCalendar = {
+export const usePhoneCalendar = defineAdapter<PhoneCalendar>('phoneCalendar', {
   keepsEvents: true,
   // Replacing an event means reading the calendar, so write-only access is not enough.
   requestAccess: async () => (await CapacitorCalendar.requestFullCalendarAccess()).result === 'granted',
@@ -12,4 +13,4 @@ export const phoneCalendar: PhoneCalendar = {
     return (await CapacitorCalendar.listEventsInRange({ from: start - DAY, to: start + 2 * DAY })).result;
   },
   remove: (id) => CapacitorCalendar.deleteEvent({ id }),
-};
+});

@@ -9,10 +9,10 @@ import type { ConsultationProblem } from '@/interfaces/consultation';
 import { failedWith } from '@/services/http/api-failure';
 import { callWithAccount, callWithoutAccount } from '@/services/api/client';
 import { explainFailure } from '@/services/api/failure-text';
-import { stopANumbers } from '@/services/api/outgoing-text';
-import { isOnline } from '@/services/platform/network';
+import type { StopANumbers } from '@/services/api/outgoing-text';
+import { useNetwork } from '@/services/platform/network';
 import { t } from '@/services/language/language';
-import { userId } from '@/services/session/session';
+import { useSession } from '@/services/session/session';
 import { useDraft } from './use-draft';
 
 type FieldErrors = Partial<Record<keyof Consultation, string>>;
@@ -20,7 +20,8 @@ type FieldErrors = Partial<Record<keyof Consultation, string>>;
 const wording = (problem: ConsultationProblem) =>
   problem === 'aNumber' ? t('api.holdsANumber') : t(`consultation.problems.${problem}`);
 
-export function useConsultation() {
+export function useConsultation(stopANumbers: StopANumbers) {
+  const network = useNetwork();
   const { draft, isLoaded, keep, discard } = useDraft();
   /** Who would make contact: undefined until known, and null when nobody takes requests. */
   const contactName = ref<string | null>();
@@ -41,7 +42,7 @@ export function useConsultation() {
       termsFailed.value = true;
     }
   }
-  watch(isOnline, loadTerms, { immediate: true });
+  watch(() => network.isOnline, loadTerms, { immediate: true });
   watch(contactName, () => (consent.value = false));
   watch(draft, () => (stopped.value = null), { deep: true });
 
@@ -84,7 +85,7 @@ export function useConsultation() {
     try {
       // With its id, so that a retry after the app was closed is still the same request.
       await keep();
-      if (!userId.value) return 'signIn';
+      if (!useSession().userId) return 'signIn';
       await send(request);
       return undefined;
     } catch (error) {

@@ -1,11 +1,24 @@
 import { onScopeDispose, ref, watch } from 'vue';
-import type { ConsultationDraft } from '@/interfaces/consultation';
+import { z } from 'zod';
+import { CASE_TYPES, type ConsultationDraft } from '@/interfaces/consultation';
+import { LANGUAGES } from '@/interfaces/language';
 import type { AccountValue } from '@/interfaces/session';
 import { reportFault } from '@/services/platform/faults';
 import { language } from '@/services/language/language';
-import { readStored, removeStored, writeStored } from '@/services/storage/stored-values';
+import { defineValue } from '@/services/storage/records';
 
-const NAME: AccountValue = 'consultationDraft';
+const saved = defineValue<ConsultationDraft>({
+  name: 'consultationDraft' satisfies AccountValue,
+  schema: z.object({
+    id: z.string(),
+    name: z.string(),
+    phone: z.string(),
+    email: z.string(),
+    language: z.enum(LANGUAGES),
+    caseType: z.enum(CASE_TYPES),
+    message: z.string(),
+  }),
+});
 const PAUSE_MS = 400;
 
 const emptyDraft = (): ConsultationDraft => ({
@@ -30,14 +43,15 @@ export function useDraft() {
   }
   function keep() {
     stopWaiting();
-    return writeStored(NAME, draft.value).catch(reportFault);
+    return saved.write(draft.value).catch(reportFault);
   }
   function discard() {
     stopWaiting();
-    return removeStored(NAME).catch(reportFault);
+    return saved.remove().catch(reportFault);
   }
 
-  void readStored<ConsultationDraft>(NAME)
+  void saved
+    .read()
     .catch(reportFault)
     .then((stored) => {
       if (stored) draft.value = stored;

@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { phoneDigits } from '@/interfaces/court-forms';
+import { phoneDigits } from '@/interfaces/typed-text';
 
 // How the court spells its values.
 

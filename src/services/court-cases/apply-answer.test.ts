@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { applyAnswer } from './apply-answer';
 import { summarizeCase } from './case-summary';
 import { comingHearings } from './coming-hearings';
-import { isPast } from './hearing-phase';
+import { isPast } from '@/services/family/hearing-phase';
 import { aCase, aHearing, anyHearing, found, NOW } from './testing/cases';
 
 const DAY = 86_400_000;

@@ -1,32 +1,30 @@
 import type { CaseIdentity, CourtCase } from '@/interfaces/court-case';
-import { FREE_CASE_LIMIT } from '@/interfaces/plan';
-import { readClock } from '@/services/platform/clock';
-import { hasPlus } from '@/services/billing/plus';
-import { readDefaultOffsets } from '@/services/reminders/default-offsets';
-import { setDatabaseAside } from '@/services/storage/database';
-import type { CourtData } from './case-rows';
-import { changeCourtData, loadCases, updateCase } from './cases';
-
-export { offerToRemoveCalendarEvents } from '@/services/calendar/hearing-events';
+import type { FamilyData } from '@/interfaces/family';
+import { useFamily } from '@/services/family/family';
+import { usePlus } from '@/services/plan/plus';
+import { useClock } from '@/services/platform/clock';
+import { readDefaultOffsets } from '@/services/settings/default-offsets';
 
 export type SaveResult = { kind: 'saved' | 'duplicate'; id: string } | { kind: 'overLimit' };
 
-const nothingKnown = (): Pick<CourtCase, 'hearings' | 'record' | 'failure' | 'nameToConfirm' | 'calendarEvents'> => ({
+const nothingKnown = (): Pick<CourtCase, 'hearings' | 'record' | 'failure' | 'nameToConfirm'> => ({
   hearings: [],
   record: null,
   failure: null,
   nameToConfirm: null,
-  calendarEvents: [],
 });
 
-const historyWithout = ({ changes }: CourtData, id: string) => changes.filter(({ courtCaseId }) => courtCaseId !== id);
+const withoutPastOf = ({ changes, events }: FamilyData, id: string) => ({
+  changes: changes.filter(({ courtCaseId }) => courtCaseId !== id),
+  events: events.filter(({ ownerIds }) => !ownerIds.includes(id)),
+});
 
-function edited(data: CourtData, old: CourtCase, identity: CaseIdentity): CourtData {
+function edited(data: FamilyData, old: CourtCase, identity: CaseIdentity): Partial<FamilyData> {
   const isOtherPerson = old.aNumber !== identity.aNumber;
   const next = { ...old, ...identity, ...(isOtherPerson && nothingKnown()) };
   return {
     cases: data.cases.map((courtCase) => (courtCase === old ? next : courtCase)),
-    changes: isOtherPerson ? historyWithout(data, old.id) : data.changes,
+    ...(isOtherPerson && withoutPastOf(data, old.id)),
   };
 }
 
@@ -34,47 +32,33 @@ function edited(data: CourtData, old: CourtCase, identity: CaseIdentity): CourtD
 export async function saveCase(identity: CaseIdentity, id: string = crypto.randomUUID()): Promise<SaveResult> {
   const reminderOffsets = await readDefaultOffsets();
   let result: SaveResult = { kind: 'saved', id };
-  await changeCourtData((data) => {
+  await useFamily().change((data) => {
     const old = data.cases.find((courtCase) => courtCase.id === id);
     const twin = data.cases.find((courtCase) => courtCase !== old && courtCase.aNumber === identity.aNumber);
     if (twin) result = { kind: 'duplicate', id: twin.id };
     else if (old) return edited(data, old, identity);
-    else if (!hasPlus.value && data.cases.length >= FREE_CASE_LIMIT) result = { kind: 'overLimit' };
+    else if (!usePlus().hasRoomAfter(data.cases)) result = { kind: 'overLimit' };
     else {
-      const createdAt = new Date(readClock()).toISOString();
-      return { ...data, cases: [...data.cases, { id, createdAt, reminderOffsets, ...identity, ...nothingKnown() }] };
+      const createdAt = new Date(useClock().tick()).toISOString();
+      return { cases: [...data.cases, { id, createdAt, reminderOffsets, ...identity, ...nothingKnown() }] };
     }
-    return data;
+    return null;
   });
   return result;
 }
 
-export function deleteCase(id: string): Promise<void> {
-  return changeCourtData((data) => ({
+export const deleteCase = (id: string) =>
+  useFamily().change((data) => ({
     cases: data.cases.filter((courtCase) => courtCase.id !== id),
-    changes: historyWithout(data, id),
+    ...withoutPastOf(data, id),
   }));
-}
 
-export function eraseCourtCases(): Promise<void> {
-  return changeCourtData(() => ({ cases: [], changes: [] }));
-}
-
-export async function startAfresh(): Promise<void> {
-  await setDatabaseAside();
-  await loadCases();
-}
-
-export const confirmName = (id: string) => updateCase(id, () => ({ nameToConfirm: null }));
+export const confirmName = (id: string) => useFamily().updateCase(id, () => ({ nameToConfirm: null }));
 
 export const setReminderOffsets = (id: string, reminderOffsets: number[]) =>
-  updateCase(id, () => ({ reminderOffsets }));
+  useFamily().updateCase(id, () => ({ reminderOffsets }));
 
-export function markChangesSeen(id: string): Promise<void> {
-  return changeCourtData((data) => ({
-    ...data,
-    changes: data.changes.map((change) =>
-      change.courtCaseId === id && !change.seen ? { ...change, seen: true } : change,
-    ),
+export const markChangesSeen = (id: string) =>
+  useFamily().change(({ changes }) => ({
+    changes: changes.map((change) => (change.courtCaseId === id && !change.seen ? { ...change, seen: true } : change)),
   }));
-}

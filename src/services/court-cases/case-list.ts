@@ -1,14 +1,24 @@
+import { defineStore } from 'pinia';
 import { computed } from 'vue';
-import { now } from '@/services/platform/clock';
+import { useFamily } from '@/services/family/family';
+import { usePlus } from '@/services/plan/plus';
+import { useClock } from '@/services/platform/clock';
 import { byUrgency, summarizeCase } from './case-summary';
-import { changesOf, courtCases } from './cases';
 
-export const CARDS_ON_FIRST_SCREEN = 2;
+export const useCaseList = defineStore('caseList', () => {
+  const clock = useClock();
+  const family = useFamily();
+  const plus = usePlus();
 
-/** Every case, in the court list's order. */
-export const caseSummaries = computed(() =>
-  byUrgency(
-    courtCases.value.map((courtCase) => summarizeCase(courtCase, changesOf(courtCase.id), now.value)),
-    now.value,
-  ),
-);
+  /** Every case, in the court list's order. */
+  const summaries = computed(() =>
+    byUrgency(
+      family.cases.map((courtCase) => summarizeCase(courtCase, family.changesOf(courtCase.id), clock.now)),
+      clock.now,
+    ),
+  );
+
+  const isPaused = (id: string) => plus.pausedAmong(family.cases).some((courtCase) => courtCase.id === id);
+
+  return { summaries, isPaused };
+});

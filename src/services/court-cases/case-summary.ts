@@ -1,5 +1,4 @@
 import type { CourtCase, Difference, HearingChange } from '@/interfaces/court-case';
-import type { Hearing } from '@/interfaces/hearing';
 import { DAY } from '@/pipes/dates';
 import {
   answerTime,
@@ -10,13 +9,8 @@ import {
   passedHearing,
   whenKey,
 } from './coming-hearings';
-import { isPast } from './hearing-phase';
 
 const FRESH_FOR = 7 * DAY;
-
-/** What a calendar event says of a hearing. When this differs, the event is out of date. */
-export const eventStamp = ({ day, time, zone, address, medium, link, judge }: Hearing) =>
-  JSON.stringify([day, time, zone, address, medium, link, judge]);
 
 /** All that a card and the detail say about a case at one moment. */
 export function summarizeCase(courtCase: CourtCase, changes: HearingChange[], now: number) {
@@ -28,8 +22,6 @@ export function summarizeCase(courtCase: CourtCase, changes: HearingChange[], no
     now - Date.parse(answeredAt) < FRESH_FOR &&
     !courtCase.hearings.some((hearing) => hasPassedSince(hearing, answeredAt, now));
   const unseen = changes.filter(({ seen }) => !seen);
-  const events = courtCase.calendarEvents.filter((event) => !isPast(event, now));
-  const isInCalendar = events.length > 0 && events.map(({ stamp }) => stamp).join() === coming.map(eventStamp).join();
   return {
     courtCase,
     coming,
@@ -42,7 +34,6 @@ export function summarizeCase(courtCase: CourtCase, changes: HearingChange[], no
     isFresh,
     /** Whether all that the card shows is the court's own word. */
     isConfirmed: courtCase.record !== null && !passed && coming.every(({ source }) => source === 'listed'),
-    calendar: isInCalendar ? 'current' : events.length > 0 ? 'outdated' : 'none',
   } as const;
 }
 export type CaseSummary = ReturnType<typeof summarizeCase>;

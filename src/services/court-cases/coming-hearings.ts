@@ -1,7 +1,7 @@
 import type { CourtCase } from '@/interfaces/court-case';
 import type { Hearing, SavedHearing } from '@/interfaces/hearing';
 import { HOUR } from '@/pipes/dates';
-import { isPast } from './hearing-phase';
+import { isPast } from '@/services/family/hearing-phase';
 
 const zipOf = ({ address }: Hearing) => /\b(\d{5})(-\d{4})?\s*$/.exec(address ?? '')?.[1] ?? null;
 const clash = (a: string | null, b: string | null) => a !== null && b !== null && a !== b;
@@ -18,7 +18,7 @@ export function agree(a: Hearing, b: Hearing): boolean {
 }
 
 /** Sorts by the court's day and clock, with an unknown time first. */
-export const whenKey = ({ day, time }: Hearing) => day + (time ?? '');
+export const whenKey = ({ day, time }: Pick<Hearing, 'day' | 'time'>) => day + (time ?? '');
 
 const SOURCES: SavedHearing['source'][] = ['listed', 'dropped', 'notice'];
 

@@ -1,15 +1,16 @@
-import { phoneDigits, tidy, type NoticeForm } from '@/interfaces/court-forms';
+import { phoneDigits, tidy } from '@/interfaces/typed-text';
+import type { NoticeForm } from './court-forms';
 import type { CourtZone, Hearing, SavedHearing } from '@/interfaces/hearing';
-import { readClock } from '@/services/platform/clock';
-import { updateCase } from './cases';
+import { useClock } from '@/services/platform/clock';
+import { useFamily } from '@/services/family/family';
 import { agree } from './coming-hearings';
 import { withInstant, withSharedZones } from '@/services/court-answer/hearing-instant';
-import { isPast } from './hearing-phase';
+import { isPast } from '@/services/family/hearing-phase';
 
 // What the person tells the app about a case's hearings.
 
 const changeHearings = (id: string, change: (hearings: SavedHearing[]) => SavedHearing[]) =>
-  updateCase(id, ({ hearings }) => ({ hearings: withSharedZones(change(hearings)) }));
+  useFamily().updateCase(id, ({ hearings }) => ({ hearings: withSharedZones(change(hearings)) }));
 
 /** An earlier choice was made about other dates, so the court's hearing counts again. */
 const unmuted = (hearings: SavedHearing[]) =>
@@ -45,7 +46,7 @@ export function keepOnly(id: string, chosen: Hearing): Promise<void> {
     hearings.flatMap((hearing): SavedHearing[] => {
       if (agree(hearing, chosen)) return [{ ...hearing, choice: hearing.source === 'listed' ? undefined : 'kept' }];
       if (hearing.source === 'listed') return [{ ...hearing, choice: 'muted' }];
-      return isPast(hearing, readClock()) ? [hearing] : [];
+      return isPast(hearing, useClock().tick()) ? [hearing] : [];
     }),
   );
 }

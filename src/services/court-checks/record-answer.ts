@@ -1,8 +1,8 @@
 import type { CourtAnswer } from '@/interfaces/court-answer';
 import type { CourtCase } from '@/interfaces/court-case';
-import { readClock } from '@/services/platform/clock';
+import { useClock } from '@/services/platform/clock';
 import { applyAnswer } from '@/services/court-cases/apply-answer';
-import { changeCourtData } from '@/services/court-cases/cases';
+import { useFamily } from '@/services/family/family';
 
 /** Whether the court would still be asked the same thing about this case. */
 export const isSameQuestion = (current: CourtCase | undefined, asked: CourtCase) =>
@@ -10,25 +10,22 @@ export const isSameQuestion = (current: CourtCase | undefined, asked: CourtCase)
 
 /** Stores an answer with the changes that it brings, unless the case was edited or deleted while it was on its way. */
 export function recordAnswer(asked: CourtCase, answer: CourtAnswer): Promise<void> {
-  return changeCourtData(
-    (data) => {
-      const current = data.cases.find((courtCase) => isSameQuestion(courtCase, asked));
-      if (!current) return data;
-      const now = readClock();
-      const { courtCase, differences } = applyAnswer(current, answer, now);
-      // The history reads from its end, and should begin with the date.
-      const changes = differences.toReversed().map((difference) => ({
-        ...difference,
-        id: crypto.randomUUID(),
-        courtCaseId: asked.id,
-        detectedAt: new Date(now).toISOString(),
-        seen: false,
-      }));
-      return {
-        cases: data.cases.map((other) => (other === current ? courtCase : other)),
-        changes: [...data.changes, ...changes],
-      };
-    },
-    { news: true },
-  );
+  return useFamily().changeWithoutFail((data) => {
+    const current = data.cases.find((courtCase) => isSameQuestion(courtCase, asked));
+    if (!current) return null;
+    const now = useClock().tick();
+    const { courtCase, differences } = applyAnswer(current, answer, now);
+    // The history reads from its end, and should begin with the date.
+    const changes = differences.toReversed().map((difference) => ({
+      ...difference,
+      id: crypto.randomUUID(),
+      courtCaseId: asked.id,
+      detectedAt: new Date(now).toISOString(),
+      seen: false,
+    }));
+    return {
+      cases: data.cases.map((other) => (other === current ? courtCase : other)),
+      changes: [...data.changes, ...changes],
+    };
+  });
 }

@@ -1,7 +1,7 @@
 import { watch } from 'vue';
-import { onFault } from '@/services/platform/faults';
-import { loadSession, userId } from '@/services/session/session';
-import { reporter } from './reporter';
+import { useFaults } from '@/services/platform/faults';
+import { useSession } from '@/services/session/session';
+import { useCrashReporter } from './reporter';
 import { scrubError } from './scrub';
 
 const MOST_PER_LAUNCH = 50;
@@ -10,8 +10,14 @@ const MOST_PER_LAUNCH = 50;
 const ignore = () => undefined;
 
 export async function startCrashReports(): Promise<void> {
-  await loadSession();
-  watch(userId, (id) => reporter.setUser(id ?? '').catch(ignore), { immediate: true });
+  const reporter = useCrashReporter();
+  const session = useSession();
+  await session.load();
+  watch(
+    () => session.userId,
+    (id) => reporter.setUser(id ?? '').catch(ignore),
+    { immediate: true },
+  );
   let reports = 0;
-  onFault((error) => ++reports <= MOST_PER_LAUNCH && reporter.record(scrubError(error)).catch(ignore));
+  useFaults().onFault((error) => ++reports <= MOST_PER_LAUNCH && reporter.record(scrubError(error)).catch(ignore));
 }

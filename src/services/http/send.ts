@@ -1,10 +1,25 @@
 import type { ApiCall } from '@/interfaces/api-call';
 import { apiErrorSchema } from '@/interfaces/api/errors';
+import { judgeFreeText } from '@/interfaces/free-text';
+import { defineAdapter } from '@/services/platform/adapter';
+import { usePrivateNumbers } from '@/services/platform/private-numbers';
 import { apiUrl } from '@/services/platform/addresses';
 import { ApiFailure } from './api-failure';
-import { holdsSavedANumber } from '@/services/api/outgoing-text';
 
 const TIMEOUT_MS = 20_000;
+
+export const useHttp = defineAdapter('http', { fetch: (request: Request) => fetch(request) });
+
+function textsIn(value: unknown): string[] {
+  if (typeof value === 'string' || typeof value === 'number') return [String(value)];
+  return typeof value === 'object' && value !== null ? Object.values(value).flatMap(textsIn) : [];
+}
+
+/** Whether any text or number in the value, however deep, holds one of this phone's A-Numbers. */
+function holdsSavedANumber(value: unknown): boolean {
+  const { aNumbers } = usePrivateNumbers();
+  return aNumbers.length > 0 && textsIn(value).some((text) => judgeFreeText(text, aNumbers) === 'saved');
+}
 
 function addressOf({ path, query = {} }: ApiCall<unknown>): URL {
   const url = new URL(apiUrl.replace(/\/$/, '') + path);
@@ -29,7 +44,7 @@ async function exchange(call: ApiCall<unknown>, accessToken?: string): Promise<{
     signal: AbortSignal.timeout(TIMEOUT_MS),
   });
   try {
-    const response = await fetch(request);
+    const response = await useHttp().fetch(request);
     return { status: response.status, text: await response.text() };
   } catch {
     throw new ApiFailure('unreachable');

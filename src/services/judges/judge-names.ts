@@ -1,26 +1,33 @@
+import { defineStore } from 'pinia';
 import { shallowRef } from 'vue';
+import { z } from 'zod';
 import { judgeNamesSchema, type JudgeNames } from '@/interfaces/api/grant-rates';
 import { DAY } from '@/pipes/dates';
 import { callWithoutAccount } from '@/services/api/client';
-import { readClock } from '@/services/platform/clock';
+import { useClock } from '@/services/platform/clock';
 import { reportFault } from '@/services/platform/faults';
-import { readStored, writeStored } from '@/services/storage/stored-values';
+import { defineValue } from '@/services/storage/records';
 
-const STORED = 'rates.judges';
+const stored = defineValue({ name: 'rates.judges', schema: z.object({ at: z.number(), names: judgeNamesSchema }) });
 
-/** Every judge's name. The list is the same for everyone, so asking for it tells the server nothing. */
-export const judgeNames = shallowRef<JudgeNames>([]);
+export const useJudgeNames = defineStore('judgeNames', () => {
+  const clock = useClock();
+  /** Every judge's name. The list is the same for everyone, so asking for it tells the server nothing. */
+  const list = shallowRef<JudgeNames>([]);
 
-export async function loadJudgeNames(): Promise<void> {
-  const saved = await readStored<{ at: number; names: JudgeNames }>(STORED).catch(reportFault);
-  if (saved) judgeNames.value = saved.names;
-  if (saved && Math.abs(readClock() - saved.at) < DAY) return;
+  async function load(): Promise<void> {
+    const saved = await stored.read().catch(reportFault);
+    if (saved) list.value = saved.names;
+    if (saved && Math.abs(clock.tick() - saved.at) < DAY) return;
 
-  // Without the list there is no link, and nothing else is lost.
-  const names = await callWithoutAccount({ path: '/grant-rates/judges', reply: judgeNamesSchema }).catch(
-    () => undefined,
-  );
-  if (!names) return;
-  judgeNames.value = names;
-  await writeStored(STORED, { at: readClock(), names }).catch(reportFault);
-}
+    // Without the list there is no link, and nothing else is lost.
+    const names = await callWithoutAccount({ path: '/grant-rates/judges', reply: judgeNamesSchema }).catch(
+      () => undefined,
+    );
+    if (!names) return;
+    list.value = names;
+    await stored.write({ at: clock.tick(), names }).catch(reportFault);
+  }
+
+  return { list, load };
+});

@@ -1,37 +1,38 @@
+import { defineStore } from 'pinia';
+import { z, type ZodType } from 'zod';
 import { reportFault } from '@/services/platform/faults';
-import { oneAtATime } from '@/services/platform/one-at-a-time';
-import { readStored, writeStored } from '@/services/storage/stored-values';
+import { oneAtATime } from '@/services/platform/turns';
+import { defineValue } from '@/services/storage/records';
 
 // A judge and a country say much about a person. So replies are kept encrypted, under names that tell nothing.
 
 const MOST_KEPT = 40;
-const INDEX = 'rates.index';
 
 /** Each key with its slot, the last saved first. */
-type Index = [key: string, slot: number][];
+const index = defineValue({ name: 'rates.index', schema: z.tuple([z.string(), z.number()]).array() });
+const slotAt = (slot: number) =>
+  defineValue({ name: `rates.${slot}`, schema: z.object({ key: z.string(), reply: z.unknown() }) });
 
-const readIndex = async () => (await readStored<Index>(INDEX)) ?? [];
-const inTurn = oneAtATime();
-
-async function read<Reply>(key: string): Promise<Reply | undefined> {
-  const entry = (await readIndex()).find(([kept]) => kept === key);
-  const stored = entry && (await readStored<{ key: string; reply: Reply }>(`rates.${entry[1]}`));
+async function readReply(key: string): Promise<unknown> {
+  const entry = (await index.read())?.find(([kept]) => kept === key);
+  const stored = entry && (await slotAt(entry[1]).read());
   // The app may have been closed between writing a slot and the index.
   return stored?.key === key ? stored.reply : undefined;
 }
 
-async function write(key: string, reply: unknown): Promise<void> {
-  const index = await readIndex();
-  const slot = (index.find(([kept]) => kept === key) ?? index[MOST_KEPT - 1])?.[1] ?? index.length;
-  await writeStored(`rates.${slot}`, { key, reply });
-  await writeStored(INDEX, [[key, slot], ...index.filter(([, other]) => other !== slot)]);
+async function writeReply(key: string, reply: unknown): Promise<void> {
+  const entries = (await index.read()) ?? [];
+  const slot = (entries.find(([kept]) => kept === key) ?? entries[MOST_KEPT - 1])?.[1] ?? entries.length;
+  await slotAt(slot).write({ key, reply });
+  await index.write([[key, slot], ...entries.filter(([, other]) => other !== slot)]);
 }
 
-/** Figures work without the cache, so neither of these rejects. */
-export async function readSeen<Reply>(key: string): Promise<Reply | undefined> {
-  return (await read<Reply>(key).catch(reportFault)) ?? undefined;
-}
-
-export function keepSeen(key: string, reply: unknown): Promise<void> {
-  return inTurn(() => write(key, reply)).catch(reportFault);
-}
+/** Figures work without the cache, so neither of its methods rejects. */
+export const useRateCache = defineStore('rateCache', () => {
+  const inTurn = oneAtATime();
+  return {
+    read: async <Reply>(key: string, schema: ZodType<Reply>) =>
+      schema.safeParse(await readReply(key).catch(reportFault)).data,
+    keep: (key: string, reply: unknown) => inTurn(() => writeReply(key, reply)).catch(reportFault),
+  };
+});

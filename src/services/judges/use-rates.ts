@@ -3,11 +3,13 @@ import type { ZodType } from 'zod';
 import { rateDetailSchema, rateListSchema, type RateContext } from '@/interfaces/api/grant-rates';
 import { filtersAsQuery, type RateFilters, type RateSubjectKind } from '@/interfaces/grant-rate';
 import { callWithoutAccount } from '@/services/api/client';
-import { isOnline } from '@/services/platform/network';
-import { keepSeen, readSeen } from './rate-cache';
+import { useNetwork } from '@/services/platform/network';
+import { useRateCache } from './rate-cache';
 
 /** The figures for the present filters: at once those seen before, if any, and then the server's. */
 function useRates<Reply extends RateContext>(path: string, schema: ZodType<Reply>, filters: () => RateFilters) {
+  const network = useNetwork();
+  const cache = useRateCache();
   const rates = shallowRef<Reply>();
   /** The last reply for any filters, which keeps the filters' choices on screen while the next loads. */
   const context = shallowRef<RateContext>();
@@ -21,11 +23,11 @@ function useRates<Reply extends RateContext>(path: string, schema: ZodType<Reply
   async function load(): Promise<void> {
     const wanted = key.value;
     failure.value = undefined;
-    const saved = rates.value ?? readSeen<Reply>(wanted).then((seen) => seen && !rates.value && show(wanted, seen));
+    const saved = rates.value ?? cache.read(wanted, schema).then((seen) => seen && !rates.value && show(wanted, seen));
     try {
       const reply = await callWithoutAccount({ path, query: filtersAsQuery(filters()), reply: schema });
       show(wanted, reply);
-      void keepSeen(wanted, reply);
+      void cache.keep(wanted, reply);
     } catch (error) {
       await saved;
       if (wanted === key.value) failure.value = error;
@@ -41,7 +43,10 @@ function useRates<Reply extends RateContext>(path: string, schema: ZodType<Reply
     },
     { immediate: true },
   );
-  watch(isOnline, (online) => online && load());
+  watch(
+    () => network.isOnline,
+    (online) => online && load(),
+  );
   return { rates, context, failure, load };
 }
 

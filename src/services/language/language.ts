@@ -1,9 +1,12 @@
-import { computed, readonly, ref } from 'vue';
+import { defineStore } from 'pinia';
+import { picklist } from 'valibot';
+import { computed, ref } from 'vue';
 import { createI18n } from 'vue-i18n';
-import type { Language, Translate } from '@/interfaces/language';
-import { readPreference, writePreference } from '@/services/storage/preferences';
+import { LANGUAGES, type Language, type Translate } from '@/interfaces/language';
+import { reportFault } from '@/services/platform/faults';
+import { definePreference } from '@/services/storage/preferences';
 
-/** The subjects that the first cards need. The rest wait until those show. */
+/** The subjects that the first screen needs. The rest load once it shows, and before any other screen opens. */
 const FIRST_SUBJECTS = ['common', 'court', 'demo'];
 
 const files =
@@ -12,48 +15,50 @@ const files =
     : import.meta.glob<object>(['./messages/*.json', '!./messages/demo*'], { import: 'default' });
 // eslint-disable-next-line @typescript-eslint/no-deprecated -- without it, version 11 starts in its legacy mode
 const composer = createI18n<object, string, false>({ legacy: false, locale: 'es', missingWarn: false }).global;
-const merged = new Set<string>();
-const chosen = ref(false);
+const saved = definePreference('language', picklist(LANGUAGES));
 
 export const language = computed(() => composer.locale.value as Language);
 /** For `Intl`. The US forms keep the 12-hour clock that court notices use. */
 export const locale = computed(() => `${language.value}-US`);
-export const hasChosenLanguage = readonly(chosen);
 
 export const t: Translate = (key, values = {}) => composer.t(key, values);
 
-async function loadMessages(wanted: Language, subjects?: string[]): Promise<void> {
-  await Promise.all(
-    Object.entries(files).map(async ([path, load]) => {
-      const [subject = '', fileLanguage] = path.replace('./messages/', '').split('.');
-      if (fileLanguage !== wanted || merged.has(path) || subjects?.includes(subject) === false) return;
-      composer.mergeLocaleMessage(wanted, { [subject]: await load() });
-      merged.add(path);
-    }),
-  );
-}
-
-function show(wanted: Language): void {
-  composer.locale.value = wanted;
-  document.documentElement.lang = wanted;
-  document.title = t('common.appName');
-}
-
-export function loadAllMessages(): Promise<void> {
-  return loadMessages(language.value);
-}
-
-export async function restoreLanguage(): Promise<void> {
-  const saved = await readPreference<Language>('language');
-  const wanted = saved ?? (navigator.language.startsWith('en') ? 'en' : 'es');
-  await loadMessages(wanted, FIRST_SUBJECTS);
-  show(wanted);
-  chosen.value = saved !== null;
-}
-
-export async function chooseLanguage(wanted: Language): Promise<void> {
+/** Words in a language that need not be the app's own. */
+export async function translatorFor(wanted: Language): Promise<Translate> {
   await loadMessages(wanted);
-  show(wanted);
-  chosen.value = true;
-  await writePreference('language', wanted);
+  return (key, values = {}) => composer.t(key, values, { locale: wanted });
 }
+
+export async function loadMessages(wanted: Language, subjects?: string[]): Promise<void> {
+  const loaded = composer.getLocaleMessage(wanted);
+  const missing = Object.entries(files).flatMap(([path, load]) => {
+    const [subject = '', fileLanguage] = path.replace('./messages/', '').split('.');
+    const isWanted = fileLanguage === wanted && !(subject in loaded) && subjects?.includes(subject) !== false;
+    return isWanted ? [load().then((messages) => [subject, messages] as const)] : [];
+  });
+  if (missing.length === 0) return;
+  const added = Object.fromEntries(await Promise.all(missing));
+  composer.setLocaleMessage(wanted, { ...composer.getLocaleMessage(wanted), ...added });
+}
+
+export const useLanguageChoice = defineStore('languageChoice', () => {
+  const isChosen = ref(false);
+
+  /** A choice that cannot be read is not asked for again: the picker would stand in front of a hearing. */
+  async function load(): Promise<void> {
+    const choice = await saved.read().catch(reportFault);
+    const wanted = choice ?? (navigator.language.startsWith('en') ? 'en' : 'es');
+    await loadMessages(wanted, FIRST_SUBJECTS);
+    composer.locale.value = wanted;
+    isChosen.value = choice !== null;
+  }
+
+  async function choose(wanted: Language): Promise<void> {
+    await loadMessages(wanted);
+    composer.locale.value = wanted;
+    isChosen.value = true;
+    await saved.write(wanted);
+  }
+
+  return { isChosen, load, choose };
+});

@@ -1,25 +1,33 @@
-import { readonly, ref } from 'vue';
-import { onResume } from './lifecycle';
+import { defineStore } from 'pinia';
+import { ref } from 'vue';
+import { defineAdapter } from './adapter';
+import { useLifecycle } from './lifecycle';
 
 const TICK_MS = 20_000;
-const currentZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
 
-const time = ref(Date.now());
-const zone = ref(currentZone());
+export const useSystemTime = defineAdapter('systemTime', {
+  now: () => Date.now(),
+  zone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+});
 
-/** The time that screens show, in epoch milliseconds. */
-export const now = readonly(time);
-export const phoneZone = readonly(zone);
+/** The time that screens show, in epoch milliseconds, and the phone's zone. */
+export const useClock = defineStore('clock', () => {
+  const system = useSystemTime();
+  const now = ref(system.now());
+  const zone = ref(system.zone());
 
-/** Reads the clock, and brings the screens up to it. */
-export function readClock(): number {
-  zone.value = currentZone();
-  return (time.value = Date.now());
-}
+  /** Brings the screens up to the present, and gives it. */
+  function tick(): number {
+    zone.value = system.zone();
+    return (now.value = system.now());
+  }
 
-export function startClock(): void {
-  setInterval(readClock, TICK_MS);
-  onResume(readClock);
-}
+  function start(): void {
+    setInterval(tick, TICK_MS);
+    useLifecycle().onResume(tick);
+  }
+
+  return { now, zone, tick, start };
+});
 
 export const afterPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));

@@ -1,20 +1,29 @@
+import { defineStore } from 'pinia';
+
 type FaultListener = (error: unknown) => unknown;
 
 const MOST_KEPT = 20;
-const early: unknown[] = [];
-let listener: FaultListener | undefined;
+
+export const useFaults = defineStore('faults', () => {
+  const early: unknown[] = [];
+  let listener: FaultListener | undefined;
+
+  function report(error: unknown): void {
+    if (listener) listener(error);
+    else if (early.length < MOST_KEPT) early.push(error);
+  }
+
+  /** Hands over every fault, beginning with those from before crash reports were loaded. */
+  function onFault(receiver: FaultListener): void {
+    listener = receiver;
+    early.splice(0).forEach((error) => receiver(error));
+  }
+
+  return { report, onFault };
+});
 
 /** Where an unexpected error goes in place of the console, since its text could hold an A-Number. */
-export function reportFault(error: unknown): void {
-  if (listener) listener(error);
-  else if (early.length < MOST_KEPT) early.push(error);
-}
-
-/** Hands over every fault, beginning with those from before crash reports were loaded. */
-export function onFault(receiver: FaultListener): void {
-  listener = receiver;
-  early.splice(0).forEach((error) => receiver(error));
-}
+export const reportFault = (error: unknown): void => useFaults().report(error);
 
 export function catchStrayFaults(): void {
   addEventListener('error', (event) => {

@@ -1,10 +1,11 @@
 import { App } from '@capacitor/app';
+import { defineAdapter } from './adapter';
 
-/** Calls the listener each time the app comes back to the front. */
-export function onResume(listener: () => unknown): void {
-  void App.addListener('resume', listener);
-}
-
-export function leaveApp(): Promise<void> {
-  return App.minimizeApp();
-}
+export const useLifecycle = defineAdapter('lifecycle', {
+  /** Calls the listener each time the app comes back to the front. */
+  onResume(listener: () => unknown): void {
+    void App.addListener('resume', listener);
+  },
+  isInBackground: () => document.hidden,
+  leaveApp: () => App.minimizeApp(),
+});

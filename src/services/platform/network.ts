@@ -1,11 +1,15 @@
 import { Network } from '@capacitor/network';
-import { readonly, ref } from 'vue';
+import { defineStore } from 'pinia';
+import { ref } from 'vue';
 
-const connected = ref(true);
+/** Online until the phone says otherwise. */
+export const useNetwork = defineStore('network', () => {
+  const isOnline = ref(true);
 
-export const isOnline = readonly(connected);
+  async function start(): Promise<void> {
+    void Network.addListener('networkStatusChange', (status) => (isOnline.value = status.connected));
+    isOnline.value = (await Network.getStatus()).connected;
+  }
 
-export async function watchNetwork(): Promise<void> {
-  void Network.addListener('networkStatusChange', (status) => (connected.value = status.connected));
-  connected.value = (await Network.getStatus()).connected;
-}
+  return { isOnline, start };
+});

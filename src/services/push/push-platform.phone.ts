@@ -2,11 +2,12 @@ import { FirebaseMessaging, Importance, type PermissionStatus } from '@capacitor
 import { Capacitor } from '@capacitor/core';
 import { PUSH_CHANNEL } from '@/interfaces/api/profile';
 import type { PushPermission, PushPlatform } from '@/interfaces/push';
+import { defineAdapter } from '@/services/platform/adapter';
 
 const permissionOf = ({ receive }: PermissionStatus): PushPermission =>
   receive === 'prompt-with-rationale' ? 'prompt' : receive;
 
-export const pushPlatform: PushPlatform = {
+export const usePushPlatform = defineAdapter<PushPlatform>('pushPlatform', {
   // The plugin holds each event until it has a listener, so the tap that started the app arrives too.
   async listen({ onToken, onMessage, onTap }) {
     await Promise.all([
@@ -30,4 +31,4 @@ export const pushPlatform: PushPlatform = {
       () => null,
     ),
   deleteToken: () => FirebaseMessaging.deleteToken(),
-};
+});

@@ -2,6 +2,7 @@ import { Capacitor } from '@capacitor/core';
 import { LocalNotifications } from '@capacitor/local-notifications';
 import type { Notifier, PhoneNotification } from '@/interfaces/reminder';
 import type { NotificationTarget } from '@/interfaces/routes';
+import { defineAdapter } from '@/services/platform/adapter';
 
 const CHANNEL = 'hearings';
 const HIGH_IMPORTANCE = 4;
@@ -24,7 +25,7 @@ const timing = (when: PhoneNotification['when']) =>
     ? { at: new Date(when) }
     : { on: { weekday: (when.weekday % 7) + 1, hour: when.hour, minute: 0 } };
 
-export const notifier: Notifier = {
+export const useNotifier = defineAdapter<Notifier>('notifier', {
   async health() {
     const { display } = await LocalNotifications.checkPermissions();
     if (display === 'denied') return 'denied';
@@ -33,7 +34,7 @@ export const notifier: Notifier = {
     return (await mayBeExact()) ? 'ready' : 'inexact';
   },
 
-  async mend(health) {
+  async askForWhatIsMissing(health) {
     if (health === 'inexact') await LocalNotifications.changeExactNotificationSetting();
     else await LocalNotifications.requestPermissions();
   },
@@ -66,10 +67,13 @@ export const notifier: Notifier = {
     });
   },
 
-  async cancelUnless(isWanted) {
-    const pending = (await LocalNotifications.getPending()).notifications;
-    const notifications = pending.filter((notification) => !isWanted(notification)).map(({ id }) => ({ id }));
-    if (notifications.length > 0) await LocalNotifications.cancel({ notifications });
+  async pending() {
+    const { notifications } = await LocalNotifications.getPending();
+    return notifications.map(({ id, body, extra }) => ({ id, body, target: extra as NotificationTarget | undefined }));
+  },
+
+  async cancel(ids) {
+    if (ids.length > 0) await LocalNotifications.cancel({ notifications: ids.map((id) => ({ id })) });
   },
 
   onTap(listener) {
@@ -78,4 +82,4 @@ export const notifier: Notifier = {
         listener({ type: 'court', caseId: (notification.extra as NotificationTarget | undefined)?.caseId });
     });
   },
-};
+});

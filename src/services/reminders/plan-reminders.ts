@@ -1,10 +1,8 @@
 import { DateTime } from 'luxon';
-import type { CourtCase } from '@/interfaces/court-case';
-import type { Hearing } from '@/interfaces/hearing';
+import type { AgendaItem, When } from '@/interfaces/agenda';
 import type { PlannedReminder } from '@/interfaces/reminder';
 import { foldText } from '@/interfaces/typed-text';
 import { DAY, MINUTE } from '@/pipes/dates';
-import { comingHearings, needsChoice } from '@/services/court-cases/coming-hearings';
 
 /** iOS keeps 64 pending notifications. The weekly check and the test reminder take one each. */
 export const MOST_PLANNED = 62;
@@ -28,7 +26,7 @@ function atHour(day: string, hour: number, zone: string): DateTime {
 }
 
 /** With no instant to count back from, a reminder comes on the morning of the right day. */
-function reminderTime(hearing: Hearing, offset: number, phoneZone: string): number {
+function reminderTime(hearing: When, offset: number, phoneZone: string): number {
   if (hearing.at) return Date.parse(hearing.at) - offset * MINUTE;
   const days = Math.floor((offset * MINUTE) / DAY);
   return atHour(
@@ -38,24 +36,17 @@ function reminderTime(hearing: Hearing, offset: number, phoneZone: string): numb
   ).toMillis();
 }
 
-function hearingReminders(cases: CourtCase[], now: number, phoneZone: string) {
-  const shared = new Map<string, PlannedReminder & { kind: 'hearing' }>();
-  const days = new Set<string>();
-  for (const courtCase of cases) {
-    const coming = comingHearings(courtCase, now);
-    for (const hearing of coming) {
-      days.add(hearing.day);
-      const inDoubt = needsChoice(courtCase, coming);
-      for (const offset of courtCase.reminderOffsets) {
-        const at = reminderTime(hearing, offset, phoneZone);
-        const key = [at, hearing.day, hearing.time, hearing.zone, foldText(hearing.address ?? '')].join('|');
-        // Relatives share one, and it opens the case that most needs a look.
-        if (!shared.has(key) || inDoubt)
-          shared.set(key, { kind: 'hearing', at, caseId: courtCase.id, hearing, inDoubt });
-      }
+function itemReminders(items: AgendaItem[], phoneZone: string): PlannedReminder[] {
+  const shared = new Map<string, PlannedReminder>();
+  for (const item of items) {
+    for (const offset of item.reminderOffsets) {
+      const at = reminderTime(item, offset, phoneZone);
+      const key = [at, item.kind, item.day, item.time, item.zone, foldText(item.place ?? '')].join('|');
+      // Relatives share one, and it opens the case that most needs a look.
+      if (!shared.has(key) || item.inDoubt) shared.set(key, { kind: 'item', at, item });
     }
   }
-  return { reminders: [...shared.values()], days: [...days] };
+  return [...shared.values()];
 }
 
 /** One a day in the last week before any hearing, but not on the day that the weekly one comes. */
@@ -70,9 +61,9 @@ function dailyChecks(hearingDays: string[], phoneZone: string): PlannedReminder[
 }
 
 /** The reminders to come, soonest first, apart from the weekly check. */
-export function planReminders(cases: CourtCase[], now: number, phoneZone: string): PlannedReminder[] {
-  const { reminders, days } = hearingReminders(cases, now, phoneZone);
-  return [...reminders, ...dailyChecks(days, phoneZone)]
+export function planReminders(items: AgendaItem[], now: number, phoneZone: string): PlannedReminder[] {
+  const days = items.map(({ day }) => day);
+  return [...itemReminders(items, phoneZone), ...dailyChecks(days, phoneZone)]
     .filter(({ at }) => at > now)
     .sort((a, b) => a.at - b.at)
     .slice(0, MOST_PLANNED);

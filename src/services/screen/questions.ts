@@ -1,3 +1,4 @@
+import { defineStore } from 'pinia';
 import { computed, shallowRef } from 'vue';
 import type { Question } from '@/interfaces/question';
 
@@ -6,19 +7,24 @@ interface OpenQuestion extends Question {
   answer(value: string | null): void;
 }
 
-const waiting = shallowRef<OpenQuestion[]>([]);
-let lastId = 0;
+export const useQuestions = defineStore('questions', () => {
+  const waiting = shallowRef<OpenQuestion[]>([]);
+  let lastId = 0;
 
-export const openQuestion = computed(() => waiting.value[0]);
+  function add(question: Question): Promise<string | null> {
+    return new Promise((resolve) => {
+      const id = ++lastId;
+      const answer = (value: string | null) => {
+        waiting.value = waiting.value.filter((other) => other.id !== id);
+        resolve(value);
+      };
+      waiting.value = [...waiting.value, { ...question, id, answer }];
+    });
+  }
+
+  return { open: computed(() => waiting.value[0]), add };
+});
 
 /** Puts a question in front of the person. Gives their choice, or null when they back out. */
-export function ask<const Value extends string>(question: Question<Value>): Promise<Value | null> {
-  return new Promise((resolve) => {
-    const id = ++lastId;
-    const answer = (value: string | null) => {
-      waiting.value = waiting.value.filter((other) => other.id !== id);
-      resolve(value as Value | null);
-    };
-    waiting.value = [...waiting.value, { ...question, id, answer }];
-  });
-}
+export const ask = <const Value extends string>(question: Question<Value>) =>
+  useQuestions().add(question) as Promise<Value | null>;

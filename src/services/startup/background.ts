@@ -1,17 +1,35 @@
+import { useFamily } from '@/services/family/family';
 import { reportFault } from '@/services/platform/faults';
+import { useLifecycle } from '@/services/platform/lifecycle';
+import { useReserve } from '@/services/storage/room';
+import { watch } from 'vue';
 
-/** Each subject's work that can wait until the first screen shows. One failing does not stop the others. */
-const STARTERS: (() => Promise<unknown>)[] = [
-  async () => (await import('@/services/reminders/reminders')).startReminders(),
+// A full phone refuses this, which is no fault.
+function keepReserve(): void {
+  const family = useFamily();
+  const fill = () =>
+    family.cases.length > 0 &&
+    useReserve()
+      .fill()
+      .catch(() => undefined);
+  watch(() => family.cases.length > 0, fill, { immediate: true });
+  useLifecycle().onResume(fill);
+}
+
+/** Each subject's work that can wait until the first screen shows. */
+const STARTERS: (() => unknown)[] = [
+  async () => (await import('@/services/reminders/reminders')).useReminders().start(),
   async () => (await import('@/services/court-checks/automatic-checks')).startAutomaticChecks(),
-
-  () => import('@/services/billing/subscription').then((billing) => billing.followSubscription()),
-  () => import('@/services/articles/library').then((library) => library.keepLibraryFresh()),
-  () => import('@/services/uscis/alerts').then((uscis) => uscis.startAlerts()),
-  () => import('@/services/account/upkeep').then((account) => account.startAccountUpkeep()),
-  () => import('@/services/crash-reports/crash-reports').then((reports) => reports.startCrashReports()),
+  async () => (await import('@/services/billing/subscription')).useSubscription().start(),
+  async () => (await import('@/services/articles/library')).useLibrary().start(),
+  async () => (await import('@/services/uscis/alerts')).useUscisAlerts().start(),
+  async () => (await import('@/services/account/profile')).useProfileSync().start(),
+  async () => (await import('@/services/account/revocations')).useRevocations().start(),
+  async () => (await import('@/services/crash-reports/crash-reports')).startCrashReports(),
+  keepReserve,
 ];
 
-export async function startBackground(): Promise<void> {
-  await Promise.all(STARTERS.map((start) => start().catch(reportFault)));
+/** One that fails, or never ends, does not stop the others. */
+export function startBackground(): void {
+  for (const start of STARTERS) Promise.resolve().then(start).catch(reportFault);
 }

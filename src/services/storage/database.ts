@@ -1,97 +1,77 @@
-import { CapacitorSQLite } from '@capacitor-community/sqlite';
+import { defineStore } from 'pinia';
 import type { SqlValue, Statement } from '@/interfaces/storage';
-import { oneAtATime } from '@/services/platform/one-at-a-time';
-import { MIGRATIONS } from './migrations';
-import { readPreference, writePreference } from './preferences';
-import { sqlitePlatform } from './sqlite-platform';
+import { reportFault } from '@/services/platform/faults';
+import { oneAtATime, withinSeconds } from '@/services/platform/turns';
+import { currentFile, moveToNextFile } from './database-file';
+import { FIRST_VERSION_RECORDS, MIGRATIONS } from './migrations';
+import { useSqlite } from './sqlite';
 
-// The plugin cannot rename a file, so one is set aside by moving on to the next number.
-const FILE_NUMBER = 'databaseFile';
-const fileName = (number: number) => `tracker${number}`;
-const currentFile = async () => (await readPreference<number>(FILE_NUMBER)) ?? 1;
+const PATIENCE_SECONDS = 10;
 
-// There is one connection, and a read must not see half of a transaction.
-const inTurn = oneAtATime();
-let openName: string | undefined;
+/** Opens on first use, and tries again on the next use if that fails. */
+export const useDatabase = defineStore('database', () => {
+  const sqlite = useSqlite();
+  // There is one connection, and a read must not see half of a transaction.
+  const queue = oneAtATime();
+  const inTurn = <Result>(task: () => Promise<Result>) => queue(() => withinSeconds(PATIENCE_SECONDS, task()));
+  let openFile: string | undefined;
+  let version = 0;
 
-async function select<Row>(database: string, statement: string, values: SqlValue[]): Promise<Row[]> {
-  const rows = ((await CapacitorSQLite.query({ database, statement, values })).values ?? []) as object[];
-  // iOS puts the column names in a row of their own.
-  return rows.filter((row) => !('ios_columns' in row)) as Row[];
-}
-
-async function migrate(database: string): Promise<void> {
-  const [row] = await select<{ user_version: number }>(database, 'PRAGMA user_version', []);
-  const version = row?.user_version ?? 0;
-  if (version > MIGRATIONS.length) throw new Error('The database was written by a newer version of the app.');
-  if (version === MIGRATIONS.length) return;
-  const steps = [...MIGRATIONS.slice(version).flat(), `PRAGMA user_version = ${MIGRATIONS.length}`];
-  await CapacitorSQLite.execute({ database, statements: `${steps.join(';\n')};`, transaction: true });
-  await sqlitePlatform.persist(database);
-}
-
-async function connect(database: string): Promise<void> {
-  const { encrypted } = sqlitePlatform;
-  await CapacitorSQLite.createConnection({
-    database,
-    encrypted,
-    mode: encrypted ? 'secret' : 'no-encryption',
-    version: 1,
-  });
-}
-
-// With an empty list, this closes every connection.
-const closeConnections = () => CapacitorSQLite.checkConnectionsConsistency({ dbNames: [], openModes: [] });
-
-async function open(): Promise<string> {
-  if (openName) return openName;
-  const [database, hasKey] = await Promise.all([currentFile().then(fileName), sqlitePlatform.findKey()]);
-  if (!hasKey) {
-    // A locked iPhone hides the key. Making a new one would shut the saved cases away for good.
-    if ((await CapacitorSQLite.isDatabase({ database })).result) throw new Error('The database has no key.');
-    await sqlitePlatform.makeKey();
+  async function migrate(file: string): Promise<void> {
+    if (version === MIGRATIONS.length) return;
+    await sqlite.runScript(file, [...MIGRATIONS.slice(version).flat(), `PRAGMA user_version = ${MIGRATIONS.length}`]);
+    version = MIGRATIONS.length;
   }
-  // A connection outlives a failed opening, and a reload of the web view.
-  await connect(database).catch(() => closeConnections().then(() => connect(database)));
-  await CapacitorSQLite.open({ database });
-  await migrate(database);
-  return (openName = database);
-}
 
-/** Like `write`, this opens the database on first use, and tries again on the next use if that fails. */
-export function query<Row>(statement: string, values: SqlValue[] = []): Promise<Row[]> {
-  return inTurn(async () => select<Row>(await open(), statement, values));
-}
+  async function open(): Promise<string> {
+    if (openFile) return openFile;
+    const file = await currentFile();
+    await sqlite.open(file);
+    const [row] = (await sqlite.select(file, 'PRAGMA user_version', [])) as { user_version: number }[];
+    version = row?.user_version ?? 0;
+    if (version > MIGRATIONS.length) throw new Error('The database was written by a newer version of the app.');
+    // A full phone has no room to change the tables, and must still show its hearings.
+    await (version === 0 ? migrate(file) : migrate(file).catch(reportFault));
+    return (openFile = file);
+  }
 
-/** Runs the statements in one transaction. */
-export function write(set: Statement[]): Promise<void> {
-  return inTurn(async () => {
-    if (set.length === 0) return;
-    const database = await open();
-    await CapacitorSQLite.executeSet({ database, set, transaction: true });
-    await sqlitePlatform.persist(database);
-  });
-}
+  function query<Row>(statement: string, values: SqlValue[] = []): Promise<Row[]> {
+    return inTurn(async () => {
+      const file = await open();
+      const view = version === 1 ? `WITH records AS (${FIRST_VERSION_RECORDS}) ` : '';
+      return (await sqlite.select(file, statement.replace(/^(?=SELECT)/, view), values)) as Row[];
+    });
+  }
 
-async function moveToNextFile(): Promise<void> {
-  await writePreference(FILE_NUMBER, (await currentFile()) + 1);
-  openName = undefined;
-}
+  /** Runs the statements in one transaction. */
+  function write(set: Statement[]): Promise<void> {
+    return inTurn(async () => {
+      if (set.length === 0) return;
+      const file = await open();
+      await migrate(file);
+      await sqlite.write(file, set);
+    });
+  }
 
-/** Leaves the present file untouched, and begins an empty one. */
-export function setDatabaseAside(): Promise<void> {
-  return inTurn(moveToNextFile);
-}
+  /** Leaves the present file untouched, and begins an empty one. */
+  function setAside(): Promise<void> {
+    return inTurn(async () => {
+      await moveToNextFile();
+      openFile = undefined;
+    });
+  }
 
-/** Deletes the database and its key. Without the key, files that were set aside can never be read either. */
-export function eraseDatabase(): Promise<void> {
-  return inTurn(async () => {
-    // The plugin cannot delete a file that it cannot open.
-    await open()
-      .then((database) => CapacitorSQLite.deleteDatabase({ database }))
-      .catch(moveToNextFile);
-    openName = undefined;
-    await closeConnections();
-    await sqlitePlatform.forgetKey();
-  });
-}
+  /** Deletes the database and its key. Without the key, files that were set aside can never be read either. */
+  function erase(): Promise<void> {
+    return inTurn(async () => {
+      // The plugin cannot delete a file that it cannot open.
+      await open()
+        .then((file) => sqlite.remove(file))
+        .catch(moveToNextFile);
+      openFile = undefined;
+      await sqlite.forgetKey();
+    });
+  }
+
+  return { query, write, setAside, erase };
+});

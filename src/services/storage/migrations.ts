@@ -1,4 +1,12 @@
-/** Step N takes the database from version N to N + 1. A released step never changes: add another. */
+/** The rows of the first version's tables, in the columns of `records`. */
+export const FIRST_VERSION_RECORDS = `SELECT 'courtCase' AS kind, id, 1 AS version, sealed AS body, rowid AS rowid FROM court_cases
+  UNION ALL SELECT 'hearingChange', id, 1, sealed, rowid FROM hearing_changes
+  UNION ALL SELECT name, '', 1, sealed, rowid FROM stored_values`;
+
+/**
+ * Step N takes the tables from version N to N + 1. A released step never changes. A new kind of record needs no step,
+ * and neither does a new shape: see `RecordKind`.
+ */
 export const MIGRATIONS: string[][] = [
   [
     'CREATE TABLE court_cases (id TEXT PRIMARY KEY NOT NULL, sealed TEXT NOT NULL)',
@@ -10,5 +18,14 @@ export const MIGRATIONS: string[][] = [
     )`,
     'CREATE INDEX article_cache_by_revision ON article_cache (revision)',
     'CREATE INDEX article_cache_by_slug ON article_cache (slug)',
+  ],
+  [
+    `CREATE TABLE records (
+      kind TEXT NOT NULL, id TEXT NOT NULL, version INTEGER NOT NULL, body TEXT NOT NULL, PRIMARY KEY (kind, id)
+    )`,
+    `INSERT INTO records SELECT kind, id, version, body FROM (${FIRST_VERSION_RECORDS}) ORDER BY rowid`,
+    'DROP TABLE court_cases',
+    'DROP TABLE hearing_changes',
+    'DROP TABLE stored_values',
   ],
 ];

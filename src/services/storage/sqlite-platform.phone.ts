@@ -17,6 +17,6 @@ export const sqlitePlatform: SqlitePlatform = {
   },
   persist: () => Promise.resolve(),
   forgetKey: () => CapacitorSQLite.clearEncryptionSecret(),
-  seal: asIs,
-  unseal: asIs,
+  encryptText: asIs,
+  decryptText: asIs,
 };

@@ -1,15 +1,17 @@
+import { defineStore } from 'pinia';
 import { watch } from 'vue';
 import { z } from 'zod';
 import type { UscisCase, UscisPushData } from '@/interfaces/api/uscis';
 import { reportUnexpected } from '@/services/http/api-failure';
-import { atEachChance } from '@/services/api/each-chance';
-import { tappedTarget } from '@/services/screen/navigation-state';
-import { isOnline } from '@/services/platform/network';
-import { startPush } from '@/services/push/push';
-import { profile, userId } from '@/services/session/session';
-import { announce, skipBanner } from './banner';
+import { keepInStepWithServer } from '@/services/api/keep-in-step';
+import { useTappedNotification } from '@/services/platform/tapped-notification';
+import { useLifecycle } from '@/services/platform/lifecycle';
+import { useNetwork } from '@/services/platform/network';
+import { usePush } from '@/services/push/push';
+import { useSession } from '@/services/session/session';
+import { useUscisBanner } from './banner';
 import { markAnnounced } from './case-editing';
-import { refreshUscisCases, servedCases } from './cases';
+import { useUscisCases } from './cases';
 
 // Asking finds a change when push is denied, late or absent. Someone trying the demo expects to see it at once.
 const POLL_MS = import.meta.env.MODE === 'demo' ? 3000 : 60_000;
@@ -19,46 +21,52 @@ const pushSchema: z.ZodType<UscisPushData> = z.object({
   caseId: z.uuid(),
   eventId: z.uuid(),
 });
-const pushedEvents = new Set<string>();
 
-function announceChanges(cases: UscisCase[]): void {
-  for (const { id, alertEventId, unseenEventId } of cases) {
-    if (alertEventId) {
-      announce(id, alertEventId);
-      markAnnounced(id, alertEventId).catch(reportUnexpected);
-    } else if (unseenEventId && pushedEvents.has(unseenEventId) && profile.value?.uscisAlerts) {
-      // The family's other phone was open too, and marked it first.
-      announce(id, unseenEventId);
+export const useUscisAlerts = defineStore('uscisAlerts', () => {
+  const [banner, session, uscis] = [useUscisBanner(), useSession(), useUscisCases()];
+  const pushedEvents = new Set<string>();
+
+  function announceChanges(cases: UscisCase[]): void {
+    for (const { id, alertEventId, unseenEventId } of cases) {
+      if (alertEventId) {
+        banner.announce(id, alertEventId);
+        markAnnounced(id, alertEventId).catch(reportUnexpected);
+      } else if (unseenEventId && pushedEvents.has(unseenEventId) && session.profile?.uscisAlerts) {
+        // The family's other phone was open too, and marked it first.
+        banner.announce(id, unseenEventId);
+      }
     }
   }
-}
 
-function onMessage(data: unknown): void {
-  const push = pushSchema.safeParse(data).data;
-  if (!push) return;
-  pushedEvents.add(push.eventId);
-  void refreshUscisCases();
-}
+  function onMessage(data: unknown): void {
+    const push = pushSchema.safeParse(data).data;
+    if (!push) return;
+    pushedEvents.add(push.eventId);
+    void uscis.refresh();
+  }
 
-function onTap(data: unknown): void {
-  const push = pushSchema.safeParse(data).data;
-  if (!push) return;
-  skipBanner(push.eventId);
-  tappedTarget.value = { type: 'uscis', caseId: push.caseId };
-}
+  function onTap(data: unknown): void {
+    const push = pushSchema.safeParse(data).data;
+    if (!push) return;
+    banner.skip(push.eventId);
+    useTappedNotification().target = { type: 'uscis', caseId: push.caseId };
+  }
 
-async function poll(): Promise<void> {
-  if (userId.value && isOnline.value && !document.hidden) await refreshUscisCases();
-  setTimeout(() => void poll(), POLL_MS);
-}
+  async function poll(): Promise<void> {
+    if (session.userId && useNetwork().isOnline && !useLifecycle().isInBackground()) await uscis.refresh();
+    setTimeout(() => void poll(), POLL_MS);
+  }
 
-export async function startAlerts(): Promise<void> {
-  watch(servedCases, announceChanges, { immediate: true });
-  // Plus decides which cases are paused.
-  watch(
-    () => profile.value?.isPlus,
-    (isPlus, before) => before === !isPlus && refreshUscisCases(),
-  );
-  setTimeout(() => void poll(), POLL_MS);
-  await Promise.all([startPush({ onMessage, onTap }), atEachChance(refreshUscisCases)]);
-}
+  async function start(): Promise<void> {
+    watch(() => uscis.served, announceChanges, { immediate: true });
+    // Plus decides which cases are paused.
+    watch(
+      () => session.profile?.isPlus,
+      (isPlus, before) => before === !isPlus && uscis.refresh(),
+    );
+    setTimeout(() => void poll(), POLL_MS);
+    await Promise.all([usePush().start({ onMessage, onTap }), keepInStepWithServer(uscis.refresh)]);
+  }
+
+  return { start };
+});

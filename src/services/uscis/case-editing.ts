@@ -1,7 +1,7 @@
 import { uscisCaseDetailSchema, type NewUscisCase, type UscisCaseChange } from '@/interfaces/api/uscis';
 import { failedWith } from '@/services/http/api-failure';
 import { callWithAccount } from '@/services/api/client';
-import { dropCase, findUscisCase, keepCase } from './cases';
+import { useUscisCases } from './cases';
 
 const reply = uscisCaseDetailSchema;
 const pathOf = (id: string) => `/uscis-cases/${encodeURIComponent(id)}`;
@@ -9,24 +9,24 @@ const pathOf = (id: string) => `/uscis-cases/${encodeURIComponent(id)}`;
 /** For a receipt that is followed already, the server gives the saved case. */
 export async function addUscisCase(body: NewUscisCase): Promise<{ id: string; isNew: boolean }> {
   const saved = await callWithAccount({ method: 'POST', path: '/uscis-cases', body, reply });
-  const isNew = !findUscisCase(saved.id) && saved.label === body.label;
-  await keepCase(saved);
+  const isNew = !useUscisCases().find(saved.id) && saved.label === body.label;
+  await useUscisCases().keepCase(saved);
   return { id: saved.id, isNew };
 }
 
 export async function changeUscisCase(id: string, body: UscisCaseChange): Promise<void> {
-  await keepCase(await callWithAccount({ method: 'PATCH', path: pathOf(id), body, reply }));
+  await useUscisCases().keepCase(await callWithAccount({ method: 'PATCH', path: pathOf(id), body, reply }));
 }
 
 // Another phone may have deleted it, or an earlier reply was lost.
 function dropIfGone(id: string, error: unknown): Promise<void> {
   if (!failedWith(error, 'not_found')) throw error;
-  return dropCase(id);
+  return useUscisCases().dropCase(id);
 }
 
 export function deleteUscisCase(id: string): Promise<void> {
   return callWithAccount({ method: 'DELETE', path: pathOf(id) }).then(
-    () => dropCase(id),
+    () => useUscisCases().dropCase(id),
     (error: unknown) => dropIfGone(id, error),
   );
 }
@@ -35,7 +35,7 @@ export function deleteUscisCase(id: string): Promise<void> {
 export async function readUscisCase(id: string): Promise<void> {
   try {
     const detail = await callWithAccount({ path: pathOf(id), reply });
-    await keepCase(detail);
+    await useUscisCases().keepCase(detail);
     if (detail.unseenEventId) await changeUscisCase(id, { seenEventId: detail.unseenEventId });
   } catch (error) {
     await dropIfGone(id, error);

@@ -2,7 +2,6 @@ import { LABEL_MAX_LENGTH, labelField, MOST_USCIS_CASES, type NewUscisCase } fro
 import { readReceipt } from '@/interfaces/receipt';
 import { failedWith } from '@/services/http/api-failure';
 import { explainFailure } from '@/services/api/failure-text';
-import { stopANumbers } from '@/services/api/outgoing-text';
 import { t } from '@/services/language/language';
 
 type Typed = Record<'label' | 'receiptNumber', string>;
@@ -15,15 +14,14 @@ function labelError(problem?: string): string | undefined {
 }
 
 /** Gives the fields as they may be sent, or what is wrong with each. */
-export async function readUscisForm(typed: Typed): Promise<{ fields: NewUscisCase } | { errors: UscisFormErrors }> {
+export function readUscisForm(typed: Typed): { fields: NewUscisCase } | { errors: UscisFormErrors } {
   const label = labelField.safeParse(typed.label);
   const receipt = readReceipt(typed.receiptNumber);
   if (!label.success || 'problem' in receipt) {
     const receiptNumber = 'problem' in receipt ? t(`uscis.form.receiptProblems.${receipt.problem}`) : undefined;
     return { errors: { label: labelError(label.error?.issues[0]?.message), receiptNumber } };
   }
-  const errors = await stopANumbers({ label: label.data }, receipt);
-  return errors ? { errors } : { fields: { label: label.data, ...receipt } };
+  return { fields: { label: label.data, ...receipt } };
 }
 
 export function explainSaveFailure(error: unknown): string {

@@ -3,13 +3,13 @@ import { computed, watch } from 'vue';
 import { ROUTES } from '@/interfaces/routes';
 import { placeText } from '@/pipes/court-place';
 import { hearingWhen } from '@/pipes/court-time';
-import { deleteAccount } from '@/services/account/deletion';
-import { now } from '@/services/platform/clock';
-import { ask } from '@/services/screen/questions';
-import { courtCases } from '@/services/court-cases/cases';
 import { comingHearings } from '@/services/court-cases/coming-hearings';
+import { useFamily } from '@/services/family/family';
 import { locale, t } from '@/services/language/language';
-import { sessionState, userId } from '@/services/session/session';
+import { useClock } from '@/services/platform/clock';
+import { ask } from '@/services/screen/questions';
+import { useSession } from '@/services/session/session';
+import { deleteAccount } from '@/views/account/leaving';
 import AppButton from '@/views/shared/AppButton.vue';
 import AppPage from '@/views/page/AppPage.vue';
 import FailureNotice from '@/views/shared/FailureNotice.vue';
@@ -20,21 +20,28 @@ import { useNavigation } from '@/views/page/use-page';
 import SignInInvitation from './SignInInvitation.vue';
 import StoreBillingNotice from './StoreBillingNotice.vue';
 
+const clock = useClock();
+const family = useFamily();
+const session = useSession();
+
 const BACK = { name: ROUTES.account };
 const HEARINGS_ON_SCREEN = 5;
 const navigation = useNavigation();
 const { isBusy, failure, attempt } = useAttempt();
 
 const hearings = computed(() =>
-  courtCases.value.flatMap((courtCase) =>
-    comingHearings(courtCase, now.value).map((hearing) => ({ label: courtCase.label, hearing })),
+  family.cases.flatMap((courtCase) =>
+    comingHearings(courtCase, clock.now).map((hearing) => ({ label: courtCase.label, hearing })),
   ),
 );
 
-watch(sessionState, (state) => {
-  failure.value = '';
-  if (state === 'signedOut') navigation.back(BACK);
-});
+watch(
+  () => session.state,
+  (state) => {
+    failure.value = '';
+    if (state === 'signedOut') navigation.back(BACK);
+  },
+);
 
 async function confirm() {
   const isSure = await ask({
@@ -67,11 +74,11 @@ async function confirm() {
       <p>{{ t('account.deletion.phone') }}</p>
       <p class="strong">{{ t('account.deletion.government') }}</p>
     </section>
-    <template v-if="userId">
+    <template v-if="session.userId">
       <StoreBillingNotice />
       <FailureNotice v-if="failure">{{ failure }} {{ t('account.deletion.nothingErased') }}</FailureNotice>
       <AppButton kind="danger" :busy="isBusy" @click="confirm">{{ t('account.deletion.action') }}</AppButton>
     </template>
-    <SignInInvitation v-else-if="sessionState === 'lost'" />
+    <SignInInvitation v-else-if="session.state === 'lost'" />
   </AppPage>
 </template>

@@ -3,11 +3,11 @@ import { computed, ref, watch } from 'vue';
 import { useRoute, useRouter } from 'vue-router';
 import { FREE_CASE_LIMIT } from '@/interfaces/plan';
 import { NEW_CASE_FORMS, ROUTES } from '@/interfaces/routes';
-import { showToast } from '@/services/screen/toast';
-import { hasPlus } from '@/services/billing/plus';
-import { refreshSubscription } from '@/services/billing/subscription';
+import { useSubscription } from '@/services/billing/subscription';
 import { t } from '@/services/language/language';
-import { profile } from '@/services/session/session';
+import { usePlus } from '@/services/plan/plus';
+import { showToast } from '@/services/screen/toast';
+import { useSession } from '@/services/session/session';
 import OfficialSources from '@/views/court-checks/OfficialSources.vue';
 import AppButton from '@/views/shared/AppButton.vue';
 import AppPage from '@/views/page/AppPage.vue';
@@ -17,6 +17,10 @@ import { useIsInFront, useNavigation } from '@/views/page/use-page';
 import OfficialUscis from '@/views/uscis/OfficialUscis.vue';
 import PlusOffer from './PlusOffer.vue';
 import SubscriptionRow from './SubscriptionRow.vue';
+
+const plus = usePlus();
+const session = useSession();
+const subscription = useSubscription();
 
 const router = useRouter();
 const navigation = useNavigation();
@@ -30,7 +34,7 @@ const count = FREE_CASE_LIMIT;
 
 /** By buying or restoring, but also by signing in, or when a pending payment is approved. */
 const isGained = ref(false);
-const isServerBehind = computed(() => !isGained.value && kind === 'uscis' && profile.value?.isPlus === false);
+const isServerBehind = computed(() => !isGained.value && kind === 'uscis' && session.profile?.isPlus === false);
 
 /** A form that was refused on saving is still behind this screen, with what was typed. */
 function goOn() {
@@ -38,7 +42,10 @@ function goOn() {
   else navigation.replace(form.fullPath);
 }
 
-watch(hasPlus, (isActive) => (isGained.value = isActive));
+watch(
+  () => plus.isActive,
+  (isActive) => (isGained.value = isActive),
+);
 watch(
   () => isGained.value && isInFront.value,
   () => {
@@ -47,12 +54,12 @@ watch(
   },
   { once: true },
 );
-void refreshSubscription();
+void subscription.refresh();
 </script>
 
 <template>
   <AppPage :title="t('billing.title')" :back="back">
-    <template v-if="hasPlus">
+    <template v-if="plus.isActive">
       <SubscriptionRow />
       <NoticeBox v-if="isServerBehind" role="status">{{ t('billing.serverBehind') }}</NoticeBox>
       <AppButton v-if="kind" @click="goOn">{{ t('billing.continue') }}</AppButton>

@@ -4,10 +4,10 @@ import { vReveal } from '@/directives/reveal';
 import { ROUTES } from '@/interfaces/routes';
 import type { Period, PurchaseOutcome } from '@/interfaces/subscription';
 import { planPrice } from '@/pipes/plan';
-import { isOnline } from '@/services/platform/network';
-import { buy, loadOffers, restorePurchase } from '@/services/billing/subscription';
+import { useSubscription } from '@/services/billing/subscription';
 import { t } from '@/services/language/language';
-import { userId } from '@/services/session/session';
+import { useNetwork } from '@/services/platform/network';
+import { useSession } from '@/services/session/session';
 import AppButton from '@/views/shared/AppButton.vue';
 import FailureNotice from '@/views/shared/FailureNotice.vue';
 import LoadingState from '@/views/shared/LoadingState.vue';
@@ -15,10 +15,14 @@ import NoticeBox from '@/views/shared/NoticeBox.vue';
 import { useNavigation } from '@/views/page/use-page';
 import PlanChoice from './PlanChoice.vue';
 
+const network = useNetwork();
+const session = useSession();
+const subscription = useSubscription();
+
 const FAILURES: PurchaseOutcome[] = ['refused', 'offline', 'unavailable'];
 
 const navigation = useNavigation();
-const offers = shallowRef<Awaited<ReturnType<typeof loadOffers>>>();
+const offers = shallowRef<Awaited<ReturnType<typeof subscription.loadOffers>>>();
 const period = ref<Period>('monthly');
 const working = ref<'buy' | 'restore'>();
 const outcome = ref<PurchaseOutcome>();
@@ -28,24 +32,27 @@ const chosen = computed(() => plans.value.find((offer) => offer.period === perio
 
 async function load() {
   offers.value = undefined;
-  offers.value = await loadOffers();
+  offers.value = await subscription.loadOffers();
   if (!chosen.value && plans.value[0]) period.value = plans.value[0].period;
 }
 
 async function act(action: 'buy' | 'restore') {
   if (working.value) return;
-  if (!userId.value) {
+  if (!session.userId) {
     navigation.push({ name: ROUTES.signIn });
     return;
   }
   outcome.value = undefined;
   working.value = action;
-  outcome.value = await (action === 'buy' ? buy(period.value) : restorePurchase());
+  outcome.value = await (action === 'buy' ? subscription.buy(period.value) : subscription.restore());
   working.value = undefined;
 }
 
 void load();
-watch(isOnline, (online) => online && !chosen.value && load());
+watch(
+  () => network.isOnline,
+  (online) => online && !chosen.value && load(),
+);
 </script>
 
 <template>
@@ -60,7 +67,7 @@ watch(isOnline, (online) => online && !chosen.value && load());
     <template v-else-if="chosen">
       <PlanChoice v-model="period" :offers="offers" />
       <AppButton :busy="working === 'buy'" @click="act('buy')">
-        {{ userId ? t('billing.subscribe', { price: planPrice(chosen, t) }) : t('billing.signIn') }}
+        {{ session.userId ? t('billing.subscribe', { price: planPrice(chosen, t) }) : t('billing.signIn') }}
       </AppButton>
     </template>
 

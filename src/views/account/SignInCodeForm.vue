@@ -3,17 +3,19 @@ import { ref } from 'vue';
 import { vAutofocus } from '@/directives/autofocus';
 import { vFocusFirstError } from '@/directives/reveal';
 import { CODE_MINUTES, codeField } from '@/interfaces/api/auth';
-import { askForCode, signIn } from '@/services/account/sign-in';
+import { askForCode, useSignIn } from '@/services/account/sign-in';
 import { explainSignInFailure } from '@/services/account/sign-in-failure';
 import { failedWith } from '@/services/http/api-failure';
-import { showToast } from '@/services/screen/toast';
 import { t } from '@/services/language/language';
+import { showToast } from '@/services/screen/toast';
 import AppButton from '@/views/shared/AppButton.vue';
 import FailureNotice from '@/views/shared/FailureNotice.vue';
 import TextField from '@/views/forms/TextField.vue';
 import { useAttempt } from '@/views/forms/use-attempt';
 
 const { email } = defineProps<{ email: string }>();
+
+const signing = useSignIn();
 const emit = defineEmits<{ signedIn: []; changeEmail: [] }>();
 
 const typed = ref('');
@@ -25,7 +27,7 @@ async function verify() {
   error.value = code ? '' : t('account.signIn.notCode');
   if (!code) return;
   try {
-    await signIn(email, code);
+    await signing.signIn(email, code);
     emit('signedIn');
   } catch (problem) {
     if (!failedWith(problem, 'wrong_code')) throw problem;

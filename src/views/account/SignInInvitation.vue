@@ -3,11 +3,13 @@ import personIcon from '@icons/person-circle-outline.svg';
 import { computed } from 'vue';
 import { ROUTES } from '@/interfaces/routes';
 import { t } from '@/services/language/language';
-import { sessionState } from '@/services/session/session';
+import { useSession } from '@/services/session/session';
 import AppButton from '@/views/shared/AppButton.vue';
 import EmptyState from '@/views/shared/EmptyState.vue';
 
-const reason = computed(() => (sessionState.value === 'lost' ? 'lost' : 'signedOut'));
+const session = useSession();
+
+const reason = computed(() => (session.state === 'lost' ? 'lost' : 'signedOut'));
 </script>
 
 <template>

@@ -3,7 +3,7 @@ import { useIonRouter } from '@ionic/vue';
 import { defineAsyncComponent, ref } from 'vue';
 import { ROUTES } from '@/interfaces/routes';
 import { t } from '@/services/language/language';
-import { lostEmail } from '@/services/session/session';
+import { useSession } from '@/services/session/session';
 import AppButton from '@/views/shared/AppButton.vue';
 import AppPage from '@/views/page/AppPage.vue';
 import LegalLinks from '@/views/shared/LegalLinks.vue';
@@ -17,13 +17,15 @@ const { next } = defineProps<{
   next?: string;
 }>();
 
+const session = useSession();
+
 const DemoCodeHint = import.meta.env.MODE === 'demo' && defineAsyncComponent(() => import('./DemoCodeHint.vue'));
 const HOME = { name: ROUTES.court };
 
 const navigation = useNavigation();
 const hasScreenBehind = useIonRouter().canGoBack();
-const wasLost = lostEmail.value !== null;
-const email = ref(lostEmail.value ?? '');
+const wasLost = session.lostEmail !== null;
+const email = ref(session.lostEmail ?? '');
 const awaitsCode = ref(false);
 
 const leave = () => (hasScreenBehind ? navigation.back(HOME) : navigation.home(HOME));

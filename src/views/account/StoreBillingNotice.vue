@@ -1,16 +1,19 @@
 <script setup lang="ts">
 import { computed } from 'vue';
-import { manageUrl } from '@/services/billing/manage-url';
-import { hasPlus } from '@/services/billing/plus';
-import { subscription } from '@/services/billing/subscription';
+import { useSubscription } from '@/services/billing/subscription';
 import { t } from '@/services/language/language';
-import { profile } from '@/services/session/session';
+import { usePlus } from '@/services/plan/plus';
+import { useSession } from '@/services/session/session';
 import AppButton from '@/views/shared/AppButton.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
 
+const plus = usePlus();
+const session = useSession();
+const subscription = useSubscription();
+
 // A store goes on retrying a failed payment for weeks after Plus has ended.
 const mayBeCharged = computed(
-  () => hasPlus.value || !!profile.value?.isPlus || subscription.value?.renewal === 'paymentProblem',
+  () => plus.isActive || !!session.profile?.isPlus || subscription.latest?.renewal === 'paymentProblem',
 );
 </script>
 
@@ -18,7 +21,7 @@ const mayBeCharged = computed(
   <NoticeBox v-if="mayBeCharged" danger>
     {{ t('billing.deletionWarning') }}
     <template #actions>
-      <AppButton kind="soft" :href="manageUrl">{{ t('billing.plan.manage') }}</AppButton>
+      <AppButton kind="soft" :href="subscription.manageUrl">{{ t('billing.plan.manage') }}</AppButton>
     </template>
   </NoticeBox>
 </template>

@@ -3,11 +3,12 @@ import { computed } from 'vue';
 import type { CourtRecord } from '@/interfaces/court-answer';
 import { ROUTES } from '@/interfaces/routes';
 import { calendarDay, dayIn } from '@/pipes/dates';
-import { phoneZone } from '@/services/platform/clock';
 import { locale, t } from '@/services/language/language';
+import { useClock } from '@/services/platform/clock';
 import LinkRow from '@/views/shared/LinkRow.vue';
 
 const { clock } = defineProps<{ clock: NonNullable<CourtRecord['asylumClock']>; asOf: string }>();
+
 const span = computed(() => t('court.span.days', { count: clock.days }));
 </script>
 
@@ -22,7 +23,7 @@ const span = computed(() => t('court.span.days', { count: clock.days }));
       }}
     </p>
     <p class="soft">
-      {{ t('courtCase.clock.asOf', { day: calendarDay(dayIn(phoneZone, Date.parse(asOf)), locale) }) }}
+      {{ t('courtCase.clock.asOf', { day: calendarDay(dayIn(useClock().zone, Date.parse(asOf)), locale) }) }}
     </p>
     <LinkRow :to="{ name: ROUTES.article, params: { slug: 'asylum-clock' } }">{{ t('courtCase.clock.guide') }}</LinkRow>
   </section>

@@ -6,21 +6,23 @@ import mapIcon from '@icons/map-outline.svg';
 import { computed } from 'vue';
 import { ROUTES } from '@/interfaces/routes';
 import { callLink, mapLink, phoneNumber, placeText } from '@/pipes/court-place';
-import { now } from '@/services/platform/clock';
-import type { CaseSummary } from '@/services/court-cases/case-summary';
-import { isPast } from '@/services/court-cases/hearing-phase';
+import { isPast } from '@/services/family/hearing-phase';
 import { t } from '@/services/language/language';
+import { useClock } from '@/services/platform/clock';
+import type { CaseSummary } from '@/services/court-cases/case-summary';
 import JudgeRatesLink from '@/views/judges/JudgeRatesLink.vue';
 import LinkRow from '@/views/shared/LinkRow.vue';
 import OfficialSources from '@/views/court-checks/OfficialSources.vue';
 
 const { summary } = defineProps<{ summary: CaseSummary }>();
 
+const clock = useClock();
+
 const courtCase = computed(() => summary.courtCase);
 const next = computed(() => summary.coming[0] ?? summary.passed);
 const phone = computed(() => next.value?.phone ?? courtCase.value.record?.phone);
 const hasTyped = computed(() =>
-  courtCase.value.hearings.some((hearing) => hearing.source === 'notice' && !isPast(hearing, now.value)),
+  courtCase.value.hearings.some((hearing) => hearing.source === 'notice' && !isPast(hearing, clock.now)),
 );
 const guide = (slug: string) => ({ name: ROUTES.article, params: { slug } });
 </script>

@@ -4,13 +4,15 @@ import type { HearingChange } from '@/interfaces/court-case';
 import { capitalized } from '@/pipes/court-time';
 import { dateAndTime } from '@/pipes/dates';
 import { changedValue } from '@/pipes/hearing-change';
-import { phoneZone } from '@/services/platform/clock';
 import { locale, t } from '@/services/language/language';
+import { useClock } from '@/services/platform/clock';
 import AppButton from '@/views/shared/AppButton.vue';
 
 const PAGE = 12;
 
 defineProps<{ changes: HearingChange[] }>();
+
+const clock = useClock();
 const count = ref(PAGE);
 </script>
 
@@ -26,7 +28,7 @@ const count = ref(PAGE);
         </div>
         <p class="soft">{{ t('court.was', { value: changedValue(field, oldValue, locale, t) }) }}</p>
         <p class="strong">{{ t('courtCase.history.now', { value: changedValue(field, newValue, locale, t) }) }}</p>
-        <p class="soft">{{ t('courtCase.history.noticed', { when: dateAndTime(detectedAt, locale, phoneZone) }) }}</p>
+        <p class="soft">{{ t('courtCase.history.noticed', { when: dateAndTime(detectedAt, locale, clock.zone) }) }}</p>
       </li>
     </ol>
     <AppButton v-if="changes.length > count" kind="soft" @click="count += PAGE">{{

@@ -4,15 +4,14 @@ import { computed, ref, watch } from 'vue';
 import { vReveal } from '@/directives/reveal';
 import type { HearingChange } from '@/interfaces/court-case';
 import { ROUTES } from '@/interfaces/routes';
-import { now } from '@/services/platform/clock';
-import { reportFault } from '@/services/platform/faults';
 import { markChangesSeen } from '@/services/court-cases/case-editing';
+import { useCaseList } from '@/services/court-cases/case-list';
 import { summarizeCase } from '@/services/court-cases/case-summary';
-import { changesOf, findCase, hasUnstoredNews } from '@/services/court-cases/cases';
-import { isPaused } from '@/services/court-checks/check-state';
 import { unmuteHearing } from '@/services/court-cases/hearing-choices';
-import { requestCheck } from '@/services/court-checks/request-check';
+import { useFamily } from '@/services/family/family';
 import { t } from '@/services/language/language';
+import { useClock } from '@/services/platform/clock';
+import { reportFault } from '@/services/platform/faults';
 import AppButton from '@/views/shared/AppButton.vue';
 import AppPage from '@/views/page/AppPage.vue';
 import IconButton from '@/views/shared/IconButton.vue';
@@ -30,12 +29,17 @@ import HearingActions from './HearingActions.vue';
 import MaskedNumber from '@/views/court/MaskedNumber.vue';
 import MissingCase from './MissingCase.vue';
 import ReminderNotice from '@/views/reminders/ReminderNotice.vue';
+import { checkOrExplain } from '@/views/court-checks/check-or-explain';
 
 const { id } = defineProps<{ id: string }>();
 
+const caseList = useCaseList();
+const clock = useClock();
+const family = useFamily();
+
 const summary = computed(() => {
-  const courtCase = findCase(id);
-  return courtCase && summarizeCase(courtCase, changesOf(id), now.value);
+  const courtCase = family.findCase(id);
+  return courtCase && summarizeCase(courtCase, family.changesOf(id), clock.now);
 });
 const record = computed(() => summary.value?.courtCase.record);
 const hearingType = computed(() => summary.value?.coming.find(({ type }) => type)?.type);
@@ -43,9 +47,11 @@ const hearingType = computed(() => summary.value?.coming.find(({ type }) => type
 // Opening this screen clears the badge, but what was new stays marked for as long as the person is here.
 const inFront = useIsInFront();
 const newIds = ref(new Set<string>());
-const newChanges = computed<HearingChange[]>(() => changesOf(id).filter((change) => newIds.value.has(change.id)));
+const newChanges = computed<HearingChange[]>(() =>
+  family.changesOf(id).filter((change) => newIds.value.has(change.id)),
+);
 watch(
-  [inFront, () => changesOf(id)],
+  [inFront, () => family.changesOf(id)],
   async ([isInFront, changes]) => {
     const unseen = changes.filter(({ seen }) => !seen);
     if (!isInFront || unseen.length === 0) return;
@@ -60,7 +66,7 @@ watch(
   <AppPage
     :title="summary?.courtCase.label ?? t('court.title')"
     :back="{ name: ROUTES.court }"
-    :refresh="() => requestCheck([id])"
+    :refresh="() => checkOrExplain([id])"
   >
     <template v-if="summary" #actions>
       <IconButton
@@ -72,7 +78,7 @@ watch(
 
     <template v-if="summary">
       <OfflineNotice />
-      <NoticeBox v-if="hasUnstoredNews" danger role="alert">{{ t('court.unstored') }}</NoticeBox>
+      <NoticeBox v-if="family.hasUnstoredAnswer" danger role="alert">{{ t('court.unstored') }}</NoticeBox>
       <section v-reveal="summary.needsChoice" class="sheet stack">
         <h2 v-if="hearingType">{{ t(`courtCase.type.${hearingType}`) }}</h2>
         <MaskedNumber :a-number="summary.courtCase.aNumber" />
@@ -83,11 +89,11 @@ watch(
           t('courtCase.choice.unmute')
         }}</AppButton>
         <CalendarAction :summary="summary" />
-        <CheckButton v-if="!isPaused(id)" :id="id" :kind="summary.needsCheck ? 'primary' : 'soft'" />
+        <CheckButton v-if="!caseList.isPaused(id)" :id="id" :kind="summary.needsCheck ? 'primary' : 'soft'" />
       </section>
       <ReminderNotice />
       <CaseLinks :summary="summary" />
-      <ChangeHistory :changes="changesOf(id)" />
+      <ChangeHistory :changes="family.changesOf(id)" />
       <CaseReminders :court-case="summary.courtCase" />
       <AsylumClock v-if="record?.asylumClock" :clock="record.asylumClock" :as-of="record.confirmedAt" />
       <p class="soft">{{ t('common.notGovernment') }}</p>

@@ -1,15 +1,17 @@
 <script setup lang="ts">
 import refreshIcon from '@icons/refresh.svg';
-import { checking } from '@/services/court-checks/check-state';
-import { requestCheck } from '@/services/court-checks/request-check';
+import { useCheckState } from '@/services/court-checks/check-state';
 import { t } from '@/services/language/language';
 import AppButton from '@/views/shared/AppButton.vue';
+import { checkOrExplain } from './check-or-explain';
 
 defineProps<{ id: string }>();
+
+const checkState = useCheckState();
 </script>
 
 <template>
-  <AppButton :icon="refreshIcon" :busy="checking.has(id)" @click="requestCheck([id])">
-    {{ t(checking.has(id) ? 'court.checking' : 'court.checkNow') }}
+  <AppButton :icon="refreshIcon" :busy="checkState.checking.has(id)" @click="checkOrExplain([id])">
+    {{ t(checkState.checking.has(id) ? 'court.checking' : 'court.checkNow') }}
   </AppButton>
 </template>

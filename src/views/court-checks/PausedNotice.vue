@@ -3,16 +3,19 @@ import pauseIcon from '@icons/pause-circle.svg';
 import { computed } from 'vue';
 import { ROUTES } from '@/interfaces/routes';
 import { calendarDay, dayIn } from '@/pipes/dates';
-import { phoneZone } from '@/services/platform/clock';
-import { plusEndedAt } from '@/services/billing/plus';
 import { locale, t } from '@/services/language/language';
+import { usePlus } from '@/services/plan/plus';
+import { useClock } from '@/services/platform/clock';
 import AppButton from '@/views/shared/AppButton.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
 import OfficialSources from './OfficialSources.vue';
 
 const { createdAt } = defineProps<{ createdAt: string }>();
+
+const clock = useClock();
+const plus = usePlus();
 const since = computed(
-  () => plusEndedAt.value && dayIn(phoneZone.value, Math.max(Date.parse(plusEndedAt.value), Date.parse(createdAt))),
+  () => plus.endedAt && dayIn(clock.zone, Math.max(Date.parse(plus.endedAt), Date.parse(createdAt))),
 );
 </script>
 

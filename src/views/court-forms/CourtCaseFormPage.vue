@@ -4,17 +4,19 @@ import { computed, defineAsyncComponent, reactive, ref } from 'vue';
 import { useRoute } from 'vue-router';
 import { vFocusFirstError } from '@/directives/reveal';
 import type { CaseIdentity, CourtCase } from '@/interfaces/court-case';
-import { readCaseForm } from '@/interfaces/court-forms';
-import { ROUTES } from '@/interfaces/routes';
-import { groupedANumber } from '@/pipes/a-number';
+import { eventsOf } from '@/services/calendar/calendar-state';
+import { deleteCase, saveCase } from '@/services/court-cases/case-editing';
+import { readCaseForm } from '@/services/court-cases/court-forms';
+import { checkAfterSaving } from '@/services/court-checks/request-check';
+import { nationalityName, nationalityOptions, twinNationality } from '@/services/court-site/nationalities';
+import { useFamily } from '@/services/family/family';
+import { language, t } from '@/services/language/language';
+import { usePrivateNumbers } from '@/services/platform/private-numbers';
 import { ask } from '@/services/screen/questions';
 import { showToast } from '@/services/screen/toast';
-import { offerToRemoveCalendarEvents } from '@/services/calendar/hearing-events';
-import { deleteCase, saveCase } from '@/services/court-cases/case-editing';
-import { caseStorage, findCase, savedANumbers } from '@/services/court-cases/cases';
-import { nationalityName, nationalityOptions, twinNationality } from '@/services/court-site/nationalities';
-import { checkAfterSaving } from '@/services/court-checks/request-check';
-import { language, t } from '@/services/language/language';
+import { offerToRemoveCalendarEvents } from '@/views/reminders/calendar-removal';
+import { ROUTES } from '@/interfaces/routes';
+import { groupedANumber } from '@/pipes/a-number';
 import AppButton from '@/views/shared/AppButton.vue';
 import AppPage from '@/views/page/AppPage.vue';
 import FailureNotice from '@/views/shared/FailureNotice.vue';
@@ -27,13 +29,16 @@ import MissingCase from '@/views/court-case/MissingCase.vue';
 
 const { id } = defineProps<{ id?: string }>();
 
+const family = useFamily();
+const privateNumbers = usePrivateNumbers();
+
 const SampleCases = import.meta.env.MODE === 'demo' && defineAsyncComponent(() => import('./SampleCases.vue'));
 const LIST = { name: ROUTES.court };
 const formPath = useRoute().fullPath;
 const navigation = useNavigation();
 const { isBusy, failure, attempt: save } = useSaving();
 
-const old = id ? findCase(id) : undefined;
+const old = id ? family.findCase(id) : undefined;
 const initial = {
   label: old?.label ?? '',
   aNumber: groupedANumber(old?.aNumber ?? ''),
@@ -41,7 +46,7 @@ const initial = {
 };
 const form = reactive({ ...initial });
 const wasSubmitted = ref(false);
-const reading = computed(() => readCaseForm(form, savedANumbers()));
+const reading = computed(() => readCaseForm(form, privateNumbers.aNumbers));
 const options = computed(() => nationalityOptions(language.value));
 const twin = old?.failure && !old.record ? twinNationality(old.nationality) : undefined;
 
@@ -59,10 +64,11 @@ const mayForget = () =>
 
 async function store(identity: CaseIdentity) {
   const replaced =
-    old && old.aNumber !== identity.aNumber && !savedANumbers().includes(identity.aNumber)
-      ? findCase(old.id)
+    old && old.aNumber !== identity.aNumber && !privateNumbers.aNumbers.includes(identity.aNumber)
+      ? family.findCase(old.id)
       : undefined;
   if (replaced && (replaced.record ?? replaced.hearings[0]) && !(await mayForget())) return;
+  const events = replaced ? eventsOf(replaced.id) : [];
   const result = await saveCase(identity, id);
   if (result.kind === 'overLimit') {
     navigation.push({ name: ROUTES.paywall, query: { next: formPath } });
@@ -73,7 +79,7 @@ async function store(identity: CaseIdentity) {
     navigation.replace({ name: ROUTES.courtCase, params: { id: result.id } });
     return;
   }
-  if (replaced) await offerToRemoveCalendarEvents([replaced]);
+  await offerToRemoveCalendarEvents(events);
   navigation.back(LIST);
   const isOnlyRenamed = old?.record && !replaced && old.nationality === identity.nationality;
   if (!isOnlyRenamed) void checkAfterSaving(result.id);
@@ -87,7 +93,7 @@ async function submit() {
 
 async function remove({ id: caseId, label }: CourtCase) {
   const choices = [{ value: 'delete', label: t('common.delete'), kind: 'danger' } as const];
-  const courtCase = findCase(caseId);
+  const courtCase = family.findCase(caseId);
   if (
     !courtCase ||
     !(await ask({
@@ -98,8 +104,9 @@ async function remove({ id: caseId, label }: CourtCase) {
   )
     return;
   await save(async () => {
+    const events = eventsOf(caseId);
     await deleteCase(caseId);
-    await offerToRemoveCalendarEvents([courtCase]);
+    await offerToRemoveCalendarEvents(events);
     navigation.home(LIST);
   });
 }
@@ -111,7 +118,7 @@ async function remove({ id: caseId, label }: CourtCase) {
     :back="LIST"
     :unsaved="JSON.stringify(form) !== JSON.stringify(initial)"
   >
-    <MissingCase v-if="caseStorage === 'failed' || (id && !old)" />
+    <MissingCase v-if="family.storage !== 'ready' || (id && !old)" />
     <template v-else>
       <component
         :is="SampleCases"

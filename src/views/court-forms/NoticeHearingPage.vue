@@ -1,18 +1,19 @@
 <script setup lang="ts">
 import { computed, reactive, ref, watch } from 'vue';
 import { vFocusFirstError } from '@/directives/reveal';
-import { hasProblems, isOddTime, noticeProblems, type NoticeForm } from '@/interfaces/court-forms';
+import { zoneOfAddress } from '@/services/court-answer/zone-of-address';
+import { hasProblems, isOddTime, noticeProblems, type NoticeForm } from '@/services/court-cases/court-forms';
+import { removeNoticeHearing, saveNoticeHearing } from '@/services/court-cases/hearing-choices';
+import { useFamily } from '@/services/family/family';
+import { courtToday, isPast } from '@/services/family/hearing-phase';
+import { locale, t } from '@/services/language/language';
+import { useClock } from '@/services/platform/clock';
+import { usePrivateNumbers } from '@/services/platform/private-numbers';
+import { useReminders } from '@/services/reminders/reminders';
+import { ask } from '@/services/screen/questions';
 import type { Hearing } from '@/interfaces/hearing';
 import { ROUTES } from '@/interfaces/routes';
 import { capitalized, clockTime, hearingDay } from '@/pipes/court-time';
-import { now } from '@/services/platform/clock';
-import { ask } from '@/services/screen/questions';
-import { findCase, savedANumbers } from '@/services/court-cases/cases';
-import { removeNoticeHearing, saveNoticeHearing } from '@/services/court-cases/hearing-choices';
-import { courtToday, isPast } from '@/services/court-cases/hearing-phase';
-import { zoneOfAddress } from '@/services/court-answer/zone-of-address';
-import { locale, t } from '@/services/language/language';
-import { askForRemindersOnce } from '@/services/reminders/reminders';
 import AppButton from '@/views/shared/AppButton.vue';
 import AppPage from '@/views/page/AppPage.vue';
 import ChoiceField from '@/views/forms/ChoiceField.vue';
@@ -26,13 +27,18 @@ import ZoneField from './ZoneField.vue';
 
 const { id } = defineProps<{ id: string }>();
 
+const clock = useClock();
+const family = useFamily();
+const privateNumbers = usePrivateNumbers();
+const reminders = useReminders();
+
 const detail = { name: ROUTES.courtCase, params: { id } };
 const navigation = useNavigation();
 const { isBusy, failure, attempt: save } = useSaving();
 
-const typed = findCase(id)?.hearings.find(({ source }) => source === 'notice');
+const typed = family.findCase(id)?.hearings.find(({ source }) => source === 'notice');
 // The next notice is likely from the same court, but must not inherit the last one's hour.
-const coming = typed && !isPast(typed, now.value) ? typed : undefined;
+const coming = typed && !isPast(typed, clock.now) ? typed : undefined;
 const initial: NoticeForm = {
   day: coming?.day ?? '',
   time: coming?.time ?? '',
@@ -44,7 +50,9 @@ const initial: NoticeForm = {
 };
 const form = reactive({ ...initial });
 const wasSubmitted = ref(false);
-const problems = computed(() => noticeProblems(form, courtToday(form.zone || null, now.value), savedANumbers()));
+const problems = computed(() =>
+  noticeProblems(form, courtToday(form.zone || null, clock.now), privateNumbers.aNumbers),
+);
 const mediums = computed(() =>
   (['inPerson', 'online'] as const).map((value) => ({ value, label: t(`court.medium.${value}`) })),
 );
@@ -74,12 +82,12 @@ async function submit() {
   await save(async () => {
     await saveNoticeHearing(id, form);
     navigation.back(detail);
-    void askForRemindersOnce();
+    void reminders.askOnce();
   });
 }
 
 async function remove(hearing: Hearing) {
-  if (!isPast(hearing, now.value) && !(await mayStopReminding([hearing]))) return;
+  if (!isPast(hearing, clock.now) && !(await mayStopReminding([hearing]))) return;
   await save(async () => {
     await removeNoticeHearing(id);
     navigation.back(detail);
@@ -93,7 +101,7 @@ async function remove(hearing: Hearing) {
     :back="detail"
     :unsaved="JSON.stringify(form) !== JSON.stringify(initial)"
   >
-    <form v-if="findCase(id)" v-focus-first-error class="sheet stack loose" novalidate @submit.prevent="submit">
+    <form v-if="family.findCase(id)" v-focus-first-error class="sheet stack loose" novalidate @submit.prevent="submit">
       <p>{{ t('courtCase.notice.intro') }}</p>
       <div class="stack tight">
         <TextField

@@ -3,10 +3,12 @@ import samples from '@data/sample-court-cases.json';
 import { computed, ref } from 'vue';
 import type { CaseIdentity } from '@/interfaces/court-case';
 import type { MessageKey } from '@/interfaces/language';
-import { savedANumbers } from '@/services/court-cases/cases';
 import { t } from '@/services/language/language';
+import { usePrivateNumbers } from '@/services/platform/private-numbers';
 import AppButton from '@/views/shared/AppButton.vue';
 import LinkRow from '@/views/shared/LinkRow.vue';
+
+const privateNumbers = usePrivateNumbers();
 
 const FIRST_SHOWN = 2;
 
@@ -14,7 +16,7 @@ const emit = defineEmits<{ choose: [identity: CaseIdentity] }>();
 const showsAll = ref(false);
 const offered = computed(() =>
   samples
-    .filter(({ aNumber }) => !savedANumbers().includes(aNumber))
+    .filter(({ aNumber }) => !privateNumbers.aNumbers.includes(aNumber))
     .slice(0, showsAll.value ? undefined : FIRST_SHOWN),
 );
 </script>

@@ -5,13 +5,11 @@ import refreshIcon from '@icons/refresh.svg';
 import { computed, defineAsyncComponent, ref, watch } from 'vue';
 import { vReveal } from '@/directives/reveal';
 import { ROUTES } from '@/interfaces/routes';
-import { isFirstScreenShown } from '@/services/screen/navigation-state';
-import { CARDS_ON_FIRST_SCREEN, caseSummaries } from '@/services/court-cases/case-list';
-import { caseStorage, courtCases, hasUnstoredNews } from '@/services/court-cases/cases';
-import { justSavedId } from '@/services/court-checks/check-state';
-import { requestCheck } from '@/services/court-checks/request-check';
+import { useCaseList } from '@/services/court-cases/case-list';
+import { useCheckState } from '@/services/court-checks/check-state';
+import { useFamily } from '@/services/family/family';
 import { t } from '@/services/language/language';
-import { reminderHealth } from '@/services/reminders/reminder-health';
+import { useReminderHealth } from '@/services/reminders/reminder-health';
 import AppButton from '@/views/shared/AppButton.vue';
 import AppPage from '@/views/page/AppPage.vue';
 import EmptyState from '@/views/shared/EmptyState.vue';
@@ -21,22 +19,33 @@ import NoticeBox from '@/views/shared/NoticeBox.vue';
 import OfflineNotice from '@/views/shared/OfflineNotice.vue';
 import HearingCard from './HearingCard.vue';
 import OfficialSources from '@/views/court-checks/OfficialSources.vue';
+import { checkOrExplain } from '@/views/court-checks/check-or-explain';
+
+const caseList = useCaseList();
+const checkState = useCheckState();
+const family = useFamily();
+const reminderHealth = useReminderHealth();
 
 const ReminderNotice = defineAsyncComponent(() => import('@/views/reminders/ReminderNotice.vue'));
+const DamagedRecords = defineAsyncComponent(() => import('@/views/court/DamagedRecords.vue'));
 const StorageFailure = defineAsyncComponent(() => import('@/views/court/StorageFailure.vue'));
 
 const ADD = { name: ROUTES.addCourtCase };
+const CARDS_ON_FIRST_SCREEN = 2;
 const FAMILY = 6;
 
 // A saved case is kept in view while its lookup moves it. Far down a list, its card may be drawn only after that.
-const savedId = ref(justSavedId.value);
-watch(justSavedId, (id) => (savedId.value = id ?? savedId.value));
-const placeToReveal = (id: string, index: number) => id === savedId.value && (justSavedId.value ? index : true);
-const cardsNeeded = computed(() =>
-  Math.max(FAMILY, caseSummaries.value.findIndex(({ courtCase }) => courtCase.id === savedId.value) + 1),
+const savedId = ref(checkState.justSavedId);
+watch(
+  () => checkState.justSavedId,
+  (id) => (savedId.value = id ?? savedId.value),
 );
-const hasCases = computed(() => caseStorage.value === 'ready' && courtCases.value.length > 0);
-const checkAll = () => requestCheck();
+const placeToReveal = (id: string, index: number) => id === savedId.value && (checkState.justSavedId ? index : true);
+const cardsNeeded = computed(() =>
+  Math.max(FAMILY, caseList.summaries.findIndex(({ courtCase }) => courtCase.id === savedId.value) + 1),
+);
+const hasCases = computed(() => family.storage === 'ready' && family.cases.length > 0);
+const checkAll = () => checkOrExplain();
 </script>
 
 <template>
@@ -46,33 +55,38 @@ const checkAll = () => requestCheck();
       <IconButton :icon="addIcon" :label="t('court.add')" :to="ADD" />
     </template>
 
-    <!-- Until then, EarlyCards is on screen. -->
-    <template v-if="isFirstScreenShown"
-      ><OfflineNotice />
-      <NoticeBox v-if="hasUnstoredNews" danger role="alert">{{ t('court.unstored') }}</NoticeBox>
+    <OfflineNotice />
+    <NoticeBox v-if="family.hasUnstoredAnswer" danger role="alert">{{ t('court.unstored') }}</NoticeBox>
 
-      <StorageFailure v-if="caseStorage === 'failed'" />
-      <GrowingList
-        v-else-if="hasCases"
-        v-slot="{ shown }"
-        class="stack loose"
-        :items="caseSummaries"
-        :step="CARDS_ON_FIRST_SCREEN"
-        :at-least="cardsNeeded"
-      >
-        <!-- The next hearing comes first, and the warning right after it. -->
-        <template v-for="(summary, index) in shown" :key="summary.courtCase.id">
-          <HearingCard v-reveal="placeToReveal(summary.courtCase.id, index)" :summary="summary" />
-          <ReminderNotice v-if="index === 0 && reminderHealth !== 'ready'" />
-        </template>
-      </GrowingList>
-      <EmptyState v-else :icon="calendarIcon" :title="t('court.empty.title')" :text="t('court.empty.text')">
-        <AppButton :to="ADD" :icon="addIcon">{{ t('court.empty.button') }}</AppButton>
-      </EmptyState>
+    <DamagedRecords v-if="family.damaged.length > 0" />
+    <StorageFailure v-if="family.storage !== 'ready'" />
+    <GrowingList
+      v-else-if="hasCases"
+      v-slot="{ shown }"
+      class="stack loose"
+      :items="caseList.summaries"
+      :step="CARDS_ON_FIRST_SCREEN"
+      :at-least="cardsNeeded"
+    >
+      <!-- The next hearing comes first, and the warning right after it. -->
+      <template v-for="(summary, index) in shown" :key="summary.courtCase.id">
+        <HearingCard v-reveal="placeToReveal(summary.courtCase.id, index)" :summary="summary" />
+        <ReminderNotice v-if="index === 0 && reminderHealth.status !== 'ready'" />
+      </template>
+    </GrowingList>
+    <EmptyState
+      v-else-if="family.damaged.length === 0"
+      :icon="calendarIcon"
+      :title="t('court.empty.title')"
+      :text="t('court.empty.text')"
+    >
+      <AppButton :to="ADD" :icon="addIcon">{{ t('court.empty.button') }}</AppButton>
+    </EmptyState>
 
-      <AppButton v-if="hasCases" kind="soft" :to="ADD" :icon="addIcon">{{ t('common.addAnother') }}</AppButton>
-      <div class="sheet rows"><OfficialSources /></div>
-      <p class="soft">{{ t('common.notGovernment') }}</p>
-    </template></AppPage
-  >
+    <AppButton v-if="hasCases || family.damaged.length > 0" kind="soft" :to="ADD" :icon="addIcon">{{
+      t('common.addAnother')
+    }}</AppButton>
+    <div class="sheet rows"><OfficialSources /></div>
+    <p class="soft">{{ t('common.notGovernment') }}</p>
+  </AppPage>
 </template>

@@ -2,7 +2,9 @@
 import { computed, useId } from 'vue';
 import { ROUTES } from '@/interfaces/routes';
 import type { CaseSummary } from '@/services/court-cases/case-summary';
-import { checking, isPaused } from '@/services/court-checks/check-state';
+import { calendarState } from '@/services/calendar/calendar-state';
+import { useCaseList } from '@/services/court-cases/case-list';
+import { useCheckState } from '@/services/court-checks/check-state';
 import { t } from '@/services/language/language';
 import AppButton from '@/views/shared/AppButton.vue';
 import ChangedBadge from '@/views/shared/ChangedBadge.vue';
@@ -12,14 +14,17 @@ import MaskedNumber from '@/views/court/MaskedNumber.vue';
 
 const { summary } = defineProps<{ summary: CaseSummary }>();
 
+const caseList = useCaseList();
+const checkState = useCheckState();
+
 const nameId = useId();
 const courtCase = computed(() => summary.courtCase);
 const screen = (name: string) => ({ name, params: { id: courtCase.value.id } });
 
 const mainAction = computed(() => {
   const { id, failure } = courtCase.value;
-  if (checking.has(id)) return 'check';
-  if (isPaused(id) || summary.unseen.length > 0) return 'details';
+  if (checkState.checking.has(id)) return 'check';
+  if (caseList.isPaused(id) || summary.unseen.length > 0) return 'details';
   if (summary.coming.length === 0 && failure?.outcome === 'withheld') return 'type';
   if (!courtCase.value.record && (failure?.outcome === 'notFound' || failure?.outcome === 'nationalityRefused'))
     return 'fix';
@@ -36,7 +41,7 @@ const mainAction = computed(() => {
     <MaskedNumber class="number" :a-number="courtCase.aNumber" />
     <CaseStatus :summary="summary" :new-changes="summary.unseen" />
     <p v-if="summary.coming.some(({ zone }) => !zone)" class="strong">{{ t('court.askZone') }}</p>
-    <p v-if="summary.calendar === 'outdated'" class="danger strong">{{ t('court.calendarOutdated') }}</p>
+    <p v-if="calendarState(courtCase.id) === 'outdated'" class="danger strong">{{ t('court.calendarOutdated') }}</p>
 
     <CheckButton v-if="mainAction === 'check'" :id="courtCase.id" />
     <AppButton v-else-if="mainAction === 'fix'" :to="screen(ROUTES.editCourtCase)">{{ t('court.fixCase') }}</AppButton>

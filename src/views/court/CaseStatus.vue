@@ -5,7 +5,8 @@ import type { SavedHearing } from '@/interfaces/hearing';
 import { ROUTES } from '@/interfaces/routes';
 import { hearingWhen } from '@/pipes/court-time';
 import type { CaseSummary } from '@/services/court-cases/case-summary';
-import { checking, isPaused } from '@/services/court-checks/check-state';
+import { useCaseList } from '@/services/court-cases/case-list';
+import { useCheckState } from '@/services/court-checks/check-state';
 import { locale, t } from '@/services/language/language';
 import AppButton from '@/views/shared/AppButton.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
@@ -20,6 +21,9 @@ import PausedNotice from '@/views/court-checks/PausedNotice.vue';
 
 /** What is known of a case, written once for its card and its own screen. */
 const { summary } = defineProps<{ summary: CaseSummary; newChanges: HearingChange[]; exact?: boolean }>();
+
+const caseList = useCaseList();
+const checkState = useCheckState();
 defineSlots<{ hearing?: (props: { hearing: SavedHearing }) => unknown }>();
 
 const courtCase = computed(() => summary.courtCase);
@@ -65,12 +69,12 @@ const listsNothing = computed(
     t('court.outcome.noHearing.next')
   }}</NoticeBox>
   <FailedCheck
-    v-if="courtCase.failure && !checking.has(courtCase.id)"
+    v-if="courtCase.failure && !checkState.checking.has(courtCase.id)"
     :outcome="courtCase.failure.outcome"
     :has-hearing="summary.coming.length > 0"
   />
   <ConfirmedLine :summary="summary" :exact="exact" />
-  <PausedNotice v-if="isPaused(courtCase.id)" :created-at="courtCase.createdAt" />
+  <PausedNotice v-if="caseList.isPaused(courtCase.id)" :created-at="courtCase.createdAt" />
 </template>
 
 <style scoped>

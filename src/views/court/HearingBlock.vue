@@ -8,9 +8,9 @@ import { countdown } from '@/pipes/countdown';
 import { courtNameBeside, judgeName, placeText } from '@/pipes/court-place';
 import { capitalized, courtTime, hearingDay, phoneTime } from '@/pipes/court-time';
 import { calendarDay } from '@/pipes/dates';
-import { now, phoneZone } from '@/services/platform/clock';
-import { hearingPhase } from '@/services/court-cases/hearing-phase';
+import { hearingPhase } from '@/services/family/hearing-phase';
 import { locale, t } from '@/services/language/language';
+import { useClock } from '@/services/platform/clock';
 import CalendarLeaf from '@/views/shared/CalendarLeaf.vue';
 import FactLine from './FactLine.vue';
 import LateNotice from './LateNotice.vue';
@@ -18,8 +18,10 @@ import LateNotice from './LateNotice.vue';
 /** When, where and before whom. `sure` is false for a date that is old, past or contested. */
 const { hearing } = defineProps<{ hearing: SavedHearing; sure: boolean; namesSource: boolean }>();
 
-const phase = computed(() => hearingPhase(hearing, now.value));
-const onPhone = computed(() => phoneTime(hearing, phoneZone.value, locale.value));
+const clock = useClock();
+
+const phase = computed(() => hearingPhase(hearing, clock.now));
+const onPhone = computed(() => phoneTime(hearing, clock.zone, locale.value));
 const showsAddress = computed(() => hearing.medium !== 'online' || phase.value === 'started');
 const courtName = computed(() => courtNameBeside(hearing.court, showsAddress.value ? hearing.address : null));
 </script>
@@ -38,7 +40,7 @@ const courtName = computed(() => courtNameBeside(hearing.court, showsAddress.val
         <p class="strong">{{ courtTime(hearing, locale, t) }}</p>
         <p v-if="onPhone" class="soft">{{ t('court.phoneTime', { time: onPhone }) }}</p>
         <p v-if="phase === 'coming'" class="strong" :class="sure ? 'countdown' : 'soft'">
-          {{ countdown(hearing, now, phoneZone, t) }}
+          {{ countdown(hearing, clock.now, clock.zone, t) }}
         </p>
       </div>
     </div>

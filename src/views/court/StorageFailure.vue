@@ -1,10 +1,13 @@
 <script setup lang="ts">
-import { ask } from '@/services/screen/questions';
-import { startAfresh } from '@/services/court-cases/case-editing';
-import { loadCases } from '@/services/court-cases/cases';
+import { startAfresh } from '@/services/family/erase';
+import { useFamily } from '@/services/family/family';
 import { t } from '@/services/language/language';
+import { ask } from '@/services/screen/questions';
 import AppButton from '@/views/shared/AppButton.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
+import CallCourtButton from './CallCourtButton.vue';
+
+const family = useFamily();
 
 async function confirmAfresh() {
   const choices = [{ value: 'afresh', label: t('court.storage.afresh'), kind: 'danger' } as const];
@@ -17,8 +20,11 @@ async function confirmAfresh() {
   <NoticeBox danger role="alert" :title="t('court.storage.title')">
     {{ t('court.storage.text') }}
     <template #actions>
-      <AppButton @click="loadCases">{{ t('common.retry') }}</AppButton>
-      <AppButton kind="danger" @click="confirmAfresh">{{ t('court.storage.afresh') }}</AppButton>
+      <CallCourtButton />
+      <AppButton @click="family.load()">{{ t('common.retry') }}</AppButton>
+      <AppButton v-if="family.storage === 'failed'" kind="danger" @click="confirmAfresh">{{
+        t('court.storage.afresh')
+      }}</AppButton>
     </template>
   </NoticeBox>
 </template>

@@ -2,16 +2,18 @@
 import chartIcon from '@icons/stats-chart-outline.svg';
 import { computed } from 'vue';
 import { ROUTES } from '@/interfaces/routes';
-import { judgeNames, loadJudgeNames } from '@/services/judges/judge-names';
+import { useJudgeNames } from '@/services/judges/judge-names';
 import { matchJudge } from '@/services/judges/match-judge';
 import { t } from '@/services/language/language';
 import LinkRow from '@/views/shared/LinkRow.vue';
 
 /** The name is matched on the phone. The server hears of this judge only if the person taps. */
 const { judge } = defineProps<{ judge: string }>();
-const match = computed(() => matchJudge(judge, judgeNames.value));
 
-void loadJudgeNames();
+const judgeNames = useJudgeNames();
+const match = computed(() => matchJudge(judge, judgeNames.list));
+
+void judgeNames.load();
 </script>
 
 <template>

@@ -2,9 +2,9 @@
 import bookIcon from '@icons/book-outline.svg';
 import { isLinkedGuide } from '@/interfaces/article';
 import { ROUTES } from '@/interfaces/routes';
-import { isOnline } from '@/services/platform/network';
-import { updateLibrary } from '@/services/articles/library';
+import { useLibrary } from '@/services/articles/library';
 import { t } from '@/services/language/language';
+import { useNetwork } from '@/services/platform/network';
 import AppButton from '@/views/shared/AppButton.vue';
 import EmptyState from '@/views/shared/EmptyState.vue';
 import FailureNotice from '@/views/shared/FailureNotice.vue';
@@ -14,6 +14,9 @@ import { useNavigation } from '@/views/page/use-page';
 import ArticleText from './ArticleText.vue';
 
 defineProps<{ slug: string; absence: 'downloading' | 'unreachable' | 'withdrawn' }>();
+
+const library = useLibrary();
+const network = useNetwork();
 
 const navigation = useNavigation();
 </script>
@@ -29,6 +32,6 @@ const navigation = useNavigation();
   <EmptyState v-else-if="absence === 'withdrawn'" :icon="bookIcon" :title="t('learn.withdrawn')">
     <AppButton @click="navigation.home({ name: ROUTES.learn })">{{ t('learn.seeOthers') }}</AppButton>
   </EmptyState>
-  <FailureNotice v-else-if="isOnline" @retry="updateLibrary">{{ t('learn.downloadFailed') }}</FailureNotice>
+  <FailureNotice v-else-if="network.isOnline" @retry="library.update">{{ t('learn.downloadFailed') }}</FailureNotice>
   <OfflineNotice v-else>{{ t('learn.offlineAndEmpty') }}</OfflineNotice>
 </template>

@@ -4,14 +4,15 @@ import chatIcon from '@icons/chatbubbles-outline.svg';
 import { vFocusFirstError } from '@/directives/reveal';
 import { ROUTES } from '@/interfaces/routes';
 import { phoneNumber } from '@/pipes/phone-number';
-import { isOnline } from '@/services/platform/network';
 import { legalUrl } from '@/services/billing/legal';
 import { useConsultation } from '@/services/consultations/use-consultation';
 import { t } from '@/services/language/language';
-import { userId } from '@/services/session/session';
+import { useNetwork } from '@/services/platform/network';
+import { useSession } from '@/services/session/session';
 import AppButton from '@/views/shared/AppButton.vue';
 import AppPage from '@/views/page/AppPage.vue';
 import CheckField from '@/views/forms/CheckField.vue';
+import { stopANumbers } from '@/views/forms/stop-a-numbers';
 import EmptyState from '@/views/shared/EmptyState.vue';
 import FailureNotice from '@/views/shared/FailureNotice.vue';
 import LoadingState from '@/views/shared/LoadingState.vue';
@@ -20,12 +21,15 @@ import OfflineNotice from '@/views/shared/OfflineNotice.vue';
 import { useNavigation } from '@/views/page/use-page';
 import ConsultationFields from './ConsultationFields.vue';
 
+const network = useNetwork();
+const session = useSession();
+
 const LEARN = { name: ROUTES.learn };
 const FREE_HELP = { name: ROUTES.article, params: { slug: 'free-help' } };
 
 const navigation = useNavigation();
 const { draft, isLoaded, contactName, termsFailed, loadTerms, consent, errors, failure, isSending, sent, submit } =
-  useConsultation();
+  useConsultation(stopANumbers);
 
 async function sendOrSignIn() {
   if ((await submit()) === 'signIn') navigation.push({ name: ROUTES.signIn });
@@ -63,13 +67,13 @@ async function sendOrSignIn() {
           t('consultation.consent', { contactName })
         }}</CheckField>
         <FailureNotice v-if="failure">{{ failure }}</FailureNotice>
-        <p v-if="!userId" class="soft">{{ t('consultation.signInHint') }}</p>
+        <p v-if="!session.userId" class="soft">{{ t('consultation.signInHint') }}</p>
         <AppButton type="submit" :busy="isSending">
-          {{ userId ? t('consultation.send') : t('consultation.signInAndSend') }}
+          {{ session.userId ? t('consultation.send') : t('consultation.signInAndSend') }}
         </AppButton>
         <AppButton kind="plain" :href="legalUrl('privacy')">{{ t('consultation.privacy') }}</AppButton>
       </template>
-      <p v-else-if="!isOnline" class="soft">{{ t('consultation.connectToSend') }}</p>
+      <p v-else-if="!network.isOnline" class="soft">{{ t('consultation.connectToSend') }}</p>
       <NoticeBox v-else-if="termsFailed" danger role="alert">
         {{ t('consultation.termsFailed') }}
         <template #actions

@@ -3,10 +3,10 @@ import bookIcon from '@icons/book-outline.svg';
 import { computed, ref } from 'vue';
 import { ARTICLE_KINDS, type ArticleKind } from '@/interfaces/article';
 import { ROUTES } from '@/interfaces/routes';
-import { isOnline } from '@/services/platform/network';
-import { updateLibrary, updateState } from '@/services/articles/library';
+import { useLibrary } from '@/services/articles/library';
 import { useArticleList } from '@/services/articles/use-article-list';
 import { t } from '@/services/language/language';
+import { useNetwork } from '@/services/platform/network';
 import AppButton from '@/views/shared/AppButton.vue';
 import AppPage from '@/views/page/AppPage.vue';
 import SegmentField from '@/views/forms/SegmentField.vue';
@@ -18,16 +18,19 @@ import SearchField from '@/views/forms/SearchField.vue';
 import { onShown } from '@/views/page/use-page';
 import ArticleList from './ArticleList.vue';
 
+const library = useLibrary();
+const network = useNetwork();
+
 const kind = ref<ArticleKind>('guide');
 const search = ref('');
 const { list, isSearching, held } = useArticleList(kind, search);
 const tabs = computed(() => ARTICLE_KINDS.map((value) => ({ value, label: t(`learn.tabs.${value}`) })));
 
-onShown(updateLibrary);
+onShown(library.update);
 </script>
 
 <template>
-  <AppPage :title="t('common.tabs.learn')" :refresh="updateLibrary">
+  <AppPage :title="t('common.tabs.learn')" :refresh="library.update">
     <template #actions>
       <AppButton class="offer" kind="plain" :to="{ name: ROUTES.consultation }">{{
         t('consultation.title')
@@ -35,7 +38,7 @@ onShown(updateLibrary);
     </template>
 
     <OfflineNotice>{{ held ? t('common.offline') : t('learn.offlineAndEmpty') }}</OfflineNotice>
-    <FailureNotice v-if="isOnline && updateState === 'failed'" @retry="updateLibrary">
+    <FailureNotice v-if="network.isOnline && library.updateState === 'failed'" @retry="library.update">
       {{ held ? t('learn.updateFailed') : t('learn.downloadFailed') }}
     </FailureNotice>
 
@@ -55,9 +58,9 @@ onShown(updateLibrary);
       />
       <EmptyState v-else-if="!isSearching" :icon="bookIcon" :title="t('learn.empty')" :text="t('learn.emptyHint')" />
     </template>
-    <LoadingState v-else-if="held === null || updateState === 'running'" />
+    <LoadingState v-else-if="held === null || library.updateState === 'running'" />
     <EmptyState
-      v-else-if="updateState === 'done'"
+      v-else-if="library.updateState === 'done'"
       :icon="bookIcon"
       :title="t('learn.empty')"
       :text="t('learn.emptyHint')"

@@ -1,15 +1,28 @@
 <script setup lang="ts">
 import '@/views/page/later-elements';
 import '@/views/theme/overlays.css';
-import { openQuestion } from '@/services/screen/questions';
-import { toast } from '@/services/screen/toast';
+import { useQuestions } from '@/services/screen/questions';
+import { useToast } from '@/services/screen/toast';
+import { askAboutUnfinishedDeletion } from '@/views/account/unfinished-deletion';
 import UscisBanner from '@/views/uscis/UscisBanner.vue';
+import { showDemoPrompts } from './demo-prompts';
 import QuestionDialog from './QuestionDialog.vue';
 import ToastMessage from './ToastMessage.vue';
+
+const questions = useQuestions();
+const toast = useToast();
+
+askAboutUnfinishedDeletion();
+showDemoPrompts();
 </script>
 
 <template>
   <UscisBanner />
-  <QuestionDialog v-if="openQuestion" :key="openQuestion.id" :question="openQuestion" @answer="openQuestion.answer" />
-  <ToastMessage v-if="toast" :key="toast" :message="toast" />
+  <QuestionDialog
+    v-if="questions.open"
+    :key="questions.open.id"
+    :question="questions.open"
+    @answer="questions.open.answer"
+  />
+  <ToastMessage v-if="toast.text" :key="toast.text" :message="toast.text" />
 </template>

@@ -4,10 +4,10 @@ import { onUnmounted, watchEffect } from 'vue';
 import { useRoute, type RouteLocationRaw } from 'vue-router';
 import { vScreenFocus } from '@/directives/screen-focus';
 import { ROUTES } from '@/interfaces/routes';
-import { leaveApp } from '@/services/platform/lifecycle';
-import { hasUnsavedWork, isFirstScreenShown } from '@/services/screen/navigation-state';
-import { ask } from '@/services/screen/questions';
 import { t } from '@/services/language/language';
+import { useLifecycle } from '@/services/platform/lifecycle';
+import { ask } from '@/services/screen/questions';
+import { useScreen } from '@/services/screen/screen';
 import PageHeader from './PageHeader.vue';
 import { useIsInFront, useNavigation } from './use-page';
 
@@ -19,6 +19,9 @@ const { back, unsaved, refresh } = defineProps<{
   unsaved?: boolean;
   refresh?: () => Promise<unknown>;
 }>();
+
+const lifecycle = useLifecycle();
+const screen = useScreen();
 
 const OVER_HISTORY = 10;
 const route = useRoute();
@@ -36,7 +39,7 @@ const mayLoseTyping = () =>
 async function goBack() {
   if (unsaved && !(await mayLoseTyping())) return;
   if (back) navigation.back(back);
-  else if (route.name === ROUTES.court || route.name === ROUTES.welcome) await leaveApp();
+  else if (route.name === ROUTES.court || route.name === ROUTES.welcome) await lifecycle.leaveApp();
   else navigation.home({ name: ROUTES.court });
 }
 
@@ -47,7 +50,7 @@ async function pull({ target }: RefresherCustomEvent) {
 // Not awaited: Ionic ignores the button until a handler ends, so it could not close the question.
 onUnmounted(useBackButton(OVER_HISTORY, (passOn) => (inFront.value ? void goBack() : passOn())).unregister);
 watchEffect(() => {
-  if (inFront.value) hasUnsavedWork.value = unsaved;
+  if (inFront.value) screen.hasUnsavedWork = unsaved;
 });
 </script>
 
@@ -58,7 +61,7 @@ watchEffect(() => {
       <template v-if="$slots.pinned" #pinned><slot name="pinned" /></template>
     </PageHeader>
     <IonContent>
-      <ion-refresher v-if="refresh && isFirstScreenShown" slot="fixed" aria-hidden="true" @ionRefresh="pull">
+      <ion-refresher v-if="refresh && screen.isFirstShown" slot="fixed" aria-hidden="true" @ionRefresh="pull">
         <ion-refresher-content />
       </ion-refresher>
       <div class="page-body column stack loose" :class="{ 'reaches-edge': back }"><slot /></div>

@@ -1,30 +1,34 @@
 <script setup lang="ts">
 import calendarIcon from '@icons/calendar-outline.svg';
 import { computed, ref } from 'vue';
-import { syncCalendar, type CalendarResult } from '@/services/calendar/hearing-events';
-import type { CaseSummary } from '@/services/court-cases/case-summary';
+import { useCalendar, type CalendarResult } from '@/services/calendar/calendar';
+import { calendarState } from '@/services/calendar/calendar-state';
 import { t } from '@/services/language/language';
+import type { CaseSummary } from '@/services/court-cases/case-summary';
 import AppButton from '@/views/shared/AppButton.vue';
 import FailureNotice from '@/views/shared/FailureNotice.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
 
 const { summary } = defineProps<{ summary: CaseSummary }>();
 
+const calendar = useCalendar();
+
 const isBusy = ref(false);
 const result = ref<CalendarResult>();
+const state = computed(() => calendarState(summary.courtCase.id));
 // The screen can outlive a result: a new hearing may have come since.
-const isUpToDate = computed(() => summary.calendar === (summary.coming.length > 0 ? 'current' : 'none'));
+const isUpToDate = computed(() => state.value === (summary.coming.length > 0 ? 'current' : 'none'));
 
 async function sync() {
   isBusy.value = true;
   result.value = undefined;
-  result.value = await syncCalendar(summary.courtCase.id);
+  result.value = await calendar.sync(summary.courtCase.id);
   isBusy.value = false;
 }
 </script>
 
 <template>
-  <NoticeBox v-if="summary.calendar === 'outdated'" danger>
+  <NoticeBox v-if="state === 'outdated'" danger>
     {{ t('court.calendarOutdated') }}
     <template #actions>
       <AppButton :icon="calendarIcon" :busy="isBusy" @click="sync">{{ t('reminders.calendar.update') }}</AppButton>
@@ -32,7 +36,7 @@ async function sync() {
   </NoticeBox>
   <AppButton
     v-else-if="summary.coming.length > 0"
-    :kind="summary.calendar === 'none' && !summary.needsCheck ? 'primary' : 'soft'"
+    :kind="state === 'none' && !summary.needsCheck ? 'primary' : 'soft'"
     :icon="calendarIcon"
     :busy="isBusy"
     @click="sync"

@@ -2,11 +2,13 @@
 import type { CourtCase } from '@/interfaces/court-case';
 import { setReminderOffsets } from '@/services/court-cases/case-editing';
 import { t } from '@/services/language/language';
-import { reminderHealth } from '@/services/reminders/reminder-health';
+import { useReminderHealth } from '@/services/reminders/reminder-health';
 import OffsetChoices from './OffsetChoices.vue';
 import TestReminderButton from './TestReminderButton.vue';
 
 const { courtCase } = defineProps<{ courtCase: CourtCase }>();
+
+const reminderHealth = useReminderHealth();
 const save = (offsets: number[]) => setReminderOffsets(courtCase.id, offsets);
 </script>
 
@@ -15,6 +17,6 @@ const save = (offsets: number[]) => setReminderOffsets(courtCase.id, offsets);
     <h2>{{ t('reminders.title') }}</h2>
     <OffsetChoices :label="t('reminders.title')" :offsets="courtCase.reminderOffsets" :save="save" />
     <p class="soft">{{ t('reminders.weekly') }}</p>
-    <TestReminderButton v-if="reminderHealth === 'ready'" />
+    <TestReminderButton v-if="reminderHealth.status === 'ready'" />
   </section>
 </template>

@@ -1,7 +1,7 @@
 <script setup lang="ts">
 import { onMounted, ref } from 'vue';
 import { t } from '@/services/language/language';
-import { readDefaultOffsets, writeDefaultOffsets } from '@/services/reminders/default-offsets';
+import { readDefaultOffsets, writeDefaultOffsets } from '@/services/settings/default-offsets';
 import OffsetChoices from './OffsetChoices.vue';
 
 const offsets = ref<number[]>();

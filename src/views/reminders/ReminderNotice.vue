@@ -1,25 +1,30 @@
 <script setup lang="ts">
 import offIcon from '@icons/notifications-off.svg';
 import { t } from '@/services/language/language';
-import { reminderHealth } from '@/services/reminders/reminder-health';
-import { mendReminders } from '@/services/reminders/reminders';
+import { useReminderHealth } from '@/services/reminders/reminder-health';
+import { useReminders } from '@/services/reminders/reminders';
 import AppButton from '@/views/shared/AppButton.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
 import TestReminderButton from './TestReminderButton.vue';
+
+const reminderHealth = useReminderHealth();
+const reminders = useReminders();
 </script>
 
 <template>
-  <NoticeBox v-if="reminderHealth === 'needsPhone'" :icon="offIcon">{{ t('reminders.needsPhone') }}</NoticeBox>
+  <NoticeBox v-if="reminderHealth.status === 'needsPhone'" :icon="offIcon">{{ t('reminders.needsPhone') }}</NoticeBox>
   <NoticeBox
-    v-else-if="reminderHealth !== 'ready'"
+    v-else-if="reminderHealth.status !== 'ready'"
     danger
     role="status"
     :icon="offIcon"
-    :title="t(`reminders.health.${reminderHealth}.title`)"
+    :title="t(`reminders.health.${reminderHealth.status}.title`)"
   >
-    {{ t(`reminders.health.${reminderHealth}.text`) }}
+    {{ t(`reminders.health.${reminderHealth.status}.text`) }}
     <template #actions>
-      <AppButton kind="soft" @click="mendReminders">{{ t(`reminders.health.${reminderHealth}.mend`) }}</AppButton>
+      <AppButton kind="soft" @click="reminders.turnOn">{{
+        t(`reminders.health.${reminderHealth.status}.mend`)
+      }}</AppButton>
       <TestReminderButton />
     </template>
   </NoticeBox>

@@ -1,11 +1,13 @@
 <script setup lang="ts">
-import { showToast } from '@/services/screen/toast';
 import { t } from '@/services/language/language';
-import { sendTestReminder } from '@/services/reminders/reminders';
+import { useReminders } from '@/services/reminders/reminders';
+import { showToast } from '@/services/screen/toast';
 import AppButton from '@/views/shared/AppButton.vue';
 
+const reminders = useReminders();
+
 async function send() {
-  showToast(t((await sendTestReminder()) ? 'reminders.test.sent' : 'reminders.test.refused'));
+  showToast(t((await reminders.sendTest()) ? 'reminders.test.sent' : 'reminders.test.refused'));
 }
 </script>
 

@@ -129,3 +129,15 @@ ion-toast::part(wrapper) {
     bottom: 64px;
   }
 }
+
+/* Only the demo shows its faults. */
+.demo-fault {
+  position: fixed;
+  inset: auto 0 0;
+  z-index: 100000;
+  margin: 0;
+  padding: 16px;
+  background: var(--danger-wash);
+  color: var(--danger);
+  white-space: pre-wrap;
+}

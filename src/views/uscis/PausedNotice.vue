@@ -4,14 +4,16 @@ import { computed } from 'vue';
 import { FREE_CASE_LIMIT } from '@/interfaces/plan';
 import { ROUTES } from '@/interfaces/routes';
 import { calendarDay, dayIn } from '@/pipes/dates';
-import { phoneZone } from '@/services/platform/clock';
 import { locale, t } from '@/services/language/language';
+import { useClock } from '@/services/platform/clock';
 import AppButton from '@/views/shared/AppButton.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
 import OfficialUscis from './OfficialUscis.vue';
 
 const { since } = defineProps<{ since: string }>();
-const day = computed(() => calendarDay(dayIn(phoneZone.value, Date.parse(since)), locale.value));
+
+const clock = useClock();
+const day = computed(() => calendarDay(dayIn(clock.zone, Date.parse(since)), locale.value));
 </script>
 
 <template>

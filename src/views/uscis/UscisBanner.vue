@@ -2,36 +2,38 @@
 import closeIcon from '@icons/close.svg';
 import bellIcon from '@icons/notifications.svg';
 import { computed } from 'vue';
-import { tappedTarget } from '@/services/screen/navigation-state';
 import { t } from '@/services/language/language';
-import { bannerCases, dismissBanner } from '@/services/uscis/banner';
+import { useTappedNotification } from '@/services/platform/tapped-notification';
+import { useUscisBanner } from '@/services/uscis/banner';
 import AppAction from '@/views/shared/AppAction.vue';
 import AppIcon from '@/views/shared/AppIcon.vue';
 import IconButton from '@/views/shared/IconButton.vue';
 
-const onlyCase = computed(() => (bannerCases.value.length === 1 ? bannerCases.value[0] : undefined));
+const banner = useUscisBanner();
+
+const onlyCase = computed(() => (banner.cases.length === 1 ? banner.cases[0] : undefined));
 const text = computed(() =>
   onlyCase.value
     ? t('uscis.banner.one', { label: onlyCase.value.label })
-    : t('uscis.banner.many', { count: bannerCases.value.length }),
+    : t('uscis.banner.many', { count: banner.cases.length }),
 );
 
 function open() {
-  tappedTarget.value = { type: 'uscis', caseId: onlyCase.value?.id };
-  dismissBanner();
+  useTappedNotification().target = { type: 'uscis', caseId: onlyCase.value?.id };
+  banner.dismiss();
 }
 </script>
 
 <template>
   <!-- It stays until it is tapped or closed: some people read slowly. -->
-  <div v-if="bannerCases.length > 0" class="banner" role="alert">
+  <div v-if="banner.cases.length > 0" class="banner" role="alert">
     <AppAction class="open" @click="open">
       <AppIcon :icon="bellIcon" />
       <span class="words">
         <strong>{{ text }}</strong> <span>{{ t('uscis.banner.open') }}</span>
       </span>
     </AppAction>
-    <IconButton class="close" :icon="closeIcon" :label="t('common.close')" @click="dismissBanner()" />
+    <IconButton class="close" :icon="closeIcon" :label="t('common.close')" @click="banner.dismiss()" />
   </div>
 </template>
 

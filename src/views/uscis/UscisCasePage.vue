@@ -1,11 +1,11 @@
 <script setup lang="ts">
 import editIcon from '@icons/create-outline.svg';
 import { ROUTES } from '@/interfaces/routes';
-import { isOnline } from '@/services/platform/network';
-import { ask } from '@/services/screen/questions';
 import { t } from '@/services/language/language';
-import { profile, userId } from '@/services/session/session';
-import { dismissBanner } from '@/services/uscis/banner';
+import { useNetwork } from '@/services/platform/network';
+import { ask } from '@/services/screen/questions';
+import { useSession } from '@/services/session/session';
+import { useUscisBanner } from '@/services/uscis/banner';
 import { changeUscisCase, deleteUscisCase } from '@/services/uscis/case-editing';
 import SignInInvitation from '@/views/account/SignInInvitation.vue';
 import AppButton from '@/views/shared/AppButton.vue';
@@ -30,13 +30,17 @@ import WhatToDo from './WhatToDo.vue';
 
 const { id } = defineProps<{ id: string }>();
 
+const banner = useUscisBanner();
+const network = useNetwork();
+const session = useSession();
+
 const LIST = { name: ROUTES.uscis };
 const navigation = useNavigation();
 const inFront = useIsInFront();
 const { uscisCase, failure, isMissing, read } = useUscisCase(id);
 const { isBusy: isDeleting, failure: deletionFailure, attempt } = useAttempt();
 
-onShown(() => dismissBanner(id));
+onShown(() => banner.dismiss(id));
 
 async function remove(label: string) {
   const isSure = await ask({
@@ -58,7 +62,7 @@ async function remove(label: string) {
         :to="{ name: ROUTES.editUscisCase, params: { id } }"
       />
     </template>
-    <SignInInvitation v-if="!userId" />
+    <SignInInvitation v-if="!session.userId" />
     <ServerNotices v-else :failure="failure" :has-saved-copy="!!uscisCase" :retry="read" />
 
     <template v-if="uscisCase">
@@ -81,7 +85,7 @@ async function remove(label: string) {
       </section>
       <AlertSwitch
         :is-on="uscisCase.alertsOn"
-        :hint="profile?.uscisAlerts ? undefined : t('uscis.alerts.offInAccount')"
+        :hint="session.profile?.uscisAlerts ? undefined : t('uscis.alerts.offInAccount')"
         :save="(alertsOn) => changeUscisCase(id, { alertsOn })"
         >{{ t('uscis.alerts.forCase') }}</AlertSwitch
       >
@@ -91,9 +95,9 @@ async function remove(label: string) {
         {{ t('uscis.remove.action') }}
       </AppButton>
     </template>
-    <template v-else-if="userId && inFront && !isDeleting">
+    <template v-else-if="session.userId && inFront && !isDeleting">
       <MissingCase v-if="isMissing" />
-      <LoadingState v-else-if="isOnline && !failure" />
+      <LoadingState v-else-if="network.isOnline && !failure" />
     </template>
   </AppPage>
 </template>

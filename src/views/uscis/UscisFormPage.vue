@@ -6,20 +6,21 @@ import { vFocusFirstError } from '@/directives/reveal';
 import type { NewUscisCase } from '@/interfaces/api/uscis';
 import { ROUTES } from '@/interfaces/routes';
 import { failedWith } from '@/services/http/api-failure';
+import { t } from '@/services/language/language';
+import { usePush } from '@/services/push/push';
 import { ask } from '@/services/screen/questions';
 import { showToast } from '@/services/screen/toast';
-import { t } from '@/services/language/language';
-import { offerPush } from '@/services/push/push';
-import { userId } from '@/services/session/session';
+import { useSession } from '@/services/session/session';
 import { addUscisCase, changeUscisCase } from '@/services/uscis/case-editing';
 import { explainSaveFailure, readUscisForm, type UscisFormErrors } from '@/services/uscis/case-form';
-import { findUscisCase, isListKnown, listFailure } from '@/services/uscis/cases';
+import { useUscisCases } from '@/services/uscis/cases';
 import SignInInvitation from '@/views/account/SignInInvitation.vue';
 import AppButton from '@/views/shared/AppButton.vue';
 import AppPage from '@/views/page/AppPage.vue';
 import FailureNotice from '@/views/shared/FailureNotice.vue';
 import LoadingState from '@/views/shared/LoadingState.vue';
 import OfflineNotice from '@/views/shared/OfflineNotice.vue';
+import { stopANumbers } from '@/views/forms/stop-a-numbers';
 import TextField from '@/views/forms/TextField.vue';
 import { useAttempt } from '@/views/forms/use-attempt';
 import { useNavigation } from '@/views/page/use-page';
@@ -28,13 +29,17 @@ import MissingCase from './MissingCase.vue';
 /** With an id it edits that case, and without one it adds a case. */
 const { id } = defineProps<{ id?: string }>();
 
+const push = usePush();
+const session = useSession();
+const uscis = useUscisCases();
+
 const DemoReceipts = import.meta.env.MODE === 'demo' && defineAsyncComponent(() => import('./DemoReceipts.vue'));
 
 const ownPath = useRoute().fullPath;
 const navigation = useNavigation();
 const { isBusy, failure, attempt } = useAttempt(explainSaveFailure);
 
-const saved = computed(() => findUscisCase(id));
+const saved = computed(() => uscis.find(id));
 const before = computed(() => ({
   label: saved.value?.label ?? '',
   receiptNumber: groupReceipt(saved.value?.receiptNumber ?? ''),
@@ -50,14 +55,17 @@ const casePage = (caseId: string) => ({ name: ROUTES.uscisCase, params: { id: ca
 if (id && !saved.value) watch(saved, () => Object.assign(typed, before.value), { once: true });
 
 // A failure to save while signed out is no longer true after signing in.
-watch(userId, () => (failure.value = ''));
+watch(
+  () => session.userId,
+  () => (failure.value = ''),
+);
 
 async function add(fields: NewUscisCase) {
   try {
     const added = await addUscisCase(fields);
     if (!added.isNew) showToast(t('uscis.form.alreadySaved'));
     navigation.replace(casePage(added.id));
-    offerPush();
+    push.offer();
   } catch (error) {
     if (!failedWith(error, 'limit_reached')) throw error;
     navigation.push({ name: ROUTES.paywall, query: { next: ownPath } });
@@ -79,9 +87,15 @@ async function change(caseId: string, fields: NewUscisCase) {
 }
 
 async function save() {
-  const form = await readUscisForm(typed);
-  errors.value = 'errors' in form ? form.errors : {};
-  if ('fields' in form) await (id ? change(id, form.fields) : add(form.fields));
+  const form = readUscisForm(typed);
+  if ('errors' in form) {
+    errors.value = form.errors;
+    return;
+  }
+  const { label, receiptNumber } = form.fields;
+  const stopped = await stopANumbers({ label }, { receiptNumber });
+  errors.value = stopped ?? {};
+  if (!stopped) await (id ? change(id, form.fields) : add(form.fields));
 }
 
 /** For the demo's samples. */
@@ -95,12 +109,12 @@ function addSample(label: string, receipt: string) {
   <AppPage
     :title="t(id ? 'uscis.form.editTitle' : 'uscis.add')"
     :back="id ? casePage(id) : { name: ROUTES.uscis }"
-    :unsaved="isUnsaved && !!userId"
+    :unsaved="isUnsaved && !!session.userId"
   >
-    <SignInInvitation v-if="!userId" />
+    <SignInInvitation v-if="!session.userId" />
     <template v-else-if="id && !saved">
-      <MissingCase v-if="isListKnown" />
-      <FailureNotice v-else-if="listFailure">{{ listFailure }}</FailureNotice>
+      <MissingCase v-if="uscis.isListKnown" />
+      <FailureNotice v-else-if="uscis.failure">{{ uscis.failure }}</FailureNotice>
       <LoadingState v-else />
     </template>
     <template v-else>

@@ -2,11 +2,11 @@
 import addIcon from '@icons/add.svg';
 import documentIcon from '@icons/document-text-outline.svg';
 import { ROUTES } from '@/interfaces/routes';
-import { features, loadFeatures } from '@/services/api/features';
-import { isOnline } from '@/services/platform/network';
+import { useFeatures } from '@/services/api/features';
 import { t } from '@/services/language/language';
-import { userId } from '@/services/session/session';
-import { isListKnown, listFailure, refreshUscisCases, uscisCases } from '@/services/uscis/cases';
+import { useNetwork } from '@/services/platform/network';
+import { useSession } from '@/services/session/session';
+import { useUscisCases } from '@/services/uscis/cases';
 import SignInInvitation from '@/views/account/SignInInvitation.vue';
 import AppButton from '@/views/shared/AppButton.vue';
 import AppPage from '@/views/page/AppPage.vue';
@@ -20,11 +20,16 @@ import PushNotice from './PushNotice.vue';
 import ServerNotices from './ServerNotices.vue';
 import UscisCard from './UscisCard.vue';
 
+const features = useFeatures();
+const network = useNetwork();
+const session = useSession();
+const uscis = useUscisCases();
+
 const ADD = { name: ROUTES.addUscisCase };
 const CARDS_ON_SCREEN = 3;
 
 async function refresh() {
-  if (userId.value) await Promise.all([refreshUscisCases(), loadFeatures()]);
+  if (session.userId) await Promise.all([uscis.refresh(), features.load()]);
 }
 
 onShown(refresh);
@@ -33,28 +38,28 @@ onShown(refresh);
 <template>
   <AppPage :title="t('uscis.title')" :refresh="refresh">
     <template #actions>
-      <IconButton v-if="uscisCases.length > 0" :icon="addIcon" :label="t('uscis.add')" :to="ADD" />
+      <IconButton v-if="uscis.cases.length > 0" :icon="addIcon" :label="t('uscis.add')" :to="ADD" />
     </template>
-    <SignInInvitation v-if="!userId" />
+    <SignInInvitation v-if="!session.userId" />
     <template v-else>
-      <ServerNotices :failure="listFailure" :has-saved-copy="uscisCases.length > 0" :retry="refresh" />
-      <template v-if="uscisCases.length > 0">
-        <GrowingList v-slot="{ shown }" class="stack loose" :items="uscisCases" :step="CARDS_ON_SCREEN"
+      <ServerNotices :failure="uscis.failure" :has-saved-copy="uscis.cases.length > 0" :retry="refresh" />
+      <template v-if="uscis.cases.length > 0">
+        <GrowingList v-slot="{ shown }" class="stack loose" :items="uscis.cases" :step="CARDS_ON_SCREEN"
           ><UscisCard v-for="uscisCase in shown" :key="uscisCase.id" :uscis-case="uscisCase"
         /></GrowingList>
         <PushNotice />
         <AppButton kind="soft" :icon="addIcon" :to="ADD">{{ t('common.addAnother') }}</AppButton>
       </template>
       <EmptyState
-        v-else-if="isListKnown"
+        v-else-if="uscis.isListKnown"
         :icon="documentIcon"
         :title="t('uscis.empty.title')"
         :text="t('uscis.empty.text')"
       >
         <AppButton :icon="addIcon" :to="ADD">{{ t('uscis.add') }}</AppButton>
       </EmptyState>
-      <LoadingState v-else-if="isOnline && !listFailure" />
+      <LoadingState v-else-if="network.isOnline && !uscis.failure" />
     </template>
-    <OfficialUscis v-if="!userId || !features.liveStatus" class="sheet" />
+    <OfficialUscis v-if="!session.userId || !features.available.liveStatus" class="sheet" />
   </AppPage>
 </template>

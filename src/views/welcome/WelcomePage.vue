@@ -2,21 +2,24 @@
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@/interfaces/language';
 import { ROUTES } from '@/interfaces/routes';
 import { calendarDay, dayIn } from '@/pipes/dates';
-import { now, phoneZone } from '@/services/platform/clock';
-import { chooseLanguage, locale, t } from '@/services/language/language';
+import { locale, t, useLanguageChoice } from '@/services/language/language';
+import { useClock } from '@/services/platform/clock';
 import AppButton from '@/views/shared/AppButton.vue';
 import AppPage from '@/views/page/AppPage.vue';
 import CalendarLeaf from '@/views/shared/CalendarLeaf.vue';
 import { useNavigation } from '@/views/page/use-page';
 
+const clock = useClock();
+const languageChoice = useLanguageChoice();
+
 // Asked in both languages at once, since the reader's is not known yet.
 const PROMPTS: Record<Language, string> = { es: 'Elija su idioma', en: 'Choose your language' };
 
 const navigation = useNavigation();
-const today = dayIn(phoneZone.value, now.value);
+const today = dayIn(clock.zone, clock.now);
 
 async function choose(language: Language) {
-  await chooseLanguage(language);
+  await languageChoice.choose(language);
   navigation.home({ name: ROUTES.signIn });
 }
 </script>

@@ -33,7 +33,6 @@ export const aCase = (parts = {}) => ({
   record: null,
   failure: null,
   nameToConfirm: null,
-  calendarEvents: [],
   ...parts,
 });
 

@@ -18,3 +18,16 @@ export function coalesced(task: () => Promise<void>): () => Promise<void> {
       return task();
     }));
 }
+
+/** Rejects if the work has not ended in time. It counts only while the app runs, since a phone may suspend it mid-call. */
+export function withinSeconds<Result>(seconds: number, work: Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    let left = seconds;
+    const timer = setInterval(() => --left <= 0 && end(), 1000);
+    function end() {
+      clearInterval(timer);
+      reject(new Error(`No answer within ${seconds} seconds.`));
+    }
+    void work.then(resolve, reject).finally(end);
+  });
+}

@@ -1,8 +1,8 @@
-import { readANumber, type ANumberProblem } from './a-number';
-import type { CaseIdentity } from './court-case';
-import { judgeFreeText } from './free-text';
-import type { CourtZone, HearingMedium } from './hearing';
-import { withoutSeparators } from './typed-text';
+import { readANumber, type ANumberProblem } from '@/interfaces/a-number';
+import type { CaseIdentity } from '@/interfaces/court-case';
+import { judgeFreeText } from '@/interfaces/free-text';
+import type { CourtZone, HearingMedium } from '@/interfaces/hearing';
+import { phoneDigits, tidy } from '@/interfaces/typed-text';
 
 // The input rules of the two court forms.
 
@@ -30,16 +30,6 @@ export interface NoticeForm {
   judge: string;
   phone: string;
 }
-
-export const tidy = (typed: string) =>
-  typed
-    .trim()
-    .replace(/\s*\n\s*/g, ', ')
-    .replace(/,+/g, ',')
-    .replace(/\s+/g, ' ');
-
-export const phoneDigits = (typed: string) =>
-  /^1?(\d{10})$/.exec(withoutSeparators(typed).replace(/[()+]/g, ''))?.[1] ?? null;
 
 /** These texts go into the calendar, which syncs to other companies' servers. */
 function textProblem(typed: string, most: number, aNumbers: string[]): FormProblem | undefined {

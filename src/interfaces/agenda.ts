@@ -1,0 +1,34 @@
+import type { Hearing } from './hearing';
+import type { OwnDateKind } from './own-date';
+import type { NotificationTarget } from './routes';
+
+/** `appeal` and `brief` are the court's deadlines. The last two are the asylum clock's days. */
+export type AgendaKind = 'hearing' | 'appeal' | 'brief' | OwnDateKind | 'clock150' | 'clock180';
+
+/** When something is: a day, and the instant too once both its time and its zone are known. */
+export type When = Pick<Hearing, 'day' | 'time' | 'zone' | 'at'>;
+
+/** One dated thing. Reminders, the calendar and sharing read these, and know nothing of where they come from. */
+export interface AgendaItem extends When {
+  /** The same from one launch to the next, for as long as the date is. */
+  id: string;
+  kind: AgendaKind;
+  /** The id of the stored court case or own date that it comes from. */
+  ownerId: string;
+  /** Whose it is. Never for a notification. */
+  name: string;
+  place: string | null;
+  /** Who says so, and when they last did, if that is known. */
+  source: 'court' | 'notice' | 'person' | 'estimate';
+  asOf: string | null;
+  /** Whether the sources disagree about it, and the person has yet to choose. */
+  inDoubt: boolean;
+  /** Whether the person has dealt with it. It then has no reminders. */
+  isDone: boolean;
+  /** Minutes before it. 0 is the morning of the day. */
+  reminderOffsets: number[];
+  /** What a tap on it, or on its reminder, opens. */
+  target: NotificationTarget;
+  /** For a hearing: its judge, medium, link and so on. */
+  hearing?: Hearing;
+}

@@ -1,0 +1,10 @@
+import { check, isoDate, isoTime, pipe, string } from 'valibot';
+
+const isMoment = check((text: string) => !Number.isNaN(Date.parse(text)));
+
+/** `2027-06-15`. */
+export const daySchema = pipe(string(), isoDate(), isMoment);
+/** `08:30`. */
+export const timeSchema = pipe(string(), isoTime());
+/** `2027-06-15T12:30:00.000Z`. */
+export const instantSchema = pipe(string(), isMoment);

@@ -1,0 +1,93 @@
+import { defineStore } from 'pinia';
+import type { RawRecord, RecordKey, RecordKind, Statement } from '@/interfaces/storage';
+import { reportFault } from '@/services/platform/faults';
+import { oneAtATime } from '@/services/platform/turns';
+import { checkRecords, presentVersion } from './check-records';
+import { useDatabase } from './database';
+import { useSqlite } from './sqlite';
+
+type Row = Omit<RawRecord, 'value'> & { body: string };
+
+// Unlike a replacement, this keeps the row's place, which is the order of the lists.
+const SAVE = `INSERT INTO records (kind, id, version, body) VALUES (?, ?, ?, ?)
+  ON CONFLICT (kind, id) DO UPDATE SET version = excluded.version, body = excluded.body`;
+
+export const recordOf = <Value>(kind: RecordKind<Value>, id: string, value: Value): RawRecord => ({
+  kind: kind.name,
+  id,
+  version: presentVersion(kind),
+  value,
+});
+
+/** Everything private that the phone stores. Each record has a version, and is upgraded and checked when it is read. */
+export const useRecords = defineStore('records', () => {
+  const sqlite = useSqlite();
+  const database = useDatabase();
+  const inTurn = oneAtATime();
+  /** Upgrades that the phone had no room for. They go in the next write's transaction. */
+  let unwritten: RawRecord[] = [];
+
+  const decode = async ({ body, ...key }: Row): Promise<RawRecord> => ({
+    ...key,
+    value: await sqlite
+      .decryptText(body)
+      .then((text): unknown => JSON.parse(text))
+      .catch(() => undefined),
+  });
+
+  const saving = async ({ kind, id, version, value }: RawRecord): Promise<Statement> => ({
+    statement: SAVE,
+    values: [kind, id, version, await sqlite.encryptText(JSON.stringify(value))],
+  });
+
+  const removing = ({ kind, id }: RecordKey): Statement => ({
+    statement: 'DELETE FROM records WHERE kind = ? AND id = ?',
+    values: [kind, id],
+  });
+
+  /** One transaction. */
+  function write(saves: RawRecord[], removals: RecordKey[] = []): Promise<void> {
+    return inTurn(async () => {
+      await database.write([...(await Promise.all([...unwritten, ...saves].map(saving))), ...removals.map(removing)]);
+      unwritten = [];
+    });
+  }
+
+  /** In the order of their making, and in one query. A damaged record is named, and left in the database as it is. */
+  function read(kinds: RecordKind<unknown>[]) {
+    return inTurn(async () => {
+      const rows = await database.query<Row>(
+        `SELECT kind, id, version, body FROM records WHERE kind IN (${kinds.map(() => '?').join()}) ORDER BY rowid`,
+        kinds.map(({ name }) => name),
+      );
+      const { good, upgraded, damaged } = checkRecords(await Promise.all(rows.map(decode)), kinds);
+      unwritten.push(...upgraded);
+      if (upgraded.length > 0) write([]).catch(reportFault);
+      return { good, damaged };
+    });
+  }
+
+  const leavingFile = (leave: () => Promise<void>) => () =>
+    inTurn(async () => {
+      await leave();
+      unwritten = [];
+    });
+
+  return { read, write, setAside: leavingFile(() => database.setAside()), erase: leavingFile(() => database.erase()) };
+});
+
+/** Removes the one record of each of these kinds together, or none of them. */
+export const removeValues = (...names: string[]) =>
+  useRecords().write(
+    [],
+    names.map((kind) => ({ kind, id: '' })),
+  );
+
+/** A kind with a single record, such as the session or a cached reply. A damaged one reads as none. */
+export function defineValue<Value>(kind: RecordKind<Value>) {
+  return {
+    read: async () => ((await useRecords().read([kind])).good[0]?.value ?? null) as Value | null,
+    write: (value: Value) => useRecords().write([recordOf(kind, '', value)]),
+    remove: () => removeValues(kind.name),
+  };
+}
