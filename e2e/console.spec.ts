@@ -19,7 +19,11 @@ test('an article published in the console is read in the app, and again offline'
   await editor.getByLabel('Link name').fill(newSlug());
   await press(editor, 'Preview');
   await expect(editor.getByRole('article').getByRole('heading', { name: 'Where' })).toBeVisible();
-  await press(editor, 'Publish now');
+  await editor.getByLabel('Summary').fill('Typed after the preview.');
+  await follow(editor, 'Requests');
+  await editor.goBack();
+  await expect(editor.getByLabel('Summary')).toHaveValue('Typed after the preview.');
+  await editor.getByRole('button', { name: 'Publish now' }).dblclick({ delay: 20 });
   await expect(editor.getByRole('status')).toContainText('Saved and published');
 
   const requested = [];
@@ -40,17 +44,14 @@ test('an article published in the console is read in the app, and again offline'
   await read();
 
   await press(editor, 'Withdraw');
-  await expect(editor.getByRole('status')).toContainText('Saved as a draft');
+  await expect(editor.getByRole('status')).toContainText('Withdrawn');
   await phone.network.setAirplaneMode(false);
   await expect(heading(page, 'This article is no longer available')).toBeVisible();
 });
 
-test('every page of the console is accessible, and fits a phone', async ({ editor, backend, library }, { project }) => {
-  // The console is the same on both, so each takes one look.
-  if (project.name === 'ios') {
-    await editor.emulateMedia({ colorScheme: 'dark' });
-    await editor.setViewportSize({ width: 360, height: 640 });
-  }
+test('every page of the console is accessible, and fits a phone', async ({ editor, backend, library }) => {
+  await editor.emulateMedia({ colorScheme: 'dark' });
+  await editor.setViewportSize({ width: 360, height: 640 });
   async function check(title) {
     await expect(editor.getByRole('heading', { level: 1 })).toHaveText(title);
     await expectAccessible(editor);
@@ -79,12 +80,17 @@ test('every page of the console is accessible, and fits a phone', async ({ edito
   await expect(editor.getByRole('alert')).toBeVisible();
   await check('Write an article');
 
+  await follow(editor, 'Notice');
+  await check('Notice on the Court tab');
+
   await follow(editor, 'Requests');
   await check('Consultation requests');
   await follow(editor, name);
   await press(editor, 'Mark as contacted');
   await expect(editor.getByRole('status')).toHaveText('Contacted');
   await check(name);
+  await follow(editor, 'Delete');
+  await check('Delete this request?');
 
   await person.call('DELETE', '/profile');
   await editor.reload();
