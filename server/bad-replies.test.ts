@@ -77,7 +77,7 @@ describe('USCIS', () => {
 describe('FCM', () => {
   it('blames a token only when the reply does', () =>
     forSpoilt(FCM_REFUSALS.badPayload.body, async (body) => {
-      expect((await play('fcm', { status: 400, body })).value).toMatchObject({ outcome: 'failed' });
+      expect((await play('fcm', { status: 400, body })).value).toMatchObject({ outcome: 'refused' });
     }));
 
   it('sends, or fails with a reason, whatever the sign-in gives', () =>

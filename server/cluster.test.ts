@@ -46,7 +46,7 @@ describe.runIf(POSTGRES_URL)('servers that share PostgreSQL', async () => {
 
     for (const [round, step] of [EVIDENCE, APPROVED].entries()) {
       for (const receipt of receipts) await setStatus(receipt, step);
-      await services.query({ text: 'update uscis_receipts set due_at = now()' });
+      await services.query({ text: "update uscis_receipts set due_at = now() - interval '6 hours'" });
       const changed = () => count(`uscis_cases where status_date = '${step[1]}'`);
 
       // Kills go by progress and not by the clock, so each lands in the middle of the work on any machine.
@@ -60,6 +60,9 @@ describe.runIf(POSTGRES_URL)('servers that share PostgreSQL', async () => {
       await Promise.all(restarts);
       await expect.poll(changed, PATIENT).toBe(cases.length);
     }
+    // Google's shortest wait before a retry is too long for a test.
+    await standIns.put('/control/fcm-conditions', { failOneIn: 0 });
+    await services.outbox.makeAllDue();
     await expect.poll(() => count('push_outbox'), PATIENT).toBe(0);
     await Promise.all(servers.map((server) => server.kill()));
     await standIns.put('/control/uscis-conditions', {});

@@ -25,6 +25,7 @@ export const FCM_REFUSALS = {
   ),
   badPayload: refusal(400, 'INVALID_ARGUMENT', "Invalid value at 'message'", 'INVALID_ARGUMENT'),
   badCredential: refusal(401, 'UNAUTHENTICATED', 'Request had invalid authentication credentials.'),
+  badAppleKey: refusal(401, 'UNAUTHENTICATED', 'Auth error from APNS.', 'THIRD_PARTY_AUTH_ERROR'),
   otherSender: refusal(403, 'PERMISSION_DENIED', 'SenderId mismatch', 'SENDER_ID_MISMATCH'),
   unregistered: refusal(404, 'NOT_FOUND', 'Requested entity was not found.', 'UNREGISTERED'),
   tooMany: refusal(429, 'RESOURCE_EXHAUSTED', 'Quota exceeded.', 'QUOTA_EXCEEDED'),
@@ -36,6 +37,10 @@ const messageSchema = z.looseObject({
   token: z.string(),
   notification: z.object({ title: z.string(), body: z.string() }).optional(),
   data: z.record(z.string(), z.string()).optional(),
+});
+const trialSchema = z.object({
+  validate_only: z.literal(true),
+  message: z.union([messageSchema, z.object({ topic: z.string() })]),
 });
 const grantSchema = z.object({
   grant_type: z.literal('urn:ietf:params:oauth:grant-type:jwt-bearer'),
@@ -50,6 +55,7 @@ export const fcmStandIn: StandInSetup = async (app, { url }) => {
   const setReplies = new Map<string, Reply>();
   const fail = createFaults([FCM_REFUSALS.broken, FCM_REFUSALS.unavailable]);
   let failOneIn = 0;
+  let attempts = 0;
 
   app.post('/fcm/token', { schema: { body: grantSchema } }, async ({ body }, reply) => {
     const expected = { issuer: SENDER, audience: 'https://oauth2.googleapis.com/token' };
@@ -61,6 +67,8 @@ export const fcmStandIn: StandInSetup = async (app, { url }) => {
   });
 
   function accept(body: unknown): Reply {
+    if (trialSchema.safeParse(body).success)
+      return { status: 200, body: { name: `projects/${PROJECT}/messages/fake` } };
     const message = z.object({ message: messageSchema }).safeParse(body).data?.message;
     if (!message) return FCM_REFUSALS.badPayload;
     const setReply = setReplies.get(message.token);
@@ -70,6 +78,7 @@ export const fcmStandIn: StandInSetup = async (app, { url }) => {
   }
 
   app.post(`/fcm/v1/projects/${PROJECT}/messages::send`, (request, reply) => {
+    attempts++;
     if (fail(reply, failOneIn)) return;
     const isAuthorized = authorizations.has(request.headers.authorization);
     const { status, body } = isAuthorized ? accept(request.body) : FCM_REFUSALS.badCredential;
@@ -77,6 +86,7 @@ export const fcmStandIn: StandInSetup = async (app, { url }) => {
   });
 
   app.get('/control/pushes', () => pushes);
+  app.get('/control/fcm-calls', () => ({ attempts }));
 
   const tokenSchema = { params: z.object({ token: z.string() }), body: replySchema };
   app.put('/control/fcm/:token', { schema: tokenSchema }, ({ params, body }) => {

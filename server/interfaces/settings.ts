@@ -41,6 +41,8 @@ export const settingsSchema = z.object({
   JOB_LEASE_SECONDS: wholeNumber(1, 3600).default(120),
 
   USCIS_URL: webAddress.optional(),
+  USCIS_TOKEN_URL: webAddress.optional(),
+  USCIS_TRIAL: z.stringbool('must be true or false').default(false),
   USCIS_CLIENT_ID: z.string().optional(),
   USCIS_CLIENT_SECRET: z.string().optional(),
   USCIS_DEMO_ID: z.string().regex(/^\d+$/, 'must be digits').optional(),
@@ -76,8 +78,15 @@ export const settingsSchema = z.object({
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
+const USCIS_SANDBOX = /^https?:\/\/api-int\.uscis\.gov\b/i;
+
 /** A power cut can cost the embedded database its latest writes, so real users get it only when it is named. */
-export const serveSettingsSchema = settingsSchema.extend({ DATABASE_URL: databaseAddress });
+export const serveSettingsSchema = settingsSchema
+  .extend({ DATABASE_URL: databaseAddress })
+  .refine(({ USCIS_URL = '', USCIS_TRIAL }) => USCIS_TRIAL || !USCIS_SANDBOX.test(USCIS_URL), {
+    path: ['USCIS_URL'],
+    error: "is USCIS's sandbox, which finds no real receipt. For a trial with no real users, set USCIS_TRIAL=true",
+  });
 
 /** Optional settings that make sense only all together. */
 export const SETTING_GROUPS: (keyof Settings)[][] = [

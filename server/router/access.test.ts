@@ -44,6 +44,7 @@ const ROUTES = {
   'PUT /device': ['account', 204, { token: 'another-phone' }],
   'DELETE /device': ['account', 204],
   'GET /uscis-cases': ['account', 200],
+  'GET /uscis-checks': ['account', 200],
   'POST /uscis-cases': ['account', 201, { id: hers.id, label: 'Mine', receiptNumber: newReceipt() }],
   'GET /uscis-cases/:id': ['account', 404],
   'PATCH /uscis-cases/:id': ['account', 404, { label: 'Mine', seenEventId: unseenEventId }],

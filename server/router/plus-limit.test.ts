@@ -47,7 +47,7 @@ it('pauses the fourth case after a lapse, and catches up after a renewal', async
   expect(await add(rosa)).toBe(402);
 
   await change(rosa, 'renew');
-  await checkNow();
+  for (const job of ['uscis-checks', 'pushes']) await server.jobs.runNow(job);
   expect(await fourth.read()).toMatchObject({ pausedSince: null, statusTitle: expect.stringMatching(/Approved/) });
   expect((await rosa.pushes()).map(({ data }) => data.caseId)).toEqual([oldest.id, fourth.id]);
   expect(await add(rosa)).toBe(201);

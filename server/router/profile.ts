@@ -20,12 +20,12 @@ export function profileRoutes(app: App, services: Services): void {
   });
 
   app.put('/device', { schema: { body: deviceSchema } }, async ({ caller, body }, reply) => {
-    await sessions.setPushToken(caller, body.token);
+    await sessions.setDevice(caller, body);
     return reply.code(204).send();
   });
 
   app.delete('/device', async ({ caller }, reply) => {
-    await sessions.setPushToken(caller, null);
+    await sessions.setDevice(caller);
     return reply.code(204).send();
   });
 }

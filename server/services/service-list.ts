@@ -10,6 +10,7 @@ import { createOutbox } from './push/outbox';
 import { createRates } from './rates/rates';
 import { createUscisCases } from './uscis/cases';
 import { createUscisChecks } from './uscis/checks';
+import { resumePausedCases } from './uscis/paused-cases';
 import { createReceiptQueue } from './uscis/receipt-queue';
 import { createArticleEditing } from './articles/article-editing';
 import { createPinnedNotice } from './articles/pinned-notice';
@@ -22,10 +23,10 @@ export function createServices(core: Core) {
   const codes = createEmailCodes(core);
   const sessions = createSessions(core);
   const revenueCat = createRevenueCat(core.settings);
-  const subscriptions = createSubscriptions(core, revenueCat);
+  const receiptQueue = createReceiptQueue(core);
+  const subscriptions = createSubscriptions(core, revenueCat, resumePausedCases(receiptQueue));
   const customerErasure = createCustomerErasure(core, revenueCat);
   const outbox = createOutbox(core);
-  const receiptQueue = createReceiptQueue(core);
   const uscisChecks = createUscisChecks(core, receiptQueue, outbox);
   const uscisCases = createUscisCases(core, receiptQueue, uscisChecks, subscriptions);
 

@@ -43,6 +43,18 @@ const STEPS = {
     en: ['Case Was Approved', 'we approved your Form', 'We mailed you an approval notice.'],
     es: ['Caso Fue Aprobado', 'aprobamos su Formulario', 'Le enviamos por correo un aviso de aprobación.'],
   },
+  delivered: {
+    en: [
+      'Card Was Delivered To Me By The Post Office',
+      'the Post Office delivered the card for your Form',
+      'It went to the address that you gave us.',
+    ],
+    es: [
+      'La Oficina De Correos Me Entregó La Tarjeta',
+      'el correo entregó la tarjeta de su Formulario',
+      'Llegó a la dirección que usted nos dio.',
+    ],
+  },
   denied: {
     en: ['Case Was Denied', 'we denied your Form', 'The notice that we mailed gives the reasons and your options.'],
     es: [
@@ -90,12 +102,21 @@ export function statusReply(receiptNumber: string, current: Step, earlier: Step[
   };
 }
 
+const EMPTY_FIELDS = ['receiptNumber', 'formType', 'submittedDate', 'modifiedDate'].concat(
+  ['text_en', 'desc_en', 'text_es', 'desc_es'].map((part) => `current_case_status_${part}`),
+);
+
 const refusal = (code: number, message: string): Reply => ({ status: code, body: { code, message } });
 
 /** In each of the three envelopes that USCIS uses. */
 export const REFUSALS = {
   badToken: refusal(401, 'Invalid Access Token'),
   notFound: refusal(404, 'Case Status Online does not recognize the receipt number entered.'),
+  /** What the sandbox gives in place of a 404. */
+  empty: {
+    status: 200,
+    body: { case_status: { ...Object.fromEntries(EMPTY_FIELDS.map((name) => [name, ''])), hist_case_status: null } },
+  },
   badReceipt: refusal(422, 'The application receipt number is not formatted correctly'),
   tooFast: refusal(429, 'Spike Arrest Violation'),
   broken: { status: 500, body: { errors: [{ code: 'INTERNAL', message: 'Internal error', status: '500' }] } },
@@ -103,6 +124,9 @@ export const REFUSALS = {
     status: 503,
     body: { error: { code: '503', message: 'The Case Status API is unavailable at this time.' } },
   },
+  /** From a gateway in front of USCIS. */
+  noRoute: { status: 404, body: { message: 'Not Found' } },
+  badGateway: { status: 502, body: '<html>Bad Gateway</html>' },
   /** Not one of USCIS's. A 404 would say of a real case that it does not exist. */
   notASample: refusal(501, 'The demo cannot reach USCIS, and answers only for its sample receipts.'),
 } satisfies Record<string, Reply>;

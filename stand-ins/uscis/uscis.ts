@@ -18,6 +18,9 @@ const conditionsSchema = z.object({
   callsPerSecond: z.number().default(CALLS_PER_SECOND),
   failOneIn: z.number().default(0),
   forgetTokens: z.boolean().default(false),
+  delayMs: z.number().default(0),
+  /** Given for every receipt that has no reply of its own. */
+  reply: replySchema.optional(),
 });
 
 export const uscisStandIn: StandInSetup = (app, { url, dataDir, checkNow }) => {
@@ -37,6 +40,7 @@ export const uscisStandIn: StandInSetup = (app, { url, dataDir, checkNow }) => {
 
   function answerFor(receiptNumber: string): Reply {
     if (!RECEIPT_PATTERN.test(receiptNumber)) return REFUSALS.badReceipt;
+    if (conditions.reply) return conditions.reply;
     const sample = samples.find((one) => one.receiptNumber === receiptNumber);
     if (!sample) return REFUSALS.notASample;
     const steps = stepsOf(sample);
@@ -59,7 +63,8 @@ export const uscisStandIn: StandInSetup = (app, { url, dataDir, checkNow }) => {
   });
 
   app.get('/uscis/case-status/:receipt', { schema: { params: receiptParams } }, ({ headers, params }, reply) => {
-    const send = ({ status, body }: Reply) => void reply.code(status).send(body);
+    const send = ({ status, body }: Reply) =>
+      void setTimeout(() => void reply.code(status).send(body), conditions.delayMs);
     const at = Date.now();
     const isTooFast = (calls.at(-conditions.callsPerSecond)?.at ?? 0) > at - 1000;
     calls.push({ receiptNumber: params.receipt, at });

@@ -1,6 +1,7 @@
 import { and, eq, gt, ne, sql } from 'drizzle-orm';
 import { createHash, randomBytes } from 'node:crypto';
 import type { Session } from '../../../src/interfaces/api/auth';
+import type { Device } from '../../../src/interfaces/api/profile';
 import type { Core } from '../../interfaces/core';
 import type { Caller } from '../../interfaces/http';
 import { NOW, onlyRow, secondsFromNow } from '../database/columns';
@@ -67,14 +68,19 @@ export function createSessions({ db, digest }: Core) {
     },
 
     /** A token names one phone, so it leaves whichever session had it before. */
-    async setPushToken({ sessionId }: Caller, pushToken: string | null): Promise<void> {
+    async setDevice({ sessionId }: Caller, device?: Device): Promise<void> {
+      const pushToken = device?.token ?? null;
+      const wording = { pushLanguage: device?.language ?? null, pushIsDiscreet: device?.discreet ?? false };
       await db.transaction(async (tx) => {
         if (pushToken) {
           await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${pushToken}))`);
           const elsewhere = and(eq(sessions.pushToken, pushToken), ne(sessions.id, sessionId));
           await tx.update(sessions).set({ pushToken: null }).where(elsewhere);
         }
-        await tx.update(sessions).set({ pushToken }).where(eq(sessions.id, sessionId));
+        await tx
+          .update(sessions)
+          .set({ pushToken, ...wording })
+          .where(eq(sessions.id, sessionId));
       });
     },
   };

@@ -1,5 +1,6 @@
 import { and, eq, gt, inArray, lt, lte, sql } from 'drizzle-orm';
-import type { Core } from '../../interfaces/core';
+import type { Core, Database } from '../../interfaces/core';
+import { hasPlus } from '../accounts/accounts';
 import { NOW, secondsFromNow } from '../database/columns';
 import { profiles } from '../database/schema/accounts';
 import { subscribers } from '../database/schema/subscribers';
@@ -26,7 +27,11 @@ function nextFetch({ endsAt, answeredAt }: Subscriber) {
 }
 
 /** Keeps each profile's `plusUntil` in step with RevenueCat. Nothing else writes that column. */
-export function createSubscriptions({ db, log, settings, rateLimit }: Core, revenueCat: RevenueCat) {
+export function createSubscriptions(
+  { db, log, settings, rateLimit }: Core,
+  revenueCat: RevenueCat,
+  onPlusBegun: (tx: Database, userId: string) => Promise<void>,
+) {
   const retryAt = secondsFromNow(settings.JOB_RETRY_SECONDS);
   const requests = rateLimit('subscription-fetch', { uses: 30, perSeconds: 600 });
 
@@ -43,6 +48,7 @@ export function createSubscriptions({ db, log, settings, rateLimit }: Core, reve
       const dueAt = known.prompts === prompts ? nextFetch(answer) : known.dueAt;
       await tx.update(subscribers).set({ endsAt, answeredAt: answer.answeredAt, dueAt }).where(ofSubscriber);
       await tx.update(profiles).set({ plusUntil: endsAt }).where(ofProfile);
+      if (hasPlus(endsAt) && !hasPlus(profile.plusUntil)) await onPlusBegun(tx, userId);
     });
 
   /** A failure changes nothing, and leaves the account due. */

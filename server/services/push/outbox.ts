@@ -1,22 +1,23 @@
-import { and, eq, isNotNull, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, lte, sql } from 'drizzle-orm';
 import type { Core, Database, Job } from '../../interfaces/core';
 import { pushMessage } from '../../views/push-message';
 import { NOW, secondsFromNow } from '../database/columns';
 import { profiles, sessions } from '../database/schema/accounts';
 import { pushOutbox, uscisCases, uscisEvents } from '../database/schema/uscis';
 import { workThrough } from '../jobs/work-through';
-import { createFcm } from './fcm';
+import { backOffSeconds, createPushPause, LONGEST_WAIT_SECONDS } from './back-off';
+import { createFcm, type PushFailure } from './fcm';
 
 const MOST_AT_ONCE = 8;
-const LONGEST_WAIT_SECONDS = 3600;
-/** About four days of trying. The app's banner still tells of the event. */
-const MOST_ATTEMPTS = 100;
+/** About a day of trying. The app's banner still tells of the event. */
+const MOST_ATTEMPTS = 30;
 
 type Pending = typeof pushOutbox.$inferSelect;
 
-/** Pushes wait in a table until FCM has taken them, so each is sent at least once. */
+/** Pushes wait in a table until FCM has taken them or refused them for good. */
 export function createOutbox({ db, log, settings }: Core) {
   const send = settings.FCM_SERVICE_ACCOUNT && createFcm(settings.FCM_URL, settings.FCM_SERVICE_ACCOUNT);
+  const pause = createPushPause(settings.JOB_RETRY_SECONDS);
 
   const nextDue = db
     .select({ id: pushOutbox.id })
@@ -31,11 +32,11 @@ export function createOutbox({ db, log, settings }: Core) {
     .where(eq(pushOutbox.id, nextDue))
     .returning()
     .prepare('push-claim');
-  const claim = async () => (await claimNext.execute())[0];
+  const claim = async () => (pause.isOn(performance.now()) ? undefined : (await claimNext.execute())[0]);
 
   const bothSwitchesOn = and(eq(uscisCases.alertsOn, true), eq(profiles.uscisAlerts, true));
   const findTarget = db
-    .select({ token: sessions.pushToken, language: profiles.language, caseId: uscisCases.id })
+    .select({ device: sessions, language: profiles.language, caseId: uscisCases.id })
     .from(uscisEvents)
     .innerJoin(uscisCases, eq(uscisCases.id, uscisEvents.uscisCaseId))
     .innerJoin(profiles, eq(profiles.userId, uscisCases.userId))
@@ -43,37 +44,51 @@ export function createOutbox({ db, log, settings }: Core) {
     .where(and(eq(uscisEvents.id, sql.placeholder('eventId')), bothSwitchesOn))
     .prepare('push-target');
 
-  /** Read at each attempt, so that a switch turned off or a change of language in the meantime is obeyed. */
+  /** Read at each attempt, so that a switch turned off or a change of wording in the meantime is obeyed. */
   async function compose({ eventId, sessionId }: Pending) {
     const [target] = await findTarget.execute({ eventId, sessionId });
-    if (!target?.token) return undefined;
-    return pushMessage(target.token, target.language, { type: 'uscis', caseId: target.caseId, eventId });
+    if (!target?.device.pushToken) return undefined;
+    const { pushToken: token, pushLanguage, pushIsDiscreet: discreet } = target.device;
+    const device = { token, language: pushLanguage ?? target.language, discreet };
+    return pushMessage(device, { type: 'uscis', caseId: target.caseId, eventId });
+  }
+
+  /** False when the push has been tried often enough. */
+  async function retryLater({ id, attempts }: Pending, { reason, waitSeconds }: PushFailure): Promise<boolean> {
+    log.warn({ reason, attempts }, 'push not sent');
+    pause.noteFailure({ attempts, waitSeconds }, performance.now());
+    if (attempts >= MOST_ATTEMPTS) return false;
+    const seconds = Math.max(backOffSeconds(settings.JOB_RETRY_SECONDS, attempts), waitSeconds);
+    const heldUntil = secondsFromNow(Math.min(seconds, LONGEST_WAIT_SECONDS));
+    await db.update(pushOutbox).set({ heldUntil }).where(eq(pushOutbox.id, id));
+    return true;
   }
 
   async function deliver(pending: Pending): Promise<void> {
-    const thisRow = eq(pushOutbox.id, pending.id);
     const message = await compose(pending);
     const result = message && (await send?.(message));
 
-    if (result?.outcome === 'failed') {
-      log.warn({ reason: result.reason, attempts: pending.attempts }, 'push not sent');
-      if (pending.attempts < MOST_ATTEMPTS) {
-        const backOff = settings.JOB_RETRY_SECONDS * 2 ** (pending.attempts - 1) * (1 + Math.random() / 4);
-        const heldUntil = secondsFromNow(Math.min(Math.max(backOff, result.waitSeconds), LONGEST_WAIT_SECONDS));
-        await db.update(pushOutbox).set({ heldUntil }).where(thisRow);
-        return;
-      }
-    }
+    if (result?.outcome === 'failed' && (await retryLater(pending, result))) return;
+    if (result?.outcome === 'sent') pause.noteSuccess();
+    if (result?.outcome === 'refused') log.error({ reason: result.reason }, 'push refused');
     if (message && result?.outcome === 'badToken') {
+      log.info({ reason: result.reason }, 'push token deleted');
       await db.update(sessions).set({ pushToken: null }).where(eq(sessions.pushToken, message.token));
     }
-    await db.delete(pushOutbox).where(thisRow);
+    await db.delete(pushOutbox).where(eq(pushOutbox.id, pending.id));
   }
 
   const job: Job = {
     name: 'pushes',
     everySeconds: 1,
-    run: async (stopping) => send && workThrough(stopping, MOST_AT_ONCE, claim, deliver),
+    async run(stopping) {
+      if (!send) return;
+      // Only a clock that ran ahead, and has been corrected, leaves a wait that is longer than any that is set here.
+      const isTooFar = gt(pushOutbox.heldUntil, secondsFromNow(LONGEST_WAIT_SECONDS + 60));
+      const isUntried = and(gt(pushOutbox.heldUntil, secondsFromNow(60)), eq(pushOutbox.attempts, 0));
+      for (const which of [isTooFar, isUntried]) await db.update(pushOutbox).set({ heldUntil: NOW }).where(which);
+      await workThrough(stopping, MOST_AT_ONCE, claim, deliver);
+    },
   };
 
   return {
@@ -91,6 +106,7 @@ export function createOutbox({ db, log, settings }: Core) {
     },
 
     async makeAllDue(): Promise<void> {
+      pause.end();
       await db.update(pushOutbox).set({ heldUntil: NOW });
     },
   };

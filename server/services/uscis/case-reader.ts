@@ -1,26 +1,35 @@
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { UscisCase, UscisCaseDetail } from '../../../src/interfaces/api/uscis';
 import type { Core } from '../../interfaces/core';
+import type { Caller } from '../../interfaces/http';
 import { profiles } from '../database/schema/accounts';
-import { uscisCases, uscisEvents } from '../database/schema/uscis';
+import { uscisCases, uscisEvents, uscisMarks } from '../database/schema/uscis';
 import { Refusal } from '../errors';
 import { IS_PAUSED } from './paused-cases';
-import { buildTimeline } from './status-rules';
+import type { ReceiptQueue } from './receipt-queue';
+import { isFinished } from './schedule';
+import { buildTimeline } from './timeline';
 
 export const noSuchCase = () => new Refusal('not_found', 'There is no such case.');
 
-export function createCaseReader({ db }: Core) {
+/** How much longer than promised a check may take before it is called late. */
+const GRACE_MS = 5 * 60_000;
+
+export function createCaseReader({ db, settings }: Core, queue: ReceiptQueue) {
   const isOwn = eq(uscisCases.userId, sql.placeholder('userId'));
+  const ofThisPhone = eq(uscisMarks.sessionId, sql.placeholder('sessionId'));
   const selectCases = (which: SQL | undefined) =>
     db
       .select({
         stored: uscisCases,
+        ownMarks: uscisMarks,
         uscisAlerts: profiles.uscisAlerts,
         plusUntil: profiles.plusUntil,
         isPaused: sql<boolean>`${IS_PAUSED}`,
       })
       .from(uscisCases)
       .innerJoin(profiles, eq(profiles.userId, uscisCases.userId))
+      .leftJoin(uscisMarks, and(eq(uscisMarks.uscisCaseId, uscisCases.id), ofThisPhone))
       .where(which)
       .orderBy(uscisCases.position);
   const findAll = selectCases(isOwn).prepare('uscis-cases');
@@ -29,29 +38,45 @@ export function createCaseReader({ db }: Core) {
     .select()
     .from(uscisEvents)
     .where(eq(uscisEvents.uscisCaseId, sql.placeholder('id')))
-    .orderBy(desc(uscisEvents.position))
+    .orderBy(uscisEvents.position)
     .prepare('uscis-events');
 
+  function isLate(stored: typeof uscisCases.$inferSelect, now: number): boolean {
+    const answeredAt = stored.refusedAt ?? stored.lastCheckedAt;
+    const dueAt = answeredAt ? +answeredAt + settings.USCIS_CHECK_HOURS * 3_600_000 : +stored.createdAt;
+    return settings.USCIS_URL !== undefined && now > dueAt + GRACE_MS && !isFinished(stored, now);
+  }
+
   function describe(row: Awaited<ReturnType<typeof findAll.execute>>[number]): UscisCase {
-    const { position, quietUntil, history, ...stored } = row.stored;
+    const { position, quietUntil, refusedAt, history, ...stored } = row.stored;
+    const marks = row.ownMarks ?? stored;
     const pausedSince = row.plusUntil && row.plusUntil > stored.createdAt ? row.plusUntil : stored.createdAt;
     return {
       ...stored,
       statusChangedAt: stored.statusChangedAt?.toISOString() ?? null,
       lastCheckedAt: stored.lastCheckedAt?.toISOString() ?? null,
-      alertEventId: stored.alertsOn && row.uscisAlerts ? stored.alertEventId : null,
+      wasAsked: stored.wasAsked || stored.checkState !== 'pending',
+      isLate: !row.isPaused && isLate(row.stored, Date.now()),
+      unseenEventId: marks.unseenEventId,
+      alertEventId: stored.alertsOn && row.uscisAlerts && !row.isPaused ? marks.alertEventId : null,
       pausedSince: row.isPaused ? pausedSince.toISOString() : null,
       createdAt: stored.createdAt.toISOString(),
     };
   }
 
   return {
-    list: async (userId: string) => (await findAll.execute({ userId })).map(describe),
+    async list(caller: Caller): Promise<UscisCase[]> {
+      const cases = (await findAll.execute({ ...caller })).map(describe);
+      // They may have been put last while the account was unused.
+      const late = cases.filter((one) => one.isLate).map(({ receiptNumber }) => receiptNumber);
+      if (late.length > 0) await queue.reopen(late);
+      return cases;
+    },
 
-    async detail(userId: string, id: string): Promise<UscisCaseDetail> {
-      const [found] = await findOne.execute({ id, userId });
+    async detail(caller: Caller, id: string): Promise<UscisCaseDetail> {
+      const [found] = await findOne.execute({ ...caller, id });
       if (!found) throw noSuchCase();
-      const stored = await findEvents.execute({ id });
+      const stored = (await findEvents.execute({ id })).reverse();
       const events = stored.map(({ position, ...event }) => ({ ...event, seenAt: event.seenAt.toISOString() }));
       return { ...describe(found), events, timeline: buildTimeline(events, found.stored.history) };
     },

@@ -1,27 +1,27 @@
-import { eq, sql } from 'drizzle-orm';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { eq } from 'drizzle-orm';
 import { MOST_USCIS_CASES, type NewUscisCase, type UscisCaseChange } from '../../../src/interfaces/api/uscis';
 import { FREE_CASE_LIMIT } from '../../../src/interfaces/plan';
 import type { Core, Database } from '../../interfaces/core';
+import type { Caller } from '../../interfaces/http';
 import { hasPlus } from '../accounts/accounts';
 import { signedOut } from '../accounts/sessions';
 import type { Subscriptions } from '../billing/subscriptions';
-import { onlyRow, secondsFromNow } from '../database/columns';
+import { onlyRow } from '../database/columns';
 import { profiles } from '../database/schema/accounts';
 import { uscisCases, uscisEvents } from '../database/schema/uscis';
 import { Refusal } from '../errors';
 import { createCaseReader, noSuchCase } from './case-reader';
 import type { UscisChecks } from './checks';
+import { createFirstStatus } from './first-status';
+import { clearMarks, forgetMarks } from './marks';
 import type { ReceiptQueue } from './receipt-queue';
-
-/** How long a reply waits for the first check, which goes on without it. */
-const FIRST_CHECK_WAIT_MS = 5000;
-/** Bounds the quiet when a server dies during the first check. */
-const FIRST_CHECK_SECONDS = 60;
+import { END_OF_QUIET } from './record-answer';
 
 const UNCHECKED = {
   checkState: 'pending' as const,
-  quietUntil: secondsFromNow(FIRST_CHECK_SECONDS),
+  quietUntil: END_OF_QUIET,
+  wasAsked: false,
+  refusedAt: null,
   formType: null,
   statusTitle: null,
   statusTitleEs: null,
@@ -29,6 +29,7 @@ const UNCHECKED = {
   statusBodyEs: null,
   statusDate: null,
   action: null,
+  receivedOn: null,
   history: [],
   statusChangedAt: null,
   lastCheckedAt: null,
@@ -43,12 +44,13 @@ async function lockAccount(tx: Database, userId: string) {
   const saved = await tx
     .select({ id: uscisCases.id, receiptNumber: uscisCases.receiptNumber })
     .from(uscisCases)
-    .where(eq(uscisCases.userId, userId));
+    .where(eq(uscisCases.userId, userId))
+    .orderBy(uscisCases.position);
   return {
     saved,
     isPlus: hasPlus(profile.plusUntil),
     following: (receiptNumber: string) => saved.find((one) => one.receiptNumber === receiptNumber),
-    own(id: string) {
+    own: (id: string) => {
       const found = saved.find((one) => one.id === id.toLowerCase());
       if (!found) throw noSuchCase();
       return found;
@@ -57,17 +59,15 @@ async function lockAccount(tx: Database, userId: string) {
 }
 
 export function createUscisCases(core: Core, queue: ReceiptQueue, checks: UscisChecks, subscriptions: Subscriptions) {
-  const { db, log } = core;
-  const reader = createCaseReader(core);
+  const { db } = core;
+  const reader = createCaseReader(core, queue);
+  const getFirstStatus = createFirstStatus(core, queue, checks);
 
-  async function afterFirstCheck(userId: string, id: string) {
-    const unchecked = await reader.detail(userId, id);
+  async function afterFirstCheck(caller: Caller, id: string) {
+    const unchecked = await reader.detail(caller, id);
     if (unchecked.pausedSince) return unchecked;
-    await Promise.race([
-      checks.checkFirst(unchecked).catch((err: unknown) => log.error({ err }, 'first check failed')),
-      sleep(FIRST_CHECK_WAIT_MS, undefined, { ref: false }),
-    ]);
-    return reader.detail(userId, id);
+    await getFirstStatus(unchecked);
+    return reader.detail(caller, id);
   }
 
   /** A receipt that is saved already leads to its case, also at the limit. */
@@ -95,27 +95,28 @@ export function createUscisCases(core: Core, queue: ReceiptQueue, checks: UscisC
   return {
     ...reader,
 
-    async add(userId: string, fields: NewUscisCase) {
+    async add(caller: Caller, fields: NewUscisCase) {
+      const { userId } = caller;
       const { id, isNew } = await save(userId, fields).catch(async (error: unknown) => {
         const isAtLimit = error instanceof Refusal && error.code === 'limit_reached';
         // The store may know of a purchase whose webhook has not come yet.
         if (isAtLimit && (await subscriptions.refreshBeforeRefusing(userId))) return save(userId, fields);
         throw error;
       });
-      return { isNew, detail: await (isNew ? afterFirstCheck(userId, id) : reader.detail(userId, id)) };
+      return { isNew, detail: await (isNew ? afterFirstCheck(caller, id) : reader.detail(caller, id)) };
     },
 
-    async change(userId: string, id: string, change: UscisCaseChange) {
-      const { label, alertsOn, receiptNumber, seenEventId = null, announcedEventId = null } = change;
+    async change(caller: Caller, id: string, change: UscisCaseChange) {
+      const { label, alertsOn, receiptNumber } = change;
       const thisCase = eq(uscisCases.id, id);
 
       const hasNewReceipt = await db.transaction(async (tx) => {
-        const account = await lockAccount(tx, userId);
+        const account = await lockAccount(tx, caller.userId);
         const before = account.own(id).receiptNumber;
         if (receiptNumber === undefined || receiptNumber === before) {
-          const unseenEventId = sql`nullif(${uscisCases.unseenEventId}, ${seenEventId})`;
-          const alertEventId = sql`nullif(nullif(${uscisCases.alertEventId}, ${seenEventId}), ${announcedEventId})`;
-          await tx.update(uscisCases).set({ label, alertsOn, unseenEventId, alertEventId }).where(thisCase);
+          await clearMarks(tx, caller, id, change);
+          const isEdit = label !== undefined || alertsOn !== undefined;
+          if (isEdit) await tx.update(uscisCases).set({ label, alertsOn }).where(thisCase);
           return false;
         }
 
@@ -127,16 +128,24 @@ export function createUscisCases(core: Core, queue: ReceiptQueue, checks: UscisC
             .update(uscisCases)
             .set({ ...UNCHECKED, label, alertsOn, receiptNumber })
             .where(thisCase);
+          await forgetMarks(tx, id);
         });
         return true;
       });
-      return hasNewReceipt ? afterFirstCheck(userId, id) : reader.detail(userId, id);
+      return hasNewReceipt ? afterFirstCheck(caller, id) : reader.detail(caller, id);
     },
 
     async remove(userId: string, id: string): Promise<void> {
       await db.transaction(async (tx) => {
-        const { receiptNumber } = (await lockAccount(tx, userId)).own(id);
-        await queue.whileLocked(tx, [receiptNumber], () => tx.delete(uscisCases).where(eq(uscisCases.id, id)));
+        const { saved, isPlus, own } = await lockAccount(tx, userId);
+        const removed = own(id);
+        // The oldest paused case takes a free place.
+        const next = !isPlus && saved.indexOf(removed) < FREE_CASE_LIMIT && saved[FREE_CASE_LIMIT];
+        const resumed = next ? [next.receiptNumber] : [];
+        await queue.whileLocked(tx, [removed.receiptNumber, ...resumed], async () => {
+          await tx.delete(uscisCases).where(eq(uscisCases.id, id));
+          await queue.hurry(tx, resumed);
+        });
       });
     },
 

@@ -1,5 +1,8 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { FREE_CASE_LIMIT } from '../../../src/interfaces/plan';
+import type { Database } from '../../interfaces/core';
+import { uscisCases } from '../database/schema/uscis';
+import type { ReceiptQueue } from './receipt-queue';
 
 /** True for a case past the free limit of an account without Plus. For a query on uscis_cases and profiles. */
 export const IS_PAUSED = sql.raw(`(
@@ -10,3 +13,17 @@ export const IS_PAUSED = sql.raw(`(
     offset ${FREE_CASE_LIMIT - 1}
   )
 )`);
+
+/** Gives the step that has an account's paused cases checked at once. It runs in the transaction that resumes them. */
+export const resumePausedCases = (queue: ReceiptQueue) => async (tx: Database, userId: string) => {
+  const paused = await tx
+    .select({ receiptNumber: uscisCases.receiptNumber })
+    .from(uscisCases)
+    .where(eq(uscisCases.userId, userId))
+    .orderBy(uscisCases.position)
+    .offset(FREE_CASE_LIMIT);
+  await queue.hurry(
+    tx,
+    paused.map(({ receiptNumber }) => receiptNumber),
+  );
+};

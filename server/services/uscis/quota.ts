@@ -1,29 +1,30 @@
-import { and, eq, gt, not, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Core } from '../../interfaces/core';
-import { NOW, secondsFromNow } from '../database/columns';
-import { profiles } from '../database/schema/accounts';
-import { uscisCases, uscisQuota, uscisUsage } from '../database/schema/uscis';
-import { IS_PAUSED } from './paused-cases';
+import type { CallKind } from '../../interfaces/uscis';
+import { secondsFromNow } from '../database/columns';
+import { uscisQuota } from '../database/schema/uscis';
+import { CLOCK_WENT_BACK, IS_FAILING, isPaused } from './outage';
+import { quotaDay } from './quota-day';
 
 /** A second's worth of calls is spread over 1.25 s. The margin takes up the jitter of timers and of the network. */
 const SPREAD_SECONDS = 1.25;
 const MOST_LATE_MS = 125;
 const SLOT_TRIES = 5;
-/** The job leaves a tenth of the day's calls for new receipts. */
-const ROUTINE_SHARE = 0.9;
+/** Routine calls that were not needed can be made up for this long afterwards. */
+const CATCH_UP = sql`interval '15 minutes'`;
+
+const UNUSED = { day: '', used: 0, isAheadOfPace: false, isPaused: false, isFailing: false };
 
 /** USCIS's limits by the second and by the day, kept in the database so that all servers share them. */
-export function createQuota({ db, settings }: Core) {
-  const today = sql`(now() at time zone ${settings.USCIS_QUOTA_ZONE})::date`;
-  const callsToday = (table: typeof uscisQuota | typeof uscisUsage) =>
-    sql`(case when ${table.day} = ${today} then ${table.calls} else 0 end)`;
-  const dailyLimits = {
-    first: settings.USCIS_CALLS_PER_DAY,
-    routine: Math.ceil(settings.USCIS_CALLS_PER_DAY * ROUTINE_SHARE),
-  };
-  const accountLimit = Math.ceil((settings.USCIS_CALLS_PER_DAY * settings.USCIS_ACCOUNT_SHARE_PERCENT) / 100);
+export function createQuota({ db, log, settings }: Core) {
+  const { today, secondsLeft, callsToday, limits } = quotaDay(settings);
+  const { lastSlot, pacedUntil, pausedUntil } = uscisQuota;
+  const used = callsToday(uscisQuota);
   const gap = sql`make_interval(secs => ${SPREAD_SECONDS / settings.USCIS_CALLS_PER_SECOND})`;
+  /** What is left of the day, shared among the routine calls that are left. */
+  const pace = sql`make_interval(secs => ${secondsLeft} / greatest(${limits.routine} - ${used}, 1))`;
+  const currentPace = sql`(case when ${uscisQuota.day} = ${today} and not ${CLOCK_WENT_BACK} then ${pacedUntil} end)`;
 
   const calls = sql`${sql.placeholder('calls')}::int`;
   /** Books the next moment to call, and counts `calls` against the day. Gives the wait in milliseconds. */
@@ -34,54 +35,55 @@ export function createQuota({ db, settings }: Core) {
       target: uscisQuota.id,
       set: {
         day: today,
-        calls: sql`${callsToday(uscisQuota)} + ${calls}`,
-        lastSlot: sql`greatest(${uscisQuota.lastSlot} + ${gap}, clock_timestamp())`,
+        calls: sql`${used} + ${calls}`,
+        lastSlot: sql`greatest(case when not ${CLOCK_WENT_BACK} then ${lastSlot} + ${gap} end, clock_timestamp())`,
+        pacedUntil: sql`greatest(${currentPace}, now() - ${CATCH_UP}) + ${pace} * ${sql.placeholder('paced')}::int`,
+        pausedUntil: sql`case when not ${CLOCK_WENT_BACK} then ${pausedUntil} end`,
       },
-      setWhere: sql`${callsToday(uscisQuota)} + ${calls} <= ${sql.placeholder('dailyLimit')}`,
+      setWhere: sql`${used} + ${calls} <= ${sql.placeholder('dailyLimit')}`,
     })
-    .returning({ wait: sql<number>`extract(epoch from ${uscisQuota.lastSlot} - clock_timestamp())::float8 * 1000` })
+    .returning({ wait: sql<number>`extract(epoch from ${lastSlot} - clock_timestamp())::float8 * 1000` })
     .prepare('uscis-slot');
 
-  const findPayer = db
-    .select({ userId: uscisCases.userId })
-    .from(uscisCases)
-    .innerJoin(profiles, eq(profiles.userId, uscisCases.userId))
-    .leftJoin(uscisUsage, eq(uscisUsage.userId, uscisCases.userId))
-    .where(and(eq(uscisCases.receiptNumber, sql.placeholder('receiptNumber')), not(IS_PAUSED)))
-    .orderBy(callsToday(uscisUsage))
-    .limit(1)
-    .prepare('uscis-payer');
-
-  const chargeAccount = db
-    .insert(uscisUsage)
-    .values({ userId: sql.placeholder('userId'), day: today, calls: 1 })
-    .onConflictDoUpdate({
-      target: uscisUsage.userId,
-      set: { day: today, calls: sql`${callsToday(uscisUsage)} + 1` },
-      setWhere: sql`${callsToday(uscisUsage)} < ${accountLimit}`,
+  const findState = db
+    .select({
+      day: sql<string>`${today}::text`,
+      used: sql<number>`${used}`,
+      isAheadOfPace: sql<boolean | null>`${currentPace} > now()`,
+      isPaused: isPaused(settings),
+      isFailing: IS_FAILING,
     })
-    .returning({ calls: uscisUsage.calls })
-    .prepare('uscis-charge');
+    .from(uscisQuota)
+    .prepare('uscis-quota');
+
+  let lastWarning = '';
+  function warnOnce(day: string, message: string) {
+    if (lastWarning !== day + message) log.warn(message);
+    lastWarning = day + message;
+  }
 
   return {
-    /** For the job's claim: there is no outage, and the day has calls left. */
-    isOpen: sql`not exists (
-      select from ${uscisQuota}
-      where ${uscisQuota.pausedUntil} > now() or ${callsToday(uscisQuota)} >= ${dailyLimits.routine}
-    )`,
-    nextDay: sql`(${today} + 1)::timestamp at time zone ${settings.USCIS_QUOTA_ZONE}`,
+    /** How many routine calls can be made in so many seconds. */
+    routineCallsIn: (seconds: number) =>
+      Math.floor(seconds * Math.min(limits.routine / 86_400, settings.USCIS_CALLS_PER_SECOND / SPREAD_SECONDS)),
 
-    /** Of the accounts for which the receipt is checked, the one that has used least today. */
-    payerOf: async (receiptNumber: string) => (await findPayer.execute({ receiptNumber }))[0]?.userId,
-
-    /** Counts a check against the account's share of the day. False when that is used up. */
-    charge: async (userId: string) => (await chargeAccount.execute({ userId })).length > 0,
+    /** What the quota allows at this moment. */
+    async read() {
+      const [state = UNUSED] = await findState.execute();
+      const { day, used, isAheadOfPace, isPaused, isFailing } = state;
+      const allows = { first: used < limits.all, routine: used < limits.routine };
+      if (!allows.first) warnOnce(day, "the day's USCIS calls are used up");
+      else if (!allows.routine) warnOnce(day, "the day's USCIS calls are used up, but for those kept for new receipts");
+      return { allows, isAheadOfPace, isPaused, isFailing };
+    },
 
     /** Returns at the moment when one call may be made, or false when the day's calls are used up. */
-    async waitForTurn(kind: keyof typeof dailyLimits): Promise<boolean> {
+    async waitForTurn(kind: CallKind, isPaced: boolean): Promise<boolean> {
+      const dailyLimit = kind === 'first' ? limits.all : limits.routine;
       for (let tries = 0; tries < SLOT_TRIES; tries++) {
         const askedAt = performance.now();
-        const [slot] = await bookSlot.execute({ calls: tries === 0 ? 1 : 0, dailyLimit: dailyLimits[kind] });
+        const calls = tries === 0 ? 1 : 0;
+        const [slot] = await bookSlot.execute({ calls, paced: isPaced ? calls : 0, dailyLimit });
         if (!slot) return false;
         if (slot.wait > 0) await sleep(slot.wait);
         // A stalled process would make its overdue calls all at once, so a slot that was missed is given up.
@@ -91,21 +93,8 @@ export function createQuota({ db, settings }: Core) {
     },
 
     async slowDown(): Promise<void> {
-      await db.update(uscisQuota).set({ lastSlot: sql`greatest(${uscisQuota.lastSlot}, ${secondsFromNow(1)})` });
-    },
-
-    async pause(): Promise<void> {
-      const pausedUntil = secondsFromNow(settings.JOB_RETRY_SECONDS);
-      await db
-        .insert(uscisQuota)
-        .values({ day: today, calls: 0, lastSlot: NOW, pausedUntil })
-        .onConflictDoUpdate({ target: uscisQuota.id, set: { pausedUntil } });
-    },
-
-    /** Ends a pause early. False when there was none. */
-    async resume(): Promise<boolean> {
-      const paused = gt(uscisQuota.pausedUntil, NOW);
-      return (await db.update(uscisQuota).set({ pausedUntil: null }).where(paused).returning()).length > 0;
+      await db.update(uscisQuota).set({ lastSlot: sql`greatest(${lastSlot}, ${secondsFromNow(1)})` });
     },
   };
 }
+export type Quota = ReturnType<typeof createQuota>;

@@ -50,8 +50,19 @@ it.each([
   { current_case_status_desc_en: 'x'.repeat(20_001) },
   { hist_case_status: 'none' },
   { receiptNumber: 'EAC9999103404' },
+  { current_case_status_desc_en: 'On May 4, 2026, we denied your form, Receipt Number IOE0900000002.' },
 ])('calls a reply malformed (%#)', (fields) => {
   expect(read(fields)).toBeUndefined();
+});
+
+it.each([
+  [{ submittedDate: '11-02-2022 09:15:00' }, '2022-11-02'],
+  [{ hist_case_status: [{ date: '2022-03-04', completed_text_en: 'We received your Form I-485.' }] }, '2022-03-04'],
+  [{ hist_case_status: [{ date: '2022-03-04', completed_text_en: 'We received your response.' }] }, null],
+  [{ current_case_status_text_en: 'Case Was Received' }, '2023-09-05'],
+  [{ submittedDate: {} }, null],
+])('finds the day on which the form was received (%#)', (fields, day) => {
+  expect(read(fields).receivedOn).toBe(day);
 });
 
 it('never throws, whatever a field holds', () => {

@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 import sanitizeHtml from 'sanitize-html';
 import { z } from 'zod';
+import { statusMeaning } from '../../../src/pipes/uscis-meaning';
 import type { HistoryEntry, UscisStatus } from '../../interfaces/uscis';
 
 const storable = (most: number) =>
@@ -38,6 +39,7 @@ const replySchema = z.object({
   case_status: z.object({
     receiptNumber: z.string().nullish(),
     formType: orNull(text),
+    submittedDate: z.string().catch(''),
     current_case_status_text_en: text.refine(Boolean),
     current_case_status_text_es: orNull(text),
     current_case_status_desc_en: markup,
@@ -57,7 +59,7 @@ function readDay(written: string, formats: string[]): string | null {
 }
 
 /** The date in a body's "On May 4, 2026," or "As of May 4, 2026,". */
-function openingDate(body: string): string | null {
+export function openingDate(body: string): string | null {
   const [, opener, month, day, year, sentence = ''] =
     /^(on|as of) (\p{L}+)\.? (\d{1,2}),? (\d{4})\b([^.]*)/iu.exec(plainText(body)) ?? [];
   // The date of a running day count is merely today's.
@@ -65,24 +67,51 @@ function openingDate(body: string): string | null {
   return readDay([month?.slice(0, 3), day, year].join(' '), ['LLL d yyyy']);
 }
 
+const readStamp = (stamp: string) => readDay(stamp.trim().slice(0, 10), ['yyyy-MM-dd', 'MM-dd-yyyy']);
+
 /** One odd line of history is no reason to miss a new status, so it is left out. */
 function readEntry(raw: unknown): HistoryEntry[] {
   const entry = entrySchema.safeParse(raw).data;
-  const date = entry && readDay(entry.date.trim().slice(0, 10), ['yyyy-MM-dd', 'MM-dd-yyyy']);
+  const date = entry && readStamp(entry.date);
   return date ? [{ date, text: entry.completed_text_en, textEs: entry.completed_text_es }] : [];
+}
+
+const emptyReplySchema = z.object({
+  case_status: z
+    .record(z.string(), z.union([z.literal(''), z.null(), z.tuple([])]))
+    .refine((fields) => 'current_case_status_text_en' in fields),
+});
+
+/** USCIS's sandbox answers an unknown receipt with a 200 in which every field is empty. */
+export const isEmptyReply = (body: unknown) => emptyReplySchema.safeParse(body).success;
+
+function isAbout(receiptNumber: string, status: z.infer<typeof replySchema>['case_status']): boolean {
+  const named: string[] = status.current_case_status_desc_en.match(/\b[A-Z]{3}[\d*]\d{9}\b/g) ?? [];
+  const isOwnReceipt = (status.receiptNumber ?? receiptNumber).trim().toUpperCase() === receiptNumber;
+  return isOwnReceipt && (named.length === 0 || named.includes(receiptNumber));
 }
 
 /** Reads the body of USCIS's 200. Gives nothing when it is malformed, or is about another receipt. */
 export function readStatus(body: unknown, receiptNumber: string): UscisStatus | undefined {
   const status = replySchema.safeParse(body).data?.case_status;
-  if (!status || (status.receiptNumber ?? receiptNumber).trim().toUpperCase() !== receiptNumber) return undefined;
+  if (!status || !isAbout(receiptNumber, status)) return undefined;
+  const title = status.current_case_status_text_en;
+  const opened = openingDate(status.current_case_status_desc_en);
+  const history = (status.hist_case_status ?? []).flatMap(readEntry);
+  // IOE receipts have no `submittedDate`.
+  const [receivedInHistory] = history
+    .filter((entry) => /^we (received|accepted) your (form|case)\b/i.test(entry.text))
+    .map(({ date }) => date)
+    .sort();
+  const receivedNow = statusMeaning(title).name === 'received' ? opened : null;
   return {
     formType: status.formType,
-    title: status.current_case_status_text_en,
+    title,
     titleEs: status.current_case_status_text_es,
     body: status.current_case_status_desc_en,
     bodyEs: status.current_case_status_desc_es,
-    openingDate: openingDate(status.current_case_status_desc_en),
-    history: (status.hist_case_status ?? []).flatMap(readEntry),
+    openingDate: opened,
+    receivedOn: readStamp(status.submittedDate) ?? receivedInHistory ?? receivedNow,
+    history,
   };
 }

@@ -1,86 +1,148 @@
-import { and, eq, inArray, lte, notExists, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lte, ne, notExists, sql, type SQL } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import type { Core, Database } from '../../interfaces/core';
-import type { Claim } from '../../interfaces/uscis';
+import { LANES, type Claim, type Lane } from '../../interfaces/uscis';
 import { NOW, secondsFromNow } from '../database/columns';
 import { uscisCases, uscisReceipts } from '../database/schema/uscis';
+import { checkWaits, type Turn } from './schedule';
 
-const isClaimed = ({ receiptNumber, claimId }: Claim) =>
-  and(eq(uscisReceipts.receiptNumber, receiptNumber), eq(uscisReceipts.claimId, claimId));
+type Change = PgUpdateSetSource<typeof uscisReceipts>;
+
+/** A receipt keeps its place through waits up to this long. */
+const LONGEST_HOLD_SECONDS = 15 * 60;
+const TIDY_BATCH = 5000;
+
+const { receiptNumber, lane, dueAt, heldUntil, claimId, failures } = uscisReceipts;
+const IS_FREE = isNull(heldUntil);
+const DUE_NOW = { dueAt: sql`least(${dueAt}, now())`, heldUntil: null, claimId: null };
 
 /** Which receipt is checked next, and by whom. A server that dies loses its claims when their leases end. */
 export function createReceiptQueue({ db, settings }: Core) {
-  const intervalSeconds = settings.USCIS_CHECK_HOURS * 3600;
+  const { longest, shortest } = checkWaits(settings);
+  const waitIn = (which: Lane) => (which === 'open' ? shortest : longest);
   const leaseEnd = secondsFromNow(settings.JOB_LEASE_SECONDS);
+  const hasWaitedLongest = lte(dueAt, secondsFromNow(shortest - longest));
 
-  const claiming = (which: SQL) =>
+  const claiming = (which: SQL, change?: Change) =>
     db
       .update(uscisReceipts)
-      .set({ claimId: sql`gen_random_uuid()`, heldUntil: leaseEnd })
+      .set({ ...change, claimId: sql`gen_random_uuid()`, heldUntil: leaseEnd })
       .where(which)
-      .returning({ receiptNumber: uscisReceipts.receiptNumber, claimId: sql<string>`${uscisReceipts.claimId}` });
+      .returning({
+        ...{ receiptNumber, lane, failures },
+        claimId: sql<string>`${claimId}`,
+        isOverdue: sql<boolean>`${lane} <> 'open' or ${hasWaitedLongest}`,
+      });
+
+  const firstOf = (which: SQL | undefined, most: number, order: typeof dueAt | typeof heldUntil = dueAt) =>
+    db
+      .select({ receiptNumber })
+      .from(uscisReceipts)
+      .where(which)
+      .orderBy(order)
+      .limit(most)
+      .for('no key update', { skipLocked: true });
+
+  const prepareClaim = (turn: Turn, from: Lane, isDue = lte(dueAt, NOW)) =>
+    claiming(eq(receiptNumber, firstOf(and(eq(lane, from), IS_FREE, isDue), 1))).prepare(`uscis-claim-${turn}`);
+  const claims = {
+    first: prepareClaim('first', 'first'),
+    overdue: prepareClaim('overdue', 'open', hasWaitedLongest),
+    open: prepareClaim('open', 'open'),
+    last: prepareClaim('last', 'last'),
+  };
 
   /** False when the claim was lost. Otherwise the receipt stays locked until `tx` ends. */
-  async function release(tx: Database, held: Claim, next: { dueAt?: SQL; heldUntil: SQL; failures?: SQL | 0 }) {
+  async function release(tx: Database, held: Claim, next: Change) {
     const released = await tx
       .update(uscisReceipts)
-      .set({ ...next, claimId: null })
-      .where(isClaimed(held))
-      .returning({ failures: uscisReceipts.failures });
+      .set({ heldUntil: null, claimId: null, ...next })
+      .where(and(eq(receiptNumber, held.receiptNumber), eq(claimId, held.claimId)))
+      .returning({ failures });
     return released.length > 0;
   }
 
-  return {
-    claimOne: async (receiptNumber: string) => (await claiming(eq(uscisReceipts.receiptNumber, receiptNumber)))[0],
+  const changeAll = (rows: ReturnType<typeof firstOf>, change: Change) =>
+    db
+      .update(uscisReceipts)
+      .set(change)
+      .where(sql`${receiptNumber} = any(array(${rows}))`);
 
-    /** Gives the function that claims the longest-waiting receipt, for as long as `onlyIf` holds. */
-    prepareClaim(onlyIf: SQL) {
-      const next = db
-        .select({ receiptNumber: uscisReceipts.receiptNumber })
-        .from(uscisReceipts)
-        .where(and(onlyIf, lte(uscisReceipts.dueAt, NOW), lte(uscisReceipts.heldUntil, NOW)))
-        .orderBy(uscisReceipts.dueAt)
-        .limit(1)
-        .for('no key update', { skipLocked: true });
-      const claim = claiming(eq(uscisReceipts.receiptNumber, next)).prepare('uscis-claim');
-      return async () => (await claim.execute())[0];
+  /** Always in one order, against deadlock. A new receipt is held for its first check, so the job passes it by. */
+  async function lock(tx: Database, receiptNumbers: string[], change: Change) {
+    if (receiptNumbers.length === 0) return;
+    const rows = receiptNumbers.toSorted().map((one) => ({ receiptNumber: one, lane: LANES[0], heldUntil: leaseEnd }));
+    await tx.insert(uscisReceipts).values(rows).onConflictDoUpdate({ target: receiptNumber, set: change });
+  }
+
+  return {
+    /** Takes a receipt out of turn, from whoever has it, for its first check. */
+    claimOne: async (which: string): Promise<Claim | undefined> =>
+      (await claiming(eq(receiptNumber, which), { lane: 'first', dueAt: DUE_NOW.dueAt }))[0],
+
+    /** Claims the longest-waiting receipt of the first of these turns that has one. */
+    async claimNext(turns: Turn[]): Promise<Claim | undefined> {
+      for (const turn of turns) {
+        const [claim] = await claims[turn].execute();
+        if (claim) return claim;
+      }
+      return undefined;
     },
 
-    finish: (tx: Database, held: Claim) =>
-      release(tx, held, { dueAt: secondsFromNow(intervalSeconds), heldUntil: NOW, failures: 0 }),
+    finish: (tx: Database, held: Claim, next: Lane) =>
+      release(tx, held, { lane: next, dueAt: secondsFromNow(waitIn(next)), failures: 0 }),
 
-    /** The wait doubles with each failure, up to the usual interval. */
-    retryLater: (tx: Database, held: Claim) =>
-      release(tx, held, {
-        dueAt: sql`least(${uscisReceipts.dueAt}, now())`,
-        heldUntil: sql`now() + make_interval(secs => least(
-          ${settings.JOB_RETRY_SECONDS} * power(2, least(${uscisReceipts.failures}, 20)), ${intervalSeconds}))`,
-        failures: sql`${uscisReceipts.failures} + 1`,
-      }),
+    /** The wait doubles with each failure, up to the lane's usual one. */
+    retryLater(tx: Database, held: Claim) {
+      const seconds = settings.JOB_RETRY_SECONDS * 2 ** Math.min(held.failures, 20);
+      const until = secondsFromNow(Math.min(seconds, waitIn(held.lane)));
+      const wait = seconds <= LONGEST_HOLD_SECONDS ? { heldUntil: until } : { dueAt: until };
+      return release(tx, held, { ...wait, failures: held.failures + 1 });
+    },
 
-    postpone: (held: Claim, until: SQL) => release(db, held, { heldUntil: until }),
+    putBack: (held: Claim, into = held.lane) => release(db, held, { lane: into }),
+    holdBack: (held: Claim) => release(db, held, { heldUntil: secondsFromNow(shortest) }),
+
+    /** Puts followed receipts at the front of the queue. */
+    hurry: (tx: Database, receiptNumbers: string[]) => lock(tx, receiptNumbers, { ...DUE_NOW, lane: 'first' }),
+
+    /** For open cases whose account is in use again. */
+    async reopen(receiptNumbers: string[]): Promise<void> {
+      const dormant = firstOf(and(inArray(receiptNumber, receiptNumbers), eq(lane, 'last')), receiptNumbers.length);
+      await changeAll(dormant, { lane: 'open', dueAt: sql`${dueAt} - make_interval(secs => ${longest - shortest})` });
+    },
+
+    /** Ends the holds that have run out, and any wait so long that it comes from a wrong clock or an old setting. */
+    async tidy(): Promise<void> {
+      const latestHold = secondsFromNow(Math.max(LONGEST_HOLD_SECONDS, settings.JOB_LEASE_SECONDS) + 60);
+      for (const isOver of [lte(heldUntil, NOW), gt(heldUntil, latestHold)]) {
+        await changeAll(firstOf(isOver, TIDY_BATCH, heldUntil), { heldUntil: null });
+      }
+      for (const which of LANES) {
+        const isTooFar = and(eq(lane, which), IS_FREE, gt(dueAt, secondsFromNow(waitIn(which) + 60)));
+        await changeAll(firstOf(isTooFar, TIDY_BATCH), { dueAt: NOW });
+      }
+    },
+
+    /** Whether more than so many receipts need routine checks. */
+    async holdsMoreThan(count: number): Promise<boolean> {
+      const rows = await db.select({ lane }).from(uscisReceipts).where(ne(lane, 'first')).offset(count).limit(1);
+      return rows.length > 0;
+    },
 
     async makeAllDue(): Promise<void> {
-      await db
-        .update(uscisReceipts)
-        .set({ dueAt: sql`least(${uscisReceipts.dueAt}, now())`, heldUntil: NOW, claimId: null });
+      await db.update(uscisReceipts).set(DUE_NOW);
     },
 
     /** Runs a change to the cases of these receipts, and leaves in the queue exactly those that are still followed. */
     async whileLocked<Result>(tx: Database, receiptNumbers: string[], change: () => Promise<Result>): Promise<Result> {
-      // Always in one order, against deadlock. A new receipt is held for its first check, so the job passes it by.
-      const rows = receiptNumbers.toSorted().map((receiptNumber) => ({ receiptNumber, heldUntil: leaseEnd }));
-      await tx
-        .insert(uscisReceipts)
-        .values(rows)
-        .onConflictDoUpdate({ target: uscisReceipts.receiptNumber, set: { failures: sql`${uscisReceipts.failures}` } });
+      await lock(tx, receiptNumbers, { failures: sql`${failures}` });
       const result = await change();
       const followers = tx
         .select({ id: uscisCases.id })
         .from(uscisCases)
-        .where(eq(uscisCases.receiptNumber, uscisReceipts.receiptNumber));
-      await tx
-        .delete(uscisReceipts)
-        .where(and(inArray(uscisReceipts.receiptNumber, receiptNumbers), notExists(followers)));
+        .where(eq(uscisCases.receiptNumber, receiptNumber));
+      await tx.delete(uscisReceipts).where(and(inArray(receiptNumber, receiptNumbers), notExists(followers)));
       return result;
     },
   };

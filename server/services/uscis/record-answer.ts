@@ -1,12 +1,45 @@
-import { and, eq, isNull, not, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, not, sql, type SQL } from 'drizzle-orm';
+import { statusMeaning } from '../../../src/pipes/uscis-meaning';
 import type { Database } from '../../interfaces/core';
-import type { UscisAnswer } from '../../interfaces/uscis';
-import { NOW, onlyRow } from '../database/columns';
+import type { UscisAnswer, UscisStatus } from '../../interfaces/uscis';
+import { NOW, onlyRow, secondsFromNow } from '../database/columns';
 import { profiles } from '../database/schema/accounts';
 import { uscisCases, uscisEvents } from '../database/schema/uscis';
 import type { Outbox } from '../push/outbox';
+import { forgetMarks } from './marks';
 import { IS_PAUSED } from './paused-cases';
-import { actionFor, isEvent, mergeHistory } from './status-rules';
+import { isEvent, mergeHistory } from './status-rules';
+
+/** Bounds the quiet when a server dies during the first check. */
+export const END_OF_QUIET = secondsFromNow(60);
+
+/** The first check has come to nothing, so a status that comes later raises an alert. */
+export const endQuiet = (tx: Database, which: SQL) =>
+  tx
+    .update(uscisCases)
+    .set({ quietUntil: null })
+    .where(and(which, isNotNull(uscisCases.quietUntil)));
+
+export const statusColumns = (status: UscisStatus) => ({
+  checkState: 'found' as const,
+  wasAsked: true,
+  quietUntil: null,
+  refusedAt: null,
+  lastCheckedAt: NOW,
+  formType: status.formType ?? undefined,
+  receivedOn: status.receivedOn ?? undefined,
+  statusTitle: status.title,
+  statusTitleEs: status.titleEs,
+  statusBody: status.body,
+  statusBodyEs: status.bodyEs,
+  action: statusMeaning(status.title).action ?? null,
+});
+
+export async function addEvent(tx: Database, uscisCaseId: string, status: UscisStatus): Promise<string> {
+  const { title, titleEs, body, bodyEs, openingDate: statusDate } = status;
+  const event = { uscisCaseId, title, titleEs, body, bodyEs, statusDate };
+  return onlyRow(await tx.insert(uscisEvents).values(event).returning({ id: uscisEvents.id })).id;
+}
 
 /** Stores USCIS's answer in each case that follows the receipt, with any event and its pushes. `tx` holds its lock. */
 export async function recordAnswer(tx: Database, outbox: Outbox, receiptNumber: string, answer: UscisAnswer) {
@@ -15,11 +48,12 @@ export async function recordAnswer(tx: Database, outbox: Outbox, receiptNumber: 
 
   if (answer.outcome !== 'found') {
     // A case that has a status keeps it, with the date of its last successful check.
+    const checkState = sql`case when ${isNull(uscisCases.statusTitle)} then ${answer.outcome} else 'found' end`;
     await tx
       .update(uscisCases)
-      .set({ checkState: answer.outcome, quietUntil: null })
+      .set({ checkState, wasAsked: true, refusedAt: NOW, quietUntil: null })
       .from(profiles)
-      .where(and(ownProfile, following, isNull(uscisCases.statusTitle)));
+      .where(and(ownProfile, following));
     return;
   }
 
@@ -29,23 +63,24 @@ export async function recordAnswer(tx: Database, outbox: Outbox, receiptNumber: 
       id: uscisCases.id,
       userId: uscisCases.userId,
       statusTitle: uscisCases.statusTitle,
+      statusBody: uscisCases.statusBody,
       statusDate: uscisCases.statusDate,
       history: uscisCases.history,
-      isFirstCheck: sql<boolean | null>`${uscisCases.quietUntil} > now()`,
+      isFirstCheck: sql<boolean | null>`${uscisCases.quietUntil} between now() and ${END_OF_QUIET}`,
       wantsAlerts: sql<boolean>`${uscisCases.alertsOn} and ${profiles.uscisAlerts}`,
     })
     .from(uscisCases)
     .innerJoin(profiles, ownProfile)
     .where(following)
+    .for('no key update', { of: uscisCases })
     .prepare('uscis-followers')
     .execute();
 
   async function recordEvent(known: (typeof cases)[number]) {
-    const { title, titleEs, body, bodyEs, openingDate: statusDate } = status;
-    const event = { uscisCaseId: known.id, title, titleEs, body, bodyEs, statusDate };
-    const { id } = onlyRow(await tx.insert(uscisEvents).values(event).returning({ id: uscisEvents.id }));
-    const changed = { statusDate, statusChangedAt: NOW };
+    const id = await addEvent(tx, known.id, status);
+    const changed = { statusDate: status.openingDate, statusChangedAt: NOW };
     if (known.isFirstCheck) return changed;
+    await forgetMarks(tx, known.id);
     if (known.wantsAlerts) await outbox.add(tx, known.userId, id);
     return { ...changed, unseenEventId: id, alertEventId: known.wantsAlerts ? id : null };
   }
@@ -54,15 +89,7 @@ export async function recordAnswer(tx: Database, outbox: Outbox, receiptNumber: 
     await tx
       .update(uscisCases)
       .set({
-        checkState: 'found',
-        quietUntil: null,
-        lastCheckedAt: NOW,
-        formType: status.formType ?? undefined,
-        statusTitle: status.title,
-        statusTitleEs: status.titleEs,
-        statusBody: status.body,
-        statusBodyEs: status.bodyEs,
-        action: actionFor(status.title),
+        ...statusColumns(status),
         history: mergeHistory(known.history, status.history),
         ...(isEvent(known, status) && (await recordEvent(known))),
       })

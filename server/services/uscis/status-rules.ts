@@ -1,38 +1,48 @@
-import { DateTime } from 'luxon';
-import { titlesByAction } from '../../../data/uscis-status-actions.json';
-import {
-  STATUS_ACTIONS,
-  type StatusAction,
-  type TimelineStep,
-  type UscisEvent,
-} from '../../../src/interfaces/api/uscis';
 import { foldText } from '../../../src/interfaces/typed-text';
 import type { HistoryEntry, UscisStatus } from '../../interfaces/uscis';
-import { plainText } from './read-status';
-
-const USCIS_ZONE = 'America/New_York';
-
-// Whole titles only: keywords misfire on "Expedite Request Denied" and its like.
-const ACTIONS = new Map(
-  STATUS_ACTIONS.flatMap((action) => titlesByAction[action].map((title) => [foldText(title), action] as const)),
-);
-
-export function actionFor(title: string): StatusAction | null {
-  return ACTIONS.get(foldText(title)) ?? null;
-}
+import { openingDate, plainText } from './read-status';
 
 interface KnownStatus {
   statusTitle: string | null;
+  statusBody: string | null;
   statusDate: string | null;
   history: HistoryEntry[];
 }
 
-/** A new title, or the same title with a new opening date. A body with no such date goes by USCIS's history. */
+const MONTH = String.raw`(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\.?`;
+const MOMENT = new RegExp(
+  String.raw`\b(as of )?(${MONTH} \d\d?(?:st|nd|rd|th)?,? \d{4}|\d\d? ${MONTH},? \d{4}|\d\d?[/-]\d\d?[/-]\d{4}|\d{4}-\d\d-\d\d|\d\d?:\d\d)`,
+  'g',
+);
+
+/** The dates and times that a body tells of, each in one spelling. An "As of" date is merely when it was written. */
+function momentsOf(body: string): string[] {
+  const found = [...foldText(plainText(body)).matchAll(MOMENT)].filter(([, asOf]) => !asOf);
+  return found.map(([moment]) =>
+    (moment.match(/\d+|(?<!\w)[a-z]{3}/g) ?? []).map((part) => part.replace(/^0/, '')).join(),
+  );
+}
+
+const wordingOf = (body: string) =>
+  foldText(plainText(body))
+    .replace(MOMENT, '')
+    .replace(/[^a-z]/g, '');
+
+/** Whether the body opens with the day of what it tells, and not with "As of" or no date at all. */
+export const isDated = (body: string) => /^on /i.test(plainText(body)) && openingDate(body) !== null;
+
+/** A new title, or the same title with a new date in its text. A body with no day of its own also goes by the history. */
 export function isEvent(known: KnownStatus, status: UscisStatus): boolean {
   if (known.statusTitle === null || foldText(known.statusTitle) !== foldText(status.title)) return true;
-  if (status.openingDate) return status.openingDate !== known.statusDate;
+  const knownBody = known.statusBody ?? '';
+  if (status.body !== knownBody) {
+    const knownMoments = momentsOf(knownBody);
+    if (momentsOf(status.body).some((moment) => !knownMoments.includes(moment))) return true;
+    const hasNewOpening = status.openingDate !== null && status.openingDate !== openingDate(knownBody);
+    if (hasNewOpening && wordingOf(status.body) !== wordingOf(knownBody)) return true;
+  }
   const knownDays = [known.statusDate ?? '', ...known.history.map(({ date }) => date)];
-  return status.history.some(({ date }) => knownDays.every((day) => date > day));
+  return status.history.some(({ date }) => knownDays.every((day) => date > day)) && !isDated(status.body);
 }
 
 /** Oldest first. It keeps the lines that USCIS has since dropped. */
@@ -43,26 +53,4 @@ export function mergeHistory(known: HistoryEntry[], fresh: HistoryEntry[]): Hist
     merged.set(key, { ...entry, textEs: entry.textEs ?? merged.get(key)?.textEs ?? null });
   }
   return [...merged.values()].sort((a, b) => a.date.localeCompare(b.date));
-}
-
-/** USCIS's history line for a status opens with the same words as that status's body. */
-function retells(entry: HistoryEntry, event: UscisEvent): boolean {
-  if (entry.date !== event.statusDate) return false;
-  const opening = foldText(entry.text).split(' ').slice(0, 5).join(' ').replace(/\W+$/, '');
-  return foldText(`${event.title} ${plainText(event.body)}`).includes(opening);
-}
-
-/** Our events, given newest first, and the steps that came and went between two checks. Newest first. */
-export function buildTimeline(events: UscisEvent[], history: HistoryEntry[]): TimelineStep[] {
-  const ours = events.map(({ id, title, titleEs, statusDate, seenAt }) => ({
-    date: statusDate ?? DateTime.fromISO(seenAt, { zone: USCIS_ZONE }).toFormat('yyyy-MM-dd'),
-    text: title,
-    textEs: titleEs,
-    eventId: id,
-  }));
-  const theirs = history
-    .filter((entry) => !events.some((event) => retells(entry, event)))
-    .map((entry) => ({ ...entry, eventId: null }))
-    .reverse();
-  return [...ours, ...theirs].sort((a, b) => b.date.localeCompare(a.date));
 }

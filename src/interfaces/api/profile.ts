@@ -19,7 +19,14 @@ export const profileChangeSchema = profileSchema.pick({ language: true, uscisAle
 export type ProfileChange = z.infer<typeof profileChangeSchema>;
 
 /** `PUT /device` stores this session's push token, and `DELETE /device` removes it, as signing out does. */
-export const deviceSchema = z.object({ token: z.string().regex(/^[\x21-\x7e]{1,1024}$/, 'notToken') });
+export const deviceSchema = z.object({
+  token: z.string().regex(/^[\x21-\x7e]{1,1024}$/, 'notToken'),
+  /** Of this phone's pushes. Without it they are in the profile's language. */
+  language: languageField.optional(),
+  /** Its pushes say only that there is news. */
+  discreet: z.boolean().optional(),
+});
+export type Device = z.infer<typeof deviceSchema>;
 
 /** The Android channel that pushes name. The app creates it. */
 export const PUSH_CHANNEL = 'case-updates';

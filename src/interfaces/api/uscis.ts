@@ -47,9 +47,9 @@ export type NewUscisCase = z.infer<typeof newUscisCaseSchema>;
 /** `PATCH /uscis-cases/:id` gives the detail. A different receipt starts a new history. */
 export const uscisCaseChangeSchema = newUscisCaseSchema
   .extend({
-    /** The banner for this event was shown: clears `alertEventId`. */
+    /** The banner for this event was shown: clears this phone's `alertEventId`. */
     announcedEventId: z.uuid(),
-    /** The person opened the case: clears `unseenEventId` and `alertEventId`, unless a newer event has come. */
+    /** The person opened the case: clears both of this phone's marks, unless a newer event has come. */
     seenEventId: z.uuid(),
   })
   .partial();
@@ -75,8 +75,14 @@ export const uscisCaseSchema = z.object({
   action: z.enum(STATUS_ACTIONS).nullable(),
   /** The last check that gave a status. */
   lastCheckedAt: instantField.nullable(),
+  /** False while the receipt waits for its first call. */
+  wasAsked: z.boolean(),
+  /** An open case has waited longer for its check than the server allows itself. */
+  isLate: z.boolean(),
+  /** The day on which USCIS received the form, where it says. */
+  receivedOn: dayField.nullable(),
   alertsOn: z.boolean(),
-  /** The newest change, until the person opens the case. */
+  /** The newest change, until the case is opened on this phone. */
   unseenEventId: z.uuid().nullable(),
   /** The change that still needs its banner. Null while either switch is off. */
   alertEventId: z.uuid().nullable(),
@@ -113,6 +119,9 @@ export const uscisCaseDetailSchema = uscisCaseSchema.extend({
   timeline: z.array(timelineStepSchema),
 });
 export type UscisCaseDetail = z.infer<typeof uscisCaseDetailSchema>;
+
+/** `GET /uscis-checks`. `isDown` holds from a run of failed calls until USCIS answers again. */
+export const uscisChecksSchema = z.object({ isDown: z.boolean() });
 
 /** The `data` of a push. */
 export interface UscisPushData {

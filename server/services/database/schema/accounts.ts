@@ -27,6 +27,8 @@ export const sessions = pgTable(
     expiresAt: instant().notNull(),
     /** A session is one device. Its pushes outlast its expiry, since a case can be quiet for months. */
     pushToken: text().unique('sessions_push_token_unique'),
+    pushLanguage: text({ enum: LANGUAGES }),
+    pushIsDiscreet: boolean().notNull().default(false),
   },
   (table) => [index('sessions_user').on(table.userId), index('sessions_expiry').on(table.expiresAt)],
 );

@@ -1,6 +1,19 @@
-import { bigint, boolean, date, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { isNotNull, isNull } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { CHECK_STATES, STATUS_ACTIONS } from '../../../../src/interfaces/api/uscis';
-import type { HistoryEntry } from '../../../interfaces/uscis';
+import { LANES, type HistoryEntry } from '../../../interfaces/uscis';
 import { instant } from '../columns';
 import { owner, sessions } from './accounts';
 
@@ -9,14 +22,18 @@ export const uscisReceipts = pgTable(
   'uscis_receipts',
   {
     receiptNumber: text().primaryKey(),
-    /** Its place in the queue, which a failure or a short quota does not change. */
+    lane: text({ enum: LANES }).notNull().default('open'),
+    /** Its place in its lane, which a short quota does not change. */
     dueAt: instant().notNull().defaultNow(),
-    /** The end of a claim's lease, or of the wait after a failure. */
-    heldUntil: instant().notNull().defaultNow(),
+    /** The end of a claim's lease, or of a short wait. A held receipt is out of its lane's index, so no claim reads it. */
+    heldUntil: instant(),
     claimId: uuid(),
     failures: integer().notNull().default(0),
   },
-  (table) => [index('uscis_receipts_due').on(table.dueAt)],
+  (table) => [
+    index('uscis_receipts_lanes').on(table.lane, table.dueAt).where(isNull(table.heldUntil)),
+    index('uscis_receipts_held').on(table.heldUntil).where(isNotNull(table.heldUntil)),
+  ],
 );
 
 /** Each case has its own copy of the status, so that nothing tells one account about another that follows it. */
@@ -42,9 +59,14 @@ export const uscisCases = pgTable(
     statusBodyEs: text(),
     statusDate: date(),
     action: text({ enum: STATUS_ACTIONS }),
+    receivedOn: date(),
     history: jsonb().$type<HistoryEntry[]>().notNull().default([]),
     statusChangedAt: instant(),
     lastCheckedAt: instant(),
+    wasAsked: boolean().notNull().default(false),
+    /** When USCIS last answered, if not with a status. */
+    refusedAt: instant(),
+    /** The marks of every phone that has no row in `uscis_marks`. */
     unseenEventId: uuid(),
     alertEventId: uuid(),
     createdAt: instant().notNull().defaultNow(),
@@ -73,13 +95,37 @@ export const uscisEvents = pgTable(
   (table) => [index('uscis_events_case').on(table.uscisCaseId, table.position)],
 );
 
+/** Once a phone has seen a case's newest change, each of the account's phones has its own marks, until the next one. */
+export const uscisMarks = pgTable(
+  'uscis_marks',
+  {
+    uscisCaseId: uuid()
+      .notNull()
+      .references(() => uscisCases.id, { onDelete: 'cascade' }),
+    sessionId: uuid()
+      .notNull()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+    unseenEventId: uuid(),
+    alertEventId: uuid(),
+  },
+  (table) => [
+    primaryKey({ name: 'uscis_marks_pk', columns: [table.uscisCaseId, table.sessionId] }),
+    index('uscis_marks_session').on(table.sessionId),
+  ],
+);
+
 /** One row, through which all servers share USCIS's limits. */
 export const uscisQuota = pgTable('uscis_quota', {
   id: integer().primaryKey().default(1),
   day: date().notNull(),
   calls: integer().notNull(),
   lastSlot: instant().notNull(),
+  /** The time up to which the day's routine calls have been spent. */
+  pacedUntil: instant(),
   pausedUntil: instant(),
+  /** Failed calls, and the pauses that they caused, since USCIS last answered. */
+  failures: integer().notNull().default(0),
+  pauses: integer().notNull().default(0),
 });
 
 export const uscisUsage = pgTable('uscis_usage', {
