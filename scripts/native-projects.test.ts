@@ -20,7 +20,9 @@ describe('both projects', () => {
     expect(plugins).toContain('@capacitor-community/sqlite');
     const linked = [...read('android/capacitor.settings.gradle').matchAll(/node_modules\/(.+)\/android'/g)];
     expect(linked.map(([, name]) => name).sort()).toEqual(plugins.toSorted());
-    expect(read('ios/App/CapApp-SPM/Package.swift').match(/\.package\(name:/g)).toHaveLength(plugins.length);
+    const onIos = plugins.filter((name) => name !== 'capacitor-native-settings');
+    expect(config.ios.includePlugins.toSorted()).toEqual(onIos.toSorted());
+    expect(read('ios/App/CapApp-SPM/Package.swift').match(/\.package\(name:/g)).toHaveLength(onIos.length);
   });
 
   it("keep plugin calls and requests out of the phone's log, and encrypt the database", () => {
@@ -57,6 +59,7 @@ describe('both projects', () => {
 
 describe('Android', () => {
   const RESOURCES = 'android/app/src/main/res';
+  const JAVA = `android/app/src/main/java/${config.appId.replaceAll('.', '/')}`;
   const app = xml('android/app/src/main/AndroidManifest.xml');
 
   it('ends up with only the permissions that the app uses', () => {
@@ -74,6 +77,31 @@ describe('Android', () => {
       'WAKE_LOCK',
       'WRITE_CALENDAR',
     ]);
+  });
+
+  it("leaves the lock the permissions that its library asks for", () => {
+    const removed = attributes(app, 'uses-permission[tools\\:node]', 'android:name');
+    expect(removed).toEqual(['android.permission.CAMERA', 'com.google.android.gms.permission.AD_ID']);
+  });
+
+  it('shares files from its cache only', () => {
+    const { children } = xml(`${RESOURCES}/xml/file_paths.xml`).documentElement;
+    expect([...children].map(({ tagName }) => tagName)).toEqual(['cache-path']);
+  });
+
+  it('registers its own plugin before the bridge starts', () => {
+    expect(read(`${JAVA}/MainActivity.java`)).toMatch(/registerPlugin\(WebDataPlugin.class\);\s+super.load\(\)/);
+  });
+
+  it("shows missed reminders after a restart, through parts that the installed plugin still has", () => {
+    expect(attributes(app, 'receiver', 'android:name')).toEqual(['.MissedReminders']);
+    expect(attributes(app, 'receiver action', 'android:name')).toContain('android.intent.action.BOOT_COMPLETED');
+    const folder = 'node_modules/@capacitor/local-notifications/android/src/main/kotlin';
+    const kotlin = (name) => read(`${folder}/com/capacitorjs/plugins/localnotifications/${name}.kt`);
+    expect(kotlin('LocalNotification')).toMatch(/ {4}var extra: Any[^]* {4}var cancelled: Boolean[^]* {4}fun isTriggered\(\)/);
+    expect(kotlin('NotificationStorage')).toContain('    fun getSavedNotifications(): List<LocalNotification>');
+    expect(kotlin('LocalNotificationRestoreReceiver')).toContain('LocalNotificationManager(storage, null, context, config)');
+    expect(kotlin('LocalNotificationManager')).toContain('    fun schedule(call: PluginCall?, localNotifications: List<');
   });
 
   it('is neither backed up nor copied to a new phone', () => {
@@ -123,20 +151,26 @@ describe('iOS', () => {
   const purposes = [...xml(`${APP}/Info.plist`).querySelectorAll('key')]
     .map((key) => key.textContent)
     .filter((key) => key.endsWith('UsageDescription'));
+  const valueOf = (file, name) =>
+    [...xml(`${APP}/${file}`).querySelectorAll('key')].find((key) => key.textContent === name).nextElementSibling;
   const strings = (language) =>
     Object.fromEntries(
       [...read(`${APP}/${language}.lproj/InfoPlist.strings`).matchAll(/^"(\w+)" = "(.+)";$/gm)].map((m) => m.slice(1)),
     );
 
-  it('asks only for the calendar, and says why in both languages', () => {
+  it('has each purpose string that its plugins need, in both languages', () => {
     expect(purposes).toEqual([
       'NSCalendarsUsageDescription',
       'NSCalendarsFullAccessUsageDescription',
       'NSCalendarsWriteOnlyAccessUsageDescription',
+      'NSCameraUsageDescription',
+      'NSFaceIDUsageDescription',
+      'NSRemindersFullAccessUsageDescription',
+      'NSRemindersUsageDescription',
     ]);
     for (const purpose of purposes) {
-      expect(strings('en')[purpose]).toContain('hearing');
-      expect(strings('es')[purpose]).toContain('audiencia');
+      expect(strings('en')[purpose]).toBe(valueOf('Info.plist', purpose).textContent);
+      expect(strings('es')[purpose]).toMatch(/\bsus\b/);
     }
     expect(project).toContain('path = es.lproj/InfoPlist.strings');
   });
@@ -148,6 +182,16 @@ describe('iOS', () => {
     }
     const defined = project.match(/(?<=^\t\t)[\dA-F]{24}(?=.* = \{)/gm);
     expect(project.match(/\b[\dA-F]{24}\b/g).filter((id) => !defined.includes(id))).toEqual([]);
+  });
+
+  it("answers what Apple's upload asks, for iPhones only", () => {
+    expect(valueOf('Info.plist', 'ITSAppUsesNonExemptEncryption').tagName).toBe('true');
+    expect(project.match(/(?<=TARGETED_DEVICE_FAMILY = ).+;/g)).toEqual(['1;', '1;']);
+    expect(read(`${APP}/PrivacyInfo.xcprivacy`)).toMatch(/CategoryFileTimestamp[^]+C617\.1/);
+  });
+
+  it('may send reminders through Sleep Focus', () => {
+    expect(valueOf('App.entitlements', 'com.apple.developer.usernotifications.time-sensitive').tagName).toBe('true');
   });
 
   it('keeps the database out of Documents, which is backed up', () => {

@@ -29,6 +29,13 @@
 
         </activity>
 
+        <receiver android:name=".MissedReminders" android:exported="false">
+            <intent-filter>
+                <action android:name="android.intent.action.BOOT_COMPLETED" />
+                <action android:name="android.intent.action.QUICKBOOT_POWERON" />
+            </intent-filter>
+        </receiver>
+
         <provider
             android:name="androidx.core.content.FileProvider"
             android:authorities="${applicationId}.fileprovider"
@@ -50,14 +57,12 @@
         <meta-data android:name="firebase_analytics_collection_enabled" android:value="false" />
     </application>
 
-    <!-- The plugins add those for notifications, exact alarms, restarts, the network's state and billing. -->
+    <!-- The plugins add those for notifications, exact alarms, restarts, the network's state, billing and the lock. -->
     <uses-permission android:name="android.permission.INTERNET" />
     <uses-permission android:name="android.permission.READ_CALENDAR" />
     <uses-permission android:name="android.permission.WRITE_CALENDAR" />
 
     <!-- Plugins and their libraries ask for these, and the app uses none of them. -->
     <uses-permission android:name="android.permission.CAMERA" tools:node="remove" />
-    <uses-permission android:name="android.permission.USE_BIOMETRIC" tools:node="remove" />
-    <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove" />
     <uses-permission android:name="com.google.android.gms.permission.AD_ID" tools:node="remove" />
 </manifest>
