@@ -10,7 +10,25 @@ const config: CapacitorConfig = {
   // Agrees with `build.target` in vite.config.ts. An older web view gets `errorPath` instead of a blank screen.
   android: { minWebViewVersion: 111 },
   // All but capacitor-native-settings, whose iOS code holds private addresses that Apple's review refuses.
-  ios: { includePlugins: ["@aparajita/capacitor-biometric-auth", "@capacitor-community/sqlite", "@capacitor-firebase/crashlytics", "@capacitor-firebase/messaging", "@capacitor/app", "@capacitor/filesystem", "@capacitor/keyboard", "@capacitor/local-notifications", "@capacitor/network", "@capacitor/preferences", "@capacitor/privacy-screen", "@capacitor/share", "@capgo/capacitor-inappbrowser", "@ebarooni/capacitor-calendar", "@revenuecat/purchases-capacitor"] },
+  ios: {
+    includePlugins: [
+      '@aparajita/capacitor-biometric-auth',
+      '@capacitor-community/sqlite',
+      '@capacitor-firebase/crashlytics',
+      '@capacitor-firebase/messaging',
+      '@capacitor/app',
+      '@capacitor/filesystem',
+      '@capacitor/keyboard',
+      '@capacitor/local-notifications',
+      '@capacitor/network',
+      '@capacitor/preferences',
+      '@capacitor/privacy-screen',
+      '@capacitor/share',
+      '@capgo/capacitor-inappbrowser',
+      '@ebarooni/capacitor-calendar',
+      '@revenuecat/purchases-capacitor',
+    ],
+  },
   server: { errorPath: 'update-web-view.html' },
   plugins: {
     CapacitorSQLite: {

@@ -79,8 +79,10 @@ describe('Android', () => {
     ]);
   });
 
-  it("leaves the lock the permissions that its library asks for", () => {
-    const removed = attributes(app, 'uses-permission[tools\\:node]', 'android:name');
+  it('leaves the lock the permissions that its library asks for', () => {
+    const removed = [...app.querySelectorAll('uses-permission')]
+      .filter((element) => element.hasAttribute('tools:node'))
+      .map((element) => element.getAttribute('android:name'));
     expect(removed).toEqual(['android.permission.CAMERA', 'com.google.android.gms.permission.AD_ID']);
   });
 
@@ -93,15 +95,21 @@ describe('Android', () => {
     expect(read(`${JAVA}/MainActivity.java`)).toMatch(/registerPlugin\(WebDataPlugin.class\);\s+super.load\(\)/);
   });
 
-  it("shows missed reminders after a restart, through parts that the installed plugin still has", () => {
+  it('shows missed reminders after a restart, through parts that the installed plugin still has', () => {
     expect(attributes(app, 'receiver', 'android:name')).toEqual(['.MissedReminders']);
     expect(attributes(app, 'receiver action', 'android:name')).toContain('android.intent.action.BOOT_COMPLETED');
     const folder = 'node_modules/@capacitor/local-notifications/android/src/main/kotlin';
     const kotlin = (name) => read(`${folder}/com/capacitorjs/plugins/localnotifications/${name}.kt`);
-    expect(kotlin('LocalNotification')).toMatch(/ {4}var extra: Any[^]* {4}var cancelled: Boolean[^]* {4}fun isTriggered\(\)/);
+    expect(kotlin('LocalNotification')).toMatch(
+      / {4}var extra: Any[^]* {4}var cancelled: Boolean[^]* {4}fun isTriggered\(\)/,
+    );
     expect(kotlin('NotificationStorage')).toContain('    fun getSavedNotifications(): List<LocalNotification>');
-    expect(kotlin('LocalNotificationRestoreReceiver')).toContain('LocalNotificationManager(storage, null, context, config)');
-    expect(kotlin('LocalNotificationManager')).toContain('    fun schedule(call: PluginCall?, localNotifications: List<');
+    expect(kotlin('LocalNotificationRestoreReceiver')).toContain(
+      'LocalNotificationManager(storage, null, context, config)',
+    );
+    expect(kotlin('LocalNotificationManager')).toContain(
+      '    fun schedule(call: PluginCall?, localNotifications: List<',
+    );
   });
 
   it('is neither backed up nor copied to a new phone', () => {

@@ -23,7 +23,7 @@ export class Bridge {
   readonly lostCalls: string[] = [];
   /** Goes up each time that the app's process ends. */
   process = 0;
-  private plugins: NativePlugin[] = [];
+  plugins: NativePlugin[] = [];
   private listeners: Call[] = [];
   private retained: { pluginId: string; eventName: string; data: unknown }[] = [];
   private readonly interceptors = new Map<string, Interceptor>();
@@ -38,12 +38,16 @@ export class Bridge {
   async install(plugins: NativePlugin[]) {
     this.plugins = plugins;
     this.page.on('request', (request) => {
-      if (!request.isNavigationRequest() || !request.url().startsWith(APP_URL)) return;
-      this.listeners = [];
-      this.isConnected = true;
+      if (request.isNavigationRequest() && request.url().startsWith(APP_URL)) this.connect();
     });
     await this.page.exposeFunction('callNative', (json: string) => this.answer(JSON.parse(json)));
     await this.page.addInitScript(`if (location.origin === '${APP_URL}') { ${bridgeScript(this.platform, plugins)} }`);
+  }
+
+  /** The app's page is loading, and has no listeners yet. */
+  connect() {
+    this.listeners = [];
+    this.isConnected = true;
   }
 
   /** The app's process has ended: whatever its page still asks goes unheard. */

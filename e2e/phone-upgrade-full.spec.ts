@@ -1,0 +1,73 @@
+import { API_URL, expect, test } from './harness';
+import { openTab } from './support/account';
+import { hearingCard, screen } from './support/court';
+import { installFixture } from './support/released-phone';
+import { card } from './support/uscis';
+
+async function launchOffline(phone, snapshot) {
+  installFixture(phone, `phone-1.0.0-full/${snapshot}`);
+  await phone.network.setAirplaneMode(true);
+  await phone.setClock('2027-01-07T15:00Z');
+  await phone.launch({ language: null });
+}
+
+const remindedDays = (phone) => [
+  ...new Set(phone.notifications.pending.flatMap(({ body }) => body.match(/[A-Z][a-z]+ \d+(?=, 2027)/g) ?? [])),
+];
+
+test('opens every state of a busy phone from version 1.0.0', async ({ phone, page }) => {
+  await launchOffline(phone, 'signed-in');
+  const openCase = async (name) => {
+    await hearingCard(page, name)
+      .locator('a[href*="/court/case/"]:not([href*="/edit"], [href*="/notice"])')
+      .first()
+      .click();
+    await expect(page.getByRole('heading', { level: 1, name })).toBeVisible();
+  };
+
+  await test.step('the court cases', async () => {
+    for (const [name, words] of Object.entries({
+      Óscar: /December 15, 2026/,
+      Delia: /April 13, 2027.*No longer on the court’s website|No longer on the court’s website.*April 13, 2027/s,
+      Celso: /May 11, 2027.*July 20, 2027/s,
+      Berta: /August 10, 2027.*Remind me of that one too/s,
+      Nora: /Nora Example|EXAMPLE, NORA|Example, Nora/,
+    })) {
+      await openCase(name);
+      await expect(screen(page)).toContainText(words);
+      await page.goBack();
+    }
+    await expect.poll(() => phone.callsTo('LocalNotifications', 'schedule')).not.toEqual([]);
+    expect(remindedDays(phone)).toEqual(['April 13', 'May 11', 'June 15', 'July 20', 'August 10']);
+  });
+
+  await test.step('Plus, USCIS, the rates and the draft', async () => {
+    await openTab(page, 'Account');
+    await expect(screen(page)).toContainText(/rosa@example.org.*Plus.*February 4, 2027/s);
+    await openTab(page, 'USCIS');
+    await expect(card(page, 'Work permit')).toContainText('Evidence');
+    await openTab(page, 'Judges');
+    await expect(screen(page)).toContainText('Samplefobaba');
+    await phone.relaunch({ path: '/consultation' });
+    await expect(page.getByRole('textbox', { name: /^Your message/ })).toHaveValue('I have a hearing in June.');
+  });
+
+  await test.step('the sign-out that the server never heard, and the file set aside', async () => {
+    const revocation = page.waitForRequest(`${API_URL}/auth/sign-out`);
+    await phone.network.setAirplaneMode(false);
+    expect((await revocation).postDataJSON()).toEqual({ refreshToken: 'dDQnj8ME_WTWULBip7LQrvKNo91_Tv5qbPL2xqRxrE4' });
+    expect(phone.database.fileNames).toEqual(['tracker1', 'tracker2']);
+  });
+});
+
+test('a session that was lost under version 1.0.0 still offers its address, and keeps Plus', async ({
+  phone,
+  page,
+}) => {
+  await launchOffline(phone, 'session-lost');
+  await expect(hearingCard(page, 'Berta')).toBeVisible();
+  await expect(screen(page)).not.toContainText(/paused/i);
+  await openTab(page, 'Account');
+  await screen(page).getByRole('link', { name: 'Sign in' }).click();
+  await expect(page.getByRole('textbox', { name: 'E-mail' })).toHaveValue('rosa@example.org');
+});
