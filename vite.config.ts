@@ -31,11 +31,17 @@ const inlineIcons: Plugin = {
 };
 
 // jeep-sqlite fetches its engine from this fixed address.
+const SQLITE_ENGINE = 'assets/sql-wasm.wasm';
+const readSqliteEngine = () => readFileSync(path('node_modules/sql.js/dist/sql-wasm.wasm'));
 const browserSqlite: Plugin = {
   name: 'browser-sqlite',
   generateBundle() {
-    const source = readFileSync(path('node_modules/sql.js/dist/sql-wasm.wasm'));
-    this.emitFile({ type: 'asset', fileName: 'assets/sql-wasm.wasm', source });
+    this.emitFile({ type: 'asset', fileName: SQLITE_ENGINE, source: readSqliteEngine() });
+  },
+  configureServer({ middlewares }) {
+    middlewares.use(`/${SQLITE_ENGINE}`, (_request, response) => {
+      response.setHeader('content-type', 'application/wasm').end(readSqliteEngine());
+    });
   },
 };
 
@@ -53,6 +59,12 @@ export default defineConfig(({ mode }) => {
       vueI18n({ include: path('src/services/language/messages/**'), dropMessageCompiler: true, fullInstall: false }),
       mode === 'demo' && browserSqlite,
     ],
+    optimizeDeps: { entries: ['index.html'] },
+    server: {
+      // The app's source only: DATA_DIR, with its keys, is in this folder too.
+      fs: { allow: ['index.html', 'src', 'data', 'scripts', 'node_modules'].map(path) },
+      watch: { ignored: ['.cache', '.data', 'android', 'ios', 'dist'].map((folder) => `${path(folder)}/**`) },
+    },
     build: {
       outDir: `dist/${mode}`,
       target: ['chrome111', 'ios16.4'],

@@ -1,19 +1,19 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { rmSync } from 'node:fs';
 import { tsImport } from 'tsx/esm/api';
+import { builtApp } from '../../cli/demo-pages';
 import type { DemoOptions, startDemo as StartDemo } from '../../cli/start-demo';
+import { newDataFolder } from '../../server/testing/data-folder';
 
 /** The real server with an empty database, and every stand-in, on free ports. */
 export async function startBackend(appFolder?: string, options: Partial<DemoOptions> = {}) {
   // Playwright's own loader cannot import JSON in the way that the server does.
   const { startDemo }: { startDemo: typeof StartDemo } = await tsImport('../../cli/start-demo.ts', import.meta.url);
-  const dataDir = mkdtempSync(join(tmpdir(), 'case-tracker-'));
+  const dataDir = await newDataFolder();
   const logReaders = new Set<(line: string) => void>();
   const { close, ...demo } = await startDemo({
     port: 0,
     dataDir,
-    appFolder,
+    appFiles: appFolder ? builtApp(appFolder) : undefined,
     environment: { LOG_LEVEL: 'debug' },
     logTo: { write: (line) => logReaders.forEach((read) => read(line)) },
     ...options,
