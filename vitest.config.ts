@@ -7,6 +7,7 @@ export default defineConfig({
     include: ['{src,server,cli,stand-ins,scripts,e2e}/**/*.test.ts'],
     setupFiles: ['scripts/testing/seed-properties.ts'],
     env: { VITE_API_URL: 'http://127.0.0.1:9' },
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

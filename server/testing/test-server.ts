@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { rmSync } from 'node:fs';
 import { afterAll } from 'vitest';
 import { startDemo } from '../../cli/start-demo';
 import type { Environment } from '../interfaces/settings';
+import { newDataFolder } from './data-folder';
 import { createDatabase, POSTGRES_URL } from './test-database';
 
 /** JSON calls over a real socket. Each gives `{ status, headers, body }`; a body that is not JSON comes as text. */
@@ -47,7 +46,7 @@ export function visitor(url: string, standInsUrl: string) {
  * PGlite. Await it at the top of a test file; it closes after the file. Jobs run only through `jobs.runNow`.
  */
 export async function startTestServer(environment: Environment = {}) {
-  const dataDir = mkdtempSync(join(tmpdir(), 'tracker-test-'));
+  const dataDir = await newDataFolder();
   const database = POSTGRES_URL ? await createDatabase(POSTGRES_URL) : undefined;
   const logLines: string[] = [];
   const demo = await startDemo({
