@@ -14,6 +14,10 @@ export const courtCaseSchema = v.object({
   reminderOffsets: v.array(v.number()),
   /** More than one when the court and the paper notice disagree. */
   hearings: v.array(savedHearingSchema),
+  /** Hearings that had begun when the next one took their place. */
+  held: v.optional(v.array(savedHearingSchema)),
+  /** The slots of coming hearings that the court has moved this person out of, where relatives may remain. */
+  leftSlots: v.optional(v.array(v.string())),
   /** The court's last readable answer, and when it came. */
   record: v.nullable(v.object({ ...courtRecordSchema.entries, confirmedAt: instantSchema })),
   /** The last check, when it did not confirm anything. */

@@ -42,12 +42,17 @@ export type Hearing = v.InferOutput<typeof hearingSchema>;
 export type HearingType = NonNullable<Hearing['type']>;
 export type HearingMedium = NonNullable<Hearing['medium']>;
 
+/** The answers to "How did it go?" */
+export const HEARING_RESULTS = ['newDate', 'filing', 'decision', 'missed'] as const;
+export type HearingResult = (typeof HEARING_RESULTS)[number];
+
 export const savedHearingSchema = v.object({
   ...hearingSchema.entries,
   /** `listed` is in the court's last answer, `dropped` was in an earlier one, and `notice` was typed in. */
   source: v.picklist(['listed', 'dropped', 'notice']),
   /** What the person decided when the sources disagreed. Only a listed hearing is muted; others are removed. */
   choice: v.optional(v.picklist(['kept', 'muted'])),
+  went: v.optional(v.picklist(HEARING_RESULTS)),
 });
 export type SavedHearing = v.InferOutput<typeof savedHearingSchema>;
 

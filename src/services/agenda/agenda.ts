@@ -6,12 +6,12 @@ import { whenKey } from '@/services/court-cases/coming-hearings';
 import { useFamily } from '@/services/family/family';
 import { isPast } from '@/services/family/hearing-phase';
 import { useClock } from '@/services/platform/clock';
-import { hearingItems } from './hearing-items';
+import { courtItems } from './court-items';
 
 /** Soonest first. */
 export function buildAgenda({ cases }: Pick<FamilyData, 'cases' | 'dates'>, now: number): AgendaItem[] {
   return cases
-    .flatMap((courtCase) => hearingItems(courtCase, now))
+    .flatMap((courtCase) => courtItems(courtCase, now))
     .sort((a, b) => Number(whenKey(a) > whenKey(b)) - Number(whenKey(a) < whenKey(b)));
 }
 

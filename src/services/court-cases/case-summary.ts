@@ -1,14 +1,7 @@
 import type { CourtCase, Difference, HearingChange } from '@/interfaces/court-case';
 import { DAY } from '@/pipes/dates';
-import {
-  answerTime,
-  comingHearings,
-  hasPassedSince,
-  mutedHearing,
-  needsChoice,
-  passedHearing,
-  whenKey,
-} from './coming-hearings';
+import { answerTime, comingHearings, hasPassedSince, mutedHearing, passedHearing, whenKey } from './coming-hearings';
+import { doubtOf } from './hearing-doubts';
 
 const FRESH_FOR = 7 * DAY;
 
@@ -28,7 +21,7 @@ export function summarizeCase(courtCase: CourtCase, changes: HearingChange[], no
     passed,
     muted: mutedHearing(courtCase, now),
     unseen,
-    needsChoice: needsChoice(courtCase, coming),
+    needsChoice: doubtOf(courtCase, coming, now) !== undefined,
     needsCheck: !isFresh || passed !== undefined,
     answeredAt,
     isFresh,

@@ -1,20 +1,14 @@
 import type { CourtCase } from '@/interfaces/court-case';
 import type { Hearing, SavedHearing } from '@/interfaces/hearing';
-import { HOUR } from '@/pipes/dates';
-import { isPast } from '@/services/family/hearing-phase';
+import { DAY, HOUR } from '@/pipes/dates';
+import { courtToday, isPast } from '@/services/family/hearing-phase';
 
 const zipOf = ({ address }: Hearing) => /\b(\d{5})(-\d{4})?\s*$/.exec(address ?? '')?.[1] ?? null;
 const clash = (a: string | null, b: string | null) => a !== null && b !== null && a !== b;
 
-/** Whether two sources describe one hearing: the same day, and no detail that both know and give differently. */
+/** Whether two sources describe one hearing: the same day, and no hour or place that both know and give differently. */
 export function agree(a: Hearing, b: Hearing): boolean {
-  return (
-    a.day === b.day &&
-    !clash(a.time, b.time) &&
-    !clash(a.zone, b.zone) &&
-    !clash(a.medium, b.medium) &&
-    !clash(zipOf(a), zipOf(b))
-  );
+  return a.day === b.day && !clash(a.time, b.time) && !clash(a.zone, b.zone) && !clash(zipOf(a), zipOf(b));
 }
 
 /** Sorts by the court's day and clock, with an unknown time first. */
@@ -37,16 +31,29 @@ function distinct(hearings: SavedHearing[]): SavedHearing[] {
   return merged.sort((a, b) => whenKey(a).localeCompare(whenKey(b)));
 }
 
+/** With no instant, a hearing may have begun once its day has. */
+export const hasBegun = ({ day, zone, at }: Hearing, now: number) =>
+  now >= Date.parse(day) - DAY && (at ? Date.parse(at) <= now : day <= courtToday(zone, now));
+
+/** Its day has ended, or the person has said how it went. What was said by a clock that ran ahead does not count. */
+export const isOver = (hearing: SavedHearing, now: number) =>
+  isPast(hearing, now) || (hearing.went !== undefined && hasBegun(hearing, now));
+
 /** The court's hearing that the person set aside for another. It counts again once that other one is over. */
 export function mutedHearing({ hearings }: CourtCase, now: number): SavedHearing | undefined {
-  const coming = hearings.filter((hearing) => !isPast(hearing, now));
+  const coming = hearings.filter((hearing) => !isOver(hearing, now));
   return coming.length > 1 ? coming.find(({ choice }) => choice === 'muted') : undefined;
 }
 
 /** The hearings to show and remind of, soonest first. More than one means that the sources disagree. */
 export function comingHearings(courtCase: CourtCase, now: number): SavedHearing[] {
   const muted = mutedHearing(courtCase, now);
-  return distinct(courtCase.hearings.filter((hearing) => hearing !== muted && !isPast(hearing, now)));
+  return distinct(courtCase.hearings.filter((hearing) => hearing !== muted && !isOver(hearing, now)));
+}
+
+/** The hearings that are over, oldest first. */
+export function formerHearings({ hearings, held = [] }: CourtCase, now: number): SavedHearing[] {
+  return distinct([...held, ...hearings].filter((hearing) => isOver(hearing, now) && hearing.choice !== 'muted'));
 }
 
 /** When the court last answered. A time in the future means that the clock was moved, and tells nothing. */
@@ -59,18 +66,10 @@ export function hasPassedSince(hearing: Hearing, answeredAt: string | undefined,
   return isPast(hearing, now) && !(answeredAt && isPast(hearing, Date.parse(answeredAt)));
 }
 
-/** The latest hearing whose day is over, until the court has said what came after it. */
+/** The latest hearing that is over, until the court has said what came after it. */
 export function passedHearing(courtCase: CourtCase, now: number): SavedHearing | undefined {
   const answeredAt = answerTime(courtCase, now);
   const isUnanswered = (hearing: SavedHearing) =>
-    hearing.source === 'listed' ? isPast(hearing, now) : hasPassedSince(hearing, answeredAt, now);
+    isOver(hearing, now) && (hearing.source === 'listed' || !(answeredAt && isOver(hearing, Date.parse(answeredAt))));
   return distinct(courtCase.hearings.filter(isUnanswered)).at(-1);
-}
-
-/** Whether the court's last answer lacks a coming hearing about which the person has not yet decided. */
-export function needsChoice(courtCase: CourtCase, coming: SavedHearing[]): boolean {
-  return (
-    coming.length > 1 ||
-    (courtCase.record !== null && coming.some(({ source, choice }) => source !== 'listed' && !choice))
-  );
 }

@@ -1,0 +1,35 @@
+import { expect, it } from 'vitest';
+import { applyAnswer } from '@/services/court-cases/apply-answer';
+import { aCase, aHearing, found, NOW } from '@/services/court-cases/testing/cases';
+import { courtItems } from './court-items';
+
+const DAY = 86_400_000;
+const answered = (parts, hearing?) => applyAnswer(aCase(), found(hearing, parts), NOW).courtCase;
+
+it.each(['appeal', 'brief'])(
+  'a deadline for the %s is reminded of 14, 7, 3 and 1 days before, and on the day',
+  (kind) => {
+    const courtCase = { ...answered({ deadlines: [{ kind, day: '2031-04-02' }] }), reminderOffsets: [] };
+    expect(courtItems(courtCase, NOW)).toMatchObject([
+      { kind, day: '2031-04-02', source: 'court', isDone: false, reminderOffsets: [20160, 10080, 4320, 1440, 0] },
+    ]);
+  },
+);
+
+it.each([
+  [{ days: 100, running: true }, ['clock150 2031-04-22', 'clock180 2031-05-22']],
+  [{ days: 150, running: true }, ['clock180 2031-04-02']],
+  [{ days: 180, running: true }, []],
+  [{ days: 100, running: false }, []],
+  [{ days: 100, running: null }, []],
+])('the asylum clock %j is estimated from the day of the answer', (asylumClock, expected) => {
+  const items = courtItems(answered({ asylumClock }), NOW + 9 * DAY);
+  expect(items.map(({ kind, day }) => `${kind} ${day}`)).toEqual(expected);
+  expect(items.filter(({ source }) => source !== 'estimate')).toEqual([]);
+});
+
+it('a hearing is done once the person has said how it went, but not by a clock that ran ahead', () => {
+  const courtCase = aCase({ hearings: [aHearing({ went: 'filing' })] });
+  expect(courtItems(courtCase, Date.parse('2031-06-17T22:00Z'))).toMatchObject([{ isDone: true }]);
+  expect(courtItems(courtCase, NOW)).toMatchObject([{ isDone: false }]);
+});

@@ -1,0 +1,19 @@
+import type { CourtCase } from '@/interfaces/court-case';
+import { DAY, dayIn } from '@/pipes/dates';
+import { answerTime } from './coming-hearings';
+
+/** A work permit may be requested on day 150, and issued from day 180: 8 CFR 208.7(a). */
+const MILESTONES = [150, 180] as const;
+/** The court's record does not say whose day it counts by. Its head office is in Virginia. */
+const RECORD_ZONE = 'America/New_York';
+
+/** About when the clock reaches the milestones that lay ahead of the court's last answer, if it never stops. */
+export function clockEstimates(courtCase: CourtCase, now: number) {
+  const clock = courtCase.record?.asylumClock;
+  const answeredAt = answerTime(courtCase, now);
+  if (!clock?.running || !answeredAt) return [];
+  return MILESTONES.filter((milestone) => milestone > clock.days).map((milestone) => {
+    const midnight = Date.parse(dayIn(RECORD_ZONE, Date.parse(answeredAt))) + (milestone - clock.days) * DAY;
+    return { milestone, day: new Date(midnight).toISOString().slice(0, 10) };
+  });
+}
