@@ -1,4 +1,4 @@
-import { and, eq, lte, type SQL } from 'drizzle-orm';
+import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
 import type { Profile, ProfileChange } from '../../../src/interfaces/api/profile';
 import type { Language } from '../../../src/interfaces/language';
 import type { Core, DeletionStep } from '../../interfaces/core';
@@ -23,7 +23,12 @@ function describe([row]: (typeof profiles.$inferSelect)[]): Profile {
 
 export function createAccounts({ db }: Core, deletionSteps: DeletionStep[]) {
   const byId = (userId: string) => eq(profiles.userId, userId);
-  const read = async (userId: string) => describe(await db.select().from(profiles).where(byId(userId)));
+  const findProfile = db
+    .select()
+    .from(profiles)
+    .where(eq(profiles.userId, sql.placeholder('userId')))
+    .prepare('profile');
+  const read = async (userId: string) => describe(await findProfile.execute({ userId }));
 
   const remove = (...conditions: [SQL, ...SQL[]]) =>
     db.transaction(async (tx) => {

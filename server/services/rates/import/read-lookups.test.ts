@@ -23,3 +23,9 @@ it.each([
 it.each(['Muñoz, Ana', 'O’Brien, Pat'])('refuses %s in UTF-8, and names the table', async (name) => {
   await expect(judgeNamed(asUtf8(name))).rejects.toThrow(`tblLookupJudge.csv has "${name}" in UTF-8`);
 });
+
+it('refuses a table that has lost its names', async () => {
+  const edit = editing('tblLookupJudge.csv', (text) => text.slice(0, text.indexOf('\n') + 1));
+  const { path } = await shelf.make({ rows: 300, edit });
+  await expect(countArchive(path)).rejects.toThrow('tblLookupJudge.csv has no names.');
+});

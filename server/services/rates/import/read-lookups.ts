@@ -45,6 +45,7 @@ export async function readLookups(archive: Archive) {
       entries.set(row.code(at[code] ?? 0), names);
     });
     tables.push(report);
+    if (![...entries.values()].some(([name]) => name)) throw new ImportRefused(`${member.name} has no names.`);
     return [...entries].filter(([key]) => key !== '');
   }
 
