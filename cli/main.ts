@@ -26,6 +26,11 @@ program
   .action(async () => (await import('./commands/serve')).serve());
 
 program
+  .command('doctor')
+  .description('try the settings of serve, the database and each outside service, and change nothing')
+  .action(async () => (await import('./commands/doctor')).doctor());
+
+program
   .command('import-rates')
   .description("count asylum decisions in EOIR's case data, and publish the grant rates")
   .option('--file <zip>', 'read a local archive instead of downloading one')
