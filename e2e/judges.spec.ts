@@ -177,7 +177,7 @@ test.describe("a hearing's judge", () => {
 
     await link(page).click();
     await expect(page.getByRole('heading', { name: 'Muestra, José Ángel' })).toBeVisible();
-    expect(asked).toHaveLength(2);
+    expect(asked.slice(1).map((request) => request.url())).toEqual([`${API_URL}/grant-rates/detail`]);
     for (const request of asked) {
       expect(Object.keys(await request.allHeaders()).join()).not.toMatch(/authorization|cookie/);
     }

@@ -3,7 +3,7 @@ import type { Services } from '../services/service-list';
 import { articleRoutes } from './articles';
 import { authRoutes } from './auth';
 import { deleteAccountRoutes } from './delete-account';
-import { grantRateRoutes } from './grant-rates';
+import { grantRateRoutes, personalRateRoutes } from './grant-rates';
 import { legalRoutes } from './legal';
 import { consoleRoutes } from './console/console';
 import { consultationRoutes, consultationTermsRoutes } from './consultations';
@@ -23,7 +23,8 @@ export const ROUTES: Routes<Services>[] = [
   sameForEveryone(legalRoutes),
   deleteAccountRoutes,
   uscisRoutes,
-  grantRateRoutes,
+  sameForEveryone(grantRateRoutes),
+  personalRateRoutes,
   sameForEveryone(articleRoutes),
   sameForEveryone(consultationTermsRoutes),
   consultationRoutes,

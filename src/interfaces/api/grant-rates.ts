@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { COUNTRY_PATTERN, DEFAULT_PERIOD, PERIOD_PATTERN } from '../grant-rate';
 
+/** `POST /grant-rates`. */
 export const rateQuerySchema = z.object({
   country: z.string().trim().toUpperCase().regex(COUNTRY_PATTERN).optional().describe("EOIR's nationality code"),
   period: z
@@ -12,7 +13,13 @@ export const rateQuerySchema = z.object({
 });
 export type RateQuery = z.infer<typeof rateQuerySchema>;
 
-export const rateSubjectParamsSchema = z.object({
+/** `GET /grant-rates`. A country is refused, since ignoring it would pass everyone's figures off as that country's. */
+export const sharedRateQuerySchema = rateQuerySchema.extend({
+  country: z.never('send a country in the body of POST /grant-rates').optional(),
+});
+
+/** `POST /grant-rates/detail`. */
+export const rateDetailQuerySchema = rateQuerySchema.extend({
   kind: z.enum(['judges', 'courts']),
   code: z.string().trim().toUpperCase().min(1).max(12),
 });
