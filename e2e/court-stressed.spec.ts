@@ -39,6 +39,7 @@ test('a full phone keeps its event, shows a new date, and stores it once there i
   await openCourtCase(page, 'Rosa');
   await putInCalendar(page);
   phone.database.setDiskFull(true);
+  phone.bridge.fail('Filesystem', 'readdir');
   await tap(page, 'Add to calendar');
   await expect(screen(page)).toContainText('Your calendar could not be changed');
   expect(eventStarts(phone)).toEqual([inNewYork(JUNE)]);

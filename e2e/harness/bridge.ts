@@ -21,6 +21,9 @@ export class Bridge {
   readonly calls: Call[] = [];
   /** Calls that an iPhone would drop without a word. A test fails if any is left here when it ends. */
   readonly lostCalls: string[] = [];
+  /** The message of each call that a plugin rejected. */
+  readonly rejections: string[] = [];
+  wasIntercepted = false;
   /** Goes up each time that the app's process ends. */
   process = 0;
   plugins: NativePlugin[] = [];
@@ -62,6 +65,7 @@ export class Bridge {
   intercept(pluginId: string, methodName: string, interceptor: Interceptor) {
     const plugin = this.plugins.find(({ name }) => name === pluginId);
     if (!plugin?.methods[methodName]) throw new Error(`This phone has no ${pluginId}.${methodName}`);
+    this.wasIntercepted = true;
     this.interceptors.set(`${pluginId}.${methodName}`, interceptor);
     return () => void this.interceptors.delete(`${pluginId}.${methodName}`);
   }
@@ -127,6 +131,7 @@ export class Bridge {
       outcome = { success: true, data: await (interceptor ? interceptor(options, proceed) : proceed()) };
     } catch (error) {
       const { message, code, data } = error as NativeError;
+      this.rejections.push(message);
       outcome = { success: false, error: { message, code, data } };
     }
     if (!isPrivate) this.leaks.record(`${name} result`, outcome);

@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import samples from '../../data/sample-court-cases.json' with { type: 'json' };
+import { scrubText } from '../../src/services/crash-reports/scrub';
 import { COURT_API_URL } from './addresses';
 import { startBackend, type Backend } from './backend';
 import { launchOptions, SMALL_PHONE, USER_AGENTS, type Platform } from './browser-options';
@@ -22,8 +23,16 @@ async function switchOffAndInspect(phone: Phone) {
   await phone.switchOff();
   expect(phone.bridge.lostCalls, 'Calls that WebKit cannot clone, and so drops').toEqual([]);
   // The app keeps its errors out of the console, so a mistake in its code shows only here.
-  const mistakes = phone.crashReports.reports.filter(({ message }) => /^(Type|Reference|Range)Error/.test(message));
-  expect(mistakes, 'Programming errors in the crash reports').toEqual([]);
+  const { reports, expected } = phone.crashReports;
+  const fromPlugins = phone.bridge.rejections.map(scrubText);
+  const isExpected = (message: string) =>
+    fromPlugins.some((rejection) => message.endsWith(rejection)) ||
+    (phone.bridge.wasIntercepted && message.includes('No answer within')) ||
+    expected.some((pattern) => pattern.test(message));
+  expect(
+    reports.filter(({ message }) => !isExpected(message)),
+    'Faults in the crash reports',
+  ).toEqual([]);
 }
 
 export const test = base.extend<TestFixtures, { backend: Backend }>({
@@ -45,6 +54,8 @@ export const test = base.extend<TestFixtures, { backend: Backend }>({
     async ({ context }, use) => {
       const errors: Error[] = [];
       context.on('weberror', (failure) => errors.push(failure.error()));
+      // The demo has no crash reports, and prints its faults.
+      context.on('console', (line) => line.text().startsWith('Fault: ') && errors.push(new Error(line.text())));
       await use(errors);
       expect(errors, 'Uncaught errors in the page').toEqual([]);
     },

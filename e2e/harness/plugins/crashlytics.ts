@@ -5,6 +5,8 @@ export function crashlytics() {
     name: 'FirebaseCrashlytics',
     userId: '',
     reports: [] as Options[],
+    /** Any other report fails the test, unless it only repeats what a plugin said or that one was silent. */
+    expected: [] as RegExp[],
     methods: {
       setUserId({ userId }: Options) {
         if (typeof userId !== 'string') throw new Error('userId must be provided.');

@@ -10,21 +10,26 @@ const BASE64 = /^[A-Za-z\d+/]*={0,2}$/;
 const refusal = (number: number, message: string) =>
   new NativeError(message, `OS-PLUG-FILE-${String(number).padStart(4, '0')}`);
 
-/** The app's cache. Any other folder is backed up or public, so it is refused here. */
-export function filesystem(device: Device) {
+/** The app's cache and its folder that is never backed up. Any other is backed up or public, so it is refused here. */
+export function filesystem(device: Device, onRoomFreed: (bytes: number) => void) {
   const { platform, leaks } = device;
   const root = CACHE[platform];
+  const roots = { CACHE: root, LIBRARY_NO_CLOUD: posix.join(root, platform === 'ios' ? '../NoCloud' : '../files') };
   const files = new Map<string, Buffer>();
-  const folders = new Set([root]);
+  const folders = new Set(Object.values(roots));
 
   const uriOf = (path: string) => `file://${encodeURI(path)}`;
   const pathOf = (uri: string) => decodeURI(uri.replace('file://', ''));
   const inside = (folder: string) => [...folders, ...files.keys()].filter((path) => path.startsWith(`${folder}/`));
 
+  const filesIn = (folder: string) =>
+    inside(folder).flatMap((path) => (files.has(path) ? [posix.relative(folder, path)] : []));
+
   function resolve({ path, directory }: Options) {
     if (typeof path !== 'string') throw refusal(5, "The input parameters aren't valid.");
-    const full = (directory === 'CACHE' ? posix.join(root, path) : pathOf(path)).replace(/\/$/, '');
-    if (!`${full}/`.startsWith(`${root}/`)) throw refusal(6, `Invalid '${path}' path.`);
+    const full = (directory in roots ? posix.join(roots[directory], path) : pathOf(path)).replace(/\/$/, '');
+    if (!Object.values(roots).some((one) => `${full}/`.startsWith(`${one}/`)))
+      throw refusal(6, `Invalid '${path}' path.`);
     return full;
   }
 
@@ -44,7 +49,10 @@ export function filesystem(device: Device) {
 
   function remove(path: string, recursive: boolean) {
     if (inside(path).length > 0 && !recursive) throw refusal(12, 'Cannot delete directory with children');
-    for (const gone of [path, ...inside(path)]) if (!files.delete(gone) && gone !== root) folders.delete(gone);
+    for (const gone of [path, ...inside(path)]) {
+      onRoomFreed(files.get(gone)?.length ?? 0);
+      if (!files.delete(gone) && gone !== root) folders.delete(gone);
+    }
   }
 
   const describe = (path: string) => ({
@@ -60,7 +68,11 @@ export function filesystem(device: Device) {
     isFull: false,
     /** The paths of the files in the cache. */
     get cached() {
-      return [...files.keys()].map((path) => posix.relative(root, path));
+      return filesIn(root);
+    },
+    /** The paths of the files that the app keeps for itself. */
+    get kept() {
+      return filesIn(roots.LIBRARY_NO_CLOUD);
     },
     read: (uri: string) => files.get(pathOf(uri)),
 

@@ -22,7 +22,8 @@ import { webData } from './web-data';
 /** Each plugin is a member of the phone, under its name here. */
 export function createPlugins(device: Device) {
   const lifecycle = app(device);
-  const files = filesystem(device);
+  const database = sqlite(device);
+  const files = filesystem(device, database.freeRoom);
   const notifications = localNotifications(device, lifecycle);
   const browser = inAppBrowser(device);
   return {
@@ -30,7 +31,7 @@ export function createPlugins(device: Device) {
     browser,
     calendar: calendar(device, lifecycle),
     crashReports: crashlytics(),
-    database: sqlite(device),
+    database,
     files,
     http: http(device),
     keyboard: keyboard(device),

@@ -2,17 +2,21 @@ import type { SqlValue } from 'sql.js';
 import type { Device, Options } from '../plugin';
 import type { SqliteFile } from './sqlite-file';
 
+/** A few pages, and their copies in the journal. */
+const STATEMENT_BYTES = 24 * 1024;
+
 /** The SQLite plugin's ways of writing, and the faults that can meet a write. */
 export function sqliteWrites(device: Device, openFile: (options: Options) => SqliteFile) {
   const faults = {
-    isDiskFull: false,
+    freeBytes: Infinity,
     statementsWritten: 0,
     kill: undefined as { atStatement: number; done: (killed: Promise<void>) => void } | undefined,
   };
 
   function countStatement(statement: string) {
     if (/^\s*(SELECT|PRAGMA [^=]*$)/i.test(statement)) return;
-    if (faults.isDiskFull) throw new Error('database or disk is full');
+    if (faults.freeBytes < STATEMENT_BYTES) throw new Error('database or disk is full');
+    faults.freeBytes -= STATEMENT_BYTES;
     faults.statementsWritten += 1;
     if (faults.kill?.atStatement !== faults.statementsWritten) return;
     faults.kill.done(device.kill());

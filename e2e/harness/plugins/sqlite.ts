@@ -138,8 +138,9 @@ export function sqlite(device: Device) {
     },
     corrupt: (name = lastOpened) => plugin.importFile(name, randomBytes(4096)),
     setDiskFull(isFull: boolean) {
-      faults.isDiskFull = isFull;
+      faults.freeBytes = isFull ? 0 : Infinity;
     },
+    freeRoom: (bytes: number) => void (faults.freeBytes += bytes),
 
     /** Kills the app just before the nth statement that writes, counted from now. Resolves when the app is gone. */
     killAtStatement: (nth: number) =>
