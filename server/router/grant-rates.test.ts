@@ -1,3 +1,4 @@
+import { gunzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
 import { rateSchedule } from '../services/database/schema/rates';
 import { countArchive } from '../services/rates/import/count-archive';
@@ -5,8 +6,9 @@ import { publishCounts } from '../services/rates/import/publish-counts';
 import { archiveShelf } from '../services/rates/testing/archives';
 import { startTestServer } from '../testing/test-server';
 
-const { api, db, jobs, logLines } = await startTestServer();
-const archive = await archiveShelf().make({ rows: 12_000 });
+const { api, app, db, jobs, logLines } = await startTestServer();
+const shelf = archiveShelf();
+const archive = await shelf.make({ rows: 12_000 });
 
 describe('before an import', () => {
   it('gives the real court figures to anyone, and the sample marked as such', async () => {
@@ -87,5 +89,15 @@ describe('after an import', () => {
 
     await expect.poll(() => logLines.at(-1)).toContain('/grant-rates/detail');
     expect(logLines.join()).not.toMatch(/3AA|country|\bCH\b/);
+  });
+
+  it('fits as many judges as EOIR has into six seconds at 64 kbit/s', async () => {
+    const { path } = await shelf.make({ rows: 20_000, judges: 1200, decidedShare: 1, dirt: 0 });
+    await publishCounts(db, await countArchive(path), { force: true });
+    await jobs.runNow('rate-refresh');
+
+    const { rawPayload } = await app.inject({ url: '/grant-rates', headers: { 'accept-encoding': 'gzip' } });
+    expect(JSON.parse(gunzipSync(rawPayload)).judges.length).toBeGreaterThan(1100);
+    expect(rawPayload.length).toBeLessThan((6 * 64_000) / 8);
   });
 });
