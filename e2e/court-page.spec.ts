@@ -69,13 +69,26 @@ test('Android’s back button closes the page, and what it stored is erased', as
   await expect(hearingCard(page, 'Ana')).toContainText('Confirmed by the court');
 });
 
+test('what the page stored on Android is erased at the next launch, if the app was killed', async ({
+  phone,
+  page,
+  court,
+}) => {
+  await court.setDirectReply('captcha');
+  await phone.launch();
+  await submitCourtCase(page);
+  await courtPageOf(await phone.browser.shownPage()).complete();
+  await expect.poll(() => phone.browser.leftoverData()).toContain('cases');
+  await phone.relaunch();
+  await expect.poll(() => phone.browser.leftoverData()).toEqual([]);
+});
+
 test('a plugin that never answers holds up neither this check nor the next', async ({ phone, page, court }) => {
   await launchWithRosa(phone, court, june);
   await court.answer(april);
-  const never = () => new Promise(() => undefined);
-  phone.bridge.intercept('CapacitorHttp', 'get', never);
-  phone.bridge.intercept('CapgoInAppBrowser', 'clearAllBrowsingData', never);
-  const waitFor = (isMet) => expect.poll(() => phone.passTime(5000).then(isMet), { intervals: [100] }).toBe(true);
+  phone.bridge.stall('CapacitorHttp', 'get');
+  phone.bridge.stall('CapgoInAppBrowser', 'clearAllBrowsingData');
+  const waitFor = (isMet) => expect.poll(() => page.clock.runFor(3000).then(isMet), { intervals: [100] }).toBe(true);
 
   await checkAllCases(page);
   await waitFor(() => phone.browser.isOpen);

@@ -137,7 +137,7 @@ test('a network that fails at each step of a check leaves the hearing, and a way
   const card = hearingCard(page, 'Rosa');
   async function expectFailure(words) {
     await expect(async () => {
-      await phone.passTime(30_000);
+      await page.clock.runFor(15_000);
       expect(await card.innerText()).toContain(words);
     }).toPass({ timeout: 20_000 });
     await expect(card).toContainText('June 17, 2031');

@@ -43,7 +43,7 @@ export async function screensOverTabs(phone: Phone, backend: Backend) {
   const [court] = phone.database.select("SELECT id FROM records WHERE kind = 'courtCase'");
   return [
     { name: 'addCourtCase' },
-    ...['courtCase', 'editCourtCase', 'noticeHearing'].map((name) => ({ name, params: { id: court.id } })),
+    ...['courtCase', 'editCourtCase', 'noticeHearing', 'selfCheck'].map((name) => ({ name, params: { id: court.id } })),
     { name: 'addUscisCase' },
     ...['uscisCase', 'editUscisCase'].map((name) => ({ name, params: { id: uscis.id } })),
     { name: 'judgeRates', params: { code: 'SAMPLE1' } },

@@ -80,3 +80,7 @@ export interface FoundAnswer extends CourtRecord {
 export type CourtAnswer = FoundAnswer | { outcome: FailedOutcome };
 
 export const isFound = (answer: CourtAnswer): answer is FoundAnswer => 'findings' in answer;
+
+/** Whether the court said anything about the case, even that it has none. */
+export const isAnswered = ({ outcome }: Pick<CourtAnswer, 'outcome'>) =>
+  outcome !== 'checkRequired' && outcome !== 'error';

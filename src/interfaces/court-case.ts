@@ -3,6 +3,10 @@ import { courtRecordSchema, FAILED_OUTCOMES } from './court-answer';
 import { savedHearingSchema } from './hearing';
 import { instantSchema } from './time';
 
+/** `changed` lasts until the new date has been typed, and then becomes `typed`. */
+const selfCheckSchema = v.object({ at: instantSchema, said: v.picklist(['same', 'changed', 'typed', 'none']) });
+export type SelfCheck = v.InferOutput<typeof selfCheckSchema>;
+
 export const courtCaseSchema = v.object({
   id: v.string(),
   label: v.string(),
@@ -24,9 +28,17 @@ export const courtCaseSchema = v.object({
   failure: v.nullable(v.object({ outcome: v.picklist(FAILED_OUTCOMES), at: instantSchema })),
   /** The name in the court's first direct answer, until the person says that it is the right one. */
   nameToConfirm: v.nullable(v.string()),
+  /** What the person found by the hotline or the court's site, until the court next gives the app a record. */
+  selfCheck: v.optional(selfCheckSchema),
+  /** The other nationality that found the case on the court's page, until the person takes or refuses it. */
+  offeredNationality: v.optional(v.string()),
 });
 export type CourtCase = v.InferOutput<typeof courtCaseSchema>;
 export type CaseIdentity = Pick<CourtCase, 'label' | 'aNumber' | 'nationality'>;
+
+/** Nobody has this number, so a record under it can only be the invented one that the app offers for it. */
+export const EXAMPLE_A_NUMBER = '000000000';
+export const isExample = ({ aNumber, record }: CourtCase) => aNumber === EXAMPLE_A_NUMBER && record !== null;
 
 const differenceSchema = v.object({
   field: v.picklist(['date', 'time', 'judge', 'court', 'address', 'medium', 'outcome']),

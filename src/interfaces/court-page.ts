@@ -6,10 +6,10 @@ export interface PageWords {
   /** Whose turn it is, when several cases are checked in a row. */
   turn?: string;
   /** What to enter by hand, when the form could not be filled. */
-  enter?: string;
+  enter: string;
   answered: string;
   otherNumber: string;
-  otherNationality?: string;
+  otherNationality: string;
   goOn: string;
   skip?: string;
 }

@@ -9,6 +9,7 @@ export const ROUTES = {
   courtCase: 'courtCase',
   editCourtCase: 'editCourtCase',
   noticeHearing: 'noticeHearing',
+  selfCheck: 'selfCheck',
   uscis: 'uscis',
   addUscisCase: 'addUscisCase',
   uscisCase: 'uscisCase',

@@ -48,5 +48,11 @@ export const routes: RouteRecordRaw[] = [
     component: () => import('@/views/court-forms/NoticeHearingPage.vue'),
     props: true,
   },
+  {
+    path: '/court/case/:id/checked',
+    name: ROUTES.selfCheck,
+    component: () => import('@/views/court-checks/SelfCheckPage.vue'),
+    props: true,
+  },
   { path: '/:unknown(.*)', redirect: '/home/court' },
 ];

@@ -20,15 +20,22 @@ const withoutPastOf = ({ changes, events }: FamilyData, id: string) => ({
 });
 
 function edited(data: FamilyData, old: CourtCase, identity: CaseIdentity): Partial<FamilyData> {
-  const isOtherPerson = old.aNumber !== identity.aNumber;
-  const next = { ...old, ...identity, ...(isOtherPerson && nothingKnown()) };
+  const isRenumbered = old.aNumber !== identity.aNumber;
+  // With no record, the court never tied the old number to anyone: it was a slip, and what was typed stays.
+  const isOtherPerson = isRenumbered && old.record !== null;
+  const next = {
+    ...old,
+    ...identity,
+    ...((isRenumbered || old.nationality !== identity.nationality) && { failure: null, offeredNationality: undefined }),
+    ...(isOtherPerson && { ...nothingKnown(), selfCheck: undefined }),
+  };
   return {
     cases: data.cases.map((courtCase) => (courtCase === old ? next : courtCase)),
     ...(isOtherPerson && withoutPastOf(data, old.id)),
   };
 }
 
-/** Adds a case, or edits the one with this id. Another A-Number is another person, so all that was known goes. */
+/** Adds a case, or edits the one with this id. When it becomes another person's, all that was known goes. */
 export async function saveCase(identity: CaseIdentity, id: string = crypto.randomUUID()): Promise<SaveResult> {
   const reminderOffsets = await readDefaultOffsets();
   let result: SaveResult = { kind: 'saved', id };

@@ -2,18 +2,22 @@ import type { CourtCase, Difference, HearingChange } from '@/interfaces/court-ca
 import { DAY } from '@/pipes/dates';
 import { answerTime, comingHearings, hasPassedSince, mutedHearing, passedHearing, whenKey } from './coming-hearings';
 import { doubtOf } from './hearing-doubts';
+import { lastCheckTime, standingSelfCheck } from './self-check';
 
 const FRESH_FOR = 7 * DAY;
 
 /** All that a card and the detail say about a case at one moment. */
 export function summarizeCase(courtCase: CourtCase, changes: HearingChange[], now: number) {
   const coming = comingHearings(courtCase, now);
-  const passed = coming.length === 0 ? passedHearing(courtCase, now) : undefined;
   const answeredAt = answerTime(courtCase, now);
-  const isFresh =
-    answeredAt !== undefined &&
-    now - Date.parse(answeredAt) < FRESH_FOR &&
-    !courtCase.hearings.some((hearing) => hasPassedSince(hearing, answeredAt, now));
+  const selfCheck = standingSelfCheck(courtCase, now);
+  const checkedAt = lastCheckTime(courtCase, now);
+  const unanswered = coming.length === 0 ? passedHearing(courtCase, now) : undefined;
+  const passed = selfCheck && unanswered && !hasPassedSince(unanswered, checkedAt, now) ? undefined : unanswered;
+  const isRecent =
+    checkedAt !== undefined &&
+    now - Date.parse(checkedAt) < FRESH_FOR &&
+    !courtCase.hearings.some((hearing) => hasPassedSince(hearing, checkedAt, now));
   const unseen = changes.filter(({ seen }) => !seen);
   return {
     courtCase,
@@ -22,9 +26,12 @@ export function summarizeCase(courtCase: CourtCase, changes: HearingChange[], no
     muted: mutedHearing(courtCase, now),
     unseen,
     needsChoice: doubtOf(courtCase, coming, now) !== undefined,
-    needsCheck: !isFresh || passed !== undefined,
+    needsCheck: !isRecent || passed !== undefined,
     answeredAt,
-    isFresh,
+    selfCheck,
+    /** Whether the last check, the court's or the person's, is recent and bears out what the card shows. */
+    isFresh: isRecent && !(selfCheck?.said === 'none' && coming.length > 0),
+    isStale: !isRecent && selfCheck?.said !== 'changed' && Boolean(courtCase.record ?? selfCheck),
     /** Whether all that the card shows is the court's own word. */
     isConfirmed: courtCase.record !== null && !passed && coming.every(({ source }) => source === 'listed'),
   } as const;

@@ -4,6 +4,7 @@ import type { CourtZone, Hearing, SavedHearing } from '@/interfaces/hearing';
 import { useClock } from '@/services/platform/clock';
 import { useFamily } from '@/services/family/family';
 import { agree } from './coming-hearings';
+import { afterTyping } from './self-check';
 import { withInstant, withSharedZones } from '@/services/court-answer/hearing-instant';
 import { isPast } from '@/services/family/hearing-phase';
 
@@ -30,10 +31,13 @@ export function saveNoticeHearing(id: string, form: NoticeForm): Promise<void> {
     address: tidy(form.address) || null,
     phone: phoneDigits(form.phone),
   });
-  return changeHearings(id, (hearings) => [
-    ...unmuted(hearings).filter(({ source }) => source !== 'notice'),
-    { ...hearing, source: 'notice' },
-  ]);
+  return useFamily().updateCase(id, ({ hearings, selfCheck }) => ({
+    hearings: withSharedZones([
+      ...unmuted(hearings).filter(({ source }) => source !== 'notice'),
+      { ...hearing, source: 'notice' },
+    ]),
+    selfCheck: afterTyping(selfCheck, useClock().tick()),
+  }));
 }
 
 export function removeNoticeHearing(id: string): Promise<void> {

@@ -1,5 +1,6 @@
 import { watch } from 'vue';
 import { HOUR, MINUTE } from '@/pipes/dates';
+import { clearCourtData } from '@/services/court-site/court-data';
 import { useFamily } from '@/services/family/family';
 import { usePlus } from '@/services/plan/plus';
 import { useClock } from '@/services/platform/clock';
@@ -10,7 +11,7 @@ import { coalesced } from '@/services/platform/turns';
 const EVERY = 12 * HOUR;
 
 /** Asks the court on opening, on getting back online, and every 12 hours while open. */
-export function startAutomaticChecks(): Promise<void> {
+export async function startAutomaticChecks(): Promise<void> {
   const [clock, family, lifecycle, network, plus] = [useClock(), useFamily(), useLifecycle(), useNetwork(), usePlus()];
   let lastRun = 0;
 
@@ -18,7 +19,7 @@ export function startAutomaticChecks(): Promise<void> {
     lastRun = clock.tick();
     // A locked iPhone cannot open the database, so coming back is a reason to try again.
     await family.retry();
-    if (family.cases.length > 0) await (await import('./check-cases')).useCourtChecks().checkQuietly();
+    if (family.cases.length > 0) await (await import('./check-cases')).useCourtChecks().checkAllQuietly();
   });
   // In the background, a change would be marked as seen, and planning again clears Android's unread reminders.
   const runIfInFront = () => lifecycle.isInBackground() || run();
@@ -33,5 +34,6 @@ export function startAutomaticChecks(): Promise<void> {
     (isActive) => isActive && runIfInFront(),
   );
   setInterval(() => Math.abs(clock.tick() - lastRun) >= EVERY && runIfInFront(), MINUTE);
-  return run();
+  // The app may have been killed while the court's page was open.
+  await Promise.all([clearCourtData(), run()]);
 }

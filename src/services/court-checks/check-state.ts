@@ -1,5 +1,6 @@
 import { defineStore } from 'pinia';
 import { reactive, ref } from 'vue';
+import type { CheckRound } from '@/interfaces/check-round';
 
 /** Apart from the checks themselves, so that the court list can show it without loading them. */
 export const useCheckState = defineStore('checkState', () => ({
@@ -7,4 +8,6 @@ export const useCheckState = defineStore('checkState', () => ({
   checking: reactive(new Set<string>()),
   /** The case whose lookup follows its saving, so that the list can keep it in view. */
   justSavedId: ref<string>(),
+  /** The last round, until the person puts its summary away. */
+  round: ref<CheckRound>(),
 }));

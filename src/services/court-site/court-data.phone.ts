@@ -1,8 +1,8 @@
 import { Capacitor, registerPlugin } from '@capacitor/core';
 import { reportFault } from '@/services/platform/faults';
-import { withTimeLimit } from './time-limit';
+import { withinSeconds } from '@/services/platform/turns';
 
-const MOST_CLEARING_MS = 5000;
+const MOST_CLEARING_SECONDS = 5;
 
 const WebData = registerPlugin<{ clear(): Promise<void> }>('WebData');
 
@@ -11,5 +11,6 @@ const WebData = registerPlugin<{ clear(): Promise<void> }>('WebData');
  * and only while the page is open. An iPhone never stores it.
  */
 export async function clearCourtData(): Promise<void> {
-  if (Capacitor.getPlatform() === 'android') await withTimeLimit(MOST_CLEARING_MS, WebData.clear()).catch(reportFault);
+  if (Capacitor.getPlatform() === 'android')
+    await withinSeconds(MOST_CLEARING_SECONDS, WebData.clear()).catch(reportFault);
 }

@@ -2,19 +2,19 @@ import { CloseAction, InAppBrowser } from '@capgo/capacitor-inappbrowser';
 import type { PageVisit, VisitCourtPage, VisitEnd } from '@/interfaces/court-page';
 import { courtSiteUrl } from '@/services/platform/addresses';
 import { reportFault } from '@/services/platform/faults';
+import { withinSeconds } from '@/services/platform/turns';
 import { clearCourtData } from './court-data.phone';
 import { pageConversation } from './page-conversation';
-import { withTimeLimit } from './time-limit';
 
-const MOST_CALL_MS = 5000;
-const MOST_LOADING_MS = 60_000;
+const MOST_CALL_SECONDS = 5;
+const MOST_LOADING_SECONDS = 45;
 /** iOS also reports an error when one load gives way to another, so that one gets a moment to arrive. */
 const AFTER_LOAD_ERROR_MS = 5000;
 /** Ends a visit whose closing was never reported, and takes a forgotten record off the screen. */
-const MOST_VISIT_MS = 30 * 60_000;
+const MOST_VISIT_SECONDS = 30 * 60;
 
 /** A view can be gone by the time that a call reaches it, which is no fault. */
-const attempt = (call: Promise<unknown>) => withTimeLimit(MOST_CALL_MS, call).catch(() => undefined);
+const attempt = (call: Promise<unknown>) => withinSeconds(MOST_CALL_SECONDS, call).catch(() => undefined);
 
 // iOS cannot show the next case's page while this one is still sliding away.
 const closeView = (id: string | undefined) => attempt(InAppBrowser.close({ id, isAnimated: false }));
@@ -39,7 +39,10 @@ function deferred<Value>() {
   return { promise, resolve };
 }
 
-export const visitCourtPage: VisitCourtPage | null = async (visit) => {
+/** The real court's refusal holds for every case, and its page can work when a direct request fails. */
+export const refusesEveryone: boolean = true;
+
+export const visitCourtPage: VisitCourtPage = async (visit) => {
   const view = deferred<string>();
   const loaded = deferred<boolean>();
   const ended = deferred<VisitEnd>();
@@ -98,8 +101,8 @@ export const visitCourtPage: VisitCourtPage | null = async (visit) => {
   }
 
   try {
-    await withTimeLimit(MOST_LOADING_MS, show());
-    return await withTimeLimit(MOST_VISIT_MS, ended.promise).catch(() => 'left' as const);
+    await withinSeconds(MOST_LOADING_SECONDS, show());
+    return await withinSeconds(MOST_VISIT_SECONDS, ended.promise).catch(() => 'left' as const);
   } finally {
     isOver = true;
     // The plugin clears only views that are still open.

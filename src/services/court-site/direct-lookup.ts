@@ -3,8 +3,8 @@ import { isFound, type CourtAnswer } from '@/interfaces/court-answer';
 import type { CaseIdentity } from '@/interfaces/court-case';
 import { courtIdentitySchema } from '@/interfaces/court-reply';
 import { courtApiUrl } from '@/services/platform/addresses';
+import { withinSeconds } from '@/services/platform/turns';
 import { readCourtAnswer } from '@/services/court-answer/read-court-answer';
-import { withTimeLimit } from './time-limit';
 
 const TIMEOUT_MS = 10_000;
 const REFUSING_STATUSES = [401, 403, 429];
@@ -21,7 +21,7 @@ export async function askCourtDirectly({ aNumber, nationality }: CaseIdentity): 
     webFetchExtra: { redirect: 'error', cache: 'no-store' },
   });
   // The error is dropped unread: its text can quote the address, and so the number.
-  const reply = await withTimeLimit(TIMEOUT_MS, request).catch(() => null);
+  const reply = await withinSeconds(TIMEOUT_MS / 1000, request).catch(() => null);
   if (!reply) return { outcome: 'error' };
 
   const body: unknown = reply.data;

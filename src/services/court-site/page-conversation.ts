@@ -1,15 +1,13 @@
 import type { PageVisit } from '@/interfaces/court-page';
 import { COURT_REPLY_SECTIONS } from '@/interfaces/court-reply';
-import { fullANumber } from '@/pipes/a-number';
-import { t } from '@/services/language/language';
 import { readCourtAnswer } from '@/services/court-answer/read-court-answer';
 import { courtApiUrl, courtSiteUrl } from '@/services/platform/addresses';
 import { reportFault } from '@/services/platform/faults';
+import { withinSeconds } from '@/services/platform/turns';
 import { assistOnCourtPage, tapCourtReplies, type PageMessage } from './court-page-scripts';
 import { fillCourtForm } from './fill-court-form';
-import { withTimeLimit } from './time-limit';
 
-const MOST_STORING_MS = 10_000;
+const MOST_STORING_SECONDS = 10;
 
 const FIELDS_IN_USE = Object.fromEntries(
   Object.entries(COURT_REPLY_SECTIONS).map(([section, fields]) => [section, Object.keys(fields)]),
@@ -17,11 +15,7 @@ const FIELDS_IN_USE = Object.fromEntries(
 
 /** The scripts of one visit, and the reader of what they send back. `frame` is the one that the court's page is in. */
 export function pageConversation(visit: PageVisit, frame: 'top' | 'self', onDone: () => void) {
-  const { aNumber, nationalityOption } = visit;
-  const words = {
-    ...visit.words,
-    enter: t('courtCase.page.enter', { number: fullANumber(aNumber), nationality: nationalityOption }),
-  };
+  const { aNumber, nationalityOption, words } = visit;
   // Any frame can post a message. Only the court's page is told this, so only its messages carry it.
   const pass = crypto.randomUUID();
   const guard = `window === ${frame} && location.origin === ${JSON.stringify(new URL(courtSiteUrl).origin)}`;
@@ -48,7 +42,7 @@ export function pageConversation(visit: PageVisit, frame: 'top' | 'self', onDone
 
     receive(message: Partial<PageMessage> | undefined): void {
       if (message?.pass !== pass) return;
-      reading = reading.then(() => withTimeLimit(MOST_STORING_MS, read(message))).catch(reportFault);
+      reading = reading.then(() => withinSeconds(MOST_STORING_SECONDS, read(message))).catch(reportFault);
     },
 
     /** An answer that came just before the page closed still counts. */

@@ -3,6 +3,7 @@ import type demoBilling from './messages/demoBilling.en.json';
 import type common from './messages/common.en.json';
 import type court from './messages/court.en.json';
 import type courtCase from './messages/courtCase.en.json';
+import type courtCheck from './messages/courtCheck.en.json';
 import type reminders from './messages/reminders.en.json';
 import type demo from './messages/demo.en.json';
 import type api from './messages/api.en.json';
@@ -21,6 +22,7 @@ declare module '@/interfaces/language' {
     common: typeof common;
     court: typeof court;
     courtCase: typeof courtCase;
+    courtCheck: typeof courtCheck;
     reminders: typeof reminders;
     demo: typeof demo;
     api: typeof api;

@@ -25,6 +25,7 @@ import CaseReminders from '@/views/reminders/CaseReminders.vue';
 import CaseStatus from '@/views/court/CaseStatus.vue';
 import ChangeHistory from './ChangeHistory.vue';
 import CheckButton from '@/views/court-checks/CheckButton.vue';
+import SelfCheckButton from '@/views/court-checks/SelfCheckButton.vue';
 import HearingActions from './HearingActions.vue';
 import MaskedNumber from '@/views/court/MaskedNumber.vue';
 import MissingCase from './MissingCase.vue';
@@ -90,6 +91,7 @@ watch(
         }}</AppButton>
         <CalendarAction :summary="summary" />
         <CheckButton v-if="!caseList.isPaused(id)" :id="id" :kind="summary.needsCheck ? 'primary' : 'soft'" />
+        <SelfCheckButton :id="id" />
       </section>
       <ReminderNotice />
       <CaseLinks :summary="summary" />

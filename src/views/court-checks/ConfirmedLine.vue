@@ -1,34 +1,43 @@
 <script setup lang="ts">
 import confirmedIcon from '@icons/checkmark-circle-outline.svg';
+import personIcon from '@icons/person-circle-outline.svg';
 import oldIcon from '@icons/time-outline.svg';
 import { computed } from 'vue';
 import { dateAndTime, timeAgo } from '@/pipes/dates';
+import type { CaseSummary } from '@/services/court-cases/case-summary';
 import { locale, t } from '@/services/language/language';
 import { useClock } from '@/services/platform/clock';
 import { useNetwork } from '@/services/platform/network';
-import type { CaseSummary } from '@/services/court-cases/case-summary';
 import FactLine from '@/views/court/FactLine.vue';
 
-const { summary } = defineProps<{ summary: CaseSummary; exact?: boolean }>();
+const { summary, exact } = defineProps<{ summary: CaseSummary; exact?: boolean }>();
 
 const clock = useClock();
 const network = useNetwork();
-const confirmedAt = computed(() => summary.answeredAt);
+const ago = (instant: string) => timeAgo(instant, clock.now, t);
+
+const isCourtsWord = computed(() => summary.isConfirmed && !summary.selfCheck);
+const icon = computed(() => {
+  if (!summary.isFresh) return oldIcon;
+  if (summary.selfCheck) return personIcon;
+  return isCourtsWord.value ? confirmedIcon : oldIcon;
+});
+/** After a failed try, that try was the last check, and its own notice says when. */
+const showsTime = computed(() => (exact || !network.isOnline) && !summary.courtCase.failure && !summary.selfCheck);
 </script>
 
 <template>
-  <FactLine class="soft" :icon="summary.isConfirmed && summary.isFresh ? confirmedIcon : oldIcon">
-    <template v-if="confirmedAt">
-      <p>
-        {{
-          t(summary.isConfirmed ? 'court.confirmed' : 'court.lastAnswer', { ago: timeAgo(confirmedAt, clock.now, t) })
-        }}
-      </p>
-      <p v-if="exact || !network.isOnline">
-        {{ t('court.lastChecked', { when: dateAndTime(confirmedAt, locale, clock.zone) }) }}
+  <FactLine class="soft" :icon="icon">
+    <p v-if="summary.selfCheck">
+      {{ t(`court.selfCheck.said.${summary.selfCheck.said}`, { ago: ago(summary.selfCheck.at) }) }}
+    </p>
+    <template v-if="summary.answeredAt">
+      <p>{{ t(isCourtsWord ? 'court.confirmed' : 'court.lastAnswer', { ago: ago(summary.answeredAt) }) }}</p>
+      <p v-if="showsTime">
+        {{ t('court.lastChecked', { when: dateAndTime(summary.answeredAt, locale, clock.zone) }) }}
       </p>
     </template>
     <p v-if="!summary.courtCase.record">{{ t('court.neverConfirmed') }}</p>
-    <p v-else-if="!summary.isFresh" class="strong">{{ t('court.stale') }}</p>
+    <p v-if="summary.isStale" class="strong">{{ t('court.stale') }}</p>
   </FactLine>
 </template>

@@ -1,20 +1,24 @@
 <script setup lang="ts">
-import type { FailedOutcome } from '@/interfaces/court-answer';
-import { t } from '@/services/language/language';
+import type { CourtCase } from '@/interfaces/court-case';
+import { dateAndTime } from '@/pipes/dates';
+import { locale, t } from '@/services/language/language';
+import { useClock } from '@/services/platform/clock';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
 
-const { outcome } = defineProps<{ outcome: FailedOutcome; hasHearing: boolean }>();
+const { failure } = defineProps<{ failure: NonNullable<CourtCase['failure']>; hasHearing: boolean }>();
+
+const clock = useClock();
 
 function nextStep() {
-  if (import.meta.env.MODE === 'demo' && outcome === 'error') return t('demo.courtUnreachable');
-  if (import.meta.env.MODE === 'demo' && outcome === 'checkRequired') return t('demo.courtRefused');
-  return t(`court.failure.${outcome}.next`);
+  if (import.meta.env.MODE === 'demo' && failure.outcome === 'error') return t('demo.courtUnreachable');
+  return t(`court.failure.${failure.outcome}.next`);
 }
 </script>
 
 <template>
-  <NoticeBox role="status" :title="t(`court.failure.${outcome}.title`)">
+  <NoticeBox role="status" :title="t(`court.failure.${failure.outcome}.title`)">
     <p>{{ nextStep() }}</p>
     <p v-if="hasHearing">{{ t('court.failure.kept') }}</p>
+    <p class="soft">{{ t('court.lastTried', { when: dateAndTime(failure.at, locale, clock.zone) }) }}</p>
   </NoticeBox>
 </template>

@@ -3,10 +3,11 @@ import lockIcon from '@icons/lock-closed-outline.svg';
 import { computed, defineAsyncComponent, reactive, ref } from 'vue';
 import { useRoute } from 'vue-router';
 import { vFocusFirstError } from '@/directives/reveal';
-import type { CaseIdentity, CourtCase } from '@/interfaces/court-case';
+import { EXAMPLE_A_NUMBER, isExample, type CaseIdentity, type CourtCase } from '@/interfaces/court-case';
 import { eventsOf } from '@/services/calendar/calendar-state';
 import { deleteCase, saveCase } from '@/services/court-cases/case-editing';
 import { readCaseForm } from '@/services/court-cases/court-forms';
+import { makeExample } from '@/services/court-checks/example-case';
 import { checkAfterSaving } from '@/services/court-checks/request-check';
 import { nationalityName, nationalityOptions, twinNationality } from '@/services/court-site/nationalities';
 import { useFamily } from '@/services/family/family';
@@ -42,7 +43,8 @@ const old = id ? family.findCase(id) : undefined;
 const initial = {
   label: old?.label ?? '',
   aNumber: groupedANumber(old?.aNumber ?? ''),
-  nationality: old?.nationality ?? '',
+  // Relatives mostly share one.
+  nationality: (old ?? family.cases.findLast((courtCase) => !isExample(courtCase)))?.nationality ?? '',
 };
 const form = reactive({ ...initial });
 const wasSubmitted = ref(false);
@@ -62,12 +64,19 @@ const mayForget = () =>
     choices: [{ value: 'change', label: t('courtCase.form.otherPerson.yes'), kind: 'danger' }],
   });
 
+const wantsExample = () =>
+  ask({
+    title: t('courtCheck.example.title'),
+    lines: [t('courtCheck.example.text')],
+    choices: [{ value: 'add', label: t('courtCheck.example.yes') }],
+  });
+
 async function store(identity: CaseIdentity) {
-  const replaced =
-    old && old.aNumber !== identity.aNumber && !privateNumbers.aNumbers.includes(identity.aNumber)
-      ? family.findCase(old.id)
-      : undefined;
-  if (replaced && (replaced.record ?? replaced.hearings[0]) && !(await mayForget())) return;
+  const saved = id ? family.findCase(id) : undefined;
+  const isNewNumber = !privateNumbers.aNumbers.includes(identity.aNumber);
+  const replaced = isNewNumber && saved?.record ? saved : undefined;
+  const addsExample = !id && isNewNumber && identity.aNumber === EXAMPLE_A_NUMBER;
+  if ((replaced && !(await mayForget())) || (addsExample && !(await wantsExample()))) return;
   const events = replaced ? eventsOf(replaced.id) : [];
   const result = await saveCase(identity, id);
   if (result.kind === 'overLimit') {
@@ -79,9 +88,10 @@ async function store(identity: CaseIdentity) {
     navigation.replace({ name: ROUTES.courtCase, params: { id: result.id } });
     return;
   }
+  if (addsExample) await makeExample(result.id);
   await offerToRemoveCalendarEvents(events);
   navigation.back(LIST);
-  const isOnlyRenamed = old?.record && !replaced && old.nationality === identity.nationality;
+  const isOnlyRenamed = !isNewNumber && saved?.nationality === identity.nationality;
   if (!isOnlyRenamed) void checkAfterSaving(result.id);
 }
 

@@ -27,6 +27,7 @@ const family = useFamily();
 const reminderHealth = useReminderHealth();
 
 const ReminderNotice = defineAsyncComponent(() => import('@/views/reminders/ReminderNotice.vue'));
+const CheckRound = defineAsyncComponent(() => import('@/views/court-checks/CheckRound.vue'));
 const DamagedRecords = defineAsyncComponent(() => import('@/views/court/DamagedRecords.vue'));
 const StorageFailure = defineAsyncComponent(() => import('@/views/court/StorageFailure.vue'));
 
@@ -58,6 +59,7 @@ const checkAll = () => checkOrExplain();
     <OfflineNotice />
     <NoticeBox v-if="family.hasUnstoredAnswer" danger role="alert">{{ t('court.unstored') }}</NoticeBox>
 
+    <CheckRound v-if="hasCases && checkState.round" :round="checkState.round" />
     <DamagedRecords v-if="family.damaged.length > 0" />
     <StorageFailure v-if="family.storage !== 'ready'" />
     <GrowingList

@@ -10,6 +10,7 @@ import AppButton from '@/views/shared/AppButton.vue';
 import ChangedBadge from '@/views/shared/ChangedBadge.vue';
 import CaseStatus from '@/views/court/CaseStatus.vue';
 import CheckButton from '@/views/court-checks/CheckButton.vue';
+import SelfCheckButton from '@/views/court-checks/SelfCheckButton.vue';
 import MaskedNumber from '@/views/court/MaskedNumber.vue';
 
 const { summary } = defineProps<{ summary: CaseSummary }>();
@@ -48,6 +49,7 @@ const mainAction = computed(() => {
     <AppButton v-else-if="mainAction === 'type'" :to="screen(ROUTES.noticeHearing)">{{
       t('court.typeFromNotice')
     }}</AppButton>
+    <CheckButton v-if="mainAction === 'fix' || mainAction === 'type'" :id="courtCase.id" kind="soft" />
     <AppButton
       v-if="!courtCase.record && summary.coming.length === 0 && mainAction !== 'type'"
       kind="soft"
@@ -55,6 +57,7 @@ const mainAction = computed(() => {
     >
       {{ t('court.typeFromNotice') }}
     </AppButton>
+    <SelfCheckButton v-if="summary.needsCheck || courtCase.failure" :id="courtCase.id" />
     <AppButton
       :kind="mainAction === 'details' ? 'primary' : 'plain'"
       :to="screen(ROUTES.courtCase)"

@@ -6,24 +6,21 @@ import { ROUTES } from '@/interfaces/routes';
 import { hearingWhen } from '@/pipes/court-time';
 import type { CaseSummary } from '@/services/court-cases/case-summary';
 import { useCaseList } from '@/services/court-cases/case-list';
-import { useCheckState } from '@/services/court-checks/check-state';
 import { locale, t } from '@/services/language/language';
 import AppButton from '@/views/shared/AppButton.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
 import CallCourtButton from './CallCourtButton.vue';
 import CaseFindings from './CaseFindings.vue';
 import ChangeNotice from './ChangeNotice.vue';
-import ConfirmedLine from '@/views/court-checks/ConfirmedLine.vue';
-import FailedCheck from '@/views/court-checks/FailedCheck.vue';
+import CheckStatus from '@/views/court-checks/CheckStatus.vue';
+import CheckWarnings from '@/views/court-checks/CheckWarnings.vue';
 import HearingBlock from './HearingBlock.vue';
-import NameCheck from '@/views/court-checks/NameCheck.vue';
 import PausedNotice from '@/views/court-checks/PausedNotice.vue';
 
 /** What is known of a case, written once for its card and its own screen. */
 const { summary } = defineProps<{ summary: CaseSummary; newChanges: HearingChange[]; exact?: boolean }>();
 
 const caseList = useCaseList();
-const checkState = useCheckState();
 defineSlots<{ hearing?: (props: { hearing: SavedHearing }) => unknown }>();
 
 const courtCase = computed(() => summary.courtCase);
@@ -35,7 +32,7 @@ const listsNothing = computed(
 </script>
 
 <template>
-  <NameCheck v-if="courtCase.nameToConfirm" :id="courtCase.id" :name="courtCase.nameToConfirm" />
+  <CheckWarnings :summary="summary" />
   <ChangeNotice v-if="newChanges.length > 0" :changes="newChanges" />
   <NoticeBox v-if="summary.needsChoice" danger :title="t(`court.${doubt}.title`)">
     {{ t(`court.${doubt}.text`) }}
@@ -46,7 +43,7 @@ const listsNothing = computed(
     <hr v-if="index > 0" />
     <HearingBlock
       :hearing="hearing"
-      :sure="!summary.needsChoice && (summary.isFresh || hearing.source === 'notice')"
+      :sure="!summary.needsChoice && (summary.isFresh || (hearing.source === 'notice' && !summary.selfCheck))"
       :names-source="summary.coming.length > 1"
     />
     <slot name="hearing" :hearing="hearing" />
@@ -68,12 +65,7 @@ const listsNothing = computed(
   <NoticeBox v-if="listsNothing" :title="t('court.outcome.noHearing.title')">{{
     t('court.outcome.noHearing.next')
   }}</NoticeBox>
-  <FailedCheck
-    v-if="courtCase.failure && !checkState.checking.has(courtCase.id)"
-    :outcome="courtCase.failure.outcome"
-    :has-hearing="summary.coming.length > 0"
-  />
-  <ConfirmedLine :summary="summary" :exact="exact" />
+  <CheckStatus :summary="summary" :exact="exact" />
   <PausedNotice v-if="caseList.isPaused(courtCase.id)" :created-at="courtCase.createdAt" />
 </template>
 

@@ -1,6 +1,7 @@
 <script setup lang="ts">
 import '@/views/page/later-elements';
 import '@/views/theme/overlays.css';
+import { defineAsyncComponent } from 'vue';
 import { useQuestions } from '@/services/screen/questions';
 import { useToast } from '@/services/screen/toast';
 import { askAboutUnfinishedDeletion } from '@/views/account/unfinished-deletion';
@@ -8,6 +9,9 @@ import UscisBanner from '@/views/uscis/UscisBanner.vue';
 import { showDemoPrompts } from './demo-prompts';
 import QuestionDialog from './QuestionDialog.vue';
 import ToastMessage from './ToastMessage.vue';
+
+const DemoCourtSheet =
+  import.meta.env.MODE === 'demo' && defineAsyncComponent(() => import('@/views/court-checks/DemoCourtSheet.vue'));
 
 const questions = useQuestions();
 const toast = useToast();
@@ -18,6 +22,7 @@ showDemoPrompts();
 
 <template>
   <UscisBanner />
+  <component :is="DemoCourtSheet" v-if="DemoCourtSheet" />
   <QuestionDialog
     v-if="questions.open"
     :key="questions.open.id"

@@ -1,0 +1,125 @@
+import { hearingAnswer, REFUSALS } from '../stand-ins/court/answers';
+import { courtPageOf, expect, expectAccessible, test } from './harness';
+import {
+  addCourtCase,
+  ANA,
+  BRUNO,
+  checkAllCases,
+  defaultReminders,
+  fillCourtCase,
+  hearingCard,
+  hearingReminders,
+  launchWithRosa,
+  openCourtCase,
+  passCourtPage,
+  ROSA,
+  submitCourtCase,
+  tap,
+} from './support/court';
+
+const DAY = 86_400_000;
+
+test('a round goes from one case’s page to the next, is left and resumed, and ends with a summary @both', async ({
+  phone,
+  page,
+  court,
+}) => {
+  await phone.setClock(Date.now());
+  await phone.launch();
+  await addCourtCase(page, ANA);
+  await addCourtCase(page, BRUNO);
+  await court.moveHearing(BRUNO.aNumber, 'later');
+  await court.setDirectReply('captcha');
+  await phone.passTime(2 * DAY);
+
+  await checkAllCases(page);
+  await expect((await phone.browser.shownPage()).getByText('Ana: 1 of 2')).toBeVisible();
+  const first = await passCourtPage(phone);
+  await expect.poll(() => first.page.isClosed()).toBe(true);
+  await expect((await phone.browser.shownPage()).getByText('Bruno: 2 of 2')).toBeVisible();
+  await phone.browser.closeByHand();
+
+  const round = page.getByTestId('check-round');
+  await expect(round).toContainText('Checked so far: 1 of 2');
+  await tap(page, 'Go on checking');
+  await passCourtPage(phone);
+  await expect(round).toContainText(/Something is new\s*Bruno\s*No change\s*Ana/);
+  await expect(round).toBeInViewport();
+  await expectAccessible(page);
+});
+
+test('after a page that gave nothing readable, the person’s own check is shown as theirs', async ({
+  phone,
+  page,
+  court,
+}) => {
+  await launchWithRosa(phone, court, hearingAnswer({ aNumber: ROSA.aNumber, day: '2031-06-17' }));
+  await court.setDirectReply('captcha');
+  await court.reply(ROSA.aNumber, { status: 200, body: { newFormat: true } });
+  await phone.passTime(9 * DAY);
+  await checkAllCases(page);
+  const person = await passCourtPage(phone);
+  await expect(person.page.getByRole('alert')).toContainText('unavailable');
+  await phone.browser.closeByHand();
+
+  const card = hearingCard(page, 'Rosa');
+  await expect(card).toContainText(/Last try: Mar 12, 2031.*Not confirmed lately/);
+  await card.getByRole('link', { name: 'I checked it myself' }).click();
+  await tap(page, 'The date is the same');
+  await expect(card).toContainText(/You checked it yourself just now: same date\s*The court last answered 9 days ago/);
+  await expect(card).not.toContainText(/Confirmed by the court|Not confirmed lately|Last try/);
+  expect(hearingReminders(phone)).toEqual(defaultReminders('2031-06-17T08:30'));
+});
+
+test('a nationality corrected on the page is offered to the case, and the next relative starts from it', async ({
+  phone,
+  page,
+  court,
+}) => {
+  await court.setDirectReply('captcha');
+  await phone.launch();
+  await submitCourtCase(page, { ...ANA, nationality: 'hondureño' });
+  const person = courtPageOf(await phone.browser.shownPage());
+  await person.complete();
+  await expect(person.page.getByText('did not accept this nationality')).toBeVisible();
+  await person.choose('MX');
+  await person.complete();
+  await expect(person.page.getByText('EXAMPLE, ANA')).toBeVisible();
+  await person.page.getByRole('button', { name: 'Continue' }).click();
+
+  await expect(hearingCard(page, 'Ana')).toContainText('The court found this case under Mexico');
+  await tap(page, 'Change to Mexico');
+  await page.getByRole('link', { name: 'Add a case' }).click();
+  await expect(page.getByRole('combobox', { name: 'Nationality' })).toHaveText('Mexico');
+});
+
+test('a case that is not found can be checked again, and renaming it or adding the example asks nothing', async ({
+  phone,
+  page,
+  court,
+}) => {
+  await court.reply(ROSA.aNumber, REFUSALS.notFound);
+  // Android's prompt would resume the app, which checks again.
+  phone.notifications.permission.state = 'granted';
+  await phone.launch();
+  await submitCourtCase(page, ROSA);
+  await expect(hearingCard(page, 'Rosa')).toContainText(/No case found.*Last try: /);
+  await expect(hearingCard(page, 'Rosa').getByRole('button', { name: 'Check now' })).toBeVisible();
+
+  await openCourtCase(page, 'Rosa');
+  await page.getByRole('link', { name: 'Edit case' }).click();
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Mamá');
+  await tap(page, 'Save');
+  await expect(page.getByRole('heading', { level: 1, name: 'Mamá' })).toBeVisible();
+  await expect(page.locator('form')).toHaveCount(0);
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await page.getByRole('link', { name: 'Add a case' }).click();
+  await fillCourtCase(page, { name: 'Review', aNumber: '000-000-000', nationality: 'Cuban' });
+  await tap(page, 'Save and look up');
+  await tap(page, 'Add the example');
+  await expect(hearingCard(page, 'Review')).toContainText(/Example: not a real case.*In 4\d days/);
+  await expect(hearingCard(page, 'Review')).not.toContainText('Confirmed by the court');
+  await expect.poll(() => hearingReminders(phone)).not.toEqual([]);
+  expect(await court.lookups()).toHaveLength(1);
+});

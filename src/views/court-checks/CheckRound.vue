@@ -1,0 +1,50 @@
+<script setup lang="ts">
+import { computed, useId } from 'vue';
+import { vReveal } from '@/directives/reveal';
+import type { CheckRound } from '@/interfaces/check-round';
+import { useCheckState } from '@/services/court-checks/check-state';
+import { loadRound } from '@/services/court-checks/request-check';
+import { t } from '@/services/language/language';
+import AppButton from '@/views/shared/AppButton.vue';
+import BusySpinner from '@/views/shared/BusySpinner.vue';
+import { whenOnline } from './check-or-explain';
+import RoundResults from './RoundResults.vue';
+
+/** Where "Check all" stands: under way, left half done, or ended with its summary. */
+const { round } = defineProps<{ round: CheckRound }>();
+
+const checkState = useCheckState();
+const titleId = useId();
+const progress = computed(() => ({
+  done: round.dueIds.filter((id) => round.results[id]).length,
+  total: round.dueIds.length,
+}));
+const hasSpared = computed(() => Object.values(round.results).includes('doneToday'));
+
+const resume = () => whenOnline(async () => (await loadRound()).checkAll());
+const again = () => whenOnline(async () => (await loadRound()).checkAllAgain());
+const end = async () => (await loadRound()).end();
+</script>
+
+<template>
+  <section
+    v-reveal="round.status !== 'running'"
+    class="sheet stack"
+    :aria-labelledby="titleId"
+    data-testid="check-round"
+  >
+    <div class="row" role="status">
+      <BusySpinner v-if="round.status === 'running'" />
+      <h2 :id="titleId">{{ t(`courtCheck.round.${round.status}`, progress) }}</h2>
+    </div>
+    <template v-if="round.status === 'left'">
+      <AppButton @click="resume">{{ t('courtCheck.round.resume') }}</AppButton>
+      <AppButton kind="plain" @click="end">{{ t('courtCheck.round.end') }}</AppButton>
+    </template>
+    <template v-else-if="round.status === 'ended'">
+      <RoundResults :results="round.results" />
+      <AppButton kind="soft" @click="checkState.round = undefined">{{ t('common.close') }}</AppButton>
+      <AppButton v-if="hasSpared" kind="plain" @click="again">{{ t('courtCheck.round.again') }}</AppButton>
+    </template>
+  </section>
+</template>

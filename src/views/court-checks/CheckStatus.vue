@@ -1,0 +1,28 @@
+<script setup lang="ts">
+import { defineAsyncComponent } from 'vue';
+import { isExample } from '@/interfaces/court-case';
+import type { CaseSummary } from '@/services/court-cases/case-summary';
+import { useCheckState } from '@/services/court-checks/check-state';
+import ConfirmedLine from './ConfirmedLine.vue';
+import FailedCheck from './FailedCheck.vue';
+
+/** How the last check of a case went, and who last confirmed it. */
+defineProps<{ summary: CaseSummary; exact?: boolean }>();
+
+const NationalityOffer = defineAsyncComponent(() => import('./NationalityOffer.vue'));
+const checkState = useCheckState();
+</script>
+
+<template>
+  <NationalityOffer
+    v-if="summary.courtCase.offeredNationality"
+    :court-case="summary.courtCase"
+    :offered="summary.courtCase.offeredNationality"
+  />
+  <FailedCheck
+    v-if="summary.courtCase.failure && !checkState.checking.has(summary.courtCase.id)"
+    :failure="summary.courtCase.failure"
+    :has-hearing="summary.coming.length > 0"
+  />
+  <ConfirmedLine v-if="!isExample(summary.courtCase)" :summary="summary" :exact="exact" />
+</template>

@@ -1,0 +1,42 @@
+<script setup lang="ts">
+import { isExample } from '@/interfaces/court-case';
+import { ROUTES } from '@/interfaces/routes';
+import type { CaseSummary } from '@/services/court-cases/case-summary';
+import { t } from '@/services/language/language';
+import CallCourtButton from '@/views/court/CallCourtButton.vue';
+import AppButton from '@/views/shared/AppButton.vue';
+import NoticeBox from '@/views/shared/NoticeBox.vue';
+import NameCheck from './NameCheck.vue';
+
+/** Reasons not to trust the date below, so it stands above it. */
+defineProps<{ summary: CaseSummary }>();
+</script>
+
+<template>
+  <NoticeBox v-if="isExample(summary.courtCase)" :title="t('court.example.title')">
+    {{ t('court.example.text') }}
+  </NoticeBox>
+  <NameCheck
+    v-if="summary.courtCase.nameToConfirm"
+    :id="summary.courtCase.id"
+    :name="summary.courtCase.nameToConfirm"
+  />
+  <NoticeBox v-if="summary.selfCheck?.said === 'changed'" danger :title="t('court.selfCheck.untyped.title')">
+    {{ t('court.selfCheck.untyped.text') }}
+    <template #actions>
+      <AppButton kind="soft" :to="{ name: ROUTES.noticeHearing, params: { id: summary.courtCase.id } }">
+        {{ t('court.selfCheck.untyped.button') }}
+      </AppButton>
+    </template>
+  </NoticeBox>
+  <NoticeBox
+    v-else-if="summary.selfCheck?.said === 'none' && summary.coming.length > 0 && !summary.needsChoice"
+    danger
+    :title="t('court.selfCheck.missing')"
+  >
+    {{ t('court.unlisted.text') }}
+    <template #actions
+      ><CallCourtButton :phone="summary.coming[0]?.phone ?? summary.courtCase.record?.phone"
+    /></template>
+  </NoticeBox>
+</template>
