@@ -163,6 +163,11 @@ test('consent is asked again when the contact changes, and not at all when there
     settings.CONSULTATION_CONTACT_NAME = undefined;
     await phone.relaunch({ path: '/consultation' });
     await expect(heading(page, 'Consultations are not available right now')).toBeVisible();
+    await phone.relaunch({ path: '/home/learn' });
+    const stored = () => JSON.stringify(phone.database.select("SELECT body FROM records WHERE kind = 'features'"));
+    await expect.poll(stored).toMatch(/consultations\W+false/);
+    await expect(page.getByRole('searchbox')).toBeVisible();
+    await expect(page.getByRole('link', { name: /consultation/i })).toBeHidden();
   } finally {
     settings.CONSULTATION_CONTACT_NAME = 'Demo Legal Aid';
   }

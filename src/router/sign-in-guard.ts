@@ -36,7 +36,7 @@ export function followLostSession(router: Router): void {
       watch(
         () => session.state,
         (state, before) => {
-          if (state !== 'lost' || before !== 'signedIn' || session.isDeletionUnfinished) return;
+          if (state !== 'lost' || before !== 'signedIn') return;
           if (router.currentRoute.value.meta.account) void router.push({ name: ROUTES.signIn });
           else showToast(t('account.lost.toast'));
         },

@@ -6,8 +6,7 @@ export interface CodeKind {
   digits: number;
   minutes: number;
 }
-export const CODE_MINUTES = 10;
-export const SHORT_CODE: CodeKind = { digits: 6, minutes: CODE_MINUTES };
+export const SHORT_CODE: CodeKind = { digits: 6, minutes: 10 };
 /** Sent when an address has had all its guesses or its codes, so that a stranger cannot shut its owner out. */
 export const LONG_CODE: CodeKind = { digits: 16, minutes: 60 };
 

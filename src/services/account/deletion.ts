@@ -1,17 +1,12 @@
-import { callWithAccount } from '@/services/api/client';
+import { defineStore } from 'pinia';
+import { ref, watch } from 'vue';
+import { callWithAccount, renewSession } from '@/services/api/client';
+import { keepInStepWithServer } from '@/services/api/keep-in-step';
 import { eraseFamily } from '@/services/family/erase';
 import { useFamily } from '@/services/family/family';
 import { useSession } from '@/services/session/session';
 import { useRecords } from '@/services/storage/records';
-import { useProfileSync } from './profile';
-import { forgetAccount } from './sign-out';
-
-export async function deleteAccountOnServer(): Promise<void> {
-  // Shows that the session is alive, so that its end after this point means that the account is gone.
-  await useProfileSync().refresh();
-  await useSession().noteDeletionAsked();
-  await callWithAccount({ method: 'DELETE', path: '/profile' });
-}
+import { forgetAccount, leaveOutsideServices } from './sign-out';
 
 export async function wipePhone(): Promise<void> {
   const family = useFamily();
@@ -22,3 +17,35 @@ export async function wipePhone(): Promise<void> {
   await family.load();
   await forgetAccount();
 }
+
+export const useDeletion = defineStore('deletion', () => {
+  const session = useSession();
+  /** The person has agreed to erase this phone too, so they need not be asked. */
+  const isUnderWay = ref(false);
+
+  /** The phone is wiped only after the server has said that its part is gone. */
+  async function deleteEverything(): Promise<void> {
+    isUnderWay.value = true;
+    try {
+      await callWithAccount({ method: 'DELETE', path: '/profile' }).catch((error: unknown) => {
+        // An earlier try went through, and its reply was lost.
+        if (session.state !== 'deleted') throw error;
+      });
+      await wipePhone();
+    } finally {
+      isUnderWay.value = false;
+    }
+  }
+
+  /** A live session hears of a deletion at its next call. An expired one makes no calls, so it has to ask. */
+  async function start(): Promise<void> {
+    await keepInStepWithServer(async () => session.expired && renewSession(session.expired));
+    watch(
+      () => session.state === 'deleted',
+      (isDeleted) => isDeleted && leaveOutsideServices(),
+      { immediate: true },
+    );
+  }
+
+  return { isUnderWay, deleteEverything, start };
+});

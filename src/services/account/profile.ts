@@ -34,10 +34,7 @@ export const useProfileSync = defineStore('profileSync', () => {
     await sentLanguage.write(choice);
   }
 
-  function start(): Promise<void> {
-    watch(language, () => sync().catch(reportUnexpected));
-    return keepInStepWithServer(sync);
-  }
+  watch(language, () => sync().catch(reportUnexpected));
 
-  return { refresh, change, start };
+  return { refresh, change, start: () => keepInStepWithServer(sync) };
 });

@@ -6,8 +6,5 @@ export function explainSignInFailure(error: unknown): string {
   if (failedWith(error, 'mail_unavailable')) return t('account.signIn.mailUnavailable');
   const seconds = error instanceof ApiFailure && error.body?.retryAfterSeconds;
   if (!seconds) return explainFailure(error);
-  const minutes = Math.ceil(seconds / 60);
-  return minutes <= 60
-    ? t('account.signIn.waitMinutes', { count: minutes })
-    : t('account.signIn.waitHours', { count: Math.ceil(minutes / 60) });
+  return t('account.signIn.waitMinutes', { count: Math.ceil(seconds / 60) });
 }

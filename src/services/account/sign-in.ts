@@ -1,21 +1,49 @@
 import { defineStore } from 'pinia';
-import { codeSentSchema, sessionSchema, type Session } from '@/interfaces/api/auth';
-import { profileSchema } from '@/interfaces/api/profile';
+import { codeSentSchema, LONG_CODE, sessionSchema, SHORT_CODE } from '@/interfaces/api/auth';
+import type { CodeKind, Session } from '@/interfaces/api/auth';
+import { profileSchema, type Profile } from '@/interfaces/api/profile';
 import { callWithoutAccount } from '@/services/api/client';
+import { useSubscription } from '@/services/billing/subscription';
+import { ApiFailure, reportUnexpected } from '@/services/http/api-failure';
 import { send } from '@/services/http/send';
 import { language } from '@/services/language/language';
+import { useClock } from '@/services/platform/clock';
 import { useSession } from '@/services/session/session';
+import { useRevocations } from './revocations';
 
-export async function askForCode(email: string): Promise<void> {
+const JUST_NOW_MS = 10 * 60_000;
+
+/** The code to look for. One that is not new was sent earlier, and no more may be sent for now. */
+export type AwaitedCode = CodeKind & { isNew: boolean };
+
+export async function askForCode(email: string): Promise<AwaitedCode> {
   const body = { email, language: language.value };
-  await callWithoutAccount({ method: 'POST', path: '/auth/code', body, reply: codeSentSchema });
+  try {
+    const { codeLength } = await callWithoutAccount({
+      method: 'POST',
+      path: '/auth/code',
+      body,
+      reply: codeSentSchema,
+    });
+    return { ...(codeLength === LONG_CODE.digits ? LONG_CODE : SHORT_CODE), isNew: true };
+  } catch (error) {
+    if (error instanceof ApiFailure && error.body?.codeLength) return { ...LONG_CODE, isNew: false };
+    throw error;
+  }
 }
 
 export const useSignIn = defineStore('signIn', () => {
+  const session = useSession();
   /** A code works once, so what it gave is held until the profile has arrived too. */
   let verified: { attempt: string; session: Session } | undefined;
 
-  async function signIn(email: string, code: string): Promise<void> {
+  function isLostAccount({ userId, email, createdAt }: Profile): boolean {
+    if (session.expired) return session.expired.userId === userId;
+    return session.lostEmail === email && useClock().tick() - Date.parse(createdAt) > JUST_NOW_MS;
+  }
+
+  /** Says `newAccount` when the address was this phone's, and its account was deleted without the phone hearing. */
+  async function signIn(email: string, code: string): Promise<'signedIn' | 'newAccount'> {
     const attempt = `${email} ${code}`;
     if (verified?.attempt !== attempt) {
       const body = { email, code, language: language.value };
@@ -23,8 +51,16 @@ export const useSignIn = defineStore('signIn', () => {
       verified = { attempt, session };
     }
     const { accessToken, refreshToken } = verified.session;
-    await useSession().begin(refreshToken, await send({ path: '/profile', reply: profileSchema }, accessToken));
+    const profile = await send({ path: '/profile', reply: profileSchema }, accessToken);
+
+    const { expired, lostEmail } = session;
+    const isAnotherAccount = lostEmail !== null && !isLostAccount(profile);
+    if (isAnotherAccount) await useSubscription().leave();
+    if (expired) await useRevocations().queue(expired.refreshToken);
+    await session.begin(refreshToken, profile);
     verified = undefined;
+    useRevocations().send().catch(reportUnexpected);
+    return isAnotherAccount && lostEmail === profile.email ? 'newAccount' : 'signedIn';
   }
 
   return { signIn };

@@ -4,17 +4,23 @@ import { usePush } from '@/services/push/push';
 import { useSession } from '@/services/session/session';
 import { useRevocations } from './revocations';
 
-/** Takes the account off this phone. Court cases and dates are not the account's, and stay. */
-export async function forgetAccount(): Promise<void> {
-  await useSession().end();
+/** Crash reports follow the session by themselves. */
+export async function leaveOutsideServices(): Promise<void> {
   usePush().forgetToken();
   await useSubscription().leave();
 }
 
-/** Works offline: the server is told as soon as it can be reached. */
+/** Takes the account off this phone. Court cases and dates are not the account's, and stay. */
+export async function forgetAccount(): Promise<void> {
+  await useSession().end();
+  await leaveOutsideServices();
+}
+
+/** Works offline, and for an expired session, whose pushes go on: the server is told as soon as it can be reached. */
 export async function signOut(): Promise<void> {
   const revocations = useRevocations();
-  const { refreshToken } = useSession();
+  const session = useSession();
+  const refreshToken = session.refreshToken ?? session.expired?.refreshToken;
   if (refreshToken) await revocations.queue(refreshToken);
   await forgetAccount();
   revocations.send().catch(reportUnexpected);

@@ -10,22 +10,26 @@ interface Access {
   token: Promise<string>;
 }
 
+/** Gives an access token. Only the server's own refusal ends a session: after a timeout or a 5xx, it is tried again. */
+export async function renewSession(body: { refreshToken: string; userId?: string }): Promise<string> {
+  try {
+    return (await send({ method: 'POST', path: '/auth/refresh', body, reply: sessionSchema })).accessToken;
+  } catch (error) {
+    if (!(error instanceof ApiFailure) || error.body?.code !== 'unauthorized') throw error;
+    await useSession().lose(body.refreshToken, error.body.accountGone);
+    throw new ApiFailure('signedOut');
+  }
+}
+
 /** Kept in memory only. Calls made together wait for the same renewal. */
 const useAccess = defineStore('access', () => {
   let access: Access | undefined;
 
-  async function renew(session: string): Promise<string> {
-    try {
-      const body = { refreshToken: session };
-      return (await send({ method: 'POST', path: '/auth/refresh', body, reply: sessionSchema })).accessToken;
-    } catch (error) {
+  const renew = (refreshToken: string) =>
+    renewSession({ refreshToken, userId: useSession().userId ?? undefined }).catch((error: unknown) => {
       access = undefined;
-      // Only this refusal ends a session. After a timeout or a 5xx, the next call simply renews again.
-      if (!failedWith(error, 'unauthorized')) throw error;
-      await useSession().lose(session);
-      throw new ApiFailure('signedOut');
-    }
-  }
+      throw error;
+    });
 
   function accessFor(session: string, expired?: Access): Access {
     if (access?.session !== session || access === expired) access = { session, token: renew(session) };

@@ -22,7 +22,6 @@ const wording = (problem: ConsultationProblem) =>
 
 export function useConsultation(stopANumbers: StopANumbers) {
   const network = useNetwork();
-  const { draft, isLoaded, keep, discard } = useDraft();
   /** Who would make contact: undefined until known, and null when nobody takes requests. */
   const contactName = ref<string | null>();
   const termsFailed = ref(false);
@@ -32,6 +31,10 @@ export function useConsultation(stopANumbers: StopANumbers) {
   const failure = ref<string>();
   const isSending = ref(false);
   const sent = shallowRef<Consultation>();
+  const { draft, isLoaded, keep, discard } = useDraft(() => {
+    consent.value = wasSubmitted.value = false;
+    sent.value = failure.value = undefined;
+  });
 
   async function loadTerms() {
     termsFailed.value = false;

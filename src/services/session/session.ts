@@ -7,8 +7,15 @@ import { oneAtATime } from '@/services/platform/turns';
 import { defineValue, removeValues } from '@/services/storage/records';
 
 const NAME = 'session';
-const stored = defineValue({ name: NAME, schema: savedSessionSchema });
 const SIGNED_OUT: SavedSession = { state: 'signedOut' };
+const DELETED: SavedSession = { state: 'deleted' };
+const stored = defineValue({
+  name: NAME,
+  schema: savedSessionSchema,
+  upgrades: [
+    (old: { state: string; deletionAsked?: boolean }) => (old.state === 'lost' && old.deletionAsked ? DELETED : old),
+  ],
+});
 
 export const useSession = defineStore('session', () => {
   const saved = shallowRef<SavedSession>();
@@ -23,7 +30,7 @@ export const useSession = defineStore('session', () => {
   const refreshToken = computed(() => active.value?.refreshToken ?? null);
   /** The address whose session the server ended, so that signing in again needs no typing. */
   const lostEmail = computed(() => (saved.value?.state === 'lost' ? saved.value.email : null));
-  const isDeletionUnfinished = computed(() => saved.value?.state === 'lost' && !!saved.value.deletionAsked);
+  const expired = computed(() => (saved.value?.state === 'lost' ? saved.value.expired : undefined));
 
   /** Reads the saved session, once. While the database will not open, the app acts signed out and reads again next time. */
   function load(): Promise<void> {
@@ -56,25 +63,18 @@ export const useSession = defineStore('session', () => {
 
   function keepProfile(profile: Profile): Promise<void> {
     return inTurn(async () => {
-      // A fresh profile also shows that no deletion went through.
-      if (active.value?.profile.userId === profile.userId)
-        await keep({ ...active.value, profile, deletionAsked: false });
+      if (active.value?.profile.userId === profile.userId) await keep({ ...active.value, profile });
     });
   }
 
-  /** Noted before the server is asked, in case its reply is lost or the app is closed. */
-  function noteDeletionAsked(): Promise<void> {
+  /** For when the server refuses this refresh token. Of an account that is gone, not even the address stays. */
+  function lose(refused: string, isAccountGone = false): Promise<void> {
     return inTurn(async () => {
-      if (active.value) await keep({ ...active.value, deletionAsked: true });
-    });
-  }
-
-  /** For when the server refuses this refresh token. */
-  function lose(refused: string): Promise<void> {
-    return inTurn(async () => {
-      if (active.value?.refreshToken !== refused) return;
-      const { profile, deletionAsked } = active.value;
-      await keep({ state: 'lost', email: profile.email, deletionAsked });
+      if (active.value?.refreshToken === refused) {
+        const { email, userId } = active.value.profile;
+        await keep(isAccountGone ? DELETED : { state: 'lost', email, expired: { refreshToken: refused, userId } });
+      } else if (isAccountGone && expired.value?.refreshToken === refused) await keep(DELETED);
+      else return;
       await removeValues(...ACCOUNT_VALUES).catch(reportFault);
     });
   }
@@ -87,18 +87,5 @@ export const useSession = defineStore('session', () => {
     });
   }
 
-  return {
-    state,
-    profile,
-    userId,
-    refreshToken,
-    lostEmail,
-    isDeletionUnfinished,
-    load,
-    begin,
-    keepProfile,
-    noteDeletionAsked,
-    lose,
-    end,
-  };
+  return { state, profile, userId, refreshToken, lostEmail, expired, load, begin, keepProfile, lose, end };
 });

@@ -24,6 +24,7 @@ const STARTERS: (() => unknown)[] = [
   async () => (await import('@/services/articles/library')).useLibrary().start(),
   async () => (await import('@/services/uscis/alerts')).useUscisAlerts().start(),
   async () => (await import('@/services/account/profile')).useProfileSync().start(),
+  async () => (await import('@/services/account/deletion')).useDeletion().start(),
   async () => (await import('@/services/account/revocations')).useRevocations().start(),
   async () => (await import('@/services/crash-reports/crash-reports')).startCrashReports(),
   keepReserve,

@@ -11,10 +11,10 @@ import { offerToSignOut } from '@/views/account/leaving';
 import ReminderDefaults from '@/views/reminders/ReminderDefaults.vue';
 import AppPage from '@/views/page/AppPage.vue';
 import ChoiceField from '@/views/forms/ChoiceField.vue';
-import LegalLinks from '@/views/shared/LegalLinks.vue';
 import LinkRow from '@/views/shared/LinkRow.vue';
 import { onShown } from '@/views/page/use-page';
 import AlertSwitch from '@/views/uscis/AlertSwitch.vue';
+import AboutApp from './AboutApp.vue';
 import SignInInvitation from './SignInInvitation.vue';
 import SubscriptionRow from './SubscriptionRow.vue';
 
@@ -25,7 +25,7 @@ const session = useSession();
 
 const languages = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value], lang: value }));
 
-onShown(() => session.profile && features.load());
+onShown(features.load);
 </script>
 
 <template>
@@ -52,11 +52,12 @@ onShown(() => session.profile && features.load());
     <SignInInvitation v-else />
     <ReminderDefaults />
     <SubscriptionRow />
-    <div v-if="session.profile" class="sheet rows">
+    <div v-if="session.profile || session.state === 'lost'" class="sheet rows">
       <LinkRow :icon="signOutIcon" @click="offerToSignOut">{{ t('account.signOut.action') }}</LinkRow>
-      <LinkRow :icon="deleteIcon" :to="{ name: ROUTES.deleteAccount }">{{ t('account.deletion.title') }}</LinkRow>
+      <LinkRow v-if="session.profile" :icon="deleteIcon" :to="{ name: ROUTES.deleteAccount }">{{
+        t('account.deletion.title')
+      }}</LinkRow>
     </div>
-    <p class="soft">{{ t('common.notGovernment') }}</p>
-    <LegalLinks />
+    <AboutApp />
   </AppPage>
 </template>

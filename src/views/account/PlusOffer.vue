@@ -4,6 +4,7 @@ import { vReveal } from '@/directives/reveal';
 import { ROUTES } from '@/interfaces/routes';
 import type { Period, PurchaseOutcome } from '@/interfaces/subscription';
 import { planPrice } from '@/pipes/plan';
+import { usePendingPayment } from '@/services/billing/pending-payment';
 import { useSubscription } from '@/services/billing/subscription';
 import { t } from '@/services/language/language';
 import { useNetwork } from '@/services/platform/network';
@@ -14,8 +15,10 @@ import LoadingState from '@/views/shared/LoadingState.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
 import { useNavigation } from '@/views/page/use-page';
 import PlanChoice from './PlanChoice.vue';
+import { useRestore } from './use-restore';
 
 const network = useNetwork();
+const pendingPayment = usePendingPayment();
 const session = useSession();
 const subscription = useSubscription();
 
@@ -48,6 +51,8 @@ async function act(action: 'buy' | 'restore') {
   working.value = undefined;
 }
 
+const restore = useRestore(() => act('restore'));
+
 void load();
 watch(
   () => network.isOnline,
@@ -60,6 +65,7 @@ watch(
     <h2>{{ t('billing.headline') }}</h2>
     <p>{{ t('billing.pitch') }}</p>
 
+    <NoticeBox v-if="pendingPayment.isWaiting" v-reveal role="alert">{{ t('billing.outcome.pending') }}</NoticeBox>
     <LoadingState v-if="!offers" />
     <FailureNotice v-else-if="typeof offers === 'string'" @retry="load">
       {{ t(`billing.offersFailed.${offers}`) }}
@@ -71,10 +77,12 @@ watch(
       </AppButton>
     </template>
 
-    <NoticeBox v-if="outcome" v-reveal role="alert" :danger="FAILURES.includes(outcome)">
+    <NoticeBox v-if="outcome && outcome !== 'pending'" v-reveal role="alert" :danger="FAILURES.includes(outcome)">
       {{ t(`billing.outcome.${outcome}`) }}
     </NoticeBox>
-    <AppButton kind="soft" :busy="working === 'restore'" @click="act('restore')">{{ t('billing.restore') }}</AppButton>
+    <AppButton kind="soft" :busy="working === 'restore'" @click="working || restore()">{{
+      t('billing.restore')
+    }}</AppButton>
     <p class="soft">{{ t('billing.renewalTerms') }}</p>
   </section>
 </template>

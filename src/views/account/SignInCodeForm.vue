@@ -1,9 +1,9 @@
 <script setup lang="ts">
-import { ref } from 'vue';
+import { computed, ref } from 'vue';
 import { vAutofocus } from '@/directives/autofocus';
 import { vFocusFirstError } from '@/directives/reveal';
-import { CODE_MINUTES, codeField } from '@/interfaces/api/auth';
-import { askForCode, useSignIn } from '@/services/account/sign-in';
+import { codeField, LONG_CODE } from '@/interfaces/api/auth';
+import { askForCode, useSignIn, type AwaitedCode } from '@/services/account/sign-in';
 import { explainSignInFailure } from '@/services/account/sign-in-failure';
 import { failedWith } from '@/services/http/api-failure';
 import { t } from '@/services/language/language';
@@ -15,8 +15,18 @@ import { useAttempt } from '@/views/forms/use-attempt';
 
 const { email } = defineProps<{ email: string }>();
 
+/** Unknown for someone who came with a code. */
+const awaited = defineModel<AwaitedCode>('awaited');
+
 const signing = useSignIn();
 const emit = defineEmits<{ signedIn: []; changeEmail: [] }>();
+
+const isLong = computed(() => awaited.value?.digits === LONG_CODE.digits);
+const hint = computed(() => {
+  if (!awaited.value) return undefined;
+  const { digits, minutes, isNew } = awaited.value;
+  return t(isNew ? 'account.signIn.codeHint' : 'account.signIn.earlierCode', { digits, minutes });
+});
 
 const typed = ref('');
 const error = ref('');
@@ -27,7 +37,7 @@ async function verify() {
   error.value = code ? '' : t('account.signIn.notCode');
   if (!code) return;
   try {
-    await signing.signIn(email, code);
+    if ((await signing.signIn(email, code)) === 'newAccount') showToast(t('account.signIn.newAccount'));
     emit('signedIn');
   } catch (problem) {
     if (!failedWith(problem, 'wrong_code')) throw problem;
@@ -36,9 +46,10 @@ async function verify() {
 }
 
 async function resend() {
-  await askForCode(email);
+  const code = await askForCode(email);
+  awaited.value = code;
   typed.value = error.value = '';
-  showToast(t('account.signIn.resent'));
+  showToast(t(code.isNew ? 'account.signIn.resent' : 'account.signIn.earlierCode', { digits: code.digits }));
 }
 </script>
 
@@ -51,9 +62,9 @@ async function resend() {
     <div class="sheet stack">
       <TextField
         v-model="typed"
-        class="code"
+        :class="['code', { long: isLong }]"
         :label="t('account.signIn.code')"
-        :hint="t('account.signIn.codeHint', { minutes: CODE_MINUTES })"
+        :hint="hint"
         :error="error"
         inputmode="numeric"
         autocomplete="one-time-code"
@@ -76,5 +87,9 @@ async function resend() {
   font-weight: 600;
   letter-spacing: 0.2em;
   text-align: center;
+}
+:deep(.code.long) {
+  font-size: 1.125rem;
+  letter-spacing: normal;
 }
 </style>

@@ -2,7 +2,7 @@
 import { ref } from 'vue';
 import { vFocusFirstError } from '@/directives/reveal';
 import { emailField } from '@/interfaces/api/fields';
-import { askForCode } from '@/services/account/sign-in';
+import { askForCode, type AwaitedCode } from '@/services/account/sign-in';
 import { explainSignInFailure } from '@/services/account/sign-in-failure';
 import { t } from '@/services/language/language';
 import AppButton from '@/views/shared/AppButton.vue';
@@ -11,7 +11,7 @@ import TextField from '@/views/forms/TextField.vue';
 import { useAttempt } from '@/views/forms/use-attempt';
 
 const email = defineModel<string>({ required: true });
-const emit = defineEmits<{ done: [] }>();
+const emit = defineEmits<{ done: [code?: AwaitedCode] }>();
 
 const error = ref('');
 const { isBusy, failure, attempt } = useAttempt(explainSignInFailure);
@@ -22,9 +22,9 @@ async function goOn({ needsCode }: { needsCode: boolean }) {
   error.value = address ? '' : t(email.value.trim() ? 'account.signIn.notEmail' : 'account.signIn.emailEmpty');
   if (!address) return;
   await attempt(async () => {
-    if (needsCode) await askForCode(address);
+    const code = needsCode ? await askForCode(address) : undefined;
     email.value = address;
-    emit('done');
+    emit('done', code);
   });
 }
 </script>

@@ -1,7 +1,8 @@
 <script setup lang="ts">
 import { useIonRouter } from '@ionic/vue';
-import { defineAsyncComponent, ref } from 'vue';
+import { defineAsyncComponent, ref, watch } from 'vue';
 import { ROUTES } from '@/interfaces/routes';
+import type { AwaitedCode } from '@/services/account/sign-in';
 import { t } from '@/services/language/language';
 import { useSession } from '@/services/session/session';
 import AppButton from '@/views/shared/AppButton.vue';
@@ -24,9 +25,25 @@ const HOME = { name: ROUTES.court };
 
 const navigation = useNavigation();
 const hasScreenBehind = useIonRouter().canGoBack();
-const wasLost = session.lostEmail !== null;
+const wasLost = ref(session.lostEmail !== null);
 const email = ref(session.lostEmail ?? '');
 const awaitsCode = ref(false);
+const awaited = ref<AwaitedCode>();
+
+function awaitCode(code?: AwaitedCode) {
+  awaited.value = code;
+  awaitsCode.value = true;
+}
+
+// The phone can hear of the deletion while this screen shows that account's address.
+watch(
+  () => session.state === 'deleted',
+  (isDeleted) => {
+    if (!isDeleted) return;
+    email.value = '';
+    wasLost.value = awaitsCode.value = false;
+  },
+);
 
 const leave = () => (hasScreenBehind ? navigation.back(HOME) : navigation.home(HOME));
 const goOn = () => (next ? navigation.replace(next) : leave());
@@ -34,13 +51,19 @@ const goOn = () => (next ? navigation.replace(next) : leave());
 
 <template>
   <AppPage :title="t('account.signIn.title')" :back="hasScreenBehind ? HOME : undefined">
-    <SignInCodeForm v-if="awaitsCode" :email="email" @signed-in="goOn" @change-email="awaitsCode = false">
+    <SignInCodeForm
+      v-if="awaitsCode"
+      v-model:awaited="awaited"
+      :email="email"
+      @signed-in="goOn"
+      @change-email="awaitsCode = false"
+    >
       <component :is="DemoCodeHint" v-if="DemoCodeHint" />
     </SignInCodeForm>
     <template v-else>
       <NoticeBox v-if="wasLost" :title="t('account.lost.title')">{{ t('account.lost.text') }}</NoticeBox>
       <p v-else>{{ t('account.signIn.why') }}</p>
-      <SignInEmailForm v-model="email" @done="awaitsCode = true" />
+      <SignInEmailForm v-model="email" @done="awaitCode" />
     </template>
     <div class="stack">
       <AppButton kind="soft" @click="leave">{{ t('account.signIn.without') }}</AppButton>

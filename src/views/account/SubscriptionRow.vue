@@ -5,6 +5,7 @@ import { computed } from 'vue';
 import { FREE_CASE_LIMIT } from '@/interfaces/plan';
 import { ROUTES } from '@/interfaces/routes';
 import { planEnd } from '@/pipes/plan';
+import { usePendingPayment } from '@/services/billing/pending-payment';
 import { useSubscription } from '@/services/billing/subscription';
 import { locale, t } from '@/services/language/language';
 import { usePlus } from '@/services/plan/plus';
@@ -13,6 +14,7 @@ import LinkRow from '@/views/shared/LinkRow.vue';
 import { onShown } from '@/views/page/use-page';
 
 const clock = useClock();
+const pendingPayment = usePendingPayment();
 const plus = usePlus();
 const subscription = useSubscription();
 
@@ -32,6 +34,7 @@ onShown(subscription.refresh);
       <h2>{{ name }}</h2>
       <p v-if="!plus.isActive" class="soft">{{ t('billing.plan.freeHint', { count: FREE_CASE_LIMIT }) }}</p>
       <p v-if="end" :class="plus.isActive && hasPaymentProblem ? 'danger' : 'soft'">{{ end }}</p>
+      <p v-if="pendingPayment.isWaiting">{{ t('billing.outcome.pending') }}</p>
     </div>
     <LinkRow v-if="!plus.isActive" :icon="familyIcon" :to="{ name: ROUTES.paywall }">{{
       t('billing.plan.see')

@@ -1,23 +1,28 @@
 import { FREE_CASE_LIMIT } from '@/interfaces/plan';
-import { deleteAccountOnServer, wipePhone } from '@/services/account/deletion';
-import { forgetAccount, signOut } from '@/services/account/sign-out';
+import { useDeletion, wipePhone } from '@/services/account/deletion';
+import { signOut } from '@/services/account/sign-out';
 import { eraseFamily } from '@/services/family/erase';
 import { useFamily } from '@/services/family/family';
 import { t } from '@/services/language/language';
 import { usePlus } from '@/services/plan/plus';
 import { ask } from '@/services/screen/questions';
 import { showToast } from '@/services/screen/toast';
+import { useSession } from '@/services/session/session';
 import { offerToRemoveCalendarEvents } from '@/views/reminders/calendar-removal';
+
+function holdsCasesOrDates(): boolean {
+  const { cases, dates, damaged } = useFamily();
+  return cases.length + dates.length + damaged.length > 0;
+}
 
 function askAboutCourtCases() {
   const title = t('account.signOut.title');
   const text = t('account.signOut.text');
-  const { cases, dates } = useFamily();
-  if (cases.length + dates.length === 0) {
+  if (!holdsCasesOrDates()) {
     return ask({ title, lines: [text], choices: [{ value: 'keep', label: t('account.signOut.action') }] });
   }
   const lines = [text, t('account.signOut.courtCases')];
-  if (usePlus().isActive && cases.length > FREE_CASE_LIMIT) {
+  if (usePlus().isActive && useFamily().cases.length > FREE_CASE_LIMIT) {
     lines.push(t('billing.signOutWarning', { count: FREE_CASE_LIMIT }));
   }
   return ask({
@@ -40,26 +45,32 @@ export async function offerToSignOut(): Promise<void> {
   await offerToRemoveCalendarEvents(events);
 }
 
-async function wipeAndSaySo(): Promise<void> {
+async function wipeAndSaySo(wipe: () => Promise<void>): Promise<void> {
   const { events } = useFamily();
-  await wipePhone();
+  await wipe();
   showToast(t('account.deletion.done'));
   await offerToRemoveCalendarEvents(events);
 }
 
-/** The phone is wiped only after the server has said that its part is gone. */
-export async function deleteAccount(): Promise<void> {
-  await deleteAccountOnServer();
-  await wipeAndSaySo();
-}
+export const deleteAccount = () => wipeAndSaySo(useDeletion().deleteEverything);
 
-/** The server's reply was lost, or the app was closed before the wipe. Hearings are never erased on a guess. */
-export async function offerToFinishDeletion(): Promise<void> {
-  const answer = await ask({
-    title: t('account.deletion.unfinished.title'),
-    lines: [t('account.deletion.unfinished.text')],
-    choices: [{ value: 'erase', label: t('account.deletion.unfinished.erase'), kind: 'danger' }],
-    dismissLabel: t('account.deletion.unfinished.keep'),
-  });
-  await (answer ? wipeAndSaySo() : forgetAccount());
+/** The account was deleted elsewhere, or the app was closed before the wipe. Hearings are never erased unasked. */
+export async function offerToEraseAfterDeletion(): Promise<void> {
+  const session = useSession();
+  const isDeleted = () => session.state === 'deleted';
+  if (useDeletion().isUnderWay || !isDeleted()) return;
+  const title = t('account.deleted.title');
+  const text = t('account.deleted.text');
+  const answer = await ask(
+    holdsCasesOrDates()
+      ? {
+          title,
+          lines: [text, t('account.deleted.courtCases')],
+          choices: [{ value: 'erase', label: t('account.deleted.erase'), kind: 'danger' }],
+          dismissLabel: t('account.deleted.keep'),
+        }
+      : { title, lines: [text], choices: [], dismissLabel: t('account.deleted.understood') },
+  );
+  if (answer) await wipeAndSaySo(wipePhone);
+  else if (isDeleted()) await session.end();
 }

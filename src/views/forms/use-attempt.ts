@@ -1,10 +1,20 @@
-import { ref } from 'vue';
+import { ref, watch } from 'vue';
 import { explainFailure } from '@/services/api/failure-text';
+import { language } from '@/services/language/language';
+import { useNetwork } from '@/services/platform/network';
 
 /** One action at a time that may need the server: whether it is under way, and in words why it failed. */
 export function useAttempt(explain: (error: unknown) => string = explainFailure) {
   const isBusy = ref(false);
   const failure = ref('');
+  const network = useNetwork();
+  // A tab lives on, and its words must not outlast their language or the lack of a network.
+  const forget = () => (failure.value = '');
+  watch(language, forget);
+  watch(
+    () => network.isOnline,
+    (isOnline) => isOnline && forget(),
+  );
 
   async function attempt(action: () => Promise<unknown>): Promise<void> {
     if (isBusy.value) return;

@@ -5,6 +5,7 @@ import { ROUTES } from '@/interfaces/routes';
 import { sourcesMarkdown } from '@/pipes/article-html';
 import { calendarDay } from '@/pipes/dates';
 import { readingTime } from '@/pipes/reading-time';
+import { useFeatures } from '@/services/api/features';
 import { useArticle } from '@/services/articles/use-article';
 import { language, locale, t } from '@/services/language/language';
 import AppPage from '@/views/page/AppPage.vue';
@@ -17,6 +18,8 @@ import ArticleText from './ArticleText.vue';
 
 const { slug } = defineProps<{ slug: string }>();
 const { article, absence } = useArticle(() => slug);
+const features = useFeatures();
+void features.load();
 </script>
 
 <template>
@@ -47,7 +50,7 @@ const { article, absence } = useArticle(() => slug);
         <h3>{{ t('learn.sources') }}</h3>
         <ArticleText class="soft" :lang="article.language" :source="sourcesMarkdown(article.sources)" />
       </section>
-      <div class="sheet rows">
+      <div v-if="features.available.consultations" class="sheet rows">
         <LinkRow :icon="chatIcon" :to="{ name: ROUTES.consultation }" :hint="t('consultation.offerHint')">
           {{ t('consultation.offer') }}
         </LinkRow>

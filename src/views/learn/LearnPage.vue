@@ -5,6 +5,7 @@ import { ARTICLE_KINDS, type ArticleKind } from '@/interfaces/article';
 import { ROUTES } from '@/interfaces/routes';
 import { useLibrary } from '@/services/articles/library';
 import { useArticleList } from '@/services/articles/use-article-list';
+import { useFeatures } from '@/services/api/features';
 import { t } from '@/services/language/language';
 import { useNetwork } from '@/services/platform/network';
 import AppButton from '@/views/shared/AppButton.vue';
@@ -21,6 +22,9 @@ import ArticleList from './ArticleList.vue';
 const library = useLibrary();
 const network = useNetwork();
 
+const features = useFeatures();
+onShown(features.load);
+
 const kind = ref<ArticleKind>('guide');
 const search = ref('');
 const { list, isSearching, held } = useArticleList(kind, search);
@@ -31,7 +35,7 @@ onShown(library.update);
 
 <template>
   <AppPage :title="t('common.tabs.learn')" :refresh="library.update">
-    <template #actions>
+    <template v-if="features.available.consultations" #actions>
       <AppButton class="offer" kind="plain" :to="{ name: ROUTES.consultation }">{{
         t('consultation.title')
       }}</AppButton>

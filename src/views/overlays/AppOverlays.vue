@@ -4,7 +4,7 @@ import '@/views/theme/overlays.css';
 import { defineAsyncComponent } from 'vue';
 import { useQuestions } from '@/services/screen/questions';
 import { useToast } from '@/services/screen/toast';
-import { askAboutUnfinishedDeletion } from '@/views/account/unfinished-deletion';
+import { askAboutDeletedAccount } from '@/views/account/deleted-account';
 import UscisBanner from '@/views/uscis/UscisBanner.vue';
 import { showDemoPrompts } from './demo-prompts';
 import QuestionDialog from './QuestionDialog.vue';
@@ -16,7 +16,7 @@ const DemoCourtSheet =
 const questions = useQuestions();
 const toast = useToast();
 
-askAboutUnfinishedDeletion();
+askAboutDeletedAccount();
 showDemoPrompts();
 </script>
 
