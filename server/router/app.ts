@@ -6,6 +6,7 @@ import view from '@fastify/view';
 import { Eta } from 'eta';
 import fastify, { type FastifyError } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { constants as zlib } from 'node:zlib';
 import { version } from '../../package.json';
 import type { App } from '../interfaces/http';
 import { Refusal } from '../services/errors';
@@ -18,6 +19,8 @@ import { ROUTES } from './route-list';
 const BODY_LIMIT_BYTES = 16 * 1024;
 /** Less than this takes under a second at 64 kbit/s. */
 const COMPRESS_FROM_BYTES = 8000;
+/** At the plugin's own quality, the list of judges comes out larger than with gzip. */
+const BROTLI = { params: { [zlib.BROTLI_PARAM_QUALITY]: 6 } };
 const PHONE_ORIGINS = ['capacitor://localhost', 'https://localhost'];
 
 function readJsonBodies(app: App) {
@@ -64,7 +67,7 @@ export async function createApp(services: Services): Promise<App> {
     maxAge: 7200,
   });
   limitCallers(app, services);
-  await app.register(compress, { threshold: COMPRESS_FROM_BYTES, globalDecompression: false });
+  await app.register(compress, { threshold: COMPRESS_FROM_BYTES, brotliOptions: BROTLI, globalDecompression: false });
 
   await app.register(view, { engine: { eta: new Eta() }, root: packageFile('server/views'), production: true });
   await app.register(swagger, {

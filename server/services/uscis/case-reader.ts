@@ -74,10 +74,11 @@ export function createCaseReader({ db, settings }: Core, queue: ReceiptQueue) {
     },
 
     async detail(caller: Caller, id: string): Promise<UscisCaseDetail> {
-      const [found] = await findOne.execute({ ...caller, id });
+      const [[found], stored] = await Promise.all([findOne.execute({ ...caller, id }), findEvents.execute({ id })]);
       if (!found) throw noSuchCase();
-      const stored = (await findEvents.execute({ id })).reverse();
-      const events = stored.map(({ position, ...event }) => ({ ...event, seenAt: event.seenAt.toISOString() }));
+      const events = stored
+        .reverse()
+        .map(({ position, ...event }) => ({ ...event, seenAt: event.seenAt.toISOString() }));
       return { ...describe(found), events, timeline: buildTimeline(events, found.stored.history) };
     },
   };

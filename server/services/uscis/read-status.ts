@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import { DateTime, type TokenParser } from 'luxon';
 import sanitizeHtml from 'sanitize-html';
 import { z } from 'zod';
 import { statusMeaning } from '../../../src/pipes/uscis-meaning';
@@ -12,8 +12,11 @@ const storable = (most: number) =>
 
 const ENTITIES: Record<string, string> = { '&lt;': '<', '&gt;': '>', '&quot;': '"', '&amp;': '&' };
 
-export function plainText(markup: string): string {
-  return sanitizeHtml(markup.replace(/<(?:br|\/p)\b/gi, ' $&'), { allowedTags: [] })
+/** The words of a stored body. Sanitising has escaped every `<` and `>` but those of tags, so no parser is needed. */
+export function plainText(sanitised: string): string {
+  return sanitised
+    .replace(/<(?:br|\/p)\b/g, ' $&')
+    .replace(/<[^>]*>/g, '')
     .replace(/&(?:lt|gt|quot|amp);/g, (entity) => ENTITIES[entity] ?? entity)
     .replace(/\s+/g, ' ')
     .trim();
@@ -31,7 +34,7 @@ function safeHtml(markup: string): string {
   }).trim();
 }
 
-const text = storable(2000).transform(plainText);
+const text = storable(2000).transform(safeHtml).transform(plainText);
 const markup = storable(20_000).transform(safeHtml);
 const orNull = (field: z.ZodType<string>) => field.nullish().transform((value) => value || null);
 
@@ -53,8 +56,13 @@ const entrySchema = z.object({
   completed_text_es: orNull(text),
 });
 
-function readDay(written: string, formats: string[]): string | null {
-  const days = formats.map((format) => DateTime.fromFormat(written, format, { locale: 'en-US', zone: 'utc' }));
+const LOCALE = { locale: 'en-US' };
+const dayFormats = (...formats: string[]) => formats.map((format) => DateTime.buildFormatParser(format, LOCALE));
+const IN_WORDS = dayFormats('LLL d yyyy');
+const IN_DIGITS = dayFormats('yyyy-MM-dd', 'MM-dd-yyyy');
+
+function readDay(written: string, formats: TokenParser[]): string | null {
+  const days = formats.map((format) => DateTime.fromFormatParser(written, format, { ...LOCALE, zone: 'utc' }));
   return days.find((day) => day.isValid && day.year >= 1900)?.toISODate() ?? null;
 }
 
@@ -64,10 +72,10 @@ export function openingDate(body: string): string | null {
     /^(on|as of) (\p{L}+)\.? (\d{1,2}),? (\d{4})\b([^.]*)/iu.exec(plainText(body)) ?? [];
   // The date of a running day count is merely today's.
   if (!opener || (/as of/i.test(opener) && /pending.*\d days?\b/i.test(sentence))) return null;
-  return readDay([month?.slice(0, 3), day, year].join(' '), ['LLL d yyyy']);
+  return readDay([month?.slice(0, 3), day, year].join(' '), IN_WORDS);
 }
 
-const readStamp = (stamp: string) => readDay(stamp.trim().slice(0, 10), ['yyyy-MM-dd', 'MM-dd-yyyy']);
+const readStamp = (stamp: string) => readDay(stamp.trim().slice(0, 10), IN_DIGITS);
 
 /** One odd line of history is no reason to miss a new status, so it is left out. */
 function readEntry(raw: unknown): HistoryEntry[] {
