@@ -49,6 +49,22 @@ test('an article published in the console is read in the app, and again offline'
   await expect(heading(page, 'This article is no longer available')).toBeVisible();
 });
 
+test('a pinned notice is on the Court tab until it is taken down', async ({ editor, phone, page }) => {
+  await follow(editor, 'Notice');
+  await editor.getByLabel('In English').fill('The Denver court is <b>closed</b> today.');
+  await press(editor, 'Pin the notice');
+  await phone.launch();
+  const notice = page.getByRole('status').filter({ hasText: 'The Denver court is <b>closed</b> today.' });
+  await expect(notice).toContainText(/From this app, \w+ \d+/);
+  await expectAccessible(page);
+
+  await press(editor, 'Take it down');
+  await expect(editor.getByRole('status')).toContainText('Taken down');
+  await phone.app.sendToBackground();
+  await phone.app.resume();
+  await expect(notice).toBeHidden();
+});
+
 test('every page of the console is accessible, and fits a phone', async ({ editor, backend, library }) => {
   await editor.emulateMedia({ colorScheme: 'dark' });
   await editor.setViewportSize({ width: 360, height: 640 });

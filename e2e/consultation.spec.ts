@@ -63,7 +63,7 @@ test('the form names each problem beside its field', async ({ phone, page }) => 
     /your name/,
     /area code/,
     /Check the e-mail/,
-    /too long/,
+    /at most 2,000 characters/,
     /this box/,
   ]);
 });
@@ -75,6 +75,9 @@ test('a message with an A-Number does not leave the phone', async ({ phone, page
   await message(page).fill('Mi número es A-234-567-890');
   await send(page).click();
   await expect(message(page)).toHaveAccessibleDescription(/Please take it out/);
+
+  await message(page).fill('Mi teléfono en Perú es 987654321');
+  await expect(message(page)).toHaveAccessibleDescription(/start with \+ and the country code/);
 
   await message(page).fill('Es el 234 567 890');
   await send(page).click();
@@ -130,6 +133,7 @@ test('a lost reply keeps the form, and a retry after a restart makes no second r
   const rows = await signInAndFillIn({ phone, page, backend });
   await page.route(`${API_URL}/consultations`, async (route) => {
     await route.fetch({ url: `${backend.url}/consultations` });
+    await expect(message(page)).toBeDisabled();
     await route.abort();
   });
   await consent(page).check();

@@ -6,7 +6,7 @@ export type CaseType = (typeof CASE_TYPES)[number];
 export const REQUEST_STATUSES = ['new', 'contacted', 'closed'] as const;
 export type RequestStatus = (typeof REQUEST_STATUSES)[number];
 
-export const LONGEST_MESSAGE = 2000;
+export const LONGEST = { name: 100, message: 2000 };
 
 export type ConsultationProblem =
   'noName' | 'noContact' | 'notPhone' | 'notEmail' | 'tooLong' | 'aNumber' | 'noConsent';

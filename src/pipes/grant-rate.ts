@@ -1,4 +1,4 @@
-import type { GrantRate, RateFigure, YearRange } from '@/interfaces/api/grant-rates';
+import type { GrantRate, RateFigure } from '@/interfaces/api/grant-rates';
 import type { Translate } from '@/interfaces/language';
 
 /** US Spanish writes numbers as English does. */
@@ -21,18 +21,20 @@ export function markedYear(year: number, partialYears: number[]): string {
   return partialYears.includes(year) ? `${year}*` : String(year);
 }
 
-export function yearRange({ from, to }: YearRange, partialYears: number[]): string {
-  return [...new Set([from, to])].map((year) => markedYear(year, partialYears)).join('–');
+/** The figures to show, each with its years: the chosen period's, and the latest year's unless that is the same. */
+export function periodsOf({ decisions, rate, years, latest }: GrantRate, partialYears: number[], t: Translate) {
+  const named = (year: number) => (partialYears.includes(year) ? t('judges.partialYear', { year }) : String(year));
+  const label = years && (years.from === years.to ? named(years.to) : `${years.from}–${years.to}`);
+  const chosen = { label: label ?? '', decisions, rate };
+  const isWorthShowing = latest && named(latest.year) !== label && (rate ?? latest.rate) !== null;
+  return isWorthShowing ? [chosen, { ...latest, label: named(latest.year) }] : [chosen];
 }
 
-/** "1,204 decisions · 2022–2026*". */
-export function coverage(figure: GrantRate, partialYears: number[], t: Translate): string {
-  const count = decisionCount(figure, t);
-  return figure.years ? `${count} · ${yearRange(figure.years, partialYears)}` : count;
-}
-
-/** "2026 (partial): 7.6%". */
-export function latestYear(latest: NonNullable<GrantRate['latest']>, partialYears: number[], t: Translate): string {
-  const values = { year: latest.year, rate: grantRate(latest, t) };
-  return t(partialYears.includes(latest.year) ? 'judges.latestPartial' : 'judges.latest', values);
+/** The rates in words, for whoever is not at home with percentages. */
+export function rateMeaning(figure: GrantRate, partialYears: number[], t: Translate): string {
+  const shares = periodsOf(figure, partialYears, t).flatMap(({ label, rate }) =>
+    rate === null ? [] : t('judges.share', { count: Math.round(rate), years: label }),
+  );
+  const meaning = shares.length > 0 ? t('judges.meaning', { shares: shares.join(t('judges.and')) }) : '';
+  return figure.rate === null ? `${meaning} ${t('judges.tooFewMeaning')}`.trim() : meaning;
 }

@@ -1,7 +1,7 @@
 import courtTable from '../../../data/grant-rates/courts.json';
 import nationalities from '../../../data/nationalities.json';
 import type { RateSource } from '../../../src/interfaces/api/grant-rates';
-import { COUNTRY_PATTERN } from '../../../src/interfaces/grant-rate';
+import { COUNTRY_PATTERN, type RateSubjectKind } from '../../../src/interfaces/grant-rate';
 import type { RateCount, RateNames } from '../../interfaces/rate-import';
 import { YearCounts } from './year-counts';
 
@@ -14,6 +14,7 @@ const SECOND_COUNTRY_CODES = new Map([
 ]);
 /** EOIR names courts by city, which does not tell New York's three apart. */
 const COURT_NAMES = new Map(Object.entries(courtTable.names));
+const NAME_ORDER = new Intl.Collator('en');
 const EOIR_TEST_COURT = 'OIT';
 const NOT_A_COUNTRY = new Set(['ND', ...nationalities.filter(({ active }) => !active).map(({ code }) => code)]);
 const COUNTRY_NAMES = new Map(nationalities.map(({ code, en }) => [code, en]));
@@ -51,11 +52,19 @@ export class RateBook {
   readonly judges = new Map<string, Subject>();
   readonly courts = new Map<string, Subject>();
   readonly countries = new Map<string, string>();
+  private readonly sorted = new Map<RateSubjectKind, Subject[]>();
 
   constructor(readonly source: RateSource) {}
 
+  inAlphabeticalOrder(kind: RateSubjectKind): Subject[] {
+    return getOrAdd(this.sorted, kind, () =>
+      [...this[kind].values()].sort((one, other) => NAME_ORDER.compare(one.label.name, other.label.name)),
+    );
+  }
+
   /** The demo's invented counts come with `sample`, and count toward no national figure. */
   add(counts: Iterable<RateCount>, names: RateNames, sample?: true): void {
+    this.sorted.clear();
     for (const count of counts) {
       if (count.court === EOIR_TEST_COURT) continue;
       if (!sample) this.nation.add(count);

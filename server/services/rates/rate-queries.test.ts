@@ -30,6 +30,16 @@ describe('rates', () => {
     expect(listRates(book, { period: 'all' }).judges).toMatchObject([{ decisions: 60, rate: 88.3 }]);
   });
 
+  it('lists alphabetically, and says when it gives only the first', () => {
+    const book = bookOf('ZZB,QAB,GT,2024,6,2', 'ZZA,QAA,GT,2025,4,1');
+    expect(listRates(book, { ...LAST5, first: 1 })).toMatchObject({
+      judges: [{ code: 'ZZA' }],
+      courts: [{ code: 'QAA' }],
+      isCut: true,
+    });
+    expect(listRates(book, { ...LAST5, first: 2 })).toEqual(listRates(book, LAST5));
+  });
+
   it('is grants over decisions for any counts, and never gives the grants', () => {
     const cell = fc.tuple(
       fc.constantFrom('GT', 'HO'),

@@ -61,9 +61,18 @@ function view(book: RateBook, query: RateQuery) {
 /** Every court and judge that decided a case in the period, with their figures for the country. */
 export function listRates(book: RateBook, query: RateQuery): RateList {
   const { period, knows, context, rateOf } = view(book, query);
-  const list = (subjects: Map<string, Subject>) =>
-    [...subjects.values()].filter((subject) => knows(subject) && subject.counts().over(period).years).map(rateOf);
-  return { ...context, courts: list(book.courts), judges: list(book.judges) };
+  const isListed = (subject: Subject) => knows(subject) && subject.counts().over(period).years;
+  const [courts, judges] = [
+    book.inAlphabeticalOrder('courts').filter(isListed),
+    book.inAlphabeticalOrder('judges').filter(isListed),
+  ];
+  const { first = Infinity } = query;
+  return {
+    ...context,
+    courts: courts.slice(0, first).map(rateOf),
+    judges: judges.slice(0, first).map(rateOf),
+    isCut: Math.max(courts.length, judges.length) > first || undefined,
+  };
 }
 
 export function rateDetail(

@@ -3,12 +3,13 @@ import { ARTICLE_KINDS } from '../article';
 import { ARTICLES_PER_DOWNLOAD, SHELVES } from '../article-shelves';
 import { LANGUAGES } from '../language';
 
-const articleSchema = z.object({
+export const articleSchema = z.object({
   id: z.uuid(),
   revision: z.int(),
   slug: z.string(),
   language: z.enum(LANGUAGES),
-  kind: z.enum(ARTICLE_KINDS),
+  /** A kind that came after this version of the app is listed with the news. */
+  kind: z.enum(ARTICLE_KINDS).catch('news'),
   topic: z.string(),
   position: z.int(),
   title: z.string(),
@@ -22,6 +23,17 @@ const articleSchema = z.object({
   publishedAt: z.iso.datetime(),
 });
 export type Article = z.infer<typeof articleSchema>;
+
+export const articleCardSchema = articleSchema.pick({
+  slug: true,
+  language: true,
+  kind: true,
+  topic: true,
+  position: true,
+  title: true,
+  summary: true,
+  asOf: true,
+});
 
 export const articleListSchema = z.array(articleSchema);
 

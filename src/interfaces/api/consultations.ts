@@ -1,6 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { z } from 'zod';
-import { CASE_TYPES, LONGEST_MESSAGE, REQUEST_STATUSES } from '../consultation';
+import { CASE_TYPES, LONGEST, REQUEST_STATUSES } from '../consultation';
 import { emailField, freeTextField, instantField, languageField } from './fields';
 
 /** A US number unless it starts with a way of dialling abroad. Gives it as `+13055550123`. */
@@ -27,14 +27,14 @@ export const consultationSchema = z
   .object({
     /** Chosen by the phone, so that sending the same details again makes no second row. */
     id: z.uuid(),
-    name: freeTextField(100)
+    name: freeTextField(LONGEST.name)
       .overwrite((name) => name.replace(/\s+/g, ' '))
       .regex(/\p{L}/u, 'noName'),
     phone: orNothing(phoneField),
     email: orNothing(emailField),
     language: languageField,
     caseType: z.enum(CASE_TYPES),
-    message: freeTextField(LONGEST_MESSAGE).default(''),
+    message: freeTextField(LONGEST.message).default(''),
     consent: z.literal(true, 'noConsent'),
     /** The name that the consent showed. */
     contactName: z.string().max(200),

@@ -10,6 +10,7 @@ export const rateQuerySchema = z.object({
     .regex(PERIOD_PATTERN)
     .default(DEFAULT_PERIOD)
     .describe('last5, last3, all, or a fiscal year'),
+  first: z.coerce.number().int().min(1).max(1000).optional().describe('Cuts each list to so many, for a first screen'),
 });
 export type RateQuery = z.infer<typeof rateQuerySchema>;
 
@@ -73,8 +74,9 @@ const context = {
 
 export const rateListSchema = z.object({
   ...context,
-  courts: z.array(subjectRateSchema),
-  judges: z.array(subjectRateSchema),
+  courts: z.array(subjectRateSchema).describe('In alphabetical order'),
+  judges: z.array(subjectRateSchema).describe('In alphabetical order'),
+  isCut: z.literal(true).optional().describe('`first` left some out'),
 });
 export type RateList = z.infer<typeof rateListSchema>;
 export type RateContext = Pick<RateList, keyof typeof context>;

@@ -42,27 +42,3 @@ export function groupByTopic(cards: ArticleCard[]): { topic: string; cards: Arti
   }
   return [...groups.values()];
 }
-
-/**
- * `depths` says how far into each matching article the search had to read. Titles come first in an article, so those
- * that are about the query lead those that only mention it. A guide counts as twice as close.
- */
-export function bestMatchesFirst(cards: ArticleCard[], depths: Map<string, number>): ArticleCard[] {
-  return cards
-    .flatMap((card) => {
-      const depth = depths.get(card.slug);
-      return depth === undefined ? [] : { card, distance: card.kind === 'guide' ? depth / 2 : depth };
-    })
-    .sort((one, other) => one.distance - other.distance || newestFirst(one.card, other.card))
-    .map(({ card }) => card);
-}
-
-/** The different words of a text, in order, as a search compares them. */
-export function searchWords(text: string): string[] {
-  return [...new Set(foldText(text).match(/[\p{L}\p{N}]+/gu))];
-}
-
-/** Without their commonest endings, so that "apelaciones" finds "apelar", and "hearings" finds "hearing". */
-export function queryWords(query: string): string[] {
-  return searchWords(query).map((word) => word.replace(/(?<=\p{L}{4})(?:cion(?:es)?|es|s)$/u, ''));
-}

@@ -1,62 +1,90 @@
-import type { Article } from '@/interfaces/api/articles';
+import type { ZodType } from 'zod';
+import { articleCardSchema, articleSchema, type Article } from '@/interfaces/api/articles';
 import type { ArticleCard } from '@/interfaces/article';
 import type { Language } from '@/interfaces/language';
 import { useDatabase } from '@/services/storage/database';
-import { queryWords, searchWords } from './arrange-articles';
+import { differentWords, type SearchedArticle } from './search-articles';
 
 // Each article is kept three ways, so that a list or a search never has to carry the full texts across the bridge.
+// `words` has two lines: the words of the text, and the editors' search words. Rows that 1.0.0 wrote have one.
+const HAS_SEARCH_WORDS = 'instr(words, char(10)) > 0';
 
-export async function cachedRevisions(): Promise<number[]> {
-  const rows = await useDatabase().query<{ revision: string }>('SELECT revision FROM article_cache');
-  return rows.map(({ revision }) => Number(revision));
+function readColumn<Value>(schema: ZodType<Value>, text: string): Value | undefined {
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch {
+    return undefined;
+  }
+}
+
+/** Reads each row by itself. A damaged one is dropped, so that the next update downloads it again. */
+async function readRows<Value, More>(schema: ZodType<Value>, statement: string, values: (string | number)[] = []) {
+  const rows = await useDatabase().query<{ revision: string; text: string } & More>(statement, values);
+  const read = rows.map((row) => ({ ...row, value: readColumn(schema, row.text) }));
+  const damaged = read.filter(({ value }) => value === undefined).map(({ revision }) => revision);
+  // A full phone may refuse even this.
+  if (damaged.length > 0) await uncacheRevisions(damaged).catch(() => undefined);
+  return read.filter((row): row is typeof row & { value: Value } => row.value !== undefined);
+}
+
+/** `outdated` can be read, but are to be downloaded again for their search words. */
+export async function cachedRevisions(): Promise<{ held: number[]; outdated: number[] }> {
+  const rows = await useDatabase().query<{ revision: string; whole: number }>(
+    `SELECT revision, ${HAS_SEARCH_WORDS} AS whole FROM article_cache`,
+  );
+  const revisions = (whole: number) => rows.filter((row) => row.whole === whole).map((row) => Number(row.revision));
+  return { held: revisions(1).filter(Number.isSafeInteger), outdated: revisions(0) };
 }
 
 export async function cachedCards(): Promise<ArticleCard[]> {
-  const rows = await useDatabase().query<{ card: string }>('SELECT card FROM article_cache');
-  return rows.map(({ card }) => JSON.parse(card) as ArticleCard);
+  const rows = await readRows(articleCardSchema, 'SELECT revision, card AS text FROM article_cache');
+  return rows.map(({ value }) => value);
 }
 
 /** The article in the reader's language, or else in the other. */
 export async function cachedArticle(slug: string, language: Language): Promise<Article | null> {
-  const [row] = await useDatabase().query<{ json: string }>(
-    'SELECT json FROM article_cache WHERE slug = ? ORDER BY language = ? DESC, fetched_at DESC LIMIT 1',
+  const [row] = await readRows(
+    articleSchema,
+    'SELECT revision, json AS text FROM article_cache WHERE slug = ? ORDER BY language = ? DESC, fetched_at DESC',
     [slug, language],
   );
-  return row ? (JSON.parse(row.json) as Article) : null;
+  return row?.value ?? null;
 }
 
-/**
- * The slug of each article that holds every word, with how far into it the last one is. Either language counts, since
- * people type English terms from their notices.
- */
-export async function searchCache(search: string): Promise<Map<string, number>> {
-  const words = queryWords(search);
-  // The furthest place is null when a word is missing. SQLite's max needs two arguments to compare within a row.
-  const depth = `max(${['0', '0', ...words.map(() => 'nullif(instr(words, ?), 0)')].join(', ')})`;
-  const rows = await useDatabase().query<{ slug: string; depth: number }>(
-    `SELECT slug, min(${depth}) AS depth FROM article_cache GROUP BY slug HAVING depth NOT NULL`,
-    words,
-  );
-  return new Map(rows.map((row) => [row.slug, row.depth]));
+/** What the search reads, a few articles at a time, in the order of their download: guides first. */
+export async function* cachedForSearch(atATime: number): AsyncGenerator<SearchedArticle[]> {
+  for (let after: number | undefined = 0; after !== undefined;) {
+    const rows: { value: ArticleCard; place: number; words: string }[] = await readRows<
+      ArticleCard,
+      { place: number; words: string }
+    >(
+      articleCardSchema,
+      'SELECT rowid AS place, revision, card AS text, words FROM article_cache WHERE rowid > ? ORDER BY rowid LIMIT ?',
+      [after, atATime],
+    );
+    yield rows.map(({ value, words: lines }) => {
+      const [words = '', keywords = ''] = lines.split('\n');
+      return { ...value, words, keywords };
+    });
+    after = rows.at(-1)?.place;
+  }
 }
 
 export function cacheArticles(articles: Article[], fetchedAt: string): Promise<void> {
   return useDatabase().write(
     articles.map((article) => {
-      const { id, revision, slug, language, kind, topic, position, title, summary, asOf, bodyMarkdown } = article;
-      const card: ArticleCard = { slug, language, kind, topic, position, title, summary, asOf };
-      const words = searchWords(`${title} ${summary} ${topic} ${bodyMarkdown.replace(/\]\([^()\s]*\)/g, '')}`).join(
-        ' ',
-      );
+      const { id, revision, slug, language, topic, keywords, bodyMarkdown } = article;
+      const card = JSON.stringify(articleCardSchema.parse(article));
+      const words = `${differentWords(`${topic} ${bodyMarkdown}`)}\n${keywords}`;
       return {
         statement: `INSERT OR REPLACE INTO article_cache (id, revision, slug, language, fetched_at, card, words, json) VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
-        values: [id, String(revision), slug, language, fetchedAt, JSON.stringify(card), words, JSON.stringify(article)],
+        values: [id, String(revision), slug, language, fetchedAt, card, words, JSON.stringify(article)],
       };
     }),
   );
 }
 
-export function uncacheRevisions(revisions: number[]): Promise<void> {
+export function uncacheRevisions(revisions: (number | string)[]): Promise<void> {
   return useDatabase().write(
     revisions.map((revision) => ({
       statement: 'DELETE FROM article_cache WHERE revision = ?',

@@ -1,47 +1,60 @@
 import { defineStore } from 'pinia';
-import { ref, watch } from 'vue';
-import { articleChangesSchema, articleListSchema } from '@/interfaces/api/articles';
+import { ref, shallowRef, watch } from 'vue';
+import { z } from 'zod';
+import { articleChangesSchema, articleSchema } from '@/interfaces/api/articles';
+import type { ArticleCard } from '@/interfaces/article';
 import { ARTICLES_PER_DOWNLOAD, planUpdate, shelfSums } from '@/interfaces/article-shelves';
 import { ApiFailure, reportUnexpected } from '@/services/http/api-failure';
 import { callWithoutAccount } from '@/services/api/client';
 import { useLifecycle } from '@/services/platform/lifecycle';
 import { useNetwork } from '@/services/platform/network';
 import { coalesced } from '@/services/platform/turns';
-import { cacheArticles, cachedRevisions, uncacheRevisions } from './article-cache';
+import { cacheArticles, cachedCards, cachedRevisions, uncacheRevisions } from './article-cache';
 
 export const useLibrary = defineStore('library', () => {
   const network = useNetwork();
   /** How the last update of the phone's copy went. */
   const updateState = ref<'running' | 'done' | 'failed'>('running');
-  /** Goes up when screens should read the cache again. */
-  const cacheVersion = ref(0);
+  /** Every article that the phone holds, or null until that is known. It is replaced whenever the copy changes. */
+  const cards = shallowRef<ArticleCard[] | null>(null);
+  /** Articles that this version cannot read, such as those in a third language. They are asked for once a launch. */
+  const unreadable = new Set<number>();
+
+  // If the database fails, so does the update, which is shown.
+  const readCards = async () => void (cards.value = await cachedCards().catch(() => cards.value ?? []));
+
+  /** False when the server no longer has one of them. */
+  async function downloadBatch(revisions: number[]): Promise<boolean> {
+    const items = await callWithoutAccount({ path: '/articles', query: { revisions }, reply: z.array(z.unknown()) });
+    const articles = items.flatMap((item) => articleSchema.safeParse(item).data ?? []);
+    await cacheArticles(articles, new Date().toISOString());
+    if (items.length < revisions.length) return false;
+    for (const asked of revisions) if (!articles.some(({ revision }) => revision === asked)) unreadable.add(asked);
+    return true;
+  }
 
   async function downloadChanges(): Promise<void> {
-    const held = await cachedRevisions();
-    const query = { sums: held.length > 0 ? shelfSums(held) : undefined };
+    const { held, outdated } = await cachedRevisions();
+    const known = [...held, ...unreadable];
+    const query = { sums: known.length > 0 ? shelfSums(known) : undefined };
     const changes = await callWithoutAccount({ path: '/articles/changes', query, reply: articleChangesSchema });
-    const { download, remove } = planUpdate(held, changes);
+    const { download, remove } = planUpdate(known, changes);
+    const gone = [...remove, ...outdated.filter((revision) => !download.includes(revision))];
 
     let isComplete = true;
     try {
       for (let start = 0; start < download.length; start += ARTICLES_PER_DOWNLOAD) {
-        const revisions = download.slice(start, start + ARTICLES_PER_DOWNLOAD);
-        const articles = await callWithoutAccount({
-          path: '/articles',
-          query: { revisions },
-          reply: articleListSchema,
-        });
-        await cacheArticles(articles, new Date().toISOString());
-        isComplete &&= articles.length === revisions.length;
+        if (!(await downloadBatch(download.slice(start, start + ARTICLES_PER_DOWNLOAD)))) isComplete = false;
         // The first batch has the guides, which need not wait for the rest.
-        if (start === 0 && download.length > ARTICLES_PER_DOWNLOAD) cacheVersion.value += 1;
+        if (start === 0 && download.length > ARTICLES_PER_DOWNLOAD) await readCards();
       }
+      if (!isComplete) throw new ApiFailure('serverFault');
       // Last, because an edited article's old revision is among these, and must stay until the new one is here.
-      if (isComplete) await uncacheRevisions(remove);
+      await uncacheRevisions(gone);
+      for (const revision of gone) unreadable.delete(revision);
     } finally {
-      if (download.length + remove.length > 0) cacheVersion.value += 1;
+      if (download.length + gone.length > 0) await readCards();
     }
-    if (!isComplete) throw new ApiFailure('serverFault');
   }
 
   /**
@@ -50,7 +63,8 @@ export const useLibrary = defineStore('library', () => {
    */
   const update = coalesced(async () => {
     updateState.value = network.isOnline ? 'running' : 'failed';
-    if (!network.isOnline) return;
+    if (!cards.value) await readCards();
+    if (!network.isOnline) return void (updateState.value = 'failed');
     try {
       await downloadChanges();
       updateState.value = 'done';
@@ -66,5 +80,5 @@ export const useLibrary = defineStore('library', () => {
     useLifecycle().onResume(update);
   }
 
-  return { updateState, cacheVersion, update, start };
+  return { updateState, cards, update, start };
 });

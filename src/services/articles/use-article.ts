@@ -12,7 +12,7 @@ export function useArticle(slug: () => string) {
   const reading = ref<'running' | 'done' | 'failed'>('running');
 
   watch(
-    [slug, language, () => library.cacheVersion],
+    [slug, language, () => library.cards],
     async (_now, _before, onStale) => {
       const stale = new AbortController();
       onStale(() => stale.abort());

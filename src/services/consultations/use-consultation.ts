@@ -1,11 +1,14 @@
 import { computed, ref, shallowRef, watch } from 'vue';
+import type { z } from 'zod';
 import {
   consultationReceiptSchema,
   consultationSchema,
   consultationTermsSchema,
   type Consultation,
 } from '@/interfaces/api/consultations';
-import type { ConsultationProblem } from '@/interfaces/consultation';
+import type { ConsultationDraft, ConsultationProblem } from '@/interfaces/consultation';
+import { judgeFreeText } from '@/interfaces/free-text';
+import { groupedNumber } from '@/pipes/grant-rate';
 import { failedWith } from '@/services/http/api-failure';
 import { callWithAccount, callWithoutAccount } from '@/services/api/client';
 import { explainFailure } from '@/services/api/failure-text';
@@ -17,8 +20,19 @@ import { useDraft } from './use-draft';
 
 type FieldErrors = Partial<Record<keyof Consultation, string>>;
 
-const wording = (problem: ConsultationProblem) =>
-  problem === 'aNumber' ? t('api.holdsANumber') : t(`consultation.problems.${problem}`);
+/** Nine digits in a row are an A-Number, and also a phone in Peru or Ecuador, which its country code would tell. */
+const isFineAsPhone = (text: string) => judgeFreeText(text.replace(/(?<![\d+])\d{9}(?!\d)/g, '+51$&')) !== 'plain';
+
+function wording(issue: z.core.$ZodIssue, draft: ConsultationDraft): string {
+  const problem = issue.message as ConsultationProblem;
+  if (issue.code === 'too_big' && problem === 'tooLong') {
+    return t('consultation.problems.tooLong', { most: groupedNumber(Number(issue.maximum)) });
+  }
+  if (problem !== 'aNumber') return t(`consultation.problems.${problem}`);
+  return issue.path[0] === 'message' && isFineAsPhone(draft.message)
+    ? t('consultation.problems.nineDigits')
+    : t('api.holdsANumber');
+}
 
 export function useConsultation(stopANumbers: StopANumbers) {
   const network = useNetwork();
@@ -54,7 +68,7 @@ export function useConsultation(stopANumbers: StopANumbers) {
   );
   const errors = computed<FieldErrors>(() => {
     const issues = (wasSubmitted.value && reading.value.error?.issues) || [];
-    const problems = issues.map(({ path, message }) => [path[0], wording(message as ConsultationProblem)]);
+    const problems = issues.map((issue) => [issue.path[0], wording(issue, draft.value)]);
     return { ...(Object.fromEntries(problems.reverse()) as FieldErrors), ...stopped.value };
   });
 

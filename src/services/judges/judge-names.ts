@@ -14,19 +14,20 @@ export const useJudgeNames = defineStore('judgeNames', () => {
   const clock = useClock();
   /** Every judge's name. The list is the same for everyone, so asking for it tells the server nothing. */
   const list = shallowRef<JudgeNames>([]);
+  let fetchedAt: number | undefined;
 
   async function load(): Promise<void> {
-    const saved = await stored.read().catch(reportFault);
-    if (saved) list.value = saved.names;
-    if (saved && Math.abs(clock.tick() - saved.at) < DAY) return;
+    const saved = fetchedAt === undefined && (await stored.read().catch(reportFault));
+    if (saved) [list.value, fetchedAt] = [saved.names, saved.at];
+    if (fetchedAt !== undefined && Math.abs(clock.tick() - fetchedAt) < DAY) return;
 
     // Without the list there is no link, and nothing else is lost.
     const names = await callWithoutAccount({ path: '/grant-rates/judges', reply: judgeNamesSchema }).catch(
       () => undefined,
     );
     if (!names) return;
-    list.value = names;
-    await stored.write({ at: clock.tick(), names }).catch(reportFault);
+    [list.value, fetchedAt] = [names, clock.tick()];
+    await stored.write({ at: fetchedAt, names }).catch(reportFault);
   }
 
   return { list, load };

@@ -4,17 +4,24 @@ import type { ApiCall } from '@/interfaces/api-call';
 import { rateDetailSchema, rateListSchema, type RateContext } from '@/interfaces/api/grant-rates';
 import { filtersAsQuery, type RateFilters, type RateSubjectKind } from '@/interfaces/grant-rate';
 import { callWithoutAccount } from '@/services/api/client';
+import { afterPaint } from '@/services/platform/clock';
 import { useNetwork } from '@/services/platform/network';
 import { useRateCache } from './rate-cache';
 
-type CallFor = (chosen: Record<string, string>) => Omit<ApiCall<unknown>, 'reply'>;
+/** A few screens of the list. They show before the rest is asked for, so its length does not delay them. */
+const FIRST_ROWS = 24;
+/** Reading a whole saved list takes longer than a quick server does. */
+const PATIENCE_MS = 700;
 
-/** The figures for the present filters: at once those seen before, if any, and then the server's. */
-function useRates<Reply extends RateContext>(
+type CallFor = (chosen: Record<string, string | number>) => Omit<ApiCall<unknown>, 'reply'>;
+
+/** The figures for the present filters: the server's, or those seen before while it is slow or out of reach. */
+function useRates<Reply extends RateContext & { isCut?: true }>(
   cacheName: string,
   callFor: CallFor,
   schema: ZodType<Reply>,
   filters: () => RateFilters,
+  first?: number,
 ) {
   const network = useNetwork();
   const cache = useRateCache();
@@ -29,16 +36,31 @@ function useRates<Reply extends RateContext>(
   }
 
   async function load(): Promise<void> {
-    const wanted = key.value;
+    const [wanted, chosen] = [key.value, filtersAsQuery(filters())];
+    const ask = (part = {}) => callWithoutAccount({ ...callFor({ ...chosen, ...part }), reply: schema });
+    const lacksSome = () => wanted === key.value && (!rates.value || rates.value.isCut);
+    async function showSeen() {
+      const seen = lacksSome() && (await cache.read(wanted, schema));
+      if (seen && lacksSome()) show(wanted, seen);
+    }
+
     failure.value = undefined;
-    const saved = rates.value ?? cache.read(wanted, schema).then((seen) => seen && !rates.value && show(wanted, seen));
+    const patience = setTimeout(() => void showSeen(), PATIENCE_MS);
     try {
-      const reply = await callWithoutAccount({ ...callFor(filtersAsQuery(filters())), reply: schema });
+      let reply = await ask(first && !rates.value ? { first } : {});
+      if (reply.isCut) {
+        if (lacksSome()) show(wanted, reply);
+        await afterPaint();
+        if (wanted !== key.value) return;
+        reply = await ask();
+      }
       show(wanted, reply);
-      void cache.keep(wanted, reply);
+      void afterPaint().then(() => cache.keep(wanted, reply));
     } catch (error) {
-      await saved;
+      await showSeen();
       if (wanted === key.value) failure.value = error;
+    } finally {
+      clearTimeout(patience);
     }
   }
 
@@ -63,7 +85,7 @@ export function useRateList(filters: () => RateFilters) {
   // A country travels in a body, out of any proxy's log. Without one, an unchanged list is not sent again.
   const callFor: CallFor = (chosen) =>
     chosen.country ? { method: 'POST', path, body: chosen } : { path, query: chosen };
-  return useRates(path, callFor, rateListSchema, filters);
+  return useRates(path, callFor, rateListSchema, filters, FIRST_ROWS);
 }
 
 export function useRateDetail(kind: RateSubjectKind, code: string, filters: () => RateFilters) {

@@ -10,6 +10,7 @@ import { useCheckState } from '@/services/court-checks/check-state';
 import { useFamily } from '@/services/family/family';
 import { t } from '@/services/language/language';
 import { useReminderHealth } from '@/services/reminders/reminder-health';
+import { useScreen } from '@/services/screen/screen';
 import AppButton from '@/views/shared/AppButton.vue';
 import AppPage from '@/views/page/AppPage.vue';
 import EmptyState from '@/views/shared/EmptyState.vue';
@@ -25,9 +26,11 @@ const caseList = useCaseList();
 const checkState = useCheckState();
 const family = useFamily();
 const reminderHealth = useReminderHealth();
+const screen = useScreen();
 
 const ReminderNotice = defineAsyncComponent(() => import('@/views/reminders/ReminderNotice.vue'));
 const CheckRound = defineAsyncComponent(() => import('@/views/court-checks/CheckRound.vue'));
+const PinnedNotice = defineAsyncComponent(() => import('@/views/learn/PinnedNotice.vue'));
 const DamagedRecords = defineAsyncComponent(() => import('@/views/court/DamagedRecords.vue'));
 const StorageFailure = defineAsyncComponent(() => import('@/views/court/StorageFailure.vue'));
 
@@ -58,6 +61,7 @@ const checkAll = () => checkOrExplain();
 
     <OfflineNotice />
     <NoticeBox v-if="family.hasUnstoredAnswer" danger role="alert">{{ t('court.unstored') }}</NoticeBox>
+    <PinnedNotice v-if="screen.isFirstShown" />
 
     <CheckRound v-if="hasCases && checkState.round" :round="checkState.round" />
     <DamagedRecords v-if="family.damaged.length > 0" />

@@ -1,9 +1,10 @@
 <script setup lang="ts">
 import searchIcon from '@icons/search.svg';
-import { computed, ref } from 'vue';
+import { computed, ref, watch } from 'vue';
+import { useRoute } from 'vue-router';
 import type { RateSubjectKind } from '@/interfaces/grant-rate';
 import { groupedNumber } from '@/pipes/grant-rate';
-import { searchable } from '@/services/judges/search-rates';
+import { useRateSearch } from '@/services/judges/use-rate-search';
 import { useRateList } from '@/services/judges/use-rates';
 import { t } from '@/services/language/language';
 import AppButton from '@/views/shared/AppButton.vue';
@@ -19,22 +20,30 @@ import RateLoadState from './RateLoadState.vue';
 import RateRows from './RateRows.vue';
 import { useRateFilters } from './use-rate-filters';
 
+const route = useRoute();
 const { filters, changeFilters } = useRateFilters();
 const { rates, context, failure, load } = useRateList(() => filters.value);
 const query = ref('');
+const matches = useRateSearch(rates, query);
 const browsing = ref<RateSubjectKind>('judges');
+
+// A hearing whose judge fits several names leads here.
+watch(
+  () => route.query.search,
+  (name) => typeof name === 'string' && (query.value = name),
+  { immediate: true },
+);
 
 const isSearching = computed(() => query.value.trim() !== '');
 const kinds = computed(() => (['judges', 'courts'] as const).map((value) => ({ value, label: t(`judges.${value}`) })));
-const searches = computed(() =>
-  (['courts', 'judges'] as const).map((kind) => ({ kind, search: searchable(rates.value?.[kind] ?? []) })),
-);
+/** A search must not say "not found" of a list that is still coming. */
+const isWaiting = computed(() => !rates.value || (isSearching.value && !matches.value));
 /** Without a search there are too many of each to put one list under the other. */
 const showsOneKind = computed(() => !isSearching.value && Boolean(rates.value?.judges.length));
 const lists = computed(() =>
-  searches.value
-    .filter(({ kind }) => !showsOneKind.value || kind === browsing.value)
-    .map(({ kind, search }) => ({ kind, subjects: search(query.value) }))
+  (['courts', 'judges'] as const)
+    .filter((kind) => !showsOneKind.value || kind === browsing.value)
+    .map((kind) => ({ kind, subjects: (matches.value ?? rates.value)?.[kind] ?? [] }))
     .filter(({ subjects }) => subjects.length > 0),
 );
 const found = computed(() => lists.value.reduce((sum, { subjects }) => sum + subjects.length, 0));
@@ -53,12 +62,13 @@ const found = computed(() => lists.value.reduce((sum, { subjects }) => sum + sub
         @change="changeFilters"
       />
       <p class="visually-hidden" role="status">
-        {{ isSearching && rates ? t('judges.found', { count: found, number: groupedNumber(found) }) : '' }}
+        {{ matches ? t('judges.found', { count: found, number: groupedNumber(found) }) : '' }}
       </p>
     </div>
-    <RateLoadState :has-rates="Boolean(rates)" :failure="failure" @retry="load" />
+    <RateLoadState :has-rates="!isWaiting && !(failure && rates?.isCut)" :failure="failure" @retry="load" />
 
-    <template v-if="rates">
+    <template v-if="rates && !isWaiting">
+      <p v-if="found > 0 && matches?.isExact === false" class="soft">{{ t('judges.nearest') }}</p>
       <NationSheet v-if="!isSearching" :rates="rates" />
       <SegmentField v-if="showsOneKind" v-model="browsing" :label="t('judges.show')" :options="kinds" />
       <RateRows
@@ -66,6 +76,7 @@ const found = computed(() => lists.value.reduce((sum, { subjects }) => sum + sub
         :key="kind"
         :kind="kind"
         :subjects="subjects"
+        :list-key="query"
         :filters="filters"
         :partial-years="rates.source.partialYears"
       />

@@ -1,4 +1,5 @@
 <script setup lang="ts">
+import { onMounted, ref } from 'vue';
 import type { SubjectRate } from '@/interfaces/api/grant-rates';
 import type { RateFilters, RateSubjectKind } from '@/interfaces/grant-rate';
 import { t } from '@/services/language/language';
@@ -10,9 +11,15 @@ defineProps<{
   subjects: SubjectRate[];
   filters: RateFilters;
   partialYears: number[];
+  /** When it changes, the list starts over. A fresh or longer copy of the same list does not. */
+  listKey: string;
 }>();
 
-const BATCH = 8;
+const BATCH = 3;
+// One batch fills the first screen. Scrolling then needs more at a time.
+const step = ref(BATCH);
+onMounted(() => (step.value = 4 * BATCH));
+
 // A batch out of view costs the browser nothing.
 const inBatches = (rows: SubjectRate[]) =>
   Array.from({ length: Math.ceil(rows.length / BATCH) }, (_, batch) => rows.slice(batch * BATCH, (batch + 1) * BATCH));
@@ -24,14 +31,13 @@ const inBatches = (rows: SubjectRate[]) =>
       <h2>{{ t(`judges.${kind}`) }}</h2>
       <span class="soft">{{ t('judges.granted') }}</span>
     </div>
-    <!-- A fresh copy of the same list must not throw the reader back to its start. Judges can follow
-         the courts, so those few are all drawn without waiting for a scroll to the end. -->
+    <!-- Judges can follow the courts, so those few are all drawn without waiting for a scroll to the end. -->
     <GrowingList
       v-slot="{ shown }"
       :items="subjects"
-      :step="BATCH"
+      :step="step"
       :at-least="kind === 'courts' ? subjects.length : 0"
-      :list-key="`${subjects.length} ${subjects[0]?.code}`"
+      :list-key="listKey"
       class="sheet rows list"
       role="list"
       :aria-label="t(`judges.${kind}`)"
@@ -61,6 +67,6 @@ const inBatches = (rows: SubjectRate[]) =>
 }
 .later {
   content-visibility: auto;
-  contain-intrinsic-size: auto 56rem;
+  contain-intrinsic-size: auto 26rem;
 }
 </style>

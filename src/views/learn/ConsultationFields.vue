@@ -7,7 +7,7 @@ import ChoiceField from '@/views/forms/ChoiceField.vue';
 import SelectField from '@/views/forms/SelectField.vue';
 import TextField from '@/views/forms/TextField.vue';
 
-defineProps<{ errors: Partial<Record<keyof ConsultationDraft, string>> }>();
+defineProps<{ errors: Partial<Record<keyof ConsultationDraft, string>>; disabled: boolean }>();
 const draft = defineModel<ConsultationDraft>({ required: true });
 
 const languages = computed(() => LANGUAGES.map((value) => ({ value, label: t(`consultation.languages.${value}`) })));
@@ -15,7 +15,7 @@ const caseTypes = computed(() => CASE_TYPES.map((value) => ({ value, label: t(`c
 </script>
 
 <template>
-  <div class="sheet stack loose">
+  <fieldset class="sheet stack loose" role="none" :disabled="disabled">
     <TextField
       v-model="draft.name"
       :label="t('consultation.name')"
@@ -41,8 +41,8 @@ const caseTypes = computed(() => CASE_TYPES.map((value) => ({ value, label: t(`c
       spellcheck="false"
     />
     <ChoiceField v-model="draft.language" :label="t('consultation.language')" :options="languages" />
-  </div>
-  <div class="sheet stack loose">
+  </fieldset>
+  <fieldset class="sheet stack loose" role="none" :disabled="disabled">
     <SelectField v-model="draft.caseType" :label="t('consultation.caseType')" :options="caseTypes" />
     <TextField
       v-model="draft.message"
@@ -51,5 +51,13 @@ const caseTypes = computed(() => CASE_TYPES.map((value) => ({ value, label: t(`c
       :hint="t('consultation.messageHint')"
       :error="errors.message"
     />
-  </div>
+  </fieldset>
 </template>
+
+<style scoped>
+fieldset {
+  min-width: 0;
+  margin: 0;
+  border: 0;
+}
+</style>

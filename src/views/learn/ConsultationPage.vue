@@ -59,11 +59,11 @@ async function sendOrSignIn() {
     <form v-else-if="isLoaded" v-focus-first-error class="stack loose" novalidate @submit.prevent="sendOrSignIn">
       <OfflineNotice>{{ t('consultation.offline') }}</OfflineNotice>
       <p>{{ t('consultation.intro') }}</p>
-      <ConsultationFields v-model="draft" :errors="errors" />
+      <ConsultationFields v-model="draft" :errors="errors" :disabled="isSending" />
       <NoticeBox>{{ t('consultation.notALawyer') }}</NoticeBox>
 
       <template v-if="contactName">
-        <CheckField v-model="consent" :error="errors.consent">{{
+        <CheckField v-model="consent" :error="errors.consent" :inert="isSending">{{
           t('consultation.consent', { contactName })
         }}</CheckField>
         <FailureNotice v-if="failure">{{ failure }}</FailureNotice>

@@ -27,7 +27,9 @@ onShown(features.load);
 
 const kind = ref<ArticleKind>('guide');
 const search = ref('');
-const { list, isSearching, held } = useArticleList(kind, search);
+const { list, isSearching, foundNothing, mainGuides } = useArticleList(kind, search);
+/** How many articles the phone holds, or null until that is known. */
+const held = computed(() => library.cards?.length ?? null);
 const tabs = computed(() => ARTICLE_KINDS.map((value) => ({ value, label: t(`learn.tabs.${value}`) })));
 
 onShown(library.update);
@@ -49,17 +51,20 @@ onShown(library.update);
     <template v-if="held">
       <SearchField v-model="search" :label="t('learn.search')" />
       <p :class="isSearching ? 'soft' : 'visually-hidden'" role="status">
-        <template v-if="isSearching">
-          {{ list.length ? t('learn.matches', { count: list.length }) : t('common.noMatches') }}
-        </template>
+        <template v-if="foundNothing">{{ t('learn.noMatches') }}</template>
+        <template v-else-if="isSearching && list.length">{{ t('learn.matches', { count: list.length }) }}</template>
       </p>
       <SegmentField v-if="!isSearching" v-model="kind" :label="t('learn.show')" :options="tabs" />
       <ArticleList
         v-if="list.length"
-        :key="isSearching ? 'search' : kind"
+        :list-key="isSearching ? search : kind"
         :cards="list"
         :by-topic="!isSearching && kind === 'guide'"
       />
+      <template v-else-if="foundNothing">
+        <h2 v-if="mainGuides.length">{{ t('learn.mainGuides') }}</h2>
+        <ArticleList :cards="mainGuides" />
+      </template>
       <EmptyState v-else-if="!isSearching" :icon="bookIcon" :title="t('learn.empty')" :text="t('learn.emptyHint')" />
     </template>
     <LoadingState v-else-if="held === null || library.updateState === 'running'" />
