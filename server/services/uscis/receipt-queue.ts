@@ -94,7 +94,9 @@ export function createReceiptQueue({ db, settings }: Core) {
 
     /** The wait doubles with each failure, up to the lane's usual one. */
     retryLater(tx: Database, held: Claim) {
-      const seconds = settings.JOB_RETRY_SECONDS * 2 ** Math.min(held.failures, 20);
+      // Someone is waiting for a first status, so its retries begin sooner.
+      const firstWait = settings.JOB_RETRY_SECONDS / (held.lane === 'first' ? 4 : 1);
+      const seconds = firstWait * 2 ** Math.min(held.failures, 20);
       const until = secondsFromNow(Math.min(seconds, waitIn(held.lane)));
       const wait = seconds <= LONGEST_HOLD_SECONDS ? { heldUntil: until } : { dueAt: until };
       return release(tx, held, { ...wait, failures: held.failures + 1 });
