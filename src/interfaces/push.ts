@@ -15,5 +15,7 @@ export interface PushPlatform {
   askPermission(): Promise<PushPermission>;
   /** Null while the phone has none. It then comes through `onToken`. */
   getToken(): Promise<string | null>;
+  /** Firebase then makes no token by itself, until `getToken` is next called. */
+  stopTokens(): Promise<void>;
   deleteToken(): Promise<void>;
 }

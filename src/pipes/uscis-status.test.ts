@@ -1,6 +1,8 @@
 // @vitest-environment jsdom
 import { describe, expect, it } from 'vitest';
-import { statusDay, statusParagraphs, uscisWords } from './uscis-status';
+import { meanings } from '@data/uscis-statuses.json';
+import english from '@/services/language/messages/uscisMeanings.en.json';
+import { explainStatus, formName, statusDay, statusParagraphs, timeWaited, uscisWords } from './uscis-status';
 
 describe("USCIS's message", () => {
   it('becomes paragraphs of text and links', () => {
@@ -39,4 +41,46 @@ describe("a status's day", () => {
   it("is otherwise the day that we saw it, on the phone's clock", () => {
     expect(day(null, '2026-10-09T02:00:00Z')).toBe('uscis.status.seen October 8, 2026');
   });
+});
+
+const t = (key, values = {}) => [key.split('.').at(-1), ...Object.values(values)].join(' ');
+
+it.each([
+  ['Case Was Approved', null, ['good', 'approved', undefined]],
+  ['Case Is Being Actively Reviewed By USCIS', null, ['waiting', 'reviewing', undefined]],
+  ['Request for Evidence Was Issued', null, ['act', 'evidenceRequested', 'respond']],
+  ['Form G-28 Was Rejected Because It Was Improperly Filed', 'refile', ['act', 'lawyerFormRejected', 'tell_lawyer']],
+  ['A Title Never Seen', null, [undefined, undefined, undefined]],
+  ['A Title Never Seen', 'unknown', ['act', undefined, 'unknown']],
+  ['Case Is On Hold', 'respond', ['act', undefined, 'respond']],
+])('explains %j with the action %s', (statusTitle, action, expected) => {
+  const { tone, explanation, advice } = explainStatus({ statusTitle, action });
+  expect([tone, explanation, advice]).toEqual(expected);
+});
+
+it('has words for every meaning', () => {
+  expect([...Object.keys(english), 'other'].sort()).toEqual(Object.keys(meanings).sort());
+});
+
+it.each([
+  ['I-765', 'Permiso de trabajo · I-765'],
+  ['i821d', 'DACA · i821d'],
+  ['I-9999', 'formType I-9999'],
+])('names the form %s', (form, name) => {
+  expect(formName(form, 'es', t)).toBe(name);
+});
+
+it.each([
+  [{ receivedOn: '2027-01-04' }, 'sinceReceived days 1'],
+  [{ receivedOn: '2026-03-06' }, 'sinceReceived months 9'],
+  [{ receivedOn: '2026-03-05' }, 'sinceReceived months 10'],
+  [{ receivedOn: '2019-06-01' }, 'sinceReceived years 7'],
+  [{ statusDate: '2026-12-01' }, 'inStatus days 35'],
+  [{ receivedOn: '2027-01-06' }, ''],
+  [{ receivedOn: '2026-03-05', statusTitle: 'Case Was Approved' }, ''],
+  [{ receivedOn: '2026-03-05', statusTitle: 'Case Was Denied' }, ''],
+  [{}, ''],
+])('says how long %j has waited', (fields, words) => {
+  const uscisCase = { statusTitle: 'Case Was Received', action: null, receivedOn: null, statusDate: null, ...fields };
+  expect(timeWaited(uscisCase, '2027-01-05', t)).toBe(words);
 });

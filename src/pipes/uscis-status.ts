@@ -1,7 +1,8 @@
-import type { UscisCase } from '@/interfaces/api/uscis';
+import forms from '@data/uscis-forms.json';
 import type { Language, Translate } from '@/interfaces/language';
-import type { TextPiece } from '@/interfaces/uscis-case';
-import { calendarDay, dayIn } from './dates';
+import type { ServedCase, TextPiece } from '@/interfaces/uscis-case';
+import { calendarDay, DAY, dayIn } from './dates';
+import { statusMeaning } from './uscis-meaning';
 
 /** USCIS's own Spanish where it gave some, and otherwise its English. */
 export function uscisWords(english: string, spanish: string | null, language: Language) {
@@ -10,7 +11,7 @@ export function uscisWords(english: string, spanish: string | null, language: La
 
 /** When the status changed. Without a date from USCIS, it says only when we first saw it. */
 export function statusDay(
-  { statusDate, statusChangedAt }: Pick<UscisCase, 'statusDate' | 'statusChangedAt'>,
+  { statusDate, statusChangedAt }: Pick<ServedCase, 'statusDate' | 'statusChangedAt'>,
   locale: string,
   timeZone: string,
   t: Translate,
@@ -18,6 +19,54 @@ export function statusDay(
   if (statusDate) return t('uscis.status.dated', { day: calendarDay(statusDate, locale) });
   if (!statusChangedAt) return '';
   return t('uscis.status.seen', { day: calendarDay(dayIn(timeZone, Date.parse(statusChangedAt)), locale) });
+}
+
+const FORM_NAMES = new Map(Object.entries(forms).map(([form, names]) => [form.replace('-', ''), names]));
+
+/** "Work permit · I-765", or only the number for a form that has no plain name here. */
+export function formName(form: string, language: Language, t: Translate): string {
+  const name = FORM_NAMES.get(form.toUpperCase().replace(/[^A-Z\d]/g, ''))?.[language];
+  return name ? `${name} · ${form}` : t('uscis.formType', { form });
+}
+
+const DECIDED = ['denied', 'revoked', 'decision', 'rejected', 'destroyed', 'closed', 'stateDepartment', 'oath'];
+
+/** How a case's status looks, and which words explain it. The server's action comes first: its table may be newer. */
+export function explainStatus({ statusTitle, action }: Pick<ServedCase, 'statusTitle' | 'action'>) {
+  const meaning = statusMeaning(statusTitle ?? '');
+  const advice = meaning.name === 'lawyerFormRejected' ? ('tell_lawyer' as const) : (action ?? meaning.action);
+  const isExplained = meaning.name !== 'other' && (meaning.tone === 'act' || !advice);
+  const calmTone = meaning.name === 'other' || meaning.name === 'closed' ? undefined : meaning.tone;
+  return {
+    advice,
+    tone: advice ? ('act' as const) : calmTone,
+    explanation: isExplained ? (meaning.name as Exclude<typeof meaning.name, 'other'>) : undefined,
+    isDecided: meaning.tone === 'good' || DECIDED.includes(meaning.name),
+  };
+}
+
+function timeSince(day: string, today: string, t: Translate): string {
+  const days = Math.round((Date.parse(today) - Date.parse(day)) / DAY);
+  if (days < 1) return '';
+  if (days < 62) return t('uscis.waited.days', { count: days });
+  const monthOf = (one: string) => Number(one.slice(0, 4)) * 12 + Number(one.slice(5, 7));
+  const months = monthOf(today) - monthOf(day) - Number(today.slice(8) < day.slice(8));
+  return months <= 24
+    ? t('uscis.waited.months', { count: months })
+    : t('uscis.waited.years', { count: Math.floor((months - 1) / 12) });
+}
+
+/** How long an undecided case has waited: since USCIS received it, or else in its present status. */
+export function timeWaited(
+  uscisCase: Pick<ServedCase, 'statusTitle' | 'action' | 'receivedOn' | 'statusDate'>,
+  today: string,
+  t: Translate,
+): string {
+  const { receivedOn, statusDate } = uscisCase;
+  const since = receivedOn ?? statusDate;
+  const time = since && !explainStatus(uscisCase).isDecided && timeSince(since, today, t);
+  if (!time) return '';
+  return t(receivedOn ? 'uscis.waited.sinceReceived' : 'uscis.waited.inStatus', { time });
 }
 
 const BREAK: TextPiece = { text: '\n' };

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { NativeError, type Device, type Options, type Permission } from '../plugin';
+import { NativeError, unavailable, type Device, type Options, type Permission } from '../plugin';
 
 export interface Push {
   token: string;
@@ -17,6 +17,7 @@ export function firebaseMessaging(device: Device, permission: Permission) {
 
   function createChannel(channel: Options) {
     if (platform === 'ios') throw new NativeError('Not implemented on iOS.', 'UNIMPLEMENTED');
+    if (device.androidVersion < 8) throw unavailable();
     channels.set(channel.id, channel);
   }
 
@@ -26,6 +27,10 @@ export function firebaseMessaging(device: Device, permission: Permission) {
     channels,
     /** Unset it for a phone whose token is late. */
     token: newToken() as string | undefined,
+
+    /** `getToken` turns it on for good. Firebase then replaces a deleted token by itself. */
+    isAutoInitOn: false,
+    isTokenDeleted: false,
 
     /** What FCM has accepted for this phone's token, oldest first. */
     async sent(token = plugin.token): Promise<Push[]> {
@@ -53,12 +58,23 @@ export function firebaseMessaging(device: Device, permission: Permission) {
       checkPermissions: () => ({ receive: permission.state }),
       requestPermissions: () => ({ receive: permission.request() }),
       getToken() {
+        plugin.isAutoInitOn = true;
+        if (plugin.isTokenDeleted) Object.assign(plugin, { token: newToken(), isTokenDeleted: false });
         if (!plugin.token) throw new NativeError('No APNS token specified before fetching FCM Token');
         return { token: plugin.token };
       },
-      deleteToken: () => void (plugin.token = newToken()),
+      async deleteToken() {
+        if (plugin.isAutoInitOn) await plugin.issueToken();
+        else Object.assign(plugin, { token: undefined, isTokenDeleted: true });
+      },
       createChannel,
     },
   };
   return plugin;
 }
+
+/** The app's own plugin. */
+export const pushTokens = (messaging: ReturnType<typeof firebaseMessaging>) => ({
+  name: 'PushTokens',
+  methods: { stop: () => void (messaging.isAutoInitOn = false) },
+});

@@ -4,7 +4,7 @@ import { biometricAuth } from './biometric-auth';
 import { calendar } from './calendar';
 import { crashlytics } from './crashlytics';
 import { filesystem } from './filesystem';
-import { firebaseMessaging } from './firebase-messaging';
+import { firebaseMessaging, pushTokens } from './firebase-messaging';
 import { http } from './http';
 import { inAppBrowser } from './in-app-browser';
 import { keyboard } from './keyboard';
@@ -26,6 +26,7 @@ export function createPlugins(device: Device) {
   const files = filesystem(device, database.freeRoom);
   const notifications = localNotifications(device, lifecycle);
   const browser = inAppBrowser(device);
+  const push = firebaseMessaging(device, notifications.permission);
   return {
     app: lifecycle,
     browser,
@@ -41,7 +42,8 @@ export function createPlugins(device: Device) {
     preferences: preferences(),
     privacyScreen: privacyScreen(),
     purchases: purchases(device),
-    push: firebaseMessaging(device, notifications.permission),
+    push,
+    pushTokens: pushTokens(push),
     settings: settings(device, lifecycle),
     share: share(device, lifecycle, files),
     systemBars: systemBars(device),

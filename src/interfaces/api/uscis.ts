@@ -105,7 +105,7 @@ const uscisEventSchema = z.object({
 export type UscisEvent = z.infer<typeof uscisEventSchema>;
 
 /** A step, in plain text: one of our events, or a line of USCIS's own history when `eventId` is null. */
-const timelineStepSchema = z.object({
+export const timelineStepSchema = z.object({
   date: dayField,
   text: z.string(),
   textEs: z.string().nullable(),

@@ -1,8 +1,11 @@
 import { FirebaseMessaging, Importance, type PermissionStatus } from '@capacitor-firebase/messaging';
-import { Capacitor } from '@capacitor/core';
+import { Capacitor, ExceptionCode, registerPlugin, type CapacitorException } from '@capacitor/core';
 import { PUSH_CHANNEL } from '@/interfaces/api/profile';
 import type { PushPermission, PushPlatform } from '@/interfaces/push';
 import { defineAdapter } from '@/services/platform/adapter';
+
+/** The app's own plugin. */
+const PushTokens = registerPlugin<{ stop(): Promise<void> }>('PushTokens');
 
 const permissionOf = ({ receive }: PermissionStatus): PushPermission =>
   receive === 'prompt-with-rationale' ? 'prompt' : receive;
@@ -20,7 +23,12 @@ export const usePushPlatform = defineAdapter<PushPlatform>('pushPlatform', {
   },
   async nameChannel(name) {
     if (Capacitor.getPlatform() !== 'android') return;
-    await FirebaseMessaging.createChannel({ id: PUSH_CHANNEL, name, importance: Importance.High });
+    await FirebaseMessaging.createChannel({ id: PUSH_CHANNEL, name, importance: Importance.High }).catch(
+      (error: unknown) => {
+        // Android 7 has no channels.
+        if ((error as CapacitorException).code !== ExceptionCode.Unavailable) throw error;
+      },
+    );
   },
   checkPermission: async () => permissionOf(await FirebaseMessaging.checkPermissions()),
   askPermission: async () => permissionOf(await FirebaseMessaging.requestPermissions()),
@@ -30,5 +38,6 @@ export const usePushPlatform = defineAdapter<PushPlatform>('pushPlatform', {
       ({ token }) => token,
       () => null,
     ),
+  stopTokens: () => PushTokens.stop(),
   deleteToken: () => FirebaseMessaging.deleteToken(),
 });

@@ -1,7 +1,8 @@
 import { defineStore } from 'pinia';
 import { watch } from 'vue';
 import { z } from 'zod';
-import type { UscisCase, UscisPushData } from '@/interfaces/api/uscis';
+import type { UscisPushData } from '@/interfaces/api/uscis';
+import type { ServedCase } from '@/interfaces/uscis-case';
 import { reportUnexpected } from '@/services/http/api-failure';
 import { keepInStepWithServer } from '@/services/api/keep-in-step';
 import { useTappedNotification } from '@/services/platform/tapped-notification';
@@ -24,25 +25,17 @@ const pushSchema: z.ZodType<UscisPushData> = z.object({
 
 export const useUscisAlerts = defineStore('uscisAlerts', () => {
   const [banner, session, uscis] = [useUscisBanner(), useSession(), useUscisCases()];
-  const pushedEvents = new Set<string>();
 
-  function announceChanges(cases: UscisCase[]): void {
-    for (const { id, alertEventId, unseenEventId } of cases) {
-      if (alertEventId) {
-        banner.announce(id, alertEventId);
-        markAnnounced(id, alertEventId).catch(reportUnexpected);
-      } else if (unseenEventId && pushedEvents.has(unseenEventId) && session.profile?.uscisAlerts) {
-        // The family's other phone was open too, and marked it first.
-        banner.announce(id, unseenEventId);
-      }
+  function announceChanges(cases: ServedCase[]): void {
+    for (const { id, alertEventId } of cases) {
+      if (!alertEventId) continue;
+      banner.announce(id, alertEventId);
+      markAnnounced(id, alertEventId).catch(reportUnexpected);
     }
   }
 
   function onMessage(data: unknown): void {
-    const push = pushSchema.safeParse(data).data;
-    if (!push) return;
-    pushedEvents.add(push.eventId);
-    void uscis.refresh();
+    if (pushSchema.safeParse(data).success) void uscis.refresh();
   }
 
   function onTap(data: unknown): void {

@@ -1,9 +1,10 @@
-import { uscisCaseDetailSchema, type NewUscisCase, type UscisCaseChange } from '@/interfaces/api/uscis';
+import type { NewUscisCase, UscisCaseChange } from '@/interfaces/api/uscis';
+import { servedDetailSchema } from '@/interfaces/uscis-case';
 import { failedWith } from '@/services/http/api-failure';
 import { callWithAccount } from '@/services/api/client';
 import { useUscisCases } from './cases';
 
-const reply = uscisCaseDetailSchema;
+const reply = servedDetailSchema;
 const pathOf = (id: string) => `/uscis-cases/${encodeURIComponent(id)}`;
 
 /** For a receipt that is followed already, the server gives the saved case. */

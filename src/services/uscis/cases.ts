@@ -1,23 +1,27 @@
 import { defineStore } from 'pinia';
 import { computed, shallowRef, watch } from 'vue';
-import { uscisCaseSchema, type UscisCase, type UscisCaseDetail } from '@/interfaces/api/uscis';
-import { keptUscisCaseSchema, type KeptUscisCase } from '@/interfaces/uscis-case';
+import type { z } from 'zod';
+import { uscisChecksSchema } from '@/interfaces/api/uscis';
+import { keptUscisCaseSchema, servedListSchema, type KeptUscisCase, type ServedCase } from '@/interfaces/uscis-case';
 import { callWithAccount } from '@/services/api/client';
 import { explainFailure } from '@/services/api/failure-text';
+import { t } from '@/services/language/language';
 import { usePlus } from '@/services/plan/plus';
 import { coalesced } from '@/services/platform/turns';
 import { accountCache } from '@/services/session/account-cache';
 import { useSession } from '@/services/session/session';
+import { isReadable, mergeServed } from './merge-served';
 
-const listSchema = uscisCaseSchema.array();
 const cache = accountCache('uscisCases', keptUscisCaseSchema.array());
+
 export const useUscisCases = defineStore('uscisCases', () => {
   const session = useSession();
   const kept = shallowRef<KeptUscisCase[] | null>(null);
   /** The server's last reply. Unlike `cases`, it never comes from the cache. */
-  const served = shallowRef<UscisCase[]>([]);
+  const served = shallowRef<ServedCase[]>([]);
   /** In words, why the last refresh failed, if it did. */
   const failure = shallowRef('');
+  const isUscisDown = shallowRef(false);
   let edits = 0;
 
   /** The signed-in account's cases, oldest first. */
@@ -54,22 +58,16 @@ export const useUscisCases = defineStore('uscisCases', () => {
     await cache.write(list);
   }
 
-  function withKnownTimeline(fresh: UscisCase): KeptUscisCase {
-    const old = find(fresh.id);
-    const isSameStatus = old?.receiptNumber === fresh.receiptNumber && old.statusChangedAt === fresh.statusChangedAt;
-    return { ...fresh, timeline: isSameStatus ? old.timeline : undefined };
-  }
-
-  function showServed(list: UscisCase[]): Promise<void> {
-    failure.value = '';
-    served.value = list;
-    return keep(list.map(withKnownTimeline));
+  function showServed(items: z.infer<typeof servedListSchema>): Promise<void> {
+    served.value = items.filter(isReadable);
+    failure.value = served.value.length < items.length ? t('uscis.unreadable') : '';
+    return keep(mergeServed(cases.value, items));
   }
 
   async function fetchList(): Promise<void> {
     if (!session.userId) return;
     const editsBefore = edits;
-    const outcome = await callWithAccount({ path: '/uscis-cases', reply: listSchema }).catch(explainFailure);
+    const outcome = await callWithAccount({ path: '/uscis-cases', reply: servedListSchema }).catch(explainFailure);
     // What was asked for before an edit, or for another account, would be wrong on screen.
     if (edits !== editsBefore) await fetchList();
     else if (typeof outcome === 'string') failure.value = outcome;
@@ -79,7 +77,13 @@ export const useUscisCases = defineStore('uscisCases', () => {
   /** Asks the server for the list. A failure leaves the cases as they were, and goes to `failure`. */
   const refresh = coalesced(() => load().then(fetchList));
 
-  async function keepCase({ events, ...detail }: UscisCaseDetail): Promise<void> {
+  /** Only the screens that show it ask. When the server cannot say, `failure` tells of that. */
+  const askIfDown = coalesced(async () => {
+    const reply = await callWithAccount({ path: '/uscis-checks', reply: uscisChecksSchema }).catch(() => undefined);
+    isUscisDown.value = reply?.isDown ?? false;
+  });
+
+  async function keepCase(detail: KeptUscisCase): Promise<void> {
     edits++;
     // One case must not pass for the whole list.
     if (!kept.value) await refresh();
@@ -99,5 +103,18 @@ export const useUscisCases = defineStore('uscisCases', () => {
     return usePlus().hasRoomAfter(cases.value) || session.profile?.isPlus === true;
   }
 
-  return { hasRoom, cases, isListKnown, served, failure, find, load, refresh, keepCase, dropCase };
+  return {
+    hasRoom,
+    cases,
+    isListKnown,
+    served,
+    failure,
+    isUscisDown,
+    askIfDown,
+    find,
+    load,
+    refresh,
+    keepCase,
+    dropCase,
+  };
 });

@@ -5,7 +5,6 @@ import { defineAsyncComponent } from 'vue';
 import { useQuestions } from '@/services/screen/questions';
 import { useToast } from '@/services/screen/toast';
 import { askAboutDeletedAccount } from '@/views/account/deleted-account';
-import UscisBanner from '@/views/uscis/UscisBanner.vue';
 import { showDemoPrompts } from './demo-prompts';
 import QuestionDialog from './QuestionDialog.vue';
 import ToastMessage from './ToastMessage.vue';
@@ -21,7 +20,6 @@ showDemoPrompts();
 </script>
 
 <template>
-  <UscisBanner />
   <component :is="DemoCourtSheet" v-if="DemoCourtSheet" />
   <QuestionDialog
     v-if="questions.open"

@@ -1,6 +1,6 @@
 <script setup lang="ts">
 import { IonContent, IonPage, useBackButton, type RefresherCustomEvent } from '@ionic/vue';
-import { onUnmounted, watchEffect } from 'vue';
+import { defineAsyncComponent, onUnmounted, watchEffect } from 'vue';
 import { useRoute, type RouteLocationRaw } from 'vue-router';
 import { vScreenFocus } from '@/directives/screen-focus';
 import { ROUTES } from '@/interfaces/routes';
@@ -22,6 +22,8 @@ const { back, unsaved, refresh } = defineProps<{
 
 const lifecycle = useLifecycle();
 const screen = useScreen();
+
+const UscisBanner = defineAsyncComponent(() => import('@/views/uscis/UscisBanner.vue'));
 
 const OVER_HISTORY = 10;
 const route = useRoute();
@@ -66,6 +68,7 @@ watchEffect(() => {
       </ion-refresher>
       <div class="page-body column stack loose" :class="{ 'reaches-edge': back }"><slot /></div>
     </IonContent>
+    <UscisBanner v-if="screen.isFirstShown && inFront" :reaches-edge="!!back" />
   </IonPage>
 </template>
 

@@ -5,13 +5,18 @@ import { useAttempt } from '@/views/forms/use-attempt';
 import PushNotice from './PushNotice.vue';
 
 /** The server obeys the switch, so it moves only once the server has saved it. */
-defineProps<{ isOn: boolean; hint?: string; save: (isOn: boolean) => Promise<void> }>();
+defineProps<{ isOn: boolean; hint?: string; disabled?: boolean; save: (isOn: boolean) => Promise<void> }>();
 const { isBusy, failure, attempt } = useAttempt();
 </script>
 
 <template>
   <section class="sheet stack tight" :aria-busy="isBusy">
-    <SwitchRow :model-value="isOn" :hint="hint" @update:model-value="(wanted) => attempt(() => save(wanted))">
+    <SwitchRow
+      :model-value="isOn"
+      :hint="hint"
+      :disabled="disabled"
+      @update:model-value="(wanted) => attempt(() => save(wanted))"
+    >
       <slot />
     </SwitchRow>
     <FailureNotice v-if="failure">{{ failure }}</FailureNotice>

@@ -9,6 +9,8 @@ import AppAction from '@/views/shared/AppAction.vue';
 import AppIcon from '@/views/shared/AppIcon.vue';
 import IconButton from '@/views/shared/IconButton.vue';
 
+defineProps<{ reachesEdge: boolean }>();
+
 const banner = useUscisBanner();
 
 const onlyCase = computed(() => (banner.cases.length === 1 ? banner.cases[0] : undefined));
@@ -25,8 +27,8 @@ function open() {
 </script>
 
 <template>
-  <!-- It stays until it is tapped or closed: some people read slowly. -->
-  <div v-if="banner.cases.length > 0" class="banner" role="alert">
+  <!-- It has a place of its own under the page, so it covers nothing. It stays until closed: some people read slowly. -->
+  <div v-if="banner.cases.length > 0" class="banner" :class="{ 'reaches-edge': reachesEdge }" role="alert">
     <AppAction class="open" @click="open">
       <AppIcon :icon="bellIcon" />
       <span class="words">
@@ -39,17 +41,17 @@ function open() {
 
 <style scoped>
 .banner {
-  position: fixed;
-  inset: calc(8px + var(--ion-safe-area-top, 0px)) 8px auto;
-  z-index: 1000;
   display: flex;
+  flex: none;
   align-items: center;
-  max-width: 624px;
-  margin-inline: auto;
-  padding-right: 4px;
-  border-radius: var(--sheet-radius);
+  padding-inline: max(0px, 50vw - 320px) max(4px, 50vw - 316px);
+  border-radius: var(--sheet-radius) var(--sheet-radius) 0 0;
+  font-size: min(1rem, 20px);
   background: var(--accent);
   color: var(--on-accent);
+}
+.reaches-edge {
+  padding-bottom: var(--ion-safe-area-bottom, 0px);
 }
 .open {
   display: flex;
@@ -57,7 +59,7 @@ function open() {
   align-items: center;
   gap: 12px;
   min-width: 0;
-  padding: 12px 0 12px 16px;
+  padding: 8px 0 8px 16px;
 }
 .words {
   display: flex;

@@ -1,18 +1,23 @@
 <script setup lang="ts">
 import chevronIcon from '@icons/chevron-forward.svg';
+import bellIcon from '@icons/notifications.svg';
+import { computed } from 'vue';
 import { useRouter } from 'vue-router';
-import type { UscisCase } from '@/interfaces/api/uscis';
 import { ROUTES } from '@/interfaces/routes';
-import { t } from '@/services/language/language';
+import type { ServedCase } from '@/interfaces/uscis-case';
+import { explainStatus, formName } from '@/pipes/uscis-status';
+import { language, t } from '@/services/language/language';
 import AppIcon from '@/views/shared/AppIcon.vue';
 import ChangedBadge from '@/views/shared/ChangedBadge.vue';
-import NoticeBox from '@/views/shared/NoticeBox.vue';
 import LastCheck from './LastCheck.vue';
 import PausedNotice from './PausedNotice.vue';
 import ReceiptNumber from './ReceiptNumber.vue';
 import StatusSummary from './StatusSummary.vue';
+import WhatToDo from './WhatToDo.vue';
 
-const { uscisCase } = defineProps<{ uscisCase: UscisCase }>();
+const { uscisCase } = defineProps<{ uscisCase: ServedCase }>();
+
+const explained = computed(() => explainStatus(uscisCase));
 
 // Not a RouterLink: each of those works out its address again on every navigation, which a long list makes felt.
 const router = useRouter();
@@ -26,16 +31,17 @@ const casePage = router.resolve({ name: ROUTES.uscisCase, params: { id: uscisCas
         <div class="whose">
           <div class="row spread">
             <h2>{{ uscisCase.label }}</h2>
-            <ChangedBadge v-if="uscisCase.unseenEventId" />
+            <ChangedBadge v-if="uscisCase.unseenEventId && explained.advice" />
+<span v-else-if="uscisCase.unseenEventId" class="badge"><AppIcon :icon="bellIcon" />{{ t('common.changed') }}</span>
           </div>
+          <p v-if="uscisCase.formType">{{ formName(uscisCase.formType, language, t) }}</p>
           <ReceiptNumber class="soft" :receipt="uscisCase.receiptNumber" />
         </div>
         <AppIcon class="soft" :icon="chevronIcon" />
       </div>
       <StatusSummary :uscis-case="uscisCase" />
-      <NoticeBox v-if="uscisCase.action" :title="t('uscis.todo.title')">
-        {{ t(`uscis.todo.${uscisCase.action}`) }}
-      </NoticeBox>
+      <WhatToDo v-if="explained.advice" :advice="explained.advice" />
+      <p v-else-if="explained.explanation">{{ t(`uscisMeanings.${explained.explanation}.means`) }}</p>
       <LastCheck v-if="uscisCase.lastCheckedAt" :at="uscisCase.lastCheckedAt" />
     </a>
     <PausedNotice v-if="uscisCase.pausedSince" :since="uscisCase.pausedSince" />
@@ -59,6 +65,9 @@ const casePage = router.resolve({ name: ROUTES.uscisCase, params: { id: uscisCas
 .whose {
   flex: 1;
   min-width: 0;
+}
+.whose > .row {
+  margin-bottom: 4px;
 }
 h2 {
   min-width: 0;

@@ -1,7 +1,9 @@
 <script setup lang="ts">
 import editIcon from '@icons/create-outline.svg';
+import { computed } from 'vue';
 import { ROUTES } from '@/interfaces/routes';
-import { t } from '@/services/language/language';
+import { explainStatus, formName } from '@/pipes/uscis-status';
+import { language, t } from '@/services/language/language';
 import { useNetwork } from '@/services/platform/network';
 import { ask } from '@/services/screen/questions';
 import { useSession } from '@/services/session/session';
@@ -22,6 +24,7 @@ import OfficialUscis from './OfficialUscis.vue';
 import PausedNotice from './PausedNotice.vue';
 import ReceiptNumber from './ReceiptNumber.vue';
 import ServerNotices from './ServerNotices.vue';
+import StatusExplained from './StatusExplained.vue';
 import StatusMessage from './StatusMessage.vue';
 import StatusSummary from './StatusSummary.vue';
 import StatusTimeline from './StatusTimeline.vue';
@@ -39,6 +42,12 @@ const navigation = useNavigation();
 const inFront = useIsInFront();
 const { uscisCase, failure, isMissing, read } = useUscisCase(id);
 const { isBusy: isDeleting, failure: deletionFailure, attempt } = useAttempt();
+
+const explained = computed(() => uscisCase.value && explainStatus(uscisCase.value));
+const whyNoAlerts = computed(() => {
+  if (uscisCase.value?.pausedSince) return t('uscis.alerts.paused');
+  return session.profile?.uscisAlerts ? undefined : t('uscis.alerts.offInAccount');
+});
 
 onShown(() => banner.dismiss(id));
 
@@ -63,33 +72,42 @@ async function remove(label: string) {
       />
     </template>
     <SignInInvitation v-if="!session.userId" />
-    <ServerNotices v-else :failure="failure" :has-saved-copy="!!uscisCase" :retry="read" />
+    <ServerNotices v-else :failure="failure" :shown="uscisCase ? [uscisCase] : []" :retry="read" />
 
     <template v-if="uscisCase">
       <section class="sheet stack">
-        <p class="row spread soft">
-          <ReceiptNumber :receipt="uscisCase.receiptNumber" />
-          <span v-if="uscisCase.formType">{{ t('uscis.formType', { form: uscisCase.formType }) }}</span>
-        </p>
+        <div>
+          <p v-if="uscisCase.formType" class="strong">{{ formName(uscisCase.formType, language, t) }}</p>
+          <ReceiptNumber class="soft" :receipt="uscisCase.receiptNumber" />
+        </div>
         <StatusSummary :uscis-case="uscisCase" />
-        <WhatToDo :action="uscisCase.action" />
+        <WhatToDo v-if="explained?.advice" :advice="explained.advice">
+          <AppButton v-if="explained.advice === 'check_court'" kind="soft" :to="{ name: ROUTES.addCourtCase }">
+            {{ t('uscis.todo.court') }}
+          </AppButton>
+        </WhatToDo>
         <LastCheck v-if="uscisCase.lastCheckedAt" :at="uscisCase.lastCheckedAt" />
         <PausedNotice v-if="uscisCase.pausedSince" :since="uscisCase.pausedSince" />
       </section>
+      <StatusExplained v-if="uscisCase.statusTitle" :meaning="explained?.explanation" />
       <StatusMessage v-if="uscisCase.statusBody" :english="uscisCase.statusBody" :spanish="uscisCase.statusBodyEs" />
       <section v-if="uscisCase.statusTitle" class="sheet stack">
         <h2>{{ t('uscis.history.title') }}</h2>
-        <StatusTimeline v-if="uscisCase.timeline" :steps="uscisCase.timeline" />
+        <template v-if="uscisCase.timeline">
+          <StatusTimeline :steps="uscisCase.timeline" />
+          <p v-if="uscisCase.isTimelineOld && failure" class="soft">{{ t('uscis.history.old') }}</p>
+        </template>
         <p v-else-if="failure" class="soft">{{ t('uscis.history.offline') }}</p>
         <LoadingState v-else />
       </section>
       <AlertSwitch
-        :is-on="uscisCase.alertsOn"
-        :hint="session.profile?.uscisAlerts ? undefined : t('uscis.alerts.offInAccount')"
+        :is-on="uscisCase.alertsOn && !uscisCase.pausedSince"
+        :disabled="!!uscisCase.pausedSince"
+        :hint="whyNoAlerts"
         :save="(alertsOn) => changeUscisCase(id, { alertsOn })"
         >{{ t('uscis.alerts.forCase') }}</AlertSwitch
       >
-      <OfficialUscis v-if="!uscisCase.pausedSince" class="sheet" />
+      <OfficialUscis class="sheet" with-waits />
       <FailureNotice v-if="deletionFailure">{{ deletionFailure }}</FailureNotice>
       <AppButton kind="danger" :busy="isDeleting" @click="remove(uscisCase.label)">
         {{ t('uscis.remove.action') }}

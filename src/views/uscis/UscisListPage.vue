@@ -27,6 +27,7 @@ const uscis = useUscisCases();
 
 const ADD = { name: ROUTES.addUscisCase };
 const CARDS_ON_SCREEN = 3;
+const CARDS_OF_A_FAMILY = 9;
 
 async function refresh() {
   if (session.userId) await Promise.all([uscis.refresh(), features.load()]);
@@ -42,9 +43,9 @@ onShown(refresh);
     </template>
     <SignInInvitation v-if="!session.userId" />
     <template v-else>
-      <ServerNotices :failure="uscis.failure" :has-saved-copy="uscis.cases.length > 0" :retry="refresh" />
+      <ServerNotices :failure="uscis.failure" :shown="uscis.cases" :retry="refresh" />
       <template v-if="uscis.cases.length > 0">
-        <GrowingList v-slot="{ shown }" class="stack loose" :items="uscis.cases" :step="CARDS_ON_SCREEN"
+        <GrowingList v-slot="{ shown }" class="stack loose" :items="uscis.cases" :step="CARDS_ON_SCREEN" :at-least="CARDS_OF_A_FAMILY"
           ><UscisCard v-for="uscisCase in shown" :key="uscisCase.id" :uscis-case="uscisCase"
         /></GrowingList>
         <PushNotice />

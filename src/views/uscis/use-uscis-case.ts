@@ -1,9 +1,11 @@
 import { computed, ref, watch } from 'vue';
+import type { KeptUscisCase } from '@/interfaces/uscis-case';
+import { explainFailure } from '@/services/api/failure-text';
 import { useNetwork } from '@/services/platform/network';
+import { coalesced } from '@/services/platform/turns';
 import { useSession } from '@/services/session/session';
 import { readUscisCase } from '@/services/uscis/case-editing';
 import { useUscisCases } from '@/services/uscis/cases';
-import { useAttempt } from '@/views/forms/use-attempt';
 import { useIsInFront } from '@/views/page/use-page';
 
 /** A case for the screen that shows it: the saved copy at once, then the server's, and again when its status moves. */
@@ -13,21 +15,29 @@ export function useUscisCase(id: string) {
   const uscis = useUscisCases();
   const uscisCase = computed(() => uscis.find(id));
   const inFront = useIsInFront();
-  const { failure, attempt } = useAttempt();
+  const failure = ref('');
   const hasAnswer = ref(false);
 
-  const read = () =>
-    attempt(async () => {
+  const read = coalesced(async () => {
+    try {
       await uscis.load();
       await readUscisCase(id);
       hasAnswer.value = true;
-    });
-  const isOutdated = () => !!uscisCase.value && (!uscisCase.value.timeline || !!uscisCase.value.unseenEventId);
-
-  watch([inFront, session.userId, network.isOnline], () => inFront.value && session.userId && read(), {
-    immediate: true,
+      failure.value = '';
+    } catch (error) {
+      failure.value = explainFailure(error);
+    }
   });
-  watch(uscisCase, () => inFront.value && isOutdated() && read());
+  const readIfShown = () => inFront.value && session.userId && read();
+  const isOutdated = ({ timeline, isTimelineOld, unseenEventId }: KeptUscisCase) =>
+    !timeline || isTimelineOld === true || unseenEventId !== null;
+
+  watch([inFront, () => session.userId, () => network.isOnline], readIfShown, { immediate: true });
+  // The list is asked for every minute, which is how an open case learns of a change, or that the server is gone.
+  watch([() => uscis.served, () => uscis.failure], () => {
+    const isInDoubt = failure.value !== '' || uscis.failure !== '';
+    if (isInDoubt || (uscisCase.value && isOutdated(uscisCase.value))) void readIfShown();
+  });
 
   return { uscisCase, failure, read, isMissing: computed(() => hasAnswer.value && !uscisCase.value) };
 }
