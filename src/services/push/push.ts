@@ -47,7 +47,11 @@ export const usePush = defineStore('push', () => {
 
   /** Makes the token useless even if the server has not heard of the sign-out yet, and gets no other in its place. */
   function forgetToken(): void {
-    pushPlatform.stopTokens().catch(reportFault).then(() => pushPlatform.deleteToken()).catch(reportFault);
+    pushPlatform
+      .stopTokens()
+      .catch(reportFault)
+      .then(() => pushPlatform.deleteToken())
+      .catch(reportFault);
   }
 
   async function start(listeners: Omit<PushListeners, 'onToken'>): Promise<void> {

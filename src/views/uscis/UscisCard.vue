@@ -32,7 +32,9 @@ const casePage = router.resolve({ name: ROUTES.uscisCase, params: { id: uscisCas
           <div class="row spread">
             <h2>{{ uscisCase.label }}</h2>
             <ChangedBadge v-if="uscisCase.unseenEventId && explained.advice" />
-<span v-else-if="uscisCase.unseenEventId" class="badge"><AppIcon :icon="bellIcon" />{{ t('common.changed') }}</span>
+            <span v-else-if="uscisCase.unseenEventId" class="badge"
+              ><AppIcon :icon="bellIcon" />{{ t('common.changed') }}</span
+            >
           </div>
           <p v-if="uscisCase.formType">{{ formName(uscisCase.formType, language, t) }}</p>
           <ReceiptNumber class="soft" :receipt="uscisCase.receiptNumber" />

@@ -45,7 +45,12 @@ onShown(refresh);
     <template v-else>
       <ServerNotices :failure="uscis.failure" :shown="uscis.cases" :retry="refresh" />
       <template v-if="uscis.cases.length > 0">
-        <GrowingList v-slot="{ shown }" class="stack loose" :items="uscis.cases" :step="CARDS_ON_SCREEN" :at-least="CARDS_OF_A_FAMILY"
+        <GrowingList
+          v-slot="{ shown }"
+          class="stack loose"
+          :items="uscis.cases"
+          :step="CARDS_ON_SCREEN"
+          :at-least="CARDS_OF_A_FAMILY"
           ><UscisCard v-for="uscisCase in shown" :key="uscisCase.id" :uscis-case="uscisCase"
         /></GrowingList>
         <PushNotice />
