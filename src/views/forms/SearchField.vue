@@ -37,23 +37,24 @@ ion-searchbar:is(.ios, .md) {
   min-height: 0;
   padding: 0;
 }
-ion-searchbar:is(.ios, .md) :deep(input.searchbar-input[type='search']) {
+ion-searchbar:is(.ios, .md) :deep(.searchbar-input) {
   min-height: var(--target);
-  padding: 11px 14px 11px 44px;
+  /* Ionic's rules for iOS outweigh any selector of a sensible length. */
+  padding: 11px var(--room-to-clear, 14px) 11px 44px !important;
   border: 1.5px solid var(--line-strong);
   font-size: max(1rem, 16px);
   line-height: 1.4;
   text-overflow: ellipsis;
 }
-ion-searchbar.searchbar-has-value:is(.ios, .md) :deep(input.searchbar-input[type='search']) {
-  padding-right: var(--target);
+.searchbar-has-value {
+  --room-to-clear: var(--target);
 }
 ion-searchbar :deep(input::-webkit-search-cancel-button) {
   display: none;
 }
 ion-searchbar:is(.ios, .md) :deep(.searchbar-input:focus-visible) {
   outline: 3px solid var(--accent);
-  outline-offset: -2px;
+  outline-offset: -3px;
 }
 ion-searchbar:is(.ios, .md) :deep(.searchbar-search-icon) {
   inset: 0 auto 0 14px;

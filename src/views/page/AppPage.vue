@@ -9,7 +9,7 @@ import { useLifecycle } from '@/services/platform/lifecycle';
 import { ask } from '@/services/screen/questions';
 import { useScreen } from '@/services/screen/screen';
 import PageHeader from './PageHeader.vue';
-import { useIsInFront, useNavigation } from './use-page';
+import { useHasOpened, useIsInFront, useNavigation } from './use-page';
 
 const { back, unsaved, refresh } = defineProps<{
   title: string;
@@ -29,6 +29,7 @@ const OVER_HISTORY = 10;
 const route = useRoute();
 const navigation = useNavigation();
 const inFront = useIsInFront();
+const hasOpened = useHasOpened();
 
 const mayLoseTyping = () =>
   ask({
@@ -63,7 +64,7 @@ watchEffect(() => {
       <template v-if="$slots.pinned" #pinned><slot name="pinned" /></template>
     </PageHeader>
     <IonContent>
-      <ion-refresher v-if="refresh && screen.isFirstShown" slot="fixed" aria-hidden="true" @ionRefresh="pull">
+      <ion-refresher v-if="refresh && hasOpened" slot="fixed" aria-hidden="true" @ionRefresh="pull">
         <ion-refresher-content />
       </ion-refresher>
       <div class="page-body column stack loose" :class="{ 'reaches-edge': back }"><slot /></div>

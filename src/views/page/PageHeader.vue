@@ -1,7 +1,13 @@
 <script setup lang="ts">
-import { IonButtons, IonHeader, IonTitle, IonToolbar } from '@ionic/vue';
+import { defineCustomElement as defineButtons } from '@ionic/core/components/ion-buttons.js';
+import { defineCustomElement as defineHeader } from '@ionic/core/components/ion-header.js';
+import { defineCustomElement as defineTitle } from '@ionic/core/components/ion-title.js';
+import { defineCustomElement as defineToolbar } from '@ionic/core/components/ion-toolbar.js';
 import { defineAsyncComponent } from 'vue';
 import { t } from '@/services/language/language';
+
+// The elements alone: every screen opens sooner without Ionic's Vue wrappers around them.
+for (const define of [defineButtons, defineHeader, defineTitle, defineToolbar]) define();
 
 defineProps<{ title: string; isTab: boolean }>();
 const emit = defineEmits<{ back: [] }>();
@@ -10,22 +16,22 @@ const DemoMark = import.meta.env.MODE === 'demo' && defineAsyncComponent(() => i
 </script>
 
 <template>
-  <IonHeader class="ion-no-border">
+  <ion-header class="ion-no-border">
     <component :is="DemoMark" v-if="DemoMark" />
-    <IonToolbar>
-      <IonButtons v-if="!isTab" slot="start">
+    <ion-toolbar>
+      <ion-buttons v-if="!isTab" slot="start">
         <!-- The element, not Ionic's Vue wrapper, which would leave without asking about unsaved work. -->
         <ion-back-button :key="t('common.back')" text="" :aria-label="t('common.back')" @click="emit('back')" />
-      </IonButtons>
-      <IonTitle>
+      </ion-buttons>
+      <ion-title>
         <h1 tabindex="-1" :class="{ 'is-tab': isTab }">{{ title }}</h1>
-      </IonTitle>
-      <IonButtons v-if="$slots.actions" slot="end"><slot name="actions" /></IonButtons>
-    </IonToolbar>
+      </ion-title>
+      <ion-buttons v-if="$slots.actions" slot="end"><slot name="actions" /></ion-buttons>
+    </ion-toolbar>
     <div v-if="$slots.pinned" class="pinned">
       <div class="column stack"><slot name="pinned" /></div>
     </div>
-  </IonHeader>
+  </ion-header>
 </template>
 
 <style scoped>

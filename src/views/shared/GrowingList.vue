@@ -1,6 +1,7 @@
 <script setup lang="ts" generic="Item">
 import type { InfiniteScrollCustomEvent } from '@ionic/vue';
 import { computed, nextTick, ref, useTemplateRef, watch, watchEffect } from 'vue';
+import { useHasOpened } from '@/views/page/use-page';
 
 /** Draws a list a step at a time, and only a little further than it has been scrolled, so that its length slows nothing. */
 const {
@@ -46,7 +47,9 @@ watch(
   () => listKey,
   () => (count.value = step),
 );
+const hasOpened = useHasOpened();
 watchEffect((onCleanup) => {
+  if (!hasOpened.value) return;
   if (count.value >= items.length || (count.value >= atLeast && !isTooShort.value)) return;
   const timer = setTimeout(() => {
     isTooShort.value = false;
@@ -59,7 +62,7 @@ watchEffect((onCleanup) => {
 <template>
   <div ref="list" class="growing">
     <slot :shown="shown" />
-    <ion-infinite-scroll v-if="hasMore" threshold="1200px" @ionInfinite="growOnScroll" />
+    <ion-infinite-scroll v-if="hasOpened && hasMore" threshold="1200px" @ionInfinite="growOnScroll" />
   </div>
 </template>
 

@@ -71,7 +71,7 @@ ion-app ion-alert:is(.ios, .md) {
     outline: 3px solid var(--ink);
     outline-offset: -3px;
   }
-  & .alert-button .alert-button-inner {
+  & .alert-button-group .alert-button .alert-button-inner {
     min-height: 0;
     justify-content: center;
   }

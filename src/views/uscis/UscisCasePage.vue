@@ -11,6 +11,7 @@ import { useUscisBanner } from '@/services/uscis/banner';
 import { changeUscisCase, deleteUscisCase } from '@/services/uscis/case-editing';
 import SignInInvitation from '@/views/account/SignInInvitation.vue';
 import AppButton from '@/views/shared/AppButton.vue';
+import AfterOpening from '@/views/page/AfterOpening.vue';
 import AppPage from '@/views/page/AppPage.vue';
 import FailureNotice from '@/views/shared/FailureNotice.vue';
 import IconButton from '@/views/shared/IconButton.vue';
@@ -91,27 +92,29 @@ async function remove(label: string) {
       </section>
       <StatusExplained v-if="uscisCase.statusTitle" :meaning="explained?.explanation" />
       <StatusMessage v-if="uscisCase.statusBody" :english="uscisCase.statusBody" :spanish="uscisCase.statusBodyEs" />
-      <section v-if="uscisCase.statusTitle" class="sheet stack">
-        <h2>{{ t('uscis.history.title') }}</h2>
-        <template v-if="uscisCase.timeline">
-          <StatusTimeline :steps="uscisCase.timeline" />
-          <p v-if="uscisCase.isTimelineOld && failure" class="soft">{{ t('uscis.history.old') }}</p>
-        </template>
-        <p v-else-if="failure" class="soft">{{ t('uscis.history.offline') }}</p>
-        <LoadingState v-else />
-      </section>
-      <AlertSwitch
-        :is-on="uscisCase.alertsOn && !uscisCase.pausedSince"
-        :disabled="!!uscisCase.pausedSince"
-        :hint="whyNoAlerts"
-        :save="(alertsOn) => changeUscisCase(id, { alertsOn })"
-        >{{ t('uscis.alerts.forCase') }}</AlertSwitch
+      <AfterOpening>
+        <section v-if="uscisCase.statusTitle" class="sheet stack">
+          <h2>{{ t('uscis.history.title') }}</h2>
+          <template v-if="uscisCase.timeline">
+            <StatusTimeline :steps="uscisCase.timeline" />
+            <p v-if="uscisCase.isTimelineOld && failure" class="soft">{{ t('uscis.history.old') }}</p>
+          </template>
+          <p v-else-if="failure" class="soft">{{ t('uscis.history.offline') }}</p>
+          <LoadingState v-else />
+        </section>
+        <AlertSwitch
+          :is-on="uscisCase.alertsOn && !uscisCase.pausedSince"
+          :disabled="!!uscisCase.pausedSince"
+          :hint="whyNoAlerts"
+          :save="(alertsOn) => changeUscisCase(id, { alertsOn })"
+          >{{ t('uscis.alerts.forCase') }}</AlertSwitch
+        >
+        <OfficialUscis class="sheet" with-waits />
+        <FailureNotice v-if="deletionFailure">{{ deletionFailure }}</FailureNotice>
+        <AppButton kind="danger" :busy="isDeleting" @click="remove(uscisCase.label)">
+          {{ t('uscis.remove.action') }}
+        </AppButton></AfterOpening
       >
-      <OfficialUscis class="sheet" with-waits />
-      <FailureNotice v-if="deletionFailure">{{ deletionFailure }}</FailureNotice>
-      <AppButton kind="danger" :busy="isDeleting" @click="remove(uscisCase.label)">
-        {{ t('uscis.remove.action') }}
-      </AppButton>
     </template>
     <template v-else-if="session.userId && inFront && !isDeleting">
       <MissingCase v-if="isMissing" />

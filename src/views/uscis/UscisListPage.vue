@@ -26,7 +26,7 @@ const session = useSession();
 const uscis = useUscisCases();
 
 const ADD = { name: ROUTES.addUscisCase };
-const CARDS_ON_SCREEN = 3;
+const CARDS_ON_SCREEN = 2;
 const CARDS_OF_A_FAMILY = 9;
 
 async function refresh() {
