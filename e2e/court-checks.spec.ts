@@ -46,6 +46,8 @@ test('a round goes from one case’s page to the next, is left and resumed, and 
   await expect(round).toContainText(/Something is new\s*Bruno\s*No change\s*Ana/);
   await expect(round).toBeInViewport();
   await expectAccessible(page);
+  await phone.passTime(DAY);
+  await expect(round).toBeHidden();
 });
 
 test('after a page that gave nothing readable, the person’s own check is shown as theirs', async ({

@@ -2,9 +2,11 @@
 import { computed, useId } from 'vue';
 import { vReveal } from '@/directives/reveal';
 import type { CheckRound } from '@/interfaces/check-round';
+import { dayIn } from '@/pipes/dates';
 import { useCheckState } from '@/services/court-checks/check-state';
 import { loadRound } from '@/services/court-checks/request-check';
 import { t } from '@/services/language/language';
+import { useClock } from '@/services/platform/clock';
 import AppButton from '@/views/shared/AppButton.vue';
 import BusySpinner from '@/views/shared/BusySpinner.vue';
 import { whenOnline } from './check-or-explain';
@@ -14,11 +16,14 @@ import RoundResults from './RoundResults.vue';
 const { round } = defineProps<{ round: CheckRound }>();
 
 const checkState = useCheckState();
+const clock = useClock();
 const titleId = useId();
 const progress = computed(() => ({
   done: round.dueIds.filter((id) => round.results[id]).length,
   total: round.dueIds.length,
 }));
+/** Yesterday's "no change" would pass for today's. */
+const isOfToday = computed(() => round.day === dayIn(clock.zone, clock.now));
 const hasSpared = computed(() => Object.values(round.results).includes('doneToday'));
 
 const resume = () => whenOnline(async () => (await loadRound()).checkAll());
@@ -28,6 +33,7 @@ const end = async () => (await loadRound()).end();
 
 <template>
   <section
+    v-if="isOfToday"
     v-reveal="round.status !== 'running'"
     class="sheet stack"
     :aria-labelledby="titleId"

@@ -53,3 +53,9 @@ function names(cases: { label: string }[]) {
     </div>
   </div>
 </template>
+
+<style scoped>
+.rows {
+  padding-inline-start: calc(1.25rem + 12px);
+}
+</style>
