@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 import { DateTime } from 'luxon';
+import en from '../../src/services/language/messages/reminders.en.json' with { type: 'json' };
+import es from '../../src/services/language/messages/reminders.es.json' with { type: 'json' };
 import { courtPageOf, expect, type Court, type Phone } from '../harness';
 
 export const ANA = { name: 'Ana', aNumber: '000000001', nationality: 'Mexico' };
@@ -70,9 +72,13 @@ export async function passCourtPage(phone: Phone) {
   return person;
 }
 
-/** When the pending reminders of hearings will come. */
+const UNCHOSEN = [en, es].flatMap(({ evening, after }) => [evening.title, after.title]);
+
+/** When the pending reminders that the person chose will come: not those of the evenings before and after. */
 export const hearingReminders = (phone: Phone) =>
-  phone.notifications.pending.filter(({ extra }) => extra?.caseId).map(({ firesAt }) => firesAt);
+  phone.notifications.pending
+    .filter(({ extra, title }) => extra?.caseId && !UNCHOSEN.includes(title))
+    .map(({ firesAt }) => firesAt);
 
 /** When the default reminders of a hearing in New York should come. */
 export const defaultReminders = (...hearings: string[]) =>

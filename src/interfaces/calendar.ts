@@ -11,12 +11,27 @@ export const calendarEventSchema = v.object({
   ownerIds: v.array(v.string()),
   /** Finds the event again when its id was never stored, or the calendar has changed it. */
   title: v.string(),
+  /** Tells a discreet event from the person's own appointments. */
+  description: v.nullable(v.string()),
   day: daySchema,
   zone: v.nullable(zoneSchema),
   /** Tells whether the event still says what the agenda does. Empty until the event is made. */
   stamp: v.string(),
+  /** What it was made with. A change in these is worth an update, but misleads nobody. */
+  names: v.array(v.string()),
+  offsets: v.array(v.number()),
+  isDiscreet: v.boolean(),
 });
 export type SavedCalendarEvent = v.InferOutput<typeof calendarEventSchema>;
+
+/** The notes once a case or a date is gone. One that relatives share stays theirs. */
+export function eventsWithout(events: SavedCalendarEvent[], ownerId: string): SavedCalendarEvent[] {
+  return events
+    .map((event) =>
+      event.ownerIds.includes(ownerId) ? { ...event, ownerIds: event.ownerIds.filter((id) => id !== ownerId) } : event,
+    )
+    .filter(({ ownerIds }) => ownerIds.length > 0);
+}
 
 export interface CalendarEntry {
   title: string;
@@ -33,8 +48,10 @@ export interface PhoneCalendar {
   /** False where an event is handed over as a file, and is out of reach from then on. */
   keepsEvents: boolean;
   requestAccess(): Promise<boolean>;
-  create(entry: CalendarEntry): Promise<string | null>;
+  /** A calendar that the person sees, and that can be written. */
+  choose(): Promise<{ id: string; title: string } | null>;
+  create(entry: CalendarEntry, calendarId: string): Promise<string | null>;
   /** The events that the calendar has within a day of this one. */
-  eventsAround(day: string): Promise<{ id: string; title: string }[]>;
+  eventsAround(day: string): Promise<{ id: string; title: string; description: string | null }[]>;
   remove(id: string): Promise<void>;
 }

@@ -8,7 +8,17 @@ const DAY = 24 * HOUR;
 export const OFFSET_CHOICES = [30 * DAY, 14 * DAY, 7 * DAY, 3 * DAY, DAY, 4 * HOUR, 2 * HOUR, HOUR];
 export const DEFAULT_OFFSETS = [7 * DAY, DAY, 2 * HOUR];
 
-export type PlannedReminder = { kind: 'item'; at: number; item: AgendaItem } | { kind: 'check'; at: number };
+/** `chosen` counts back by one of the item's offsets. A hearing also has its `evening` before, and a question `after`. */
+export interface ItemReminder {
+  kind: 'chosen' | 'evening' | 'after';
+  at: number;
+  item: AgendaItem;
+  /** The item's instant, or the start of its day. */
+  startsAt: number;
+}
+
+/** `openApp` stands in for those that the phone has no place for. */
+export type PlannedReminder = ItemReminder | { kind: 'check' | 'openApp'; at: number };
 
 export interface PhoneNotification {
   id: number;
@@ -17,17 +27,29 @@ export interface PhoneNotification {
   /** An instant, or a weekly time on the phone's clock, where weekday 1 is Monday. */
   when: number | { weekday: number; hour: number };
   target: NotificationTarget;
+  /** The stored case or date that it comes from. */
+  ownerId?: string;
+  /** If the phone is off at its time, it is still shown up to this instant. */
+  trueUntil?: number;
+  /** Whether it may pass Sleep Focus. */
+  isTimeSensitive?: boolean;
 }
 
 /** Whether reminders will come, or else why not. */
-export type ReminderHealth = 'ready' | 'notAsked' | 'denied' | 'inexact' | 'failed' | 'needsPhone';
+export type PhoneHealth = 'ready' | 'notAsked' | 'denied' | 'inexact' | 'needsPhone';
+
+/** With `mayBePaused` they come now, but Android may stop the unused app before a far hearing. */
+export type ReminderHealth = PhoneHealth | 'failed' | 'mayBePaused';
 
 export interface Notifier {
-  health(): Promise<ReminderHealth>;
+  health(): Promise<PhoneHealth>;
+  pausesUnusedApps(): Promise<boolean>;
   /** Shows the phone's own question or settings page for what is missing. */
-  askForWhatIsMissing(health: ReminderHealth): Promise<void>;
+  askForWhatIsMissing(health: PhoneHealth): Promise<void>;
   schedule(notifications: PhoneNotification[], channelName: string): Promise<void>;
-  pending(): Promise<{ id: number; body: string; target?: NotificationTarget }[]>;
+  pending(): Promise<Pick<PhoneNotification, 'id' | 'body' | 'ownerId'>[]>;
   cancel(ids: number[]): Promise<void>;
+  /** Removes those that are pending, and those that are showing. */
+  clearAll(): Promise<void>;
   onTap(listener: (target: NotificationTarget) => void): void;
 }

@@ -24,6 +24,7 @@ export interface SqlitePlatform {
 export interface Sqlite extends Pick<SqlitePlatform, 'forgetKey' | 'encryptText' | 'decryptText'> {
   exists(database: string): Promise<boolean>;
   open(database: string): Promise<void>;
+  isEncrypted(database: string): Promise<boolean>;
   select(database: string, statement: string, values: SqlValue[]): Promise<object[]>;
   /** These two are each one transaction. */
   runScript(database: string, statements: string[]): Promise<void>;

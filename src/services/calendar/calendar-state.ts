@@ -1,19 +1,49 @@
 import type { AgendaItem } from '@/interfaces/agenda';
+import type { SavedCalendarEvent } from '@/interfaces/calendar';
 import { useAgenda } from '@/services/agenda/agenda';
+import { sharedKey } from '@/services/agenda/shared-key';
 import { useFamily } from '@/services/family/family';
 import { isPast } from '@/services/family/hearing-phase';
 import { useClock } from '@/services/platform/clock';
 
 /** What a calendar event says of an item. When this differs, the event is out of date. */
-export const eventStamp = ({ day, time, zone, place, hearing }: AgendaItem) =>
-  JSON.stringify([day, time, zone, place, hearing?.medium, hearing?.link, hearing?.judge]);
+export function eventStamp(item: AgendaItem): string {
+  const { day, time, zone, place, hearing } = item;
+  return hearing
+    ? JSON.stringify([day, time, zone, place, hearing.medium, hearing.link, hearing.judge])
+    : sharedKey(item);
+}
+
+/** An estimate can move by a day with each answer, so it stays out of the calendar. */
+export const forCalendar = (items: AgendaItem[]) => items.filter(({ source }) => source !== 'estimate');
+
+/** The item's relatives at the same date, itself included. */
+export const sharing = (item: AgendaItem) =>
+  useAgenda().coming.filter((other) => other.day === item.day && sharedKey(other) === sharedKey(item));
+
+export const isTrueOf = (event: SavedCalendarEvent, item: AgendaItem) =>
+  event.day === item.day && sharing(item).some((one) => eventStamp(one) === event.stamp);
 
 export const eventsOf = (ownerId: string) => useFamily().events.filter(({ ownerIds }) => ownerIds.includes(ownerId));
 
+/** Events of past dates, and of those done today, stay in the calendar as the person's own record. */
+export function stillToCome(events: SavedCalendarEvent[]): SavedCalendarEvent[] {
+  const { now } = useClock();
+  function isSpent(event: SavedCalendarEvent): boolean {
+    const items = useAgenda().items.filter(({ day, ownerId }) => day === event.day && event.ownerIds.includes(ownerId));
+    return items.some(({ isDone }) => isDone) && !items.some((item) => !item.isDone && isTrueOf(event, item));
+  }
+  return events.filter((event) => !isPast(event, now) && !(now >= Date.parse(event.day) && isSpent(event)));
+}
+
 /** Whether the calendar says what the agenda does of one case or date. Apart from the plugin, since each card asks. */
 export function calendarState(ownerId: string): 'none' | 'current' | 'outdated' {
-  const events = eventsOf(ownerId).filter((event) => !isPast(event, useClock().now));
+  const { events } = useFamily();
   if (events.length === 0) return 'none';
-  const wanted = useAgenda().comingOf(ownerId).map(eventStamp);
-  return events.map(({ stamp }) => stamp).join() === wanted.join() ? 'current' : 'outdated';
+  const own = stillToCome(eventsOf(ownerId));
+  const items = forCalendar(useAgenda().comingOf(ownerId));
+  // A relative's event counts too.
+  const isAllThere = items.every((item) => events.some((event) => isTrueOf(event, item)));
+  if (own.length === 0) return isAllThere && items.length > 0 ? 'current' : 'none';
+  return isAllThere && own.every((event) => items.some((item) => isTrueOf(event, item))) ? 'current' : 'outdated';
 }

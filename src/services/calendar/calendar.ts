@@ -1,70 +1,103 @@
 import { defineStore } from 'pinia';
+import type { AgendaItem } from '@/interfaces/agenda';
 import type { SavedCalendarEvent } from '@/interfaces/calendar';
 import { useAgenda } from '@/services/agenda/agenda';
+import { groupShared } from '@/services/agenda/shared-key';
 import { useFamily } from '@/services/family/family';
-import { isPast } from '@/services/family/hearing-phase';
 import { locale, t } from '@/services/language/language';
 import { useClock } from '@/services/platform/clock';
 import { reportFault } from '@/services/platform/faults';
-import { oneAtATime } from '@/services/platform/turns';
-import { calendarEntry } from './calendar-entry';
-import { eventsOf, eventStamp } from './calendar-state';
+import { oneAtATime, withinSeconds } from '@/services/platform/turns';
+import { useDiscreetWording } from '@/services/settings/discreet-wording';
+import { calendarEntry, eventChoices } from './calendar-entry';
+import { eventsOf, eventStamp, forCalendar, isTrueOf, sharing, stillToCome } from './calendar-state';
 import { usePhoneCalendar } from './phone-calendar';
 
-export type CalendarResult = 'saved' | 'downloaded' | 'denied' | 'failed';
+export type CalendarResult =
+  { kind: 'saved'; calendar: string } | { kind: 'downloaded' | 'removed' | 'denied' | 'noCalendar' | 'failed' };
+
+const PATIENCE_SECONDS = 15;
+
+const ownersOf = (items: AgendaItem[]) => [...new Set(items.map(({ ownerId }) => ownerId))];
+const patiently = <Result>(call: Promise<Result>) => withinSeconds(PATIENCE_SECONDS, call);
 
 export const useCalendar = defineStore('calendar', () => {
+  const agenda = useAgenda();
+  const discreetWording = useDiscreetWording();
   const family = useFamily();
   const phoneCalendar = usePhoneCalendar();
   const inTurn = oneAtATime();
 
-  /** Events of past dates stay in the calendar, as the person's own record. */
-  const coming = (events: SavedCalendarEvent[]) => events.filter((event) => !isPast(event, useClock().tick()));
+  const itemsOf = (ownerId: string) => forCalendar(agenda.comingOf(ownerId));
 
-  /** Removes each event by its id, and any with its title around its day that no saved event accounts for. */
+  /** Removes each event by its id, and any twin of it that no saved event accounts for. */
   async function removeEvents(events: SavedCalendarEvent[], spared: SavedCalendarEvent[] = []): Promise<void> {
-    const others = family.events.filter((event) => !events.includes(event));
+    const others = family.events.filter((event) => !events.some(({ id }) => id === event.id));
     const keptIds = new Set([...spared, ...others].map(({ eventId }) => eventId));
-    for (const { eventId, title, day } of events) {
+    for (const { eventId, title, description, day } of events) {
       // This fails for an event that the person has already deleted. One that is really left is found below.
-      if (eventId) await phoneCalendar.remove(eventId).catch(() => undefined);
-      for (const found of await phoneCalendar.eventsAround(day)) {
-        if (found.id === eventId || (found.title === title && !keptIds.has(found.id)))
-          await phoneCalendar.remove(found.id);
+      if (eventId) await patiently(phoneCalendar.remove(eventId)).catch(() => undefined);
+      for (const found of await patiently(phoneCalendar.eventsAround(day))) {
+        // The person's own events can be called "Appointment" too.
+        const isTwin = found.title === title && (!description || found.description === description);
+        if (found.id === eventId || (isTwin && !keptIds.has(found.id))) await patiently(phoneCalendar.remove(found.id));
       }
     }
   }
 
   const storeNotes = (gone: SavedCalendarEvent[], added: SavedCalendarEvent[]) =>
-    family.change(({ events }) => ({ events: [...events.filter((event) => !gone.includes(event)), ...added] }));
+    family.change(({ events }) => ({
+      events: [...events.filter((event) => !gone.some(({ id }) => id === event.id)), ...added],
+    }));
+
+  /** Adds everyone who shares a date or an event with them, since replacing it changes their calendar too. */
+  function withRelatives(ownerIds: string[]): Set<string> {
+    const owners = new Set(ownerIds);
+    for (const ownerId of owners) {
+      const throughEvents = stillToCome(eventsOf(ownerId)).flatMap((event) => event.ownerIds);
+      for (const relative of [...ownersOf(itemsOf(ownerId).flatMap(sharing)), ...throughEvents]) owners.add(relative);
+    }
+    return owners;
+  }
 
   // Android reports success for modifying a deleted event, so events are always made anew. The old ones go last, and
   // the new ones are noted first: wherever this is cut short, the date is in the calendar and the card offers an update.
-  async function replaceEvents(ownerId: string): Promise<void> {
-    const old = coming(eventsOf(ownerId));
-    const plans = useAgenda()
-      .comingOf(ownerId)
-      .map((item) => {
-        const entry = calendarEntry(item, locale.value, t);
-        const { day, zone } = item;
-        const note = {
-          id: crypto.randomUUID(),
-          eventId: null,
-          ownerIds: [ownerId],
-          title: entry.title,
-          day,
-          zone,
-          stamp: '',
-        };
-        return { item, entry, note };
-      });
+  async function replaceEvents(ownerIds: string[], calendarId: string): Promise<void> {
+    const isDiscreet = await discreetWording.load();
+    const owners = withRelatives(ownerIds);
+    const old = stillToCome(family.events.filter((event) => event.ownerIds.some((id) => owners.has(id))));
+    const plans = groupShared(forCalendar(agenda.coming).filter(({ ownerId }) => owners.has(ownerId))).map((items) => {
+      const [item] = items;
+      const choices = eventChoices(items, isDiscreet);
+      const entry = calendarEntry(item, choices, locale.value, t);
+      const found = {
+        title: entry.title,
+        description: isDiscreet ? entry.description : null,
+        day: item.day,
+        zone: item.zone,
+      };
+      const note = {
+        id: crypto.randomUUID(),
+        eventId: null,
+        ownerIds: ownersOf(items),
+        stamp: '',
+        ...found,
+        ...choices,
+      };
+      return { item, entry, note };
+    });
     const notes = plans.map(({ note }) => note);
     const made: SavedCalendarEvent[] = [];
 
     await storeNotes([], notes);
     try {
-      for (const { item, entry, note } of plans)
-        made.push({ ...note, eventId: await phoneCalendar.create(entry), stamp: eventStamp(item) });
+      for (const { item, entry, note } of plans) {
+        made.push({
+          ...note,
+          eventId: await patiently(phoneCalendar.create(entry, calendarId)),
+          stamp: eventStamp(item),
+        });
+      }
     } catch (error) {
       await storeNotes(notes, made);
       throw error;
@@ -73,22 +106,53 @@ export const useCalendar = defineStore('calendar', () => {
     await storeNotes([...old, ...notes], made);
   }
 
-  function withAccess(work: () => Promise<void>): Promise<CalendarResult> {
+  function withAccess(work: () => Promise<CalendarResult>): Promise<CalendarResult> {
     return inTurn(async (): Promise<CalendarResult> => {
-      if (!(await phoneCalendar.requestAccess())) return 'denied';
-      await work();
-      return phoneCalendar.keepsEvents ? 'saved' : 'downloaded';
+      if (!(await phoneCalendar.requestAccess())) return { kind: 'denied' };
+      useClock().tick();
+      return work();
     }).catch((error: unknown) => {
       reportFault(error);
-      return 'failed';
+      return { kind: 'failed' };
     });
+  }
+
+  /** Leaves the calendar with one event for each coming date of these cases or dates, however often it is called. */
+  const sync = (...ownerIds: string[]) =>
+    withAccess(async () => {
+      const chosen = await patiently(phoneCalendar.choose());
+      if (!chosen) return { kind: 'noCalendar' };
+      await replaceEvents(ownerIds, chosen.id);
+      return phoneCalendar.keepsEvents ? { kind: 'saved', calendar: chosen.title } : { kind: 'downloaded' };
+    });
+
+  /** Whether its events are true, but were made with other names, alarms or wording, or one for each relative. */
+  function hasOldChoices(ownerId: string): boolean {
+    return itemsOf(ownerId).some((item) => {
+      const wanted = eventChoices(sharing(item), discreetWording.isOn ?? false);
+      return family.events.some(
+        (event) => isTrueOf(event, item) && JSON.stringify({ ...event, ...wanted }) !== JSON.stringify(event),
+      );
+    });
+  }
+
+  /** For the events of a case or date that is gone. Those that a relative still has become theirs; gives the rest. */
+  async function handOver(events: SavedCalendarEvent[]): Promise<SavedCalendarEvent[]> {
+    const handed = stillToCome(events).map((event) => ({
+      ...event,
+      ownerIds: ownersOf(agenda.coming.filter((item) => isTrueOf(event, item))),
+    }));
+    const kept = handed.filter(({ ownerIds }) => ownerIds.length > 0);
+    if (kept.length > 0) await storeNotes(kept, kept).catch(reportFault);
+    return handed.filter((event) => !kept.includes(event));
   }
 
   return {
     keepsEvents: phoneCalendar.keepsEvents,
-    coming,
-    /** Leaves the calendar with one event for each coming item of a case or a date, however often it is called. */
-    sync: (ownerId: string) => withAccess(() => replaceEvents(ownerId)),
-    remove: (events: SavedCalendarEvent[]) => withAccess(() => removeEvents(events)),
+    itemsOf,
+    sync,
+    hasOldChoices,
+    handOver,
+    remove: (events: SavedCalendarEvent[]) => withAccess(() => removeEvents(events).then(() => ({ kind: 'removed' }))),
   };
 });

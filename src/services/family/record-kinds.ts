@@ -2,19 +2,34 @@ import { calendarEventSchema } from '@/interfaces/calendar';
 import { courtCaseSchema, hearingChangeSchema } from '@/interfaces/court-case';
 import type { FamilyData } from '@/interfaces/family';
 import { ownDateSchema } from '@/interfaces/own-date';
+import { DEFAULT_OFFSETS } from '@/interfaces/reminder';
 import type { RawRecord, RecordKind } from '@/interfaces/storage';
 
 interface FirstCase {
   id: string;
   record: object | null;
-  calendarEvents: { id: string | null }[];
+  reminderOffsets: number[];
+  calendarEvents: { id: string | null; title: string }[];
 }
 
 /** Calendar events belong to one device, so they leave the case, which a backup carries. */
 function caseToSecondVersion({ calendarEvents, ...old }: FirstCase, split: (record: RawRecord) => void) {
   calendarEvents.forEach((event, index) => {
     const id = `${old.id}/${index}`;
-    split({ kind: 'calendarEvent', id, version: 1, value: { ...event, id, eventId: event.id, ownerIds: [old.id] } });
+    // Its title ended in the name, and a case with no reminders gave it the usual alarms.
+    const names = [event.title.replace(/^[^:]*: /, '')];
+    const offsets = old.reminderOffsets.length > 0 ? old.reminderOffsets : DEFAULT_OFFSETS;
+    const value = {
+      ...event,
+      id,
+      eventId: event.id,
+      ownerIds: [old.id],
+      description: null,
+      names,
+      offsets,
+      isDiscreet: false,
+    };
+    split({ kind: 'calendarEvent', id, version: 1, value });
   });
   return { ...old, record: old.record && { ...old.record, deadlines: [] } };
 }

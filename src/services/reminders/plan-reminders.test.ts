@@ -1,80 +1,169 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
-import { OFFSET_CHOICES } from '@/interfaces/reminder';
-import { dayIn } from '@/pipes/dates';
-import { buildAgenda } from '@/services/agenda/agenda';
-import { aCase, aHearing, anyHearing, anyPhoneZone, dayFromNow, NOW } from '@/services/court-cases/testing/cases';
+import { describe, expect, it } from 'vitest';
+import { DAY, dayIn } from '@/pipes/dates';
+import { anItem, anyItem, days } from '@/services/agenda/testing/items';
+import { anyPhoneZone, dayFromNow, NOW } from '@/services/court-cases/testing/cases';
 import { MOST_PLANNED, planReminders } from './plan-reminders';
 
-const ZONE = 'America/New_York';
-const times = (plan, wanted) => plan.filter(({ kind }) => kind === wanted).map(({ at }) => new Date(at).toISOString());
-const planFor = (cases, now, zone) => planReminders(buildAgenda({ cases, dates: [] }, now), now, zone);
-const withHearing = (hearing, parts = {}) => aCase({ hearings: [hearing], ...parts });
-const anyCase = fc
-  .record({ id: fc.uuid(), hearings: fc.tuple(anyHearing), reminderOffsets: fc.subarray(OFFSET_CHOICES) })
-  .map(aCase);
+const plan = (items, parts = {}) => planReminders(items, { now: NOW, phoneZone: 'America/New_York', ...parts });
+const ofItems = (reminders) => reminders.filter(({ item }) => item);
+const times = (reminders, wanted) =>
+  reminders.filter(({ kind }) => kind === wanted).map(({ at }) => new Date(at).toISOString().slice(5, 16));
+const anyItems = (maxLength) => fc.array(anyItem, { maxLength, size: 'max' });
+const fortnightly = (count) =>
+  Array.from({ length: count }, (_, index) => anItem({ day: dayFromNow(15 + 14 * index) }));
 
-it('comes 7 days, 1 day and 2 hours before, and skips what is past', () => {
-  const cases = [withHearing(aHearing())];
-  expect(times(planFor(cases, NOW, ZONE), 'item')).toEqual([
-    '2031-06-10T12:30:00.000Z',
-    '2031-06-16T12:30:00.000Z',
-    '2031-06-17T10:30:00.000Z',
-  ]);
-  expect(times(planFor(cases, Date.parse('2031-06-16T12:30:00Z'), ZONE), 'item')).toEqual(['2031-06-17T10:30:00.000Z']);
+describe('a hearing', () => {
+  it('has its chosen reminders, the evening before and the evening after, and none that is past', () => {
+    const reminders = plan([anItem()]);
+    expect(times(reminders, 'chosen')).toEqual(['06-10T12:30', '06-16T12:30', '06-17T10:30']);
+    expect(times(reminders, 'evening')).toEqual(['06-16T23:00']);
+    expect(times(reminders, 'after')).toEqual(['06-17T23:00']);
+    expect(plan([anItem()], { now: Date.parse('2031-06-17T10:30Z') })).toMatchObject([{ kind: 'after' }]);
+  });
+
+  it('has none of them once the person has turned them all off', () => {
+    expect(ofItems(plan([anItem({ reminderOffsets: [] })]))).toEqual([]);
+  });
+
+  it('with no time, comes on the right mornings', () => {
+    const reminders = plan([anItem({ time: null })], { phoneZone: 'Asia/Kolkata' });
+    expect(times(reminders, 'chosen')).toEqual(['06-10T13:00', '06-16T13:00', '06-17T09:00']);
+  });
+
+  it("far from the court, takes the person's own evening", () => {
+    expect(times(plan([anItem()], { phoneZone: 'America/Los_Angeles' }), 'evening')).toEqual(['06-17T02:00']);
+    expect(times(plan([anItem()], { phoneZone: 'Asia/Tokyo' }), 'evening')).toEqual(['06-16T10:00']);
+  });
+
+  it('is shared by relatives, with all that any of them chose; at two courts it is not', () => {
+    const son = anItem({ ownerId: 'son', reminderOffsets: [1440, 60], inDoubt: true });
+    const shared = plan([anItem(), son]);
+    expect(times(shared, 'chosen')).toEqual(['06-10T12:30', '06-16T12:30', '06-17T10:30', '06-17T11:30']);
+    expect(new Set(ofItems(shared).map(({ item }) => item))).toEqual(new Set([son]));
+    expect(times(plan([anItem(), anItem({ place: '201 VARICK ST' })]), 'chosen')).toHaveLength(6);
+  });
+
+  it('asks for a check each day of the last week, once for all cases, leaving Monday to the weekly one', () => {
+    const reminders = plan([anItem(), anItem({ day: '2031-06-18' }), anItem({ kind: 'lawyer', day: '2031-08-01' })]);
+    expect(times(reminders, 'check')).toEqual([10, 11, 12, 13, 14, 15, 17].map((day) => `06-${day}T14:00`));
+  });
 });
 
-it('with no time, comes on the right mornings', () => {
-  expect(times(planFor([withHearing(aHearing({ time: null }))], NOW, 'Asia/Kolkata'), 'item')).toEqual([
-    '2031-06-10T13:00:00.000Z',
-    '2031-06-16T13:00:00.000Z',
-    '2031-06-17T09:00:00.000Z',
-  ]);
+describe('other dates', () => {
+  it('come on their mornings, and never after their hour', () => {
+    const deadline = anItem({ kind: 'appeal', time: null, zone: null, reminderOffsets: days(14, 1, 0) });
+    expect(times(plan([deadline]), 'chosen')).toEqual(['06-03T13:00', '06-16T13:00', '06-17T12:00']);
+    const checkIn = anItem({ kind: 'checkIn', time: '07:30', reminderOffsets: [0] });
+    expect(plan([checkIn])).toMatchObject([{ at: Date.parse('2031-06-17T05:30-04:00') }]);
+  });
+
+  it('are not merged when all that they share is a day', () => {
+    const other = (ownerId) => anItem({ kind: 'other', ownerId, time: null, place: null, reminderOffsets: [0] });
+    expect(plan([other('rent'), other('school')])).toHaveLength(2);
+  });
 });
 
-it('relatives at one hearing share a reminder; at two courts they do not', () => {
-  const rosa = withHearing(aHearing());
-  expect(planFor([rosa, { ...rosa, id: 'son' }], NOW, ZONE)).toEqual(planFor([rosa], NOW, ZONE));
-  expect(times(planFor([rosa, withHearing(aHearing({ address: '201 VARICK ST' }))], NOW, ZONE), 'item')).toHaveLength(
-    6,
-  );
-});
-
-it('asks for a check each day of the last week, once for all cases, leaving Monday to the weekly one', () => {
-  const plan = planFor([withHearing(aHearing()), withHearing(aHearing({ day: '2031-06-18' }))], NOW, ZONE);
-  expect(times(plan, 'check')).toEqual([10, 11, 12, 13, 14, 15, 17].map((day) => `2031-06-${day}T14:00:00.000Z`));
-});
-
-it('keeps the soonest, in order and within the limit, whatever the cases', () => {
+it('every dated item has each of its reminders, before it, in any zone and across changes of the clocks', () => {
   fc.assert(
-    fc.property(fc.array(anyCase, { maxLength: 30, size: 'max' }), anyPhoneZone, (cases, zone) => {
-      const plan = planFor(cases, NOW, zone).map(({ at }) => at);
-      expect(plan.length).toBeLessThanOrEqual(MOST_PLANNED);
-      expect(plan).toEqual(plan.filter((at) => at > NOW).sort((a, b) => a - b));
-      const horizon = plan.length < MOST_PLANNED ? Infinity : plan.at(-1);
-      const owed = cases
-        .flatMap(({ hearings: [{ at }], reminderOffsets }) =>
-          at ? reminderOffsets.map((offset) => Date.parse(at) - offset * 60_000) : [],
-        )
-        .filter((at) => at > NOW && at < horizon);
-      expect(plan).toEqual(expect.arrayContaining(owed));
+    fc.property(anyItem, anyPhoneZone, (item, phoneZone) => {
+      const reminders = ofItems(plan([item], { phoneZone, now: NOW - 200 * DAY }));
+      const chosen = reminders.filter(({ kind }) => kind === 'chosen').map(({ at }) => at);
+      const dayOf = (at) => dayIn(item.zone ?? phoneZone, at);
+      for (const offset of item.reminderOffsets) {
+        const day = new Date(Date.parse(item.day) - Math.floor(offset / 1440) * DAY).toISOString().slice(0, 10);
+        if (item.at && offset > 0) expect(chosen).toContain(Date.parse(item.at) - offset * 60_000);
+        else expect(chosen.map(dayOf)).toContain(day);
+      }
+      for (const { kind, at } of reminders) {
+        if (item.at) expect(at < Date.parse(item.at)).toBe(kind !== 'after');
+        if (kind === 'after') expect(dayOf(at)).toBe(item.day);
+        else expect(dayOf(at) <= item.day).toBe(true);
+      }
     }),
-    { numRuns: 50 },
+    { numRuns: 300 },
   );
 });
 
-it('a hearing with no instant is reminded of on its day and the day before, on any phone', () => {
-  fc.assert(
-    fc.property(fc.integer({ min: 3, max: 400 }), anyPhoneZone, (days, zone) => {
-      const plan = planFor(
-        [withHearing(aHearing({ day: dayFromNow(days), zone: null }), { reminderOffsets: [1440, 120] })],
-        NOW,
-        zone,
-      );
-      expect(times(plan, 'item').map((at) => dayIn(zone, Date.parse(at)))).toEqual([
-        dayFromNow(days - 1),
-        dayFromNow(days),
-      ]);
-    }),
-  );
+describe("the phone's places", () => {
+  it('go to eight hearings a fortnight apart before any check', () => {
+    const reminders = plan(fortnightly(8));
+    expect(ofItems(reminders)).toHaveLength(8 * 5);
+    expect(times(reminders, 'check')).toHaveLength(MOST_PLANNED - 8 * 5);
+  });
+
+  it('go by need, and the app asks to be opened before the first reminder that is left out', () => {
+    fc.assert(
+      fc.property(anyItems(90), anyPhoneZone, fc.constantFrom(8, MOST_PLANNED), (items, phoneZone, places) => {
+        const reminders = plan(items, { phoneZone, places });
+        const owed = ofItems(plan(items, { phoneZone, places: Infinity }));
+        const has = (one) => reminders.some(({ item, at }) => item === one.item && at === one.at);
+        const lastNearDay = new Date(Date.parse(dayIn(phoneZone, NOW)) + 30 * DAY).toISOString().slice(0, 10);
+        function rank(one) {
+          if (['hearing', 'appeal', 'brief'].includes(one.item.kind) && one.item.day <= lastNearDay) return 0;
+          return owed.find(({ item }) => item === one.item) === one ? 1 : 2;
+        }
+        const leftOut = owed.filter((one) => !has(one));
+        const requests = reminders.filter(({ kind }) => kind === 'openApp');
+
+        expect(reminders.length).toBeLessThanOrEqual(places);
+        expect(reminders).toEqual(reminders.filter(({ at }) => at > NOW).sort((a, b) => a.at - b.at));
+        expect(Math.max(...owed.filter(has).map(rank))).toBeLessThanOrEqual(Math.min(...leftOut.map(rank)));
+        expect(requests).toHaveLength(owed.length > places ? 1 : 0);
+        if (leftOut.length === 0) return;
+        expect(ofItems(reminders)).toHaveLength(places - 1);
+        expect(requests[0].at).toBeLessThanOrEqual(leftOut[0].at);
+      }),
+      { numRuns: 60 },
+    );
+  });
+
+  it('are enough for a near hearing among 200 cases and 2,000 dates', () => {
+    const hearings = Array.from({ length: 200 }, (_, index) => anItem({ day: dayFromNow(29 + 3 * index) }));
+    const dates = Array.from({ length: 2000 }, (_, index) =>
+      anItem({ kind: 'filing', ownerId: `${index}`, day: dayFromNow(1 + (index % 700)), time: null }),
+    );
+    const reminders = plan([...hearings, ...dates]);
+    expect(reminders.filter(({ item }) => item === hearings[0])).toHaveLength(5);
+    expect(times(reminders, 'openApp')).toHaveLength(1);
+  });
+});
+
+describe('without exact alarms', () => {
+  it('a hearing keeps its last reminder, and weekly checks keep clear of it', () => {
+    const reminders = plan([anItem()], { isExact: false });
+    expect(times(ofItems(reminders), 'chosen')).toEqual(['06-10T12:30', '06-17T10:30']);
+    const inJune = times(reminders, 'check')
+      .slice(0, 18)
+      .filter((time) => time.startsWith('06'));
+    expect(inJune).toEqual(['06-02T14:00', '06-23T14:00', '06-30T14:00']);
+  });
+
+  it("an appointment on the eve of a hearing is reminded of earlier, and not in the hearing's way", () => {
+    const checkIn = anItem({ kind: 'checkIn', day: '2031-06-16', time: '14:00', reminderOffsets: [120] });
+    const reminders = plan([checkIn, anItem()], { isExact: false });
+    expect(
+      times(
+        reminders.filter(({ item }) => item === checkIn),
+        'chosen',
+      ),
+    ).toEqual(['06-15T16:00']);
+  });
+
+  it('all are over a day apart, but for the last before each hearing', () => {
+    fc.assert(
+      fc.property(anyItems(12), anyPhoneZone, (items, phoneZone) => {
+        const all = ofItems(plan(items, { phoneZone, places: Infinity })).filter(({ kind }) => kind !== 'after');
+        const spared = items.flatMap((item) => all.findLast((one) => one.item === item && item.hearing) ?? []);
+        const isSpared = (one) => spared.some(({ item, at }) => item === one.item && at === one.at);
+        const reminders = plan(items, { phoneZone, isExact: false });
+
+        expect(reminders.filter(isSpared)).toHaveLength(spared.length);
+        for (const [index, one] of reminders.slice(1).entries()) {
+          if (!isSpared(one) || !isSpared(reminders[index])) expect(one.at - reminders[index].at).toBeGreaterThan(DAY);
+        }
+      }),
+      { numRuns: 60 },
+    );
+  });
 });

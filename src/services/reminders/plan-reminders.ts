@@ -1,70 +1,73 @@
-import { DateTime } from 'luxon';
-import type { AgendaItem, When } from '@/interfaces/agenda';
-import type { PlannedReminder } from '@/interfaces/reminder';
-import { foldText } from '@/interfaces/typed-text';
-import { DAY, MINUTE } from '@/pipes/dates';
+import type { AgendaItem, AgendaKind } from '@/interfaces/agenda';
+import type { ItemReminder, PlannedReminder } from '@/interfaces/reminder';
+import { dayIn, HOUR } from '@/pipes/dates';
+import { daysAfter, hourFinder, remindersByDate } from './reminder-times';
+import { Spacing, spreadOut } from './spread-out';
 
 /** iOS keeps 64 pending notifications. The weekly check and the test reminder take one each. */
 export const MOST_PLANNED = 62;
 /** On the phone's clock. Weekday 1 is Monday. */
 export const WEEKLY_CHECK = { weekday: 1, hour: 10 };
 
-const DAYS_BEFORE_HOUR = 9;
-const SAME_DAY_HOUR = 5;
+const COURT_KINDS: AgendaKind[] = ['hearing', 'appeal', 'brief'];
+const NEAR_DAYS = 30;
 const LAST_WEEK = [7, 6, 5, 4, 3, 2, 1];
 
-const isoDay = (midnight: number) => new Date(midnight).toISOString().slice(0, 10);
-
-const knownTimes = new Map<string, DateTime>();
-
-/** Each answer from the court plans again, and finding a time in a zone is most of that work. */
-function atHour(day: string, hour: number, zone: string): DateTime {
-  const key = [day, hour, zone].join();
-  const time = knownTimes.get(key) ?? DateTime.fromISO(day, { zone }).set({ hour });
-  knownTimes.set(key, time);
-  return time;
+export interface Circumstances {
+  now: number;
+  phoneZone: string;
+  places?: number;
+  /** False while Android withholds exact alarms. The plan then holds the weekly checks too, to keep them apart. */
+  isExact?: boolean;
+  hasCourtCases?: boolean;
 }
 
-/** With no instant to count back from, a reminder comes on the morning of the right day. */
-function reminderTime(hearing: When, offset: number, phoneZone: string): number {
-  if (hearing.at) return Date.parse(hearing.at) - offset * MINUTE;
-  const days = Math.floor((offset * MINUTE) / DAY);
-  return atHour(
-    isoDay(Date.parse(hearing.day) - days * DAY),
-    days > 0 ? DAYS_BEFORE_HOUR : SAME_DAY_HOUR,
-    hearing.zone ?? phoneZone,
-  ).toMillis();
+const soonestFirst = <One extends { at: number }>(reminders: One[]) => reminders.toSorted((a, b) => a.at - b.at);
+const isWeeklyDay = (day: string) => new Date(day).getUTCDay() === WEEKLY_CHECK.weekday;
+
+/** All those of the court's near dates; then each other date's next one; then the rest. */
+function inOrderOfNeed(dates: ItemReminder[][], today: string): ItemReminder[] {
+  const lastNearDay = daysAfter(today, NEAR_DAYS);
+  const rank = ({ item }: ItemReminder, index: number) =>
+    COURT_KINDS.includes(item.kind) && item.day <= lastNearDay ? 0 : 1 + Math.sign(index);
+  return dates
+    .flatMap((reminders) => reminders.map((reminder, index) => ({ reminder, rank: rank(reminder, index) })))
+    .sort((a, b) => a.rank - b.rank || a.reminder.at - b.reminder.at)
+    .map(({ reminder }) => reminder);
 }
 
-function itemReminders(items: AgendaItem[], phoneZone: string): PlannedReminder[] {
-  const shared = new Map<string, PlannedReminder>();
-  for (const item of items) {
-    for (const offset of item.reminderOffsets) {
-      const at = reminderTime(item, offset, phoneZone);
-      const key = [at, item.kind, item.day, item.time, item.zone, foldText(item.place ?? '')].join('|');
-      // Relatives share one, and it opens the case that most needs a look.
-      if (!shared.has(key) || item.inDoubt) shared.set(key, { kind: 'item', at, item });
-    }
+/** The last place asks the person to open the app, just before the first reminder that is left out. */
+function fitted(wanted: ItemReminder[], places: number, now: number): PlannedReminder[] {
+  if (wanted.length <= places || places === 0) return wanted.slice(0, places);
+  const firstLeftOut = wanted.slice(places - 1).reduce((soonest, { at }) => Math.min(soonest, at), Infinity);
+  const at = firstLeftOut - HOUR > now ? firstLeftOut - HOUR : firstLeftOut;
+  return [...wanted.slice(0, places - 1), { kind: 'openApp', at }];
+}
+
+/** Each day of the last week before a hearing, but not the day of the weekly check. */
+function dailyCheckDays(items: AgendaItem[]): string[] {
+  const hearingDays = new Set(items.filter(({ kind }) => kind === 'hearing').map(({ day }) => day));
+  const days = new Set([...hearingDays].flatMap((day) => LAST_WEEK.map((before) => daysAfter(day, -before))));
+  return [...days].filter((day) => !isWeeklyDay(day)).sort();
+}
+
+const weeklyCheckDays = (today: string) =>
+  Array.from({ length: 7 * MOST_PLANNED }, (_, days) => daysAfter(today, days)).filter(isWeeklyDay);
+
+/** The reminders to come, soonest first. */
+export function planReminders(items: AgendaItem[], circumstances: Circumstances): PlannedReminder[] {
+  const { now, phoneZone, places = MOST_PLANNED, isExact = true, hasCourtCases = true } = circumstances;
+  const today = dayIn(phoneZone, now);
+  const atHour = hourFinder(phoneZone);
+  const spacing = new Spacing();
+  const dates = remindersByDate(items, now, phoneZone, atHour);
+  const plan = fitted(inOrderOfNeed(isExact ? dates : spreadOut(dates, now, spacing), today), places, now);
+
+  const checkDays = isExact ? dailyCheckDays(items) : weeklyCheckDays(today);
+  for (const day of hasCourtCases ? checkDays : []) {
+    if (plan.length >= places) break;
+    const at = atHour(day, WEEKLY_CHECK.hour);
+    if (at > now && (isExact || spacing.tryToTake(at))) plan.push({ kind: 'check', at });
   }
-  return [...shared.values()];
-}
-
-/** One a day in the last week before any hearing, but not on the day that the weekly one comes. */
-function dailyChecks(hearingDays: string[], phoneZone: string): PlannedReminder[] {
-  const days = new Set(hearingDays.flatMap((day) => LAST_WEEK.map((before) => Date.parse(day) - before * DAY)));
-  return [...days]
-    .sort((a, b) => a - b)
-    .slice(0, 2 * MOST_PLANNED)
-    .map((day) => atHour(isoDay(day), WEEKLY_CHECK.hour, phoneZone))
-    .filter(({ weekday }) => weekday !== WEEKLY_CHECK.weekday)
-    .map((time) => ({ kind: 'check', at: time.toMillis() }));
-}
-
-/** The reminders to come, soonest first, apart from the weekly check. */
-export function planReminders(items: AgendaItem[], now: number, phoneZone: string): PlannedReminder[] {
-  const days = items.map(({ day }) => day);
-  return [...itemReminders(items, phoneZone), ...dailyChecks(days, phoneZone)]
-    .filter(({ at }) => at > now)
-    .sort((a, b) => a.at - b.at)
-    .slice(0, MOST_PLANNED);
+  return soonestFirst(plan);
 }

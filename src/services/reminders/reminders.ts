@@ -1,7 +1,6 @@
 import { defineStore } from 'pinia';
 import { watch } from 'vue';
-import type { PhoneNotification, PlannedReminder, ReminderHealth } from '@/interfaces/reminder';
-import { hearingWhen } from '@/pipes/court-time';
+import type { PhoneHealth, PhoneNotification, ReminderHealth } from '@/interfaces/reminder';
 import { MINUTE } from '@/pipes/dates';
 import { useAgenda } from '@/services/agenda/agenda';
 import { useFamily } from '@/services/family/family';
@@ -10,70 +9,73 @@ import { useClock } from '@/services/platform/clock';
 import { reportFault } from '@/services/platform/faults';
 import { useLifecycle } from '@/services/platform/lifecycle';
 import { useTappedNotification } from '@/services/platform/tapped-notification';
-import { coalesced } from '@/services/platform/turns';
+import { coalesced, withinSeconds } from '@/services/platform/turns';
+import { useDiscreetWording } from '@/services/settings/discreet-wording';
 import { useNotifier } from './notifier';
 import { MOST_PLANNED, planReminders, WEEKLY_CHECK } from './plan-reminders';
+import { useReminderAdvice } from './reminder-advice';
 import { useReminderHealth } from './reminder-health';
+import { generalNotification, notificationFor, type Wording } from './reminder-words';
 
 // A reminder's id is its place in the plan. A new plan then overwrites the old, and the phone is never left with none.
 const PLACES = Array.from({ length: MOST_PLANNED }, (_, index) => index + 1);
 const WEEKLY_ID = MOST_PLANNED + 1;
 const TEST_ID = MOST_PLANNED + 2;
 const TEST_DELAY_MS = 5000;
+const PATIENCE_SECONDS = 15;
 
-const isAllowed = (health: ReminderHealth) => health === 'ready' || health === 'inexact';
-
-const checkWords = () => ({
-  title: t('reminders.check.title'),
-  body: t('reminders.check.body'),
-  target: { type: 'court' } as const,
-});
-
-// Lock screens show this text, and the plugin stores it in the clear: it holds no name or number.
-function words(reminder: PlannedReminder): Omit<PhoneNotification, 'id' | 'when'> {
-  if (reminder.kind === 'check') return checkWords();
-  const { item } = reminder;
-  const when = hearingWhen(item, locale.value, t);
-  return {
-    title: t('reminders.hearing.title'),
-    body: t(item.inDoubt ? 'reminders.hearing.inDoubt' : 'reminders.hearing.body', { when }),
-    target: item.target,
-  };
-}
+const isAllowed = (health: PhoneHealth) => health === 'ready' || health === 'inexact';
 
 export const useReminders = defineStore('reminders', () => {
+  const advice = useReminderAdvice();
   const agenda = useAgenda();
   const clock = useClock();
+  const discreetWording = useDiscreetWording();
   const family = useFamily();
   const notifier = useNotifier();
   const reminderHealth = useReminderHealth();
   let scheduled = '';
 
-  function wantedNotifications(heldIds: number[]): PhoneNotification[] {
-    if (family.cases.length + family.damaged.length === 0) return [];
+  function wantedNotifications(health: PhoneHealth, heldIds: number[], wording: Wording): PhoneNotification[] {
+    const ids = PLACES.filter((id) => !heldIds.includes(id));
+    const hasCourtCases = family.cases.length + family.damaged.length > 0;
+    const isExact = health !== 'inexact';
     const now = clock.tick();
-    const plan = planReminders(agenda.coming, now, clock.zone);
+    const plan = planReminders(agenda.coming, {
+      now,
+      phoneZone: clock.zone,
+      places: ids.length,
+      isExact,
+      hasCourtCases,
+    });
+    const weekly = { id: WEEKLY_ID, when: WEEKLY_CHECK, ...generalNotification('check', wording) };
     return [
-      ...PLACES.filter((id) => !heldIds.includes(id)).flatMap((id, index) => {
-        const reminder = plan[index];
-        return reminder ? [{ id, when: reminder.at, ...words(reminder) }] : [];
-      }),
-      { id: WEEKLY_ID, when: WEEKLY_CHECK, ...checkWords() },
+      ...ids.flatMap((id, index) => (plan[index] ? [{ id, ...notificationFor(plan[index], wording) }] : [])),
+      ...(hasCourtCases && isExact ? [weekly] : []),
     ];
+  }
+
+  async function withAdvice(health: PhoneHealth): Promise<ReminderHealth> {
+    const isFar = health === 'ready' && advice.farHearings.length > 0;
+    return isFar && (await notifier.pausesUnusedApps()) && (await advice.isDue('pausedApp')) ? 'mayBePaused' : health;
   }
 
   // What cannot be read is not gone: its reminders stay as they are, whether it is one record or all of them.
   async function sync(): Promise<void> {
+    const [health, pending, isDiscreet] = await Promise.all([
+      notifier.health(),
+      notifier.pending(),
+      discreetWording.load(),
+    ]);
     if (family.storage !== 'ready') return;
-    const [health, pending] = await Promise.all([notifier.health(), notifier.pending()]);
     const heldIds = pending
-      .filter(({ target }) => family.damaged.some(({ id }) => id === target?.caseId))
+      .filter(({ ownerId }) => family.damaged.some(({ id }) => id === ownerId))
       .map(({ id }) => id);
-    const wanted = wantedNotifications(heldIds);
+    const wanted = wantedNotifications(health, heldIds, { t, locale: locale.value, isDiscreet });
     const plan = JSON.stringify([health, wanted, heldIds]);
     if (plan !== scheduled) {
       scheduled = '';
-      if (isAllowed(health) && wanted.length > 0) await notifier.schedule(wanted, t('reminders.channel'));
+      if (isAllowed(health) && wanted.length > 0) await notifier.schedule(wanted, t('reminders.title'));
       // While notifications are off nothing can be set, but what is still true stays for when they are turned on.
       const unwanted = pending
         .filter(({ id, body }) => !wanted.some((one) => (isAllowed(health) ? one.id === id : one.body === body)))
@@ -81,40 +83,35 @@ export const useReminders = defineStore('reminders', () => {
       await notifier.cancel(unwanted.filter((id) => id !== TEST_ID && !heldIds.includes(id)));
       scheduled = plan;
     }
-    reminderHealth.status = health;
+    reminderHealth.status = await withAdvice(health);
+  }
+
+  function fail(error: unknown): void {
+    reportFault(error);
+    reminderHealth.status = 'failed';
   }
 
   /** Brings the phone's reminders in line with the agenda. */
-  const replan = coalesced(() =>
-    sync().catch((error: unknown) => {
-      reportFault(error);
-      reminderHealth.status = 'failed';
-    }),
-  );
+  const replan = coalesced(() => withinSeconds(PATIENCE_SECONDS, sync()).catch(fail));
 
-  /** Asks for whatever permission is missing, and plans again. */
-  async function turnOn(): Promise<void> {
-    await notifier.askForWhatIsMissing(await notifier.health());
+  async function askIf(isWorthAsking: (health: PhoneHealth) => boolean): Promise<void> {
+    const health = await withinSeconds(PATIENCE_SECONDS, notifier.health());
+    if (isWorthAsking(health)) await notifier.askForWhatIsMissing(health);
     await replan();
   }
 
+  /** Asks for whatever permission is missing, and plans again. */
+  const turnOn = () => askIf((health) => health !== 'ready').catch(fail);
+
   /** The phone asks only once, so this waits until there is a date to be reminded of. */
-  async function askOnce(): Promise<void> {
-    if ((await notifier.health()) === 'notAsked') await turnOn();
-  }
+  const askOnce = () => askIf((health) => health === 'notAsked').catch(fail);
 
   /** Says whether the phone took it. */
   async function sendTest(): Promise<boolean> {
     await askOnce();
-    await replan();
-    if (!isAllowed(await notifier.health())) return false;
-    const test = {
-      id: TEST_ID,
-      when: clock.tick() + TEST_DELAY_MS,
-      title: t('reminders.test.title'),
-      body: t('reminders.test.body'),
-    };
-    await notifier.schedule([{ ...test, target: { type: 'court' } }], t('reminders.channel'));
+    if (reminderHealth.status === 'failed' || !isAllowed(await notifier.health())) return false;
+    const words = generalNotification('test', { t, locale: locale.value, isDiscreet: false });
+    await notifier.schedule([{ id: TEST_ID, when: clock.tick() + TEST_DELAY_MS, ...words }], t('reminders.title'));
     return true;
   }
 
@@ -125,7 +122,17 @@ export const useReminders = defineStore('reminders', () => {
 
   function start(): Promise<void> {
     notifier.onTap((target) => (useTappedNotification().target = target));
-    watch([() => family.cases, () => family.dates, () => family.damaged, () => clock.zone, language], replan);
+    watch(
+      [
+        () => family.cases,
+        () => family.dates,
+        () => family.damaged,
+        () => clock.zone,
+        language,
+        () => discreetWording.isOn === true,
+      ],
+      replan,
+    );
     // Permissions may have changed in Settings, and Android drops alarms when they do.
     useLifecycle().onResume(setAllAgain);
     // A clock that ran ahead has used up reminders that are still to come.

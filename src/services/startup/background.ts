@@ -27,6 +27,9 @@ const STARTERS: (() => unknown)[] = [
   async () => (await import('@/services/account/deletion')).useDeletion().start(),
   async () => (await import('@/services/account/revocations')).useRevocations().start(),
   async () => (await import('@/services/crash-reports/crash-reports')).startCrashReports(),
+  async () => (await import('@/services/platform/keyboard')).useKeyboard().addDoneKey(),
+  async () =>
+    useFamily().storage === 'ready' && (await import('@/services/storage/encryption')).useEncryption().check(),
   keepReserve,
 ];
 

@@ -73,5 +73,7 @@ export const useDatabase = defineStore('database', () => {
     });
   }
 
-  return { query, write, setAside, erase };
+  const isEncrypted = () => inTurn(async () => sqlite.isEncrypted(await open()));
+
+  return { query, write, isEncrypted, setAside, erase };
 });

@@ -13,7 +13,7 @@ const connect = (database: string) =>
 // With an empty list, this closes every connection.
 const closeConnections = () => CapacitorSQLite.checkConnectionsConsistency({ dbNames: [], openModes: [] });
 
-export const useSqlite = defineAdapter<Sqlite>('sqlite', {
+export const useSqlite: () => Sqlite = defineAdapter<Sqlite>('sqlite', {
   exists,
 
   async open(database) {
@@ -26,6 +26,10 @@ export const useSqlite = defineAdapter<Sqlite>('sqlite', {
     await connect(database).catch(() => closeConnections().then(() => connect(database)));
     await CapacitorSQLite.open({ database });
   },
+
+  // Plain SQLite ignores this pragma. The demo encrypts each record by itself.
+  isEncrypted: async (database) =>
+    !encrypted || (await useSqlite().select(database, 'PRAGMA cipher_version', [])).length > 0,
 
   async select(database, statement, values) {
     const rows = ((await CapacitorSQLite.query({ database, statement, values })).values ?? []) as object[];

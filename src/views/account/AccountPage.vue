@@ -8,6 +8,7 @@ import { useFeatures } from '@/services/api/features';
 import { language, t, useLanguageChoice } from '@/services/language/language';
 import { useSession } from '@/services/session/session';
 import { offerToSignOut } from '@/views/account/leaving';
+import DiscreetSwitch from '@/views/reminders/DiscreetSwitch.vue';
 import ReminderDefaults from '@/views/reminders/ReminderDefaults.vue';
 import AppPage from '@/views/page/AppPage.vue';
 import ChoiceField from '@/views/forms/ChoiceField.vue';
@@ -51,6 +52,7 @@ onShown(features.load);
     >
     <SignInInvitation v-else />
     <ReminderDefaults />
+    <DiscreetSwitch />
     <SubscriptionRow />
     <div v-if="session.profile || session.state === 'lost'" class="sheet rows">
       <LinkRow :icon="signOutIcon" @click="offerToSignOut">{{ t('account.signOut.action') }}</LinkRow>

@@ -89,7 +89,7 @@ watch(
         <AppButton v-if="summary.muted" kind="soft" @click="unmuteHearing(id)">{{
           t('courtCase.choice.unmute')
         }}</AppButton>
-        <CalendarAction :summary="summary" />
+        <CalendarAction :owner-id="id" :primary="!summary.needsCheck" />
         <CheckButton v-if="!caseList.isPaused(id)" :id="id" :kind="summary.needsCheck ? 'primary' : 'soft'" />
         <SelfCheckButton :id="id" />
       </section>

@@ -15,6 +15,7 @@ import { language, t } from '@/services/language/language';
 import { usePrivateNumbers } from '@/services/platform/private-numbers';
 import { ask } from '@/services/screen/questions';
 import { showToast } from '@/services/screen/toast';
+import { useEncryption } from '@/services/storage/encryption';
 import { offerToRemoveCalendarEvents } from '@/views/reminders/calendar-removal';
 import { ROUTES } from '@/interfaces/routes';
 import { groupedANumber } from '@/pipes/a-number';
@@ -27,9 +28,11 @@ import { useNavigation } from '@/views/page/use-page';
 import { useSaving } from '@/views/forms/use-saving';
 import FactLine from '@/views/court/FactLine.vue';
 import MissingCase from '@/views/court-case/MissingCase.vue';
+import UnencryptedNotice from './UnencryptedNotice.vue';
 
 const { id } = defineProps<{ id?: string }>();
 
+const encryption = useEncryption();
 const family = useFamily();
 const privateNumbers = usePrivateNumbers();
 
@@ -48,6 +51,7 @@ const initial = {
 };
 const form = reactive({ ...initial });
 const wasSubmitted = ref(false);
+const isNumberRefused = ref(false);
 const reading = computed(() => readCaseForm(form, privateNumbers.aNumbers));
 const options = computed(() => nationalityOptions(language.value));
 const twin = old?.failure && !old.record ? twinNationality(old.nationality) : undefined;
@@ -74,6 +78,8 @@ const wantsExample = () =>
 async function store(identity: CaseIdentity) {
   const saved = id ? family.findCase(id) : undefined;
   const isNewNumber = !privateNumbers.aNumbers.includes(identity.aNumber);
+  isNumberRefused.value = isNewNumber && !(await encryption.check());
+  if (isNumberRefused.value) return;
   const replaced = isNewNumber && saved?.record ? saved : undefined;
   const addsExample = !id && isNewNumber && identity.aNumber === EXAMPLE_A_NUMBER;
   if ((replaced && !(await mayForget())) || (addsExample && !(await wantsExample()))) return;
@@ -129,6 +135,7 @@ async function remove({ id: caseId, label }: CourtCase) {
     :unsaved="JSON.stringify(form) !== JSON.stringify(initial)"
   >
     <MissingCase v-if="family.storage !== 'ready' || (id && !old)" />
+    <UnencryptedNotice v-else-if="!id && encryption.isMissing" />
     <template v-else>
       <component
         :is="SampleCases"
@@ -165,6 +172,7 @@ async function remove({ id: caseId, label }: CourtCase) {
         <FailureNotice v-if="failure">{{ failure }}</FailureNotice>
         <AppButton type="submit" :busy="isBusy">{{ t(id ? 'common.save' : 'courtCase.form.save') }}</AppButton>
       </form>
+      <UnencryptedNotice v-if="isNumberRefused" />
       <FactLine class="soft" :icon="lockIcon">{{ t('courtCase.form.privacy') }}</FactLine>
       <p v-if="!SampleCases && !id" class="soft">{{ t('courtCase.form.pageNext') }}</p>
       <AppButton v-if="old" kind="danger" @click="remove(old)">{{ t('courtCase.form.delete.button') }}</AppButton>

@@ -1,52 +1,52 @@
 <script setup lang="ts">
 import calendarIcon from '@icons/calendar-outline.svg';
-import { computed, ref } from 'vue';
-import { useCalendar, type CalendarResult } from '@/services/calendar/calendar';
+import { computed } from 'vue';
+import { useCalendar } from '@/services/calendar/calendar';
 import { calendarState } from '@/services/calendar/calendar-state';
 import { t } from '@/services/language/language';
-import type { CaseSummary } from '@/services/court-cases/case-summary';
 import AppButton from '@/views/shared/AppButton.vue';
-import FailureNotice from '@/views/shared/FailureNotice.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
+import CalendarOutcome from './CalendarOutcome.vue';
+import { useCalendarSync } from './use-calendar-sync';
 
-const { summary } = defineProps<{ summary: CaseSummary }>();
+/** `ownerId` is a court case's or an own date's. With `primary`, adding it is the screen's main action. */
+const { ownerId } = defineProps<{ ownerId: string; primary?: boolean }>();
 
 const calendar = useCalendar();
+const { isBusy, result, sync } = useCalendarSync();
 
-const isBusy = ref(false);
-const result = ref<CalendarResult>();
-const state = computed(() => calendarState(summary.courtCase.id));
-// The screen can outlive a result: a new hearing may have come since.
-const isUpToDate = computed(() => state.value === (summary.coming.length > 0 ? 'current' : 'none'));
-
-async function sync() {
-  isBusy.value = true;
-  result.value = undefined;
-  result.value = await calendar.sync(summary.courtCase.id);
-  isBusy.value = false;
-}
+const hasDates = computed(() => calendar.itemsOf(ownerId).length > 0);
+const state = computed(() => {
+  const facts = calendarState(ownerId);
+  return facts === 'current' && calendar.hasOldChoices(ownerId) ? 'differs' : facts;
+});
+// While its event is being made, the calendar counts as out of date.
+const shownState = computed<typeof state.value>((before) => (isBusy.value && before ? before : state.value));
 </script>
 
 <template>
-  <NoticeBox v-if="state === 'outdated'" danger>
-    {{ t('court.calendarOutdated') }}
+  <NoticeBox v-if="shownState === 'outdated' || shownState === 'differs'" :danger="shownState === 'outdated'">
+    {{ t(shownState === 'outdated' ? 'court.calendarOutdated' : 'reminders.calendar.differs') }}
     <template #actions>
-      <AppButton :icon="calendarIcon" :busy="isBusy" @click="sync">{{ t('reminders.calendar.update') }}</AppButton>
+      <AppButton
+        :kind="shownState === 'outdated' ? 'primary' : 'soft'"
+        :icon="calendarIcon"
+        :busy="isBusy"
+        @click="sync(ownerId)"
+      >
+        {{ t('reminders.calendar.update') }}
+      </AppButton>
     </template>
   </NoticeBox>
   <AppButton
-    v-else-if="summary.coming.length > 0"
-    :kind="state === 'none' && !summary.needsCheck ? 'primary' : 'soft'"
+    v-else-if="hasDates"
+    :kind="primary && shownState === 'none' ? 'primary' : 'soft'"
     :icon="calendarIcon"
     :busy="isBusy"
-    @click="sync"
+    @click="sync(ownerId)"
   >
     {{ t('reminders.calendar.add') }}
   </AppButton>
-  <FailureNotice v-if="result === 'denied' || result === 'failed'">{{
-    t(`reminders.calendar.${result}`)
-  }}</FailureNotice>
-  <p v-else-if="result && isUpToDate" class="strong" role="status">
-    {{ t(`reminders.calendar.${result}`) }}
-  </p>
+  <CalendarOutcome v-if="result" :result="result" :is-still-true="state === (hasDates ? 'current' : 'none')" />
+  <p v-else-if="shownState === 'current' && calendar.keepsEvents" class="soft">{{ t('reminders.calendar.present') }}</p>
 </template>

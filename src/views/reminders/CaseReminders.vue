@@ -16,7 +16,7 @@ const save = (offsets: number[]) => setReminderOffsets(courtCase.id, offsets);
   <section class="sheet stack">
     <h2>{{ t('reminders.title') }}</h2>
     <OffsetChoices :label="t('reminders.title')" :offsets="courtCase.reminderOffsets" :save="save" />
-    <p class="soft">{{ t('reminders.weekly') }}</p>
-    <TestReminderButton v-if="reminderHealth.status === 'ready'" />
+    <p v-if="courtCase.reminderOffsets.length > 0" class="soft">{{ t('reminders.weekly') }}</p>
+    <TestReminderButton v-if="['ready', 'mayBePaused'].includes(reminderHealth.status)" />
   </section>
 </template>

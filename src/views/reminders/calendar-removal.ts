@@ -6,7 +6,7 @@ import { ask } from '@/services/screen/questions';
 /** For events whose case or date is gone, or is now someone else's. */
 export async function offerToRemoveCalendarEvents(events: SavedCalendarEvent[]): Promise<void> {
   const calendar = useCalendar();
-  const coming = calendar.coming(events);
+  const coming = await calendar.handOver(events);
   if (coming.length === 0) return;
   const title = t('reminders.calendar.removeTitle');
   if (calendar.keepsEvents) {
@@ -16,7 +16,7 @@ export async function offerToRemoveCalendarEvents(events: SavedCalendarEvent[]):
       choices: [{ value: 'remove', label: t('reminders.calendar.remove'), kind: 'danger' }],
       dismissLabel: t('reminders.calendar.leave'),
     });
-    if (!answer || (await calendar.remove(coming)) === 'saved') return;
+    if (!answer || (await calendar.remove(coming)).kind === 'removed') return;
   }
   await ask({ title, lines: [t('reminders.calendar.removeByHand')], choices: [] });
 }

@@ -25,6 +25,7 @@ export class TestPhone {
   files = new Map();
   faults = [];
   isDiskFull = false;
+  isEncrypted = true;
   reserveParts = 0;
   /** The nth statement that writes from now on fails, and its transaction with it, as when the app is killed. */
   failsAtStatement = Infinity;
@@ -104,6 +105,7 @@ export class TestPhone {
     Object.assign(useSqlite(), {
       exists: async (file) => this.files.has(file),
       open: async (file) => void (this.files.has(file) || this.importFile(file, [])),
+      isEncrypted: async () => this.isEncrypted,
       select: async (file, statement, values) => this.select(statement, values, file),
       runScript: async (file, script) =>
         this.transaction(

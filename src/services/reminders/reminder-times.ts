@@ -1,0 +1,68 @@
+import { DateTime } from 'luxon';
+import type { AgendaItem } from '@/interfaces/agenda';
+import type { ItemReminder } from '@/interfaces/reminder';
+import { DAY, dayIn, HOUR, MINUTE } from '@/pipes/dates';
+import { groupShared } from '@/services/agenda/shared-key';
+
+const HOURS = { daysBefore: 9, onTheDay: 8, beforeAnyCourtOpens: 5, evening: 19 };
+
+export const daysAfter = (day: string, days: number) =>
+  new Date(Date.parse(day) + days * DAY).toISOString().slice(0, 10);
+
+export type AtHour = (day: string, hour: number, zone?: string | null) => number;
+
+/**
+ * Finds the instant of an hour, on the phone's clock unless a zone is given. Looking up a zone is slow, so it counts
+ * from each day's noon, which is right from the early morning on: clocks change at night.
+ */
+export function hourFinder(phoneZone: string): AtHour {
+  const noons = new Map<string, number>();
+  return (day, hour, ownZone) => {
+    const zone = ownZone ?? phoneZone;
+    const noon = noons.get(day + zone) ?? DateTime.fromISO(`${day}T12`, { zone }).toMillis();
+    noons.set(day + zone, noon);
+    return noon + (hour - 12) * HOUR;
+  };
+}
+
+/** With no instant to count back from, a reminder comes on the morning of the right day. */
+function chosenTime({ day, zone, at }: AgendaItem, offset: number, atHour: AtHour): number {
+  if (offset === 0) return Math.min(atHour(day, HOURS.onTheDay, zone), at ? Date.parse(at) - 2 * HOUR : Infinity);
+  if (at) return Date.parse(at) - offset * MINUTE;
+  const days = Math.floor((offset * MINUTE) / DAY);
+  return atHour(daysAfter(day, -days), days > 0 ? HOURS.daysBefore : HOURS.beforeAnyCourtOpens, zone);
+}
+
+/** The person's own last evening with time to get ready, which far from the court is not the court's. */
+function eveningBefore({ day, zone, at }: AgendaItem, phoneZone: string, atHour: AtHour): number {
+  if (!at) return atHour(daysAfter(day, -1), HOURS.evening, zone);
+  const latest = Date.parse(at) - 4 * HOUR;
+  const lastDay = dayIn(phoneZone, latest);
+  const thatEvening = atHour(lastDay, HOURS.evening);
+  return thatEvening <= latest ? thatEvening : atHour(daysAfter(lastDay, -1), HOURS.evening);
+}
+
+const eveningAfter = ({ day, zone, at }: AgendaItem, atHour: AtHour) =>
+  Math.max(atHour(day, HOURS.evening, zone), at ? Date.parse(at) + 2 * HOUR : 0);
+
+/** For each date, the reminders still to come, soonest first. Relatives share them, and get all that any of them chose. */
+export function remindersByDate(items: AgendaItem[], now: number, phoneZone: string, atHour: AtHour): ItemReminder[][] {
+  return groupShared(items.filter(({ reminderOffsets }) => reminderOffsets.length > 0))
+    .map((group) => {
+      // A tap opens the case that most needs a look.
+      const item = group.find(({ inDoubt }) => inDoubt) ?? group[0];
+      const startsAt = item.at ? Date.parse(item.at) : atHour(item.day, 0, item.zone);
+      const kinds = new Map<number, ItemReminder['kind']>();
+      if (item.kind === 'hearing') {
+        kinds.set(eveningBefore(item, phoneZone, atHour), 'evening').set(eveningAfter(item, atHour), 'after');
+      }
+      for (const offset of new Set(group.flatMap(({ reminderOffsets }) => reminderOffsets))) {
+        kinds.set(chosenTime(item, offset, atHour), 'chosen');
+      }
+      return [...kinds]
+        .filter(([at]) => at > now)
+        .sort(([a], [b]) => a - b)
+        .map(([at, kind]) => ({ kind, at, item, startsAt }));
+    })
+    .filter((reminders) => reminders.length > 0);
+}

@@ -1,0 +1,100 @@
+import { expect, it, vi } from 'vitest';
+import { aCase, aHearing } from '@/services/court-cases/testing/cases';
+import { useFamily } from '@/services/family/family';
+import { useDiscreetWording } from '@/services/settings/discreet-wording';
+import { phoneWith } from '@/services/startup/testing/test-phone';
+import { useNotifier } from './notifier';
+import { useReminderAdvice } from './reminder-advice';
+import { useReminderHealth } from './reminder-health';
+import { useReminders } from './reminders';
+
+const rosa = aCase({ hearings: [aHearing()] });
+const son = aCase({ id: 'son', aNumber: '076543218', hearings: [aHearing({ day: '2031-04-08' })] });
+
+async function start(pending, methods = {}) {
+  Object.assign(useNotifier(), {
+    health: async () => 'ready',
+    pausesUnusedApps: async () => false,
+    pending: async () => [...pending.values()],
+    schedule: async (notifications) => notifications.forEach((one) => pending.set(one.id, one)),
+    cancel: async (ids) => ids.forEach((id) => pending.delete(id)),
+    onTap: () => undefined,
+    ...methods,
+  });
+  await useReminders().start();
+  return pending;
+}
+
+const of = (pending, owner) => [...pending.values()].filter(({ ownerId }) => ownerId === owner);
+
+it('a record that cannot be read keeps its reminders, and the others plan around them', async () => {
+  const phone = await phoneWith({ cases: [rosa, son] });
+  const pending = await start(new Map());
+  const held = of(pending, 'son');
+  expect(held).toHaveLength(5);
+
+  phone.select("UPDATE records SET body = '{' WHERE id = 'son'");
+  await phone.launch();
+  await start(pending);
+  await useFamily().updateCase('rosa', () => ({ hearings: [aHearing({ day: '2031-03-18' })] }));
+  await useReminders().replan();
+  expect(of(pending, 'son')).toEqual(held);
+  expect(of(pending, 'rosa').filter(({ body }) => body.includes('March 18'))).toHaveLength(4);
+
+  await useFamily().removeDamaged();
+  await useReminders().replan();
+  expect(of(pending, 'son')).toEqual([]);
+});
+
+it('discreet wording rewrites what is pending, and holds after a restart', async () => {
+  const phone = await phoneWith({ cases: [rosa] });
+  const pending = await start(new Map());
+  const titles = () => new Set([...pending.values()].map(({ title }) => title));
+  await useDiscreetWording().choose(true);
+  await vi.waitFor(() => expect(titles()).toEqual(new Set(['Appointment', 'Reminder'])));
+
+  await phone.launch();
+  await start(pending);
+  expect(titles()).toEqual(new Set(['Appointment', 'Reminder']));
+});
+
+it('the repeating weekly check gives way while exact alarms are off, and only then', async () => {
+  const phone = await phoneWith({ cases: [rosa] });
+  let health = 'inexact';
+  const pending = await start(new Map(), { health: async () => health });
+  const repeating = () => [...pending.values()].filter(({ when }) => when.weekday);
+  expect([of(pending, 'rosa').length, repeating().length]).toEqual([2, 0]);
+  health = 'ready';
+  await phone.resume();
+  expect([of(pending, 'rosa').length, repeating().length]).toEqual([5, 1]);
+});
+
+it('warns once that Android pauses an unused app, and only of a hearing over two months off', async () => {
+  const phone = await phoneWith({ cases: [son] });
+  const android = { pausesUnusedApps: async () => true };
+  await start(new Map(), android);
+  expect(useReminderHealth().status).toBe('ready');
+  await useFamily().change(() => ({ cases: [son, rosa] }));
+  await useReminders().replan();
+  expect(useReminderHealth().status).toBe('mayBePaused');
+
+  useReminderAdvice().markGiven('pausedApp');
+  await phone.launch();
+  await start(new Map(), android);
+  expect(useReminderHealth().status).toBe('ready');
+});
+
+it('a plugin that never answers is shown as a failure, and does not hold up the next try', async () => {
+  await phoneWith({ cases: [rosa] });
+  const pending = new Map();
+  vi.useFakeTimers();
+  const started = start(pending, { health: () => new Promise(() => undefined) });
+  await vi.advanceTimersByTimeAsync(16_000);
+  vi.useRealTimers();
+  await started;
+  expect(useReminderHealth().status).toBe('failed');
+
+  useNotifier().health = async () => 'ready';
+  await useReminders().turnOn();
+  expect([useReminderHealth().status, of(pending, 'rosa').length]).toEqual(['ready', 5]);
+});
