@@ -124,8 +124,12 @@ describe.runIf(POSTGRES_URL)('through PgBouncer', () => {
     return { DATABASE_URL: await startPgBouncer(url, mode, connections) };
   }
 
-  it.each([1, 3])('starts together, starts again and fails no write, on %i connections', async (connections) => {
-    const database = await pooled('transaction', connections);
+  it.each([
+    ['transaction', 1],
+    ['transaction', 3],
+    ['session', 30],
+  ])('starts together, starts again and fails no write, in %s mode on %i connections', async (mode, connections) => {
+    const database = await pooled(mode, connections);
     const [first] = await Promise.all([serve(database), serve(database)]);
     const load = await startWriteLoad(first, host);
     await load.moreWrites();

@@ -8,7 +8,11 @@ import { expect, onTestFinished } from 'vitest';
 import { UNPRIVILEGED } from './start-postgres';
 
 /** Debian's PgBouncer, on a socket of its own, in front of a database. Gives the address through it. */
-export async function startPgBouncer(databaseUrl: string, mode: 'transaction' | 'statement', connections = 2) {
+export async function startPgBouncer(
+  databaseUrl: string,
+  mode: 'session' | 'transaction' | 'statement',
+  connections = 2,
+) {
   const { host, port, user, database } = new pg.Client(databaseUrl);
   const folder = mkdtempSync(join(tmpdir(), 'tracker-pgbouncer-'));
   chmodSync(folder, 0o777);
