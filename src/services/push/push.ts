@@ -10,13 +10,15 @@ import { reportFault } from '@/services/platform/faults';
 import { coalesced } from '@/services/platform/turns';
 import { language, t } from '@/services/language/language';
 import { useSession } from '@/services/session/session';
+import { useDiscreetWording } from '@/services/settings/discreet-wording';
 import { usePushPlatform } from './push-platform';
 
 export const usePush = defineStore('push', () => {
   const pushPlatform = usePushPlatform();
   const permission = ref<PushPermission>();
   const session = useSession();
-  const wording = computed(() => ({ language: language.value, discreet: false }));
+  const discreet = useDiscreetWording();
+  const wording = computed(() => ({ language: language.value, discreet: discreet.isOn ?? true }));
   let registered: string | undefined;
 
   async function checkPermission(): Promise<void> {
@@ -56,6 +58,7 @@ export const usePush = defineStore('push', () => {
 
   async function start(listeners: Omit<PushListeners, 'onToken'>): Promise<void> {
     const register = () => void registerDevice().catch(reportUnexpected);
+    await discreet.load();
     await pushPlatform.listen({ ...listeners, onToken: register });
     watch(
       () => t(wording.value.discreet ? 'uscis.alerts.discreetChannel' : 'uscis.alerts.channel'),

@@ -3,6 +3,7 @@ import { useHttp } from '@/services/http/send';
 import { useLanguageChoice } from '@/services/language/language';
 import { usePushPlatform } from '@/services/push/push-platform';
 import { useSession } from '@/services/session/session';
+import { useDiscreetWording } from '@/services/settings/discreet-wording';
 import { phoneWith } from '@/services/startup/testing/test-phone';
 import { useUscisAlerts } from './alerts';
 import { useUscisBanner } from './banner';
@@ -119,4 +120,6 @@ it("tells the server this phone's own wording for pushes, and again when it chan
   await expect.poll(() => devices).toEqual([{ token: 'token', language: 'en', discreet: false }]);
   await useLanguageChoice().choose('es');
   await expect.poll(() => devices.at(-1).language).toBe('es');
+  await useDiscreetWording().choose(true);
+  await expect.poll(() => devices.at(-1).discreet).toBe(true);
 });
