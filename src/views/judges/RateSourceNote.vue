@@ -1,15 +1,17 @@
 <script setup lang="ts">
+import { ref } from 'vue';
 import type { RateSource } from '@/interfaces/api/grant-rates';
 import { calendarDay } from '@/pipes/dates';
 import { locale, t } from '@/services/language/language';
 
-defineProps<{ source: RateSource; hasSample?: boolean; open?: boolean }>();
+const { open } = defineProps<{ source: RateSource; hasSample?: boolean; open?: boolean }>();
+const wasOpened = ref(open);
 </script>
 
 <template>
-  <details :open="open">
+  <details :open="open" @toggle="wasOpened = true">
     <summary class="strong">{{ t('judges.about.title') }}</summary>
-    <div class="stack">
+    <div v-if="wasOpened" class="stack">
       <p>{{ t('judges.about.method') }}</p>
       <p>{{ t('judges.about.limits') }}</p>
       <p class="soft">{{ t('judges.about.partial') }}</p>
