@@ -1,10 +1,10 @@
 import { hearingAnswer } from '../stand-ins/court/answers';
-import { expect, test } from './harness';
-import { addCourtCase, ANA, copyFirstCase, hearingCard, ROSA, submitCourtCase } from './support/court';
+import { expect, expectAccessible, test } from './harness';
+import { addCourtCase, ANA, copyFirstCase, hearingCard, openCourtCase, ROSA, submitCourtCase } from './support/court';
 import { buyFromAccount, launchSignedIn } from './support/billing';
 import { openTab } from './support/account';
 
-const COPIES = 25;
+const COPIES = 40;
 
 test.beforeEach(async ({ phone, page, backend, court }) => {
   await launchSignedIn(phone, backend);
@@ -20,19 +20,30 @@ test.beforeEach(async ({ phone, page, backend, court }) => {
   await phone.launch();
 });
 
-test('a long list is drawn as it is scrolled, to its last case', async ({ page }) => {
+test('a long list is compact, is drawn as it is scrolled, and is searched by name', async ({ page }) => {
   const last = hearingCard(page, `Relative ${COPIES}`);
   await expect(hearingCard(page, 'Relative 5')).toBeAttached();
   await expect(last).not.toBeAttached();
   await expect(async () => {
+    await hearingCard(page, 'Ana').scrollIntoViewIfNeeded();
     await page.getByRole('link', { name: 'Add another case' }).scrollIntoViewIfNeeded();
     await expect(last).toBeAttached({ timeout: 100 });
-  }).toPass({ intervals: [0] });
+  }).toPass({ intervals: [0], timeout: 20_000 });
   await expect(page.getByTestId('hearing-card')).toHaveCount(COPIES + 1);
+  await expect(page.getByTestId('hearing')).toHaveCount(0);
+
+  await page.getByRole('searchbox', { name: 'Search by name' }).fill('RELATIVE 27');
+  await expect(page.getByTestId('hearing-card').getByRole('heading')).toHaveText(['Relative 27']);
+  await expectAccessible(page);
+  await page.locator('ion-segment-button', { hasText: 'Changed' }).click();
+  await expect(page.getByText('Nothing matches')).toBeVisible();
+  await page.locator('ion-segment-button', { hasText: 'All' }).click();
+  await openCourtCase(page, 'Relative 27');
 });
 
 test('a new case at the end of a long list is brought into view', async ({ page, court }) => {
-  await court.answer(hearingAnswer({ aNumber: ROSA.aNumber, day: '2070-06-19' }));
+  await court.answer(hearingAnswer({ aNumber: ROSA.aNumber, day: '2090-06-20' }));
+  await page.getByRole('searchbox').fill('Relative 27');
   await submitCourtCase(page, ROSA);
-  await expect(hearingCard(page, 'Rosa').getByText('June 19, 2070')).toBeInViewport();
+  await expect(hearingCard(page, 'Rosa').getByText('June 20, 2090')).toBeInViewport();
 });

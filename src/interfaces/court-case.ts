@@ -18,6 +18,8 @@ export const courtCaseSchema = v.object({
   reminderOffsets: v.array(v.number()),
   /** More than one when the court and the paper notice disagree. */
   hearings: v.array(savedHearingSchema),
+  /** When the person last typed, kept or removed one. */
+  hearingsEditedAt: v.optional(instantSchema),
   /** Hearings that had begun when the next one took their place. */
   held: v.optional(v.array(savedHearingSchema)),
   /** The slots of coming hearings that the court has moved this person out of, where relatives may remain. */
@@ -41,7 +43,19 @@ export const EXAMPLE_A_NUMBER = '000000000';
 export const isExample = ({ aNumber, record }: CourtCase) => aNumber === EXAMPLE_A_NUMBER && record !== null;
 
 const differenceSchema = v.object({
-  field: v.picklist(['date', 'time', 'judge', 'court', 'address', 'medium', 'outcome']),
+  field: v.picklist([
+    'date',
+    'time',
+    'type',
+    'judge',
+    'court',
+    'address',
+    'medium',
+    'outcome',
+    'appeal',
+    'brief',
+    'clock',
+  ]),
   /** Raw values, so that they can be shown in either language. Empty when there was none. */
   oldValue: v.string(),
   newValue: v.string(),

@@ -1,6 +1,6 @@
-import type { Hearing } from '@/interfaces/hearing';
+import type { When } from '@/interfaces/agenda';
 import type { Translate } from '@/interfaces/language';
-import { DAY, dayIn, HOUR, MINUTE } from './dates';
+import { DAY, daysUntil, HOUR, MINUTE } from './dates';
 
 /** "7 days", "2 hours": a length of time in its largest whole unit. */
 export function duration(milliseconds: number, t: Translate): string {
@@ -9,15 +9,15 @@ export function duration(milliseconds: number, t: Translate): string {
   return t('court.span.minutes', { count: Math.floor(milliseconds / MINUTE) });
 }
 
-/** The time left until a coming hearing, always rounded down. With no instant, it counts days on the calendar. */
-export function countdown(hearing: Hearing, now: number, phoneZone: string, t: Translate): string {
-  if (!hearing.at) {
-    const days = (Date.parse(hearing.day) - Date.parse(dayIn(hearing.zone ?? phoneZone, now))) / DAY;
+/** The time left until a coming date, always rounded down. With no instant, it counts days on the calendar. */
+export function countdown({ day, zone, at }: Omit<When, 'time'>, now: number, phoneZone: string, t: Translate): string {
+  if (!at) {
+    const days = daysUntil(day, zone ?? phoneZone, now);
     if (days < 0) return t('court.countdown.endingDay');
     if (days < 2) return t(days === 0 ? 'court.countdown.today' : 'court.countdown.tomorrow');
     return t('court.countdown.in', { span: duration(days * DAY, t) });
   }
-  const left = Date.parse(hearing.at) - now;
+  const left = Date.parse(at) - now;
   if (left < MINUTE) return t('court.countdown.now');
   const [unit, smaller] = left >= DAY ? [DAY, HOUR] : [HOUR, MINUTE];
   const hasRest = left >= unit && left % unit >= smaller;

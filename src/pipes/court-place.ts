@@ -42,4 +42,7 @@ export function phoneNumber(digits: string): string {
 export const mapLink = (address: string) =>
   `https://www.google.com/maps/search/?api=1&query=${encodeURIComponent(address)}`;
 
+export const directionsLink = (address: string) =>
+  `https://www.google.com/maps/dir/?api=1&destination=${encodeURIComponent(address)}`;
+
 export const callLink = (digits: string) => `tel:+1${digits}`;

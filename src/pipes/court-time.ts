@@ -15,6 +15,15 @@ export const hearingDay = (day: string, locale: string) => calendarDay(day, loca
 export const clockTime = (time: string, locale: string) =>
   dateFormat(locale, { ...CLOCK, timeZone: 'UTC' }).format(new Date(`2000-01-01T${time}Z`));
 
+/** "Tuesday, June 15, 2027, 8:30 AM", with no zone, and with no time where there is none. */
+export function dayAndTime(
+  { day, time }: Pick<When, 'day' | 'time'>,
+  locale: string,
+  dateStyle: 'full' | 'long' = 'full',
+) {
+  return [calendarDay(day, locale, { dateStyle }), time && clockTime(time, locale)].filter(Boolean).join(', ');
+}
+
 export const zoneName = (zone: CourtZone, t: Translate) => t(`court.zone.${COURT_ZONES[zone]}`);
 
 /** "8:30 AM, Eastern time", as the court gives it and never converted. */

@@ -34,3 +34,11 @@ export function dayIn(timeZone: string, instant: number): string {
     .split('/');
   return [year, month, day].join('-');
 }
+
+/** The hour, from 0 to 23, that it is in a zone at an instant. */
+export const hourIn = (timeZone: string, instant: number) =>
+  Number(dateFormat('en-US', { timeZone, hour: 'numeric', hourCycle: 'h23' }).format(instant));
+
+/** How many days on a zone's calendar lie between now and a day. */
+export const daysUntil = (day: string, timeZone: string, now: number) =>
+  (Date.parse(day) - Date.parse(dayIn(timeZone, now))) / DAY;

@@ -1,15 +1,25 @@
 import type { FindingKind } from '@/interfaces/court-answer';
 import type { ChangedField } from '@/interfaces/court-case';
-import type { HearingMedium } from '@/interfaces/hearing';
+import type { HearingMedium, HearingType } from '@/interfaces/hearing';
 import type { Translate } from '@/interfaces/language';
 import { judgeName, placeText } from './court-place';
 import { capitalized, clockTime, hearingDay } from './court-time';
+import { calendarDay } from './dates';
+
+/** `removalOrdered`, or with its day, `removalOrdered:2027-01-04`. */
+function outcomeText(outcome: string, locale: string, t: Translate): string {
+  const [kind, day] = outcome.split(':') as [FindingKind | 'hearing' | 'noHearing', string?];
+  const title = t(`court.outcome.${kind}.title`);
+  return day ? `${title} (${calendarDay(day, locale)})` : title;
+}
 
 /** One side of a change, in words. */
 export function changedValue(field: ChangedField, value: string, locale: string, t: Translate): string {
   if (value === '') return t('court.change.none');
   switch (field) {
     case 'date':
+    case 'appeal':
+    case 'brief':
       return capitalized(hearingDay(value, locale));
     case 'time':
       return clockTime(value, locale);
@@ -20,9 +30,14 @@ export function changedValue(field: ChangedField, value: string, locale: string,
       return placeText(value);
     case 'medium':
       return t(`court.medium.${value as HearingMedium}`);
+    case 'type':
+      return t(`court.type.${value as HearingType}`);
+    case 'clock':
+      return t(`court.change.${value as 'running' | 'stopped'}`);
     case 'outcome':
-      return (value.split(',') as (FindingKind | 'hearing' | 'noHearing')[])
-        .map((kind) => t(`court.outcome.${kind}.title`))
+      return value
+        .split(',')
+        .map((outcome) => outcomeText(outcome, locale, t))
         .join('; ');
   }
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { applyAnswer } from './apply-answer';
 import { summarizeCase } from './case-summary';
-import { comingHearings } from './coming-hearings';
+import { comingHearings, formerHearings } from './coming-hearings';
 import { isPast } from '@/services/family/hearing-phase';
 import { aCase, aHearing, anyHearing, found, NOW } from './testing/cases';
 
@@ -19,9 +19,41 @@ const anyAnswer = fc.oneof(
   anyFailure,
 );
 
-it('the first answer is not a change', () => {
-  const typed = aCase({ hearings: [aHearing({ source: 'notice', day: '2031-09-09' })] });
-  expect(applyAnswer(typed, found(aHearing()), NOW).differences).toEqual([]);
+it.each([
+  [{ day: '2031-09-09' }, [['date', '2031-09-09', '2031-06-17', true]]],
+  [{ time: '13:00' }, [['time', '13:00', '08:30', true]]],
+  [{ day: '2031-04-08' }, []],
+  [{ judge: 'Sample, Lee' }, []],
+])('the first answer is news only if it is earlier than the typed %j', (parts, expected) => {
+  const typed = aCase({ hearings: [aHearing({ source: 'notice', ...parts })] });
+  expect(applyAnswer(typed, found(aHearing()), NOW).differences.map(Object.values)).toEqual(expected);
+});
+
+const order = (day) => ({ outcome: 'decided', findings: [{ kind: 'removalOrdered', day }] });
+const due = (kind, day) => ({ deadlines: [{ kind, day }] });
+const clock = (running, days = 90) => ({ asylumClock: { days, running } });
+
+it.each([
+  [order('2025-03-03'), order('2027-01-04'), ['outcome', 'removalOrdered:2025-03-03', 'removalOrdered:2027-01-04']],
+  [{}, due('appeal', '2031-04-01'), ['appeal', '', '2031-04-01']],
+  [due('brief', '2031-04-01'), due('brief', '2031-03-21'), ['brief', '2031-04-01', '2031-03-21']],
+  [due('brief', '2031-04-01'), {}, ['brief', '2031-04-01', '']],
+  [clock(true), clock(false), ['clock', 'running', 'stopped']],
+  [clock(true), {}, ['clock', 'running', '']],
+  [clock(false), clock(true), ['clock', 'stopped', 'running']],
+  [clock(true), clock(true, 97), undefined],
+  [{}, clock(true), undefined],
+])('from %j to %j, the news is %j', (before, next, expected) => {
+  const news = applyAnswer(after([found(undefined, before)]), found(undefined, next), NOW).differences;
+  expect(news.map(Object.values)).toEqual(expected ? [[...expected, false]] : []);
+});
+
+it('a hearing that has begun is kept as held when the court lists the next, and its notice with it', () => {
+  const noon = Date.parse('2031-06-17T16:00Z');
+  const before = after([found(aHearing())], aCase({ hearings: [aHearing({ source: 'notice' })] }));
+  const { courtCase } = applyAnswer(before, found(aHearing({ day: '2031-09-09' })), noon);
+  expect(summarizeCase(courtCase, [], noon)).toMatchObject({ needsChoice: false, coming: [{ day: '2031-09-09' }] });
+  expect(formerHearings(courtCase, noon)).toMatchObject([{ day: '2031-06-17' }]);
 });
 
 it.each([
@@ -34,6 +66,7 @@ it.each([
   ],
   [{ day: '2031-06-16' }, [['date', '2031-06-17', '2031-06-16', true]]],
   [{ time: '08:00' }, [['time', '08:30', '08:00', true]]],
+  [{ type: 'individual' }, [['type', 'master', 'individual', false]]],
   [{ medium: 'online' }, [['medium', 'inPerson', 'online', false]]],
   [{ judge: 'Sample, Lee' }, [['judge', 'Example, Pat', 'Sample, Lee', false]]],
   [
@@ -86,7 +119,7 @@ it('no run of answers loses a typed day, or the last day that the court gave', (
       const owed = [typed, answers.findLast(({ hearing }) => hearing)?.hearing].filter(
         (hearing) => hearing && !isPast(hearing, NOW),
       );
-      expect(comingHearings(courtCase, NOW).map(({ day }) => day)).toEqual(
+      expect([...formerHearings(courtCase, NOW), ...comingHearings(courtCase, NOW)].map(({ day }) => day)).toEqual(
         expect.arrayContaining(owed.map(({ day }) => day)),
       );
     }),

@@ -1,8 +1,9 @@
 import { isFound, type CourtAnswer } from '@/interfaces/court-answer';
 import type { CourtCase, Difference } from '@/interfaces/court-case';
 import type { Hearing, SavedHearing } from '@/interfaces/hearing';
-import { agree, mutedHearing, whenKey } from './coming-hearings';
-import { compareAnswers, isSameText } from './compare-answers';
+import { hearingPhase, isPast } from '@/services/family/hearing-phase';
+import { agree, isSameText, mutedHearing, slotOf, whenKey } from './coming-hearings';
+import { compareAnswers } from './compare-answers';
 import { withInstant, withSharedZones } from '@/services/court-answer/hearing-instant';
 
 /** A zone that the person chose holds for as long as the address does. */
@@ -24,7 +25,25 @@ function hearingsAfter(courtCase: CourtCase, next: Hearing | undefined, now: num
 
   const isUnchanged = listed && whenKey(listed) === whenKey(next) && agree(listed, next);
   const stillApart = others.filter((hearing) => hearing.source === 'notice' || !agree(hearing, next));
-  return [{ ...next, source: 'listed', choice: isUnchanged ? listed.choice : undefined }, ...stillApart];
+  const { choice, went } = isUnchanged ? listed : {};
+  return [{ ...next, source: 'listed', choice, went }, ...stillApart];
+}
+
+/** Keeps what is still of use about the hearing that the next one replaces: that it was held, or whom it leaves. */
+function withoutReplaced(courtCase: CourtCase, next: Hearing | undefined, now: number): CourtCase {
+  const { hearings, held = [], leftSlots = [] } = courtCase;
+  const replaced = hearings.filter(({ source }) => source === 'listed').find((old) => next && !agree(old, next));
+  if (!next || !replaced) return courtCase;
+  if (hearingPhase(replaced, now) !== 'coming' && replaced.day < next.day) {
+    const over = hearings.filter((hearing) => agree(hearing, replaced));
+    return {
+      ...courtCase,
+      hearings: hearings.filter((hearing) => !over.includes(hearing)),
+      held: [...held, ...over.map((hearing): SavedHearing => ({ ...hearing, went: hearing.went ?? 'newDate' }))],
+    };
+  }
+  const slots = [...new Set([...leftSlots, slotOf(replaced)])].filter((slot) => slot !== null);
+  return { ...courtCase, leftSlots: slots.filter((slot) => !isPast({ day: slot.slice(0, 10) }, now)) };
 }
 
 /** The case after an answer from the court. Nothing but a readable record touches its hearings. */
@@ -39,10 +58,11 @@ export function applyAnswer(
 
   const { hearing: given, name, ...record } = answer;
   const hearing = given && withKnownZone(given, courtCase.hearings);
+  const kept = withoutReplaced(courtCase, hearing, now);
   return {
     courtCase: {
-      ...courtCase,
-      hearings: withSharedZones(hearingsAfter(courtCase, hearing, now)),
+      ...kept,
+      hearings: withSharedZones(hearingsAfter(kept, hearing, now)),
       record: { ...record, confirmedAt: at },
       failure: null,
       nameToConfirm: courtCase.record ? courtCase.nameToConfirm : (name ?? null),

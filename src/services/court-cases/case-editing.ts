@@ -1,3 +1,4 @@
+import { eventsWithout } from '@/interfaces/calendar';
 import type { CaseIdentity, CourtCase } from '@/interfaces/court-case';
 import type { FamilyData } from '@/interfaces/family';
 import { useFamily } from '@/services/family/family';
@@ -16,7 +17,7 @@ const nothingKnown = (): Pick<CourtCase, 'hearings' | 'record' | 'failure' | 'na
 
 const withoutPastOf = ({ changes, events }: FamilyData, id: string) => ({
   changes: changes.filter(({ courtCaseId }) => courtCaseId !== id),
-  events: events.filter(({ ownerIds }) => !ownerIds.includes(id)),
+  events: eventsWithout(events, id),
 });
 
 function edited(data: FamilyData, old: CourtCase, identity: CaseIdentity): Partial<FamilyData> {
@@ -27,7 +28,7 @@ function edited(data: FamilyData, old: CourtCase, identity: CaseIdentity): Parti
     ...old,
     ...identity,
     ...((isRenumbered || old.nationality !== identity.nationality) && { failure: null, offeredNationality: undefined }),
-    ...(isOtherPerson && { ...nothingKnown(), selfCheck: undefined }),
+    ...(isOtherPerson && { ...nothingKnown(), selfCheck: undefined, held: undefined, leftSlots: undefined }),
   };
   return {
     cases: data.cases.map((courtCase) => (courtCase === old ? next : courtCase)),
@@ -65,7 +66,7 @@ export const confirmName = (id: string) => useFamily().updateCase(id, () => ({ n
 export const setReminderOffsets = (id: string, reminderOffsets: number[]) =>
   useFamily().updateCase(id, () => ({ reminderOffsets }));
 
-export const markChangesSeen = (id: string) =>
+export const markChangesSeen = (changeIds: string[]) =>
   useFamily().change(({ changes }) => ({
-    changes: changes.map((change) => (change.courtCaseId === id && !change.seen ? { ...change, seen: true } : change)),
+    changes: changes.map((change) => (changeIds.includes(change.id) ? { ...change, seen: true } : change)),
   }));

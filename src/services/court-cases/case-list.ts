@@ -1,24 +1,42 @@
 import { defineStore } from 'pinia';
 import { computed } from 'vue';
+import { foldText, matchesSearch } from '@/interfaces/typed-text';
 import { useFamily } from '@/services/family/family';
 import { usePlus } from '@/services/plan/plus';
 import { useClock } from '@/services/platform/clock';
-import { byUrgency, summarizeCase } from './case-summary';
+import { byUrgency, summarizeCase, type CaseSummary } from './case-summary';
+import { findRelatives, groupByHearing, type Relatives } from './relatives';
+
+const MOST_FULL_CARDS = 5;
+
+export const CASE_FILTERS = {
+  all: () => true,
+  changed: ({ unseen }: CaseSummary) => unseen.length > 0,
+  unchecked: ({ needsCheck }: CaseSummary) => needsCheck,
+};
+export type CaseFilter = keyof typeof CASE_FILTERS;
+
+export const findCases = (summaries: CaseSummary[], name: string, filter: CaseFilter) =>
+  summaries
+    .filter(CASE_FILTERS[filter])
+    .filter(({ courtCase }) => !name || matchesSearch(foldText(courtCase.label), name));
 
 export const useCaseList = defineStore('caseList', () => {
   const clock = useClock();
   const family = useFamily();
   const plus = usePlus();
 
-  /** Every case, in the court list's order. */
-  const summaries = computed(() =>
-    byUrgency(
-      family.cases.map((courtCase) => summarizeCase(courtCase, family.changesOf(courtCase.id), clock.now)),
-      clock.now,
-    ),
-  );
+  const groups = computed(() => {
+    const all = family.cases.map((courtCase) => summarizeCase(courtCase, family.changesOf(courtCase.id), clock.now));
+    return groupByHearing(byUrgency(all, clock.now));
+  });
+  const relatives = computed(() => findRelatives(groups.value));
 
-  const isPaused = (id: string) => plus.pausedAmong(family.cases).some((courtCase) => courtCase.id === id);
-
-  return { summaries, isPaused };
+  return {
+    /** Every case, in the court list's order. */
+    summaries: computed(() => groups.value.flat()),
+    isCompact: computed(() => family.cases.length > MOST_FULL_CARDS),
+    relativesOf: (id: string): Relatives => relatives.value.get(id) ?? { together: [] },
+    isPaused: (id: string) => plus.pausedAmong(family.cases).some((courtCase) => courtCase.id === id),
+  };
 });

@@ -1,63 +1,94 @@
-import type { CourtCase, Difference, HearingChange } from '@/interfaces/court-case';
+import type { FindingKind } from '@/interfaces/court-answer';
+import type { CourtCase, HearingChange } from '@/interfaces/court-case';
+import type { SavedHearing } from '@/interfaces/hearing';
 import { DAY } from '@/pipes/dates';
-import { answerTime, comingHearings, hasPassedSince, mutedHearing, passedHearing, whenKey } from './coming-hearings';
-import { doubtOf } from './hearing-doubts';
+import { isPast } from '@/services/family/hearing-phase';
+import {
+  answerTime,
+  comingHearings,
+  hasPassedSince,
+  isOver,
+  mutedHearing,
+  passedHearing,
+  whenKey,
+} from './coming-hearings';
+import { doubtOf, isDecidedAt } from './hearing-doubts';
 import { lastCheckTime, standingSelfCheck } from './self-check';
 
 const FRESH_FOR = 7 * DAY;
+/** Each of these holds a removal order, or can turn into one. */
+const ORDERS: FindingKind[] = ['removalOrdered', 'protection', 'voluntaryDeparture'];
+
+/** Whether the court's decision is newer news than the hearings that are shown. */
+function decisionLeads(courtCase: CourtCase, shown: SavedHearing[], now: number): boolean {
+  if (shown.length === 0 || shown.some((hearing) => isDecidedAt(courtCase, hearing, now))) return true;
+  const { record, createdAt } = courtCase;
+  const predatesCase = (record?.findings[0]?.day ?? '') < createdAt.slice(0, 10);
+  return record?.outcome === 'decided' && !(predatesCase && shown.some(({ source }) => source === 'notice'));
+}
 
 /** All that a card and the detail say about a case at one moment. */
 export function summarizeCase(courtCase: CourtCase, changes: HearingChange[], now: number) {
+  const { record } = courtCase;
+  const { findings = [], deadlines = [] } = record ?? {};
   const coming = comingHearings(courtCase, now);
-  const answeredAt = answerTime(courtCase, now);
+  const doubt = doubtOf(courtCase, coming, now);
   const selfCheck = standingSelfCheck(courtCase, now);
   const checkedAt = lastCheckTime(courtCase, now);
-  const unanswered = coming.length === 0 ? passedHearing(courtCase, now) : undefined;
-  const passed = selfCheck && unanswered && !hasPassedSince(unanswered, checkedAt, now) ? undefined : unanswered;
+  const last = coming.length === 0 ? passedHearing(courtCase, now) : undefined;
+  const isAccountedFor = (hearing: SavedHearing) =>
+    isDecidedAt(courtCase, hearing, now) || (selfCheck && checkedAt && isOver(hearing, Date.parse(checkedAt)));
+  const passed = last && !isAccountedFor(last) ? last : undefined;
   const isRecent =
     checkedAt !== undefined &&
     now - Date.parse(checkedAt) < FRESH_FOR &&
     !courtCase.hearings.some((hearing) => hasPassedSince(hearing, checkedAt, now));
-  const unseen = changes.filter(({ seen }) => !seen);
+  const [latest] = findings;
   return {
     courtCase,
     coming,
     passed,
     muted: mutedHearing(courtCase, now),
-    unseen,
-    needsChoice: doubtOf(courtCase, coming, now) !== undefined,
+    unseen: changes.filter(({ seen }) => !seen),
+    doubt,
+    needsChoice: doubt !== undefined,
     needsCheck: !isRecent || passed !== undefined,
-    answeredAt,
+    answeredAt: answerTime(courtCase, now),
     selfCheck,
     /** Whether the last check, the court's or the person's, is recent and bears out what the card shows. */
     isFresh: isRecent && !(selfCheck?.said === 'none' && coming.length > 0),
-    isStale: !isRecent && selfCheck?.said !== 'changed' && Boolean(courtCase.record ?? selfCheck),
+    isStale: !isRecent && selfCheck?.said !== 'changed' && Boolean(record ?? selfCheck),
     /** Whether all that the card shows is the court's own word. */
-    isConfirmed: courtCase.record !== null && !passed && coming.every(({ source }) => source === 'listed'),
+    isConfirmed: record !== null && !passed && coming.every(({ source }) => source === 'listed'),
+    hasNoReminders: coming.length > 0 && courtCase.reminderOffsets.length === 0,
+    findings,
+    deadlines,
+    decisionLeads: decisionLeads(courtCase, passed ? [passed] : coming, now),
+    /** An order for whose appeal the court's site gives no date. The app works none out. */
+    undatedOrder:
+      record?.outcome === 'decided' && deadlines.length === 0 && latest && ORDERS.includes(latest.kind)
+        ? latest
+        : undefined,
   } as const;
 }
 export type CaseSummary = ReturnType<typeof summarizeCase>;
 
-/** The list's order: a hearing within two days, then what needs attention, then by date, and no hearing last. */
+/** The soonest of a case's hearings and of the court's deadlines that have not passed. */
+export function nextDateOf({ coming: [hearing], deadlines }: CaseSummary, now: number) {
+  const deadline = deadlines.find((one) => !isPast(one, now) && (!hearing || one.day < hearing.day));
+  return deadline ? { ...deadline, time: null } : hearing && { ...hearing, kind: 'hearing' as const };
+}
+
+/** The list's order: a date within two days, then what needs attention, then by date, and no date last. */
 export function byUrgency(summaries: CaseSummary[], now: number): CaseSummary[] {
-  const rank = ({ coming: [next], unseen, passed }: CaseSummary) => {
-    const group = next && Date.parse(next.day) - now < 2 * DAY ? 0 : unseen.length > 0 || passed ? 1 : 2;
+  const rank = (summary: CaseSummary) => {
+    const next = nextDateOf(summary, now);
+    const group =
+      next && Date.parse(next.day) - now < 2 * DAY ? 0 : summary.unseen.length > 0 || summary.passed ? 1 : 2;
     return `${group}${next ? whenKey(next) : '9'}`;
   };
   return summaries
     .map((summary) => ({ summary, key: rank(summary) }))
     .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
     .map(({ summary }) => summary);
-}
-
-/** Unseen moves, newest first, as one: from what the person last saw to what the court says now. */
-export function netMove(changes: HearingChange[]): Difference | undefined {
-  // A date that the court only stopped listing has not moved: the person must still go.
-  const moves = changes.filter(({ field, newValue, earlier }) => earlier || (field === 'date' && newValue));
-  const [last] = moves;
-  if (!last) return undefined;
-  const { field, newValue } = last;
-  const { oldValue } = moves.findLast((move) => move.field === field) ?? last;
-  if (oldValue === newValue) return undefined;
-  return { field, oldValue, newValue, earlier: last.earlier || newValue < oldValue };
 }

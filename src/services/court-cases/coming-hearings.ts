@@ -1,7 +1,12 @@
 import type { CourtCase } from '@/interfaces/court-case';
 import type { Hearing, SavedHearing } from '@/interfaces/hearing';
+import { foldText } from '@/interfaces/typed-text';
 import { DAY, HOUR } from '@/pipes/dates';
-import { courtToday, isPast } from '@/services/family/hearing-phase';
+import { courtToday, hearingPhase, isPast } from '@/services/family/hearing-phase';
+
+const essence = (text?: string | null) => foldText(text ?? '').replace(/[^\p{L}\p{N}]/gu, '');
+/** The court's own spelling varies in case, spaces and punctuation, and that is no news. */
+export const isSameText = (a?: string | null, b?: string | null) => a === b || essence(a) === essence(b);
 
 const zipOf = ({ address }: Hearing) => /\b(\d{5})(-\d{4})?\s*$/.exec(address ?? '')?.[1] ?? null;
 const clash = (a: string | null, b: string | null) => a !== null && b !== null && a !== b;
@@ -9,6 +14,20 @@ const clash = (a: string | null, b: string | null) => a !== null && b !== null &
 /** Whether two sources describe one hearing: the same day, and no hour or place that both know and give differently. */
 export function agree(a: Hearing, b: Hearing): boolean {
   return a.day === b.day && !clash(a.time, b.time) && !clash(a.zone, b.zone) && !clash(zipOf(a), zipOf(b));
+}
+
+/** The day, hour and building of a hearing, when all are known. */
+export const slotOf = (hearing: Hearing) =>
+  hearing.time && hearing.address
+    ? [hearing.day, hearing.time, zipOf(hearing) ?? essence(hearing.address)].join()
+    : null;
+
+type Moment = Pick<Hearing, 'day' | 'time' | 'at'>;
+
+export function isEarlier(next: Moment, known: Moment): boolean {
+  if (next.at && known.at) return next.at < known.at;
+  if (next.day !== known.day) return next.day < known.day;
+  return next.time !== null && known.time !== null && next.time < known.time;
 }
 
 /** Sorts by the court's day and clock, with an unknown time first. */
@@ -55,6 +74,12 @@ export function comingHearings(courtCase: CourtCase, now: number): SavedHearing[
 export function formerHearings({ hearings, held = [] }: CourtCase, now: number): SavedHearing[] {
   return distinct([...held, ...hearings].filter((hearing) => isOver(hearing, now) && hearing.choice !== 'muted'));
 }
+
+/** The hearing typed from a notice, for as long as typing another is a correction of it and not the next one. */
+export const editableNotice = ({ hearings }: CourtCase, now: number) =>
+  hearings.find(
+    (hearing) => hearing.source === 'notice' && !isOver(hearing, now) && hearingPhase(hearing, now) === 'coming',
+  );
 
 /** When the court last answered. A time in the future means that the clock was moved, and tells nothing. */
 export function answerTime({ record }: CourtCase, now: number): string | undefined {

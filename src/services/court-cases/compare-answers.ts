@@ -1,47 +1,66 @@
 import type { CourtRecord, FoundAnswer } from '@/interfaces/court-answer';
 import type { ChangedField, CourtCase, Difference } from '@/interfaces/court-case';
 import type { Hearing } from '@/interfaces/hearing';
-import { foldText } from '@/interfaces/typed-text';
-import { comingHearings } from './coming-hearings';
+import { comingHearings, isEarlier, isSameText } from './coming-hearings';
 
-const DETAILS = ['time', 'judge', 'court', 'address', 'medium'] as const;
+type Pair = [field: ChangedField, before: string | null | undefined, after: string | null | undefined];
 
-/** The court's own spelling varies in case, spaces and punctuation, and that is no news. */
-export const isSameText = (a: string | null, b: string | null) => essence(a) === essence(b);
-const essence = (text: string | null) => foldText(text ?? '').replace(/[^\p{L}\p{N}]/gu, '');
+const DETAILS = ['time', 'type', 'judge', 'court', 'address', 'medium'] as const;
 
-const outcomeOf = ({ outcome, findings }: CourtRecord) => findings.map(({ kind }) => kind).join() || outcome;
+/** With its day, since a second removal order is news. */
+const outcomeOf = ({ outcome, findings }: CourtRecord) =>
+  findings.map(({ kind, day }) => (day ? `${kind}:${day}` : kind)).join() || outcome;
 
-function isEarlier(next: Hearing, known: Hearing): boolean {
-  if (next.at && known.at) return next.at < known.at;
-  if (next.day !== known.day) return next.day < known.day;
-  return next.time !== null && known.time !== null && next.time < known.time;
+function clockOf({ asylumClock }: CourtRecord): string | null {
+  const running = asylumClock?.running ?? null;
+  return running === null ? null : running ? 'running' : 'stopped';
 }
 
-/** What differs between the court's last answer and this one. The first answer differs from nothing. */
-export function compareAnswers(courtCase: CourtCase, answer: FoundAnswer, now: number): Difference[] {
-  if (!courtCase.record) return [];
-  const listed = courtCase.hearings.find(({ source }) => source === 'listed');
-  const next = answer.hearing;
-  // A hearing that comes back may come with another judge or place.
-  const last = listed ?? courtCase.hearings.findLast(({ source, day }) => source === 'dropped' && day === next?.day);
-  const [expected] = comingHearings(courtCase, now);
-  const earlier = next !== undefined && [listed, expected].some((known) => known && isEarlier(next, known));
-
-  const pairs: [ChangedField, string | null, string | null][] = [
-    ['date', listed?.day ?? null, next?.day ?? null],
-    ...(last && next
-      ? DETAILS.map((field): [ChangedField, string | null, string | null] => [field, last[field], next[field]])
-      : []),
-    ['outcome', outcomeOf(courtCase.record), outcomeOf(answer)],
+function recordPairs(before: CourtRecord, after: CourtRecord): Pair[] {
+  const due = ({ deadlines }: CourtRecord, paper: string) => deadlines.find(({ kind }) => kind === paper)?.day;
+  const [clockWas, clockIs] = [clockOf(before), clockOf(after)];
+  const stopsOrResumes = clockWas === 'running' || (clockWas === 'stopped' && clockIs === 'running');
+  return [
+    ['outcome', outcomeOf(before), outcomeOf(after)],
+    ['appeal', due(before, 'appeal'), due(after, 'appeal')],
+    ['brief', due(before, 'brief'), due(after, 'brief')],
+    ...(stopsOrResumes ? [['clock', clockWas, clockIs] satisfies Pair] : []),
   ];
-  const differences = pairs.filter(([, before, after]) => !isSameText(before, after));
+}
+
+function hearingPairs({ hearings, record }: CourtCase, next: Hearing | undefined, overtaken?: Hearing): Pair[] {
+  const listed = hearings.find(({ source }) => source === 'listed');
+  if (!listed && overtaken && next) {
+    return [
+      ['date', overtaken.day, next.day],
+      ['time', overtaken.time, overtaken.time && next.time],
+    ];
+  }
+  if (!record) return [];
+  // A hearing that comes back may come with another judge or place.
+  const last = listed ?? hearings.findLast(({ source, day }) => source === 'dropped' && day === next?.day);
+  const details = last && next ? DETAILS.map((field): Pair => [field, last[field], next[field]]) : [];
+  return [['date', listed?.day, next?.day], ...details];
+}
+
+/** What differs between the court's last answer and this one. A first answer is news only if it beats a typed date. */
+export function compareAnswers(courtCase: CourtCase, answer: FoundAnswer, now: number): Difference[] {
+  const next = answer.hearing;
+  const listed = courtCase.hearings.find(({ source }) => source === 'listed');
+  const overtaken = [listed, comingHearings(courtCase, now)[0]].find(
+    (known) => known && next && isEarlier(next, known),
+  );
+
+  const differences = [
+    ...hearingPairs(courtCase, next, overtaken),
+    ...(courtCase.record ? recordPairs(courtCase.record, answer) : []),
+  ].filter(([, before, after]) => !isSameText(before, after));
   // A later day at an earlier hour is not "earlier", so only the first of these can say so.
   const telling = differences.find(([field]) => field === 'date' || field === 'time' || field === 'address')?.[0];
   return differences.map(([field, before, after]) => ({
     field,
     oldValue: before ?? '',
     newValue: after ?? '',
-    earlier: earlier && field === telling,
+    earlier: overtaken !== undefined && field === telling,
   }));
 }

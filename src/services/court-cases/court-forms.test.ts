@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { noticeProblems, readCaseForm } from './court-forms';
+import { noticeProblems, readCaseForm, zoneOfTypedAddress } from './court-forms';
 
 const form = { label: '  Mamá   Rosa ', aNumber: 'A 87-654-329', nationality: 'MX' };
 const notice = { day: '2031-06-17', time: '', zone: '', medium: 'inPerson', address: '', judge: '', phone: '' };
@@ -29,4 +29,12 @@ it.each([
   [{ address: 'File 087-654-329' }, { address: 'holdsANumber' }],
 ])('a notice with %j has the problems %j', (change, problems) => {
   expect(noticeProblems({ ...notice, ...change }, '2031-03-03', ['087654329'])).toEqual(problems);
+});
+
+it.each([
+  ['26 Federal Plaza, New York, NY 10278, sala 5', 'America/New_York'],
+  ['10278 Main St, Seattle, WA 98174\n6th floor', 'America/Los_Angeles'],
+  ['10278 Main St, sala 5', null],
+])('the zone of the typed address %j is %s', (address, zone) => {
+  expect(zoneOfTypedAddress(address)).toBe(zone);
 });

@@ -3,6 +3,7 @@ import type { CaseIdentity } from '@/interfaces/court-case';
 import { judgeFreeText } from '@/interfaces/free-text';
 import type { CourtZone, HearingMedium } from '@/interfaces/hearing';
 import { phoneDigits, tidy } from '@/interfaces/typed-text';
+import { zoneOfAddress } from '@/services/court-answer/zone-of-address';
 
 // The input rules of the two court forms.
 
@@ -37,8 +38,6 @@ function textProblem(typed: string, most: number, aNumbers: string[]): FormProbl
   return ['saved', 'plain'].includes(judgeFreeText(typed, aNumbers)) ? 'holdsANumber' : undefined;
 }
 
-export const hasProblems = (problems: Partial<Record<string, FormProblem>>) => Object.values(problems).some(Boolean);
-
 export function readCaseForm(
   form: CaseIdentity,
   savedANumbers: string[],
@@ -51,7 +50,7 @@ export function readCaseForm(
     aNumber: 'problem' in reading ? reading.problem : undefined,
     nationality: form.nationality ? undefined : 'noNationality',
   };
-  return hasProblems(problems)
+  return Object.values(problems).some(Boolean)
     ? { problems }
     : { problems, identity: { label, aNumber, nationality: form.nationality } };
 }
@@ -74,3 +73,7 @@ export function noticeProblems(form: NoticeForm, today: string, savedANumbers: s
 
 /** An hour at which no court sits is most likely AM and PM mixed up. */
 export const isOddTime = (time: string) => time !== '' && (time < '07:00' || time >= '19:00');
+
+/** People put the room or floor after the ZIP code. */
+export const zoneOfTypedAddress = (address: string) =>
+  zoneOfAddress(address) ?? zoneOfAddress(/^.*\b\d{5}\b/s.exec(address)?.[0] ?? '');

@@ -1,23 +1,32 @@
+import type { CourtCase } from '@/interfaces/court-case';
+import type { CourtZone, Hearing, HearingResult, SavedHearing } from '@/interfaces/hearing';
 import { phoneDigits, tidy } from '@/interfaces/typed-text';
-import type { NoticeForm } from './court-forms';
-import type { CourtZone, Hearing, SavedHearing } from '@/interfaces/hearing';
-import { useClock } from '@/services/platform/clock';
-import { useFamily } from '@/services/family/family';
-import { agree } from './coming-hearings';
-import { afterTyping } from './self-check';
 import { withInstant, withSharedZones } from '@/services/court-answer/hearing-instant';
-import { isPast } from '@/services/family/hearing-phase';
+import { useFamily } from '@/services/family/family';
+import { hearingPhase } from '@/services/family/hearing-phase';
+import { useClock } from '@/services/platform/clock';
+import { agree, isOver } from './coming-hearings';
+import type { NoticeForm } from './court-forms';
+import { afterTyping } from './self-check';
 
 // What the person tells the app about a case's hearings.
 
+function withHearings(courtCase: CourtCase, hearings: SavedHearing[]): CourtCase {
+  return {
+    ...courtCase,
+    hearings: withSharedZones(hearings),
+    hearingsEditedAt: new Date(useClock().tick()).toISOString(),
+  };
+}
+
 const changeHearings = (id: string, change: (hearings: SavedHearing[]) => SavedHearing[]) =>
-  useFamily().updateCase(id, ({ hearings }) => ({ hearings: withSharedZones(change(hearings)) }));
+  useFamily().updateCase(id, (courtCase) => withHearings(courtCase, change(courtCase.hearings)));
 
 /** An earlier choice was made about other dates, so the court's hearing counts again. */
 const unmuted = (hearings: SavedHearing[]) =>
   hearings.map((hearing) => (hearing.choice === 'muted' ? { ...hearing, choice: undefined } : hearing));
 
-/** Saves the hearing from the paper notice, in place of one typed before. */
+/** Saves the hearing from the paper notice, in place of one typed before. It ends any that has begun. */
 export function saveNoticeHearing(id: string, form: NoticeForm): Promise<void> {
   const hearing = withInstant({
     day: form.day,
@@ -31,12 +40,33 @@ export function saveNoticeHearing(id: string, form: NoticeForm): Promise<void> {
     address: tidy(form.address) || null,
     phone: phoneDigits(form.phone),
   });
-  return useFamily().updateCase(id, ({ hearings, selfCheck }) => ({
-    hearings: withSharedZones([
-      ...unmuted(hearings).filter(({ source }) => source !== 'notice'),
-      { ...hearing, source: 'notice' },
-    ]),
-    selfCheck: afterTyping(selfCheck, useClock().tick()),
+  const now = useClock().tick();
+  const isEnded = (old: SavedHearing) =>
+    old.day < hearing.day && (isOver(old, now) || hearingPhase(old, now) === 'started');
+  return useFamily().updateCase(id, (courtCase) => {
+    const before = unmuted(courtCase.hearings).map((old): SavedHearing =>
+      isEnded(old) ? { ...old, went: old.went ?? 'newDate' } : old,
+    );
+    return {
+      ...withHearings(courtCase, [
+        ...before.filter(({ source }) => source !== 'notice'),
+        { ...hearing, source: 'notice' },
+      ]),
+      held: [...(courtCase.held ?? []), ...before.filter((old) => old.source === 'notice' && isEnded(old))],
+      selfCheck: afterTyping(courtCase.selfCheck, now),
+    };
+  });
+}
+
+/** The answer to "How did it go?", for all who were at that hearing. */
+export function sayHowItWent(ids: string[], held: Hearing, went: HearingResult): Promise<void> {
+  const answered = (courtCase: CourtCase) =>
+    withHearings(
+      courtCase,
+      courtCase.hearings.map((hearing) => (agree(hearing, held) ? { ...hearing, went } : hearing)),
+    );
+  return useFamily().change(({ cases }) => ({
+    cases: cases.map((one) => (ids.includes(one.id) ? answered(one) : one)),
   }));
 }
 
@@ -49,8 +79,8 @@ export function keepOnly(id: string, chosen: Hearing): Promise<void> {
   return changeHearings(id, (hearings) =>
     hearings.flatMap((hearing): SavedHearing[] => {
       if (agree(hearing, chosen)) return [{ ...hearing, choice: hearing.source === 'listed' ? undefined : 'kept' }];
-      if (hearing.source === 'listed') return [{ ...hearing, choice: 'muted' }];
-      return isPast(hearing, useClock().tick()) ? [hearing] : [];
+      if (isOver(hearing, useClock().tick())) return [hearing];
+      return hearing.source === 'listed' ? [{ ...hearing, choice: 'muted' }] : [];
     }),
   );
 }

@@ -7,7 +7,8 @@ import { agree, answerTime, hasBegun } from './coming-hearings';
 
 /** Whether the court has recorded a decision on the day of this hearing, and the hearing has begun. */
 export const isDecidedAt = ({ record }: CourtCase, hearing: Hearing, now: number) =>
-  record?.outcome === 'decided' && record.findings.some(({ day }) => day === hearing.day) && hasBegun(hearing, now);
+  hasBegun(hearing, now) &&
+  (record?.findings ?? []).some(({ kind, day }) => day === hearing.day && !kind.endsWith('Pending'));
 
 /**
  * Whether this is the next date, typed after a hearing of which the court's last answer knows nothing: it was given

@@ -1,12 +1,11 @@
 <script setup lang="ts">
-import guideIcon from '@icons/book-outline.svg';
 import callIcon from '@icons/call-outline.svg';
 import typeIcon from '@icons/create-outline.svg';
 import mapIcon from '@icons/map-outline.svg';
 import { computed } from 'vue';
 import { ROUTES } from '@/interfaces/routes';
 import { callLink, mapLink, phoneNumber, placeText } from '@/pipes/court-place';
-import { isPast } from '@/services/family/hearing-phase';
+import { editableNotice } from '@/services/court-cases/coming-hearings';
 import { t } from '@/services/language/language';
 import { useClock } from '@/services/platform/clock';
 import type { CaseSummary } from '@/services/court-cases/case-summary';
@@ -21,18 +20,11 @@ const clock = useClock();
 const courtCase = computed(() => summary.courtCase);
 const next = computed(() => summary.coming[0] ?? summary.passed);
 const phone = computed(() => next.value?.phone ?? courtCase.value.record?.phone);
-const hasTyped = computed(() =>
-  courtCase.value.hearings.some((hearing) => hearing.source === 'notice' && !isPast(hearing, clock.now)),
-);
-const guide = (slug: string) => ({ name: ROUTES.article, params: { slug } });
+const hasTyped = computed(() => editableNotice(courtCase.value, clock.now) !== undefined);
 </script>
 
 <template>
   <div class="sheet rows">
-    <template v-if="courtCase.record?.outcome === 'decided'">
-      <LinkRow :icon="guideIcon" :to="guide('appeals')">{{ t('courtCase.guide.appeals') }}</LinkRow>
-      <LinkRow :icon="guideIcon" :to="guide('free-help')">{{ t('courtCase.guide.freeHelp') }}</LinkRow>
-    </template>
     <template v-for="(hearing, index) in summary.coming" :key="index">
       <LinkRow
         v-if="hearing.address && hearing.medium !== 'online'"

@@ -1,28 +1,30 @@
 <script setup lang="ts">
 import editIcon from '@icons/create-outline.svg';
-import { computed, ref, watch } from 'vue';
+import { computed } from 'vue';
 import { vReveal } from '@/directives/reveal';
-import type { HearingChange } from '@/interfaces/court-case';
+import { vSeen } from '@/directives/seen';
 import { ROUTES } from '@/interfaces/routes';
-import { markChangesSeen } from '@/services/court-cases/case-editing';
 import { useCaseList } from '@/services/court-cases/case-list';
 import { summarizeCase } from '@/services/court-cases/case-summary';
 import { unmuteHearing } from '@/services/court-cases/hearing-choices';
+import { hasActionBesideDate, nearStage } from '@/services/court-cases/hearing-stage';
 import { useFamily } from '@/services/family/family';
 import { t } from '@/services/language/language';
 import { useClock } from '@/services/platform/clock';
-import { reportFault } from '@/services/platform/faults';
 import AppButton from '@/views/shared/AppButton.vue';
+import AfterOpening from '@/views/page/AfterOpening.vue';
 import AppPage from '@/views/page/AppPage.vue';
 import IconButton from '@/views/shared/IconButton.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
 import OfflineNotice from '@/views/shared/OfflineNotice.vue';
-import { useIsInFront } from '@/views/page/use-page';
 import AsylumClock from './AsylumClock.vue';
 import CalendarAction from '@/views/reminders/CalendarAction.vue';
+import CaseGuides from './CaseGuides.vue';
 import CaseLinks from './CaseLinks.vue';
 import CaseReminders from '@/views/reminders/CaseReminders.vue';
 import CaseStatus from '@/views/court/CaseStatus.vue';
+import ChangeNotice from '@/views/court/ChangeNotice.vue';
+import DayBadge from '@/views/court/DayBadge.vue';
 import ChangeHistory from './ChangeHistory.vue';
 import CheckButton from '@/views/court-checks/CheckButton.vue';
 import SelfCheckButton from '@/views/court-checks/SelfCheckButton.vue';
@@ -31,6 +33,7 @@ import MaskedNumber from '@/views/court/MaskedNumber.vue';
 import MissingCase from './MissingCase.vue';
 import ReminderNotice from '@/views/reminders/ReminderNotice.vue';
 import { checkOrExplain } from '@/views/court-checks/check-or-explain';
+import { useNews } from './use-news';
 
 const { id } = defineProps<{ id: string }>();
 
@@ -42,25 +45,11 @@ const summary = computed(() => {
   const courtCase = family.findCase(id);
   return courtCase && summarizeCase(courtCase, family.changesOf(id), clock.now);
 });
-const record = computed(() => summary.value?.courtCase.record);
 const hearingType = computed(() => summary.value?.coming.find(({ type }) => type)?.type);
 
-// Opening this screen clears the badge, but what was new stays marked for as long as the person is here.
-const inFront = useIsInFront();
-const newIds = ref(new Set<string>());
-const newChanges = computed<HearingChange[]>(() =>
-  family.changesOf(id).filter((change) => newIds.value.has(change.id)),
-);
-watch(
-  [inFront, () => family.changesOf(id)],
-  async ([isInFront, changes]) => {
-    const unseen = changes.filter(({ seen }) => !seen);
-    if (!isInFront || unseen.length === 0) return;
-    unseen.forEach((change) => newIds.value.add(change.id));
-    await markChangesSeen(id).catch(reportFault);
-  },
-  { immediate: true },
-);
+const { news, onSeen } = useNews(id);
+const isNear = computed(() => nearStage(summary.value?.coming ?? [], clock.now, clock.zone) !== undefined);
+const isQuiet = computed(() => summary.value && hasActionBesideDate(summary.value, clock.now, clock.zone));
 </script>
 
 <template>
@@ -81,24 +70,44 @@ watch(
       <OfflineNotice />
       <NoticeBox v-if="family.hasUnstoredAnswer" danger role="alert">{{ t('court.unstored') }}</NoticeBox>
       <section v-reveal="summary.needsChoice" class="sheet stack">
-        <h2 v-if="hearingType">{{ t(`courtCase.type.${hearingType}`) }}</h2>
+        <div v-if="hearingType ?? isNear" class="row spread">
+          <h2 v-if="hearingType">{{ t(`court.type.${hearingType}`) }}</h2>
+          <DayBadge :coming="summary.coming" />
+        </div>
         <MaskedNumber :a-number="summary.courtCase.aNumber" />
-        <CaseStatus :summary="summary" :new-changes="newChanges" exact>
+        <CaseStatus :summary="summary" exact>
+          <template #news>
+            <ChangeNotice
+              v-if="news[0]"
+              :key="news[0].id"
+              v-reveal
+              v-seen="onSeen"
+              :changes="news"
+              :coming="summary.coming"
+            />
+          </template>
           <template #hearing="{ hearing }"><HearingActions :summary="summary" :hearing="hearing" /></template>
         </CaseStatus>
         <AppButton v-if="summary.muted" kind="soft" @click="unmuteHearing(id)">{{
           t('courtCase.choice.unmute')
         }}</AppButton>
-        <CalendarAction :owner-id="id" :primary="!summary.needsCheck" />
-        <CheckButton v-if="!caseList.isPaused(id)" :id="id" :kind="summary.needsCheck ? 'primary' : 'soft'" />
+        <CalendarAction :owner-id="id" :primary="!summary.needsCheck && !isQuiet" />
+        <CheckButton
+          v-if="!caseList.isPaused(id)"
+          :id="id"
+          :kind="summary.needsCheck && !isQuiet ? 'primary' : 'soft'"
+        />
         <SelfCheckButton :id="id" />
       </section>
       <ReminderNotice />
-      <CaseLinks :summary="summary" />
-      <ChangeHistory :changes="family.changesOf(id)" />
-      <CaseReminders :court-case="summary.courtCase" />
-      <AsylumClock v-if="record?.asylumClock" :clock="record.asylumClock" :as-of="record.confirmedAt" />
-      <p class="soft">{{ t('common.notGovernment') }}</p>
+      <AfterOpening>
+        <CaseLinks :summary="summary" />
+        <ChangeHistory :changes="family.changesOf(id)" />
+        <CaseReminders :court-case="summary.courtCase" />
+        <AsylumClock :court-case="summary.courtCase" />
+        <CaseGuides :summary="summary" />
+        <p class="soft">{{ t('common.notGovernment') }}</p>
+      </AfterOpening>
     </template>
     <MissingCase v-else />
   </AppPage>

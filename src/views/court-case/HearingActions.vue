@@ -5,12 +5,16 @@ import type { CourtZone, SavedHearing } from '@/interfaces/hearing';
 import type { CaseSummary } from '@/services/court-cases/case-summary';
 import { discardHearing, keepOnly, setZone } from '@/services/court-cases/hearing-choices';
 import { zoneOfAddress } from '@/services/court-answer/zone-of-address';
+import { nearStage } from '@/services/court-cases/hearing-stage';
 import { t } from '@/services/language/language';
+import { useClock } from '@/services/platform/clock';
 import AppButton from '@/views/shared/AppButton.vue';
 import { mayStopReminding } from './may-stop-reminding';
 import ZoneField from '@/views/court-forms/ZoneField.vue';
 
 const { summary, hearing } = defineProps<{ summary: CaseSummary; hearing: SavedHearing }>();
+
+const clock = useClock();
 
 const id = computed(() => summary.courtCase.id);
 const others = computed(() => summary.coming.filter((other) => other !== hearing));
@@ -31,8 +35,10 @@ const chooseZone = (zone: CourtZone | '') => setZone(id.value, hearing, zone || 
 </script>
 
 <template>
-  <AppButton v-if="hearing.link" kind="soft" :icon="onlineIcon" :href="hearing.link">{{ t('court.join') }}</AppButton>
-  <p v-else-if="hearing.medium === 'online'">{{ t('courtCase.noLink') }}</p>
+  <template v-if="!nearStage([hearing], clock.now, clock.zone)">
+    <AppButton v-if="hearing.link" kind="soft" :icon="onlineIcon" :href="hearing.link">{{ t('court.join') }}</AppButton>
+    <p v-else-if="hearing.medium === 'online'">{{ t('court.noLink') }}</p>
+  </template>
   <ZoneField v-if="asksZone" :model-value="hearing.zone ?? ''" @update:model-value="chooseZone" />
   <AppButton v-if="summary.needsChoice" kind="soft" @click="keep">
     {{ t(others.length > 0 ? 'courtCase.choice.keepOnly' : 'courtCase.choice.keep') }}

@@ -1,17 +1,17 @@
 <script setup lang="ts">
-import { computed, reactive, ref, watch } from 'vue';
+import { computed, reactive } from 'vue';
 import { vFocusFirstError } from '@/directives/reveal';
-import { zoneOfAddress } from '@/services/court-answer/zone-of-address';
-import { hasProblems, isOddTime, noticeProblems, type NoticeForm } from '@/services/court-cases/court-forms';
+import { agree, editableNotice, isOver } from '@/services/court-cases/coming-hearings';
+import { isOddTime, noticeProblems, type NoticeForm } from '@/services/court-cases/court-forms';
 import { removeNoticeHearing, saveNoticeHearing } from '@/services/court-cases/hearing-choices';
 import { useFamily } from '@/services/family/family';
-import { courtToday, isPast } from '@/services/family/hearing-phase';
+import { courtToday } from '@/services/family/hearing-phase';
 import { locale, t } from '@/services/language/language';
 import { useClock } from '@/services/platform/clock';
 import { usePrivateNumbers } from '@/services/platform/private-numbers';
 import { useReminders } from '@/services/reminders/reminders';
 import { ask } from '@/services/screen/questions';
-import type { Hearing } from '@/interfaces/hearing';
+import type { SavedHearing } from '@/interfaces/hearing';
 import { ROUTES } from '@/interfaces/routes';
 import { capitalized, clockTime, hearingDay } from '@/pipes/court-time';
 import AppButton from '@/views/shared/AppButton.vue';
@@ -20,9 +20,11 @@ import ChoiceField from '@/views/forms/ChoiceField.vue';
 import FailureNotice from '@/views/shared/FailureNotice.vue';
 import TextField from '@/views/forms/TextField.vue';
 import { useNavigation } from '@/views/page/use-page';
+import { useProblems } from '@/views/forms/use-problems';
 import { useSaving } from '@/views/forms/use-saving';
 import { mayStopReminding } from '@/views/court-case/may-stop-reminding';
 import MissingCase from '@/views/court-case/MissingCase.vue';
+import { useAddressZone } from './use-address-zone';
 import ZoneField from './ZoneField.vue';
 
 const { id } = defineProps<{ id: string }>();
@@ -36,9 +38,10 @@ const detail = { name: ROUTES.courtCase, params: { id } };
 const navigation = useNavigation();
 const { isBusy, failure, attempt: save } = useSaving();
 
-const typed = family.findCase(id)?.hearings.find(({ source }) => source === 'notice');
+const courtCase = family.findCase(id);
+const typed = courtCase?.hearings.find(({ source }) => source === 'notice');
 // The next notice is likely from the same court, but must not inherit the last one's hour.
-const coming = typed && !isPast(typed, clock.now) ? typed : undefined;
+const coming = courtCase && editableNotice(courtCase, clock.now);
 const initial: NoticeForm = {
   day: coming?.day ?? '',
   time: coming?.time ?? '',
@@ -49,24 +52,14 @@ const initial: NoticeForm = {
   phone: typed?.phone ?? '',
 };
 const form = reactive({ ...initial });
-const wasSubmitted = ref(false);
-const problems = computed(() =>
-  noticeProblems(form, courtToday(form.zone || null, clock.now), privateNumbers.aNumbers),
+const zone = useAddressZone(form);
+const { problems, errorOf, validate } = useProblems(
+  () => noticeProblems(form, courtToday(form.zone || null, clock.now), privateNumbers.aNumbers),
+  (problem) => t(`courtCase.problem.${problem}`),
 );
 const mediums = computed(() =>
   (['inPerson', 'online'] as const).map((value) => ({ value, label: t(`court.medium.${value}`) })),
 );
-
-// A zone that came from one address must not outlive it.
-watch(
-  () => zoneOfAddress(form.address),
-  (zone) => (form.zone = zone ?? ''),
-);
-
-function errorOf(field: keyof NoticeForm) {
-  const problem = wasSubmitted.value && problems.value[field];
-  return problem ? t(`courtCase.problem.${problem}`) : undefined;
-}
 
 const isTimeMeant = () =>
   ask({
@@ -77,8 +70,7 @@ const isTimeMeant = () =>
   });
 
 async function submit() {
-  wasSubmitted.value = true;
-  if (hasProblems(problems.value) || (isOddTime(form.time) && !(await isTimeMeant()))) return;
+  if (!validate() || (isOddTime(form.time) && !(await isTimeMeant()))) return;
   await save(async () => {
     await saveNoticeHearing(id, form);
     navigation.back(detail);
@@ -86,8 +78,19 @@ async function submit() {
   });
 }
 
-async function remove(hearing: Hearing) {
-  if (!isPast(hearing, clock.now) && !(await mayStopReminding([hearing]))) return;
+async function mayRemove(hearing: SavedHearing) {
+  if (isOver(hearing, clock.now)) return true;
+  const isCourtsToo = family.findCase(id)?.hearings.some((other) => other.source !== 'notice' && agree(other, hearing));
+  if (!isCourtsToo) return mayStopReminding([hearing]);
+  return ask({
+    title: t('courtCase.notice.alsoListed.title'),
+    lines: [t('courtCase.notice.alsoListed.text')],
+    choices: [{ value: 'remove', label: t('courtCase.notice.alsoListed.yes'), kind: 'soft' }],
+  });
+}
+
+async function remove(hearing: SavedHearing) {
+  if (!(await mayRemove(hearing))) return;
   await save(async () => {
     await removeNoticeHearing(id);
     navigation.back(detail);
@@ -127,7 +130,7 @@ async function remove(hearing: Hearing) {
         :hint="t('courtCase.notice.addressHint')"
         :error="errorOf('address')"
       />
-      <ZoneField v-model="form.zone" />
+      <ZoneField v-model="zone" />
       <TextField
         v-model="form.judge"
         autocomplete="off"

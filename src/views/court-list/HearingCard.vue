@@ -1,65 +1,82 @@
 <script setup lang="ts">
 import { computed, useId } from 'vue';
 import { ROUTES } from '@/interfaces/routes';
-import type { CaseSummary } from '@/services/court-cases/case-summary';
 import { calendarState } from '@/services/calendar/calendar-state';
 import { useCaseList } from '@/services/court-cases/case-list';
+import type { CaseSummary } from '@/services/court-cases/case-summary';
+import { hasActionBesideDate } from '@/services/court-cases/hearing-stage';
 import { useCheckState } from '@/services/court-checks/check-state';
 import { t } from '@/services/language/language';
-import AppButton from '@/views/shared/AppButton.vue';
-import ChangedBadge from '@/views/shared/ChangedBadge.vue';
-import CaseStatus from '@/views/court/CaseStatus.vue';
+import { useClock } from '@/services/platform/clock';
 import CheckButton from '@/views/court-checks/CheckButton.vue';
 import SelfCheckButton from '@/views/court-checks/SelfCheckButton.vue';
+import CaseStatus from '@/views/court/CaseStatus.vue';
+import ChangeNotice from '@/views/court/ChangeNotice.vue';
+import DayBadge from '@/views/court/DayBadge.vue';
 import MaskedNumber from '@/views/court/MaskedNumber.vue';
+import AppButton from '@/views/shared/AppButton.vue';
+import ChangedBadge from '@/views/shared/ChangedBadge.vue';
 
 const { summary } = defineProps<{ summary: CaseSummary }>();
 
 const caseList = useCaseList();
 const checkState = useCheckState();
+const clock = useClock();
 
 const nameId = useId();
 const courtCase = computed(() => summary.courtCase);
 const screen = (name: string) => ({ name, params: { id: courtCase.value.id } });
+const leader = computed(() => (caseList.isCompact ? undefined : caseList.relativesOf(courtCase.value.id).leader));
 
-const mainAction = computed(() => {
+const nextStep = computed(() => {
   const { id, failure } = courtCase.value;
   if (checkState.checking.has(id)) return 'check';
   if (caseList.isPaused(id) || summary.unseen.length > 0) return 'details';
-  if (summary.coming.length === 0 && failure?.outcome === 'withheld') return 'type';
+  if (summary.passed?.went === 'newDate' || (summary.coming.length === 0 && failure?.outcome === 'withheld'))
+    return 'type';
   if (!courtCase.value.record && (failure?.outcome === 'notFound' || failure?.outcome === 'nationalityRefused'))
     return 'fix';
   return summary.needsCheck || failure ? 'check' : 'details';
 });
+const isQuiet = computed(() => leader.value !== undefined || hasActionBesideDate(summary, clock.now, clock.zone));
+const kind = computed(() => (isQuiet.value ? 'soft' : 'primary'));
 </script>
 
 <template>
-  <article class="sheet stack" :aria-labelledby="nameId" data-testid="hearing-card">
-    <div class="row spread">
+  <article class="sheet stack" :class="{ short: leader }" :aria-labelledby="nameId" data-testid="hearing-card">
+    <div class="row">
       <h2 :id="nameId">{{ courtCase.label }}</h2>
+      <DayBadge v-if="!leader" :coming="summary.coming" />
       <ChangedBadge v-if="summary.unseen.length > 0" />
     </div>
     <MaskedNumber class="number" :a-number="courtCase.aNumber" />
-    <CaseStatus :summary="summary" :new-changes="summary.unseen" />
+    <CaseStatus :summary="summary" :same-as="leader?.label">
+      <template #news>
+        <ChangeNotice v-if="summary.unseen.length > 0" :changes="summary.unseen" :coming="summary.coming" />
+      </template>
+    </CaseStatus>
     <p v-if="summary.coming.some(({ zone }) => !zone)" class="strong">{{ t('court.askZone') }}</p>
+    <p v-if="summary.hasNoReminders" class="danger strong">{{ t('court.noReminders') }}</p>
     <p v-if="calendarState(courtCase.id) === 'outdated'" class="danger strong">{{ t('court.calendarOutdated') }}</p>
 
-    <CheckButton v-if="mainAction === 'check'" :id="courtCase.id" />
-    <AppButton v-else-if="mainAction === 'fix'" :to="screen(ROUTES.editCourtCase)">{{ t('court.fixCase') }}</AppButton>
-    <AppButton v-else-if="mainAction === 'type'" :to="screen(ROUTES.noticeHearing)">{{
+    <AppButton v-if="nextStep === 'fix'" :kind="kind" :to="screen(ROUTES.editCourtCase)">{{
+      t('court.fixCase')
+    }}</AppButton>
+    <AppButton v-if="nextStep === 'type'" :kind="kind" :to="screen(ROUTES.noticeHearing)">{{
       t('court.typeFromNotice')
     }}</AppButton>
-    <CheckButton v-if="mainAction === 'fix' || mainAction === 'type'" :id="courtCase.id" kind="soft" />
+    <CheckButton v-if="nextStep !== 'details'" :id="courtCase.id" :kind="nextStep === 'check' ? kind : 'soft'" />
     <AppButton
-      v-if="!courtCase.record && summary.coming.length === 0 && mainAction !== 'type'"
+      v-if="!courtCase.record && summary.coming.length === 0 && nextStep !== 'type'"
       kind="soft"
       :to="screen(ROUTES.noticeHearing)"
     >
       {{ t('court.typeFromNotice') }}
     </AppButton>
-    <SelfCheckButton v-if="summary.needsCheck || courtCase.failure" :id="courtCase.id" />
+    <SelfCheckButton v-if="!leader && (summary.needsCheck || courtCase.failure)" :id="courtCase.id" />
     <AppButton
-      :kind="mainAction === 'details' ? 'primary' : 'plain'"
+      class="details"
+      :kind="nextStep === 'details' && !isQuiet ? 'primary' : 'plain'"
       :to="screen(ROUTES.courtCase)"
       :aria-describedby="nameId"
     >
@@ -70,10 +87,21 @@ const mainAction = computed(() => {
 
 <style scoped>
 h2 {
+  flex: 1 1 auto;
   min-width: 0;
   font-size: 1.375rem;
 }
 article > .number {
   margin-top: -18px;
+}
+.short {
+  gap: 8px;
+  padding-block: 12px 0;
+}
+.short h2 {
+  font-size: 1.125rem;
+}
+.short > .details {
+  margin-top: -8px;
 }
 </style>

@@ -1,70 +1,97 @@
 <script setup lang="ts">
-import { computed } from 'vue';
-import type { HearingChange } from '@/interfaces/court-case';
+import familyIcon from '@icons/people-outline.svg';
+import { computed, defineAsyncComponent } from 'vue';
 import type { SavedHearing } from '@/interfaces/hearing';
-import { ROUTES } from '@/interfaces/routes';
-import { hearingWhen } from '@/pipes/court-time';
-import type { CaseSummary } from '@/services/court-cases/case-summary';
+import { dayAndTime, hearingWhen } from '@/pipes/court-time';
+import { nameList } from '@/pipes/name-list';
 import { useCaseList } from '@/services/court-cases/case-list';
+import type { CaseSummary } from '@/services/court-cases/case-summary';
+import { isMediumInDoubt } from '@/services/court-cases/hearing-doubts';
+import { hearingToAskAbout } from '@/services/court-cases/hearing-stage';
 import { locale, t } from '@/services/language/language';
+import { useClock } from '@/services/platform/clock';
+import CheckStatus from '@/views/court-checks/CheckStatus.vue';
+import CheckWarnings from '@/views/court-checks/CheckWarnings.vue';
+import PausedNotice from '@/views/court-checks/PausedNotice.vue';
 import AppButton from '@/views/shared/AppButton.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
 import CallCourtButton from './CallCourtButton.vue';
-import CaseFindings from './CaseFindings.vue';
-import ChangeNotice from './ChangeNotice.vue';
-import CheckStatus from '@/views/court-checks/CheckStatus.vue';
-import CheckWarnings from '@/views/court-checks/CheckWarnings.vue';
+import CaseDecision from './CaseDecision.vue';
+import FactLine from './FactLine.vue';
+import { guide } from './guide';
 import HearingBlock from './HearingBlock.vue';
-import PausedNotice from '@/views/court-checks/PausedNotice.vue';
 
 /** What is known of a case, written once for its card and its own screen. */
-const { summary } = defineProps<{ summary: CaseSummary; newChanges: HearingChange[]; exact?: boolean }>();
+const { summary, sameAs } = defineProps<{
+  summary: CaseSummary;
+  exact?: boolean;
+  /** The relative whose card, just above, gives this hearing in full. */
+  sameAs?: string;
+}>();
+defineSlots<{ news: () => unknown; hearing?: (props: { hearing: SavedHearing }) => unknown }>();
 
+const HowItWent = defineAsyncComponent(() => import('./HowItWent.vue'));
+const SplitNotice = defineAsyncComponent(() => import('./SplitNotice.vue'));
 const caseList = useCaseList();
-defineSlots<{ hearing?: (props: { hearing: SavedHearing }) => unknown }>();
+const clock = useClock();
 
 const courtCase = computed(() => summary.courtCase);
-const doubt = computed(() => (summary.coming.length > 1 ? 'conflict' : 'unlisted'));
-const findings = computed(() => courtCase.value.record?.findings ?? []);
+const relatives = computed(() => caseList.relativesOf(courtCase.value.id));
+const toAskAbout = computed(() => hearingToAskAbout(summary, clock.now, clock.zone));
+const shared = computed(() => {
+  const hearing = summary.coming[0] ?? summary.passed;
+  return hearing && !isMediumInDoubt(courtCase.value, hearing) ? hearing : undefined;
+});
 const listsNothing = computed(
-  () => courtCase.value.record?.outcome === 'noHearing' && findings.value.length + summary.coming.length === 0,
+  () => courtCase.value.record?.outcome === 'noHearing' && summary.findings.length + summary.coming.length === 0,
 );
 </script>
 
 <template>
   <CheckWarnings :summary="summary" />
-  <ChangeNotice v-if="newChanges.length > 0" :changes="newChanges" />
-  <NoticeBox v-if="summary.needsChoice" danger :title="t(`court.${doubt}.title`)">
-    {{ t(`court.${doubt}.text`) }}
+  <slot name="news" />
+  <CaseDecision v-if="summary.decisionLeads" :summary="summary" />
+  <NoticeBox v-if="summary.doubt" danger :title="t(`court.${summary.doubt}.title`)">
+    {{ t(`court.${summary.doubt}.text`) }}
     <template #actions><CallCourtButton :phone="summary.coming[0]?.phone ?? courtCase.record?.phone" /></template>
   </NoticeBox>
 
-  <template v-for="(hearing, index) in summary.coming" :key="index">
-    <hr v-if="index > 0" />
-    <HearingBlock
-      :hearing="hearing"
-      :sure="!summary.needsChoice && (summary.isFresh || (hearing.source === 'notice' && !summary.selfCheck))"
-      :names-source="summary.coming.length > 1"
+  <FactLine v-if="sameAs && shared" :icon="familyIcon">
+    <p class="strong">{{ t('court.family.sameAs', { name: sameAs }) }}</p>
+    <p>{{ dayAndTime(shared, locale, 'long') }}</p>
+    <p v-if="summary.passed" class="danger strong">{{ t('court.passed.title') }}</p>
+  </FactLine>
+  <template v-else>
+    <HowItWent v-if="toAskAbout" :id="courtCase.id" :hearing="toAskAbout" />
+    <template v-for="(hearing, index) in summary.coming" :key="index">
+      <hr v-if="index > 0" />
+      <HearingBlock :summary="summary" :hearing="hearing" />
+      <slot name="hearing" :hearing="hearing" />
+    </template>
+    <template v-if="summary.passed">
+      <NoticeBox danger :title="t('court.passed.title')">
+        {{ t('court.passed.text') }}
+        <template v-if="(summary.passed.went ?? 'missed') === 'missed'" #actions>
+          <AppButton kind="soft" :to="guide('missed-hearing')">{{ t('court.passed.guide') }}</AppButton>
+        </template>
+      </NoticeBox>
+      <HearingBlock :summary="summary" :hearing="summary.passed" />
+    </template>
+    <FactLine v-if="relatives.together.length > 0" :icon="familyIcon">
+      {{ t('court.family.also', { names: nameList(relatives.together, locale, t) }) }}
+    </FactLine>
+    <SplitNotice
+      v-if="relatives.split"
+      :split="relatives.split"
+      :has-moved="relatives.split.moved.includes(courtCase)"
     />
-    <slot name="hearing" :hearing="hearing" />
   </template>
   <NoticeBox v-if="summary.muted">{{ t('court.muted', { when: hearingWhen(summary.muted, locale, t) }) }}</NoticeBox>
-  <template v-if="summary.passed">
-    <NoticeBox danger :title="t('court.passed.title')">
-      {{ t('court.passed.text') }}
-      <template #actions>
-        <AppButton kind="soft" :to="{ name: ROUTES.article, params: { slug: 'missed-hearing' } }">{{
-          t('court.passed.guide')
-        }}</AppButton>
-      </template>
-    </NoticeBox>
-    <HearingBlock :hearing="summary.passed" :sure="false" :names-source="false" />
-  </template>
 
-  <CaseFindings :findings="findings" />
-  <NoticeBox v-if="listsNothing" :title="t('court.outcome.noHearing.title')">{{
-    t('court.outcome.noHearing.next')
-  }}</NoticeBox>
+  <CaseDecision v-if="!summary.decisionLeads" :summary="summary" />
+  <NoticeBox v-if="listsNothing" :title="t('court.outcome.noHearing.title')">
+    {{ t('court.outcome.noHearing.next') }}
+  </NoticeBox>
   <CheckStatus :summary="summary" :exact="exact" />
   <PausedNotice v-if="caseList.isPaused(courtCase.id)" :created-at="courtCase.createdAt" />
 </template>

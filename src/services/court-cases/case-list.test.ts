@@ -1,0 +1,77 @@
+import { describe, expect, it } from 'vitest';
+import { recordAnswer } from '@/services/court-checks/record-answer';
+import { useFamily } from '@/services/family/family';
+import { phoneWith } from '@/services/startup/testing/test-phone';
+import { applyAnswer } from './apply-answer';
+import { markChangesSeen } from './case-editing';
+import { findCases, useCaseList } from './case-list';
+import { aCase, aHearing, found, NOW } from './testing/cases';
+
+const person = (id, parts = {}) => applyAnswer(aCase({ id, label: id }), found(aHearing(parts)), NOW).courtCase;
+const move = (id, parts) => recordAnswer(useFamily().findCase(id), found(aHearing(parts)));
+const ids = (cases) => cases.map(({ id }) => id);
+const listed = (summaries = useCaseList().summaries) => summaries.map(({ courtCase }) => courtCase.id);
+
+it('those at one hearing stand together, apart from another judge’s at that hour', async () => {
+  const spelled = { address: '26 Federal Plaza, New York, NY 10278', judge: 'EXAMPLE, PAT' };
+  await phoneWith({ cases: [person('Rosa'), person('Ivo', { judge: 'Sample, Lee' }), person('Luis', spelled)] });
+  expect(listed()).toEqual(['Rosa', 'Luis', 'Ivo']);
+  expect(useCaseList().relativesOf('Rosa')).toMatchObject({ together: [{ id: 'Luis' }], leader: undefined });
+  expect(useCaseList().relativesOf('Luis').leader.id).toBe('Rosa');
+  expect(useCaseList().relativesOf('Ivo').together).toEqual([]);
+});
+
+it('a day with no hour is not taken for the same hearing', async () => {
+  await phoneWith({ cases: [person('Rosa', { time: null }), person('Luis', { time: null })] });
+  expect(useCaseList().relativesOf('Luis').leader).toBeUndefined();
+});
+
+describe('when the court moves one of a family', () => {
+  const family = () => phoneWith({ cases: ['Rosa', 'Luis', 'Ana'].map((id) => person(id)) });
+  function splitOf(id) {
+    const { split } = useCaseList().relativesOf(id);
+    return split && [ids(split.moved), ids(split.staying), split.hearing.day];
+  }
+
+  it('all are told who must still attend, also after a second move and a restart', async () => {
+    const phone = await family();
+    await move('Luis', { day: '2031-09-09' });
+    await move('Luis', { day: '2031-08-05' });
+    await phone.launch();
+    for (const id of ['Rosa', 'Luis', 'Ana']) expect(splitOf(id)).toEqual([['Luis'], ['Rosa', 'Ana'], '2031-06-17']);
+  });
+
+  it('that ends once the others have moved too, or the one has come back', async () => {
+    await family();
+    await move('Luis', { day: '2031-09-09' });
+    await move('Luis', {});
+    expect(splitOf('Rosa')).toBeUndefined();
+    for (const id of ['Rosa', 'Luis', 'Ana']) await move(id, { day: '2031-10-07' });
+    expect(['Rosa', 'Luis', 'Ana'].map(splitOf)).toEqual([undefined, undefined, undefined]);
+  });
+
+  it('another judge at the same hour splits nobody off', async () => {
+    await family();
+    await move('Luis', { judge: 'Sample, Lee' });
+    expect(splitOf('Rosa')).toBeUndefined();
+  });
+});
+
+it('the list is searched by name, however typed, and filtered', async () => {
+  await phoneWith({ cases: [person('José Ángel'), person('Luis'), aCase({ id: 'Ana', label: 'Ana' })] });
+  await move('Luis', { day: '2031-09-09' });
+  const find = (name, filter) => listed(findCases(useCaseList().summaries, name, filter));
+  expect(find(' ANGEL jose', 'all')).toEqual(['José Ángel']);
+  expect(find('', 'changed')).toEqual(['Luis']);
+  expect(find('', 'unchecked')).toEqual(['Ana']);
+  expect(find('ana', 'changed')).toEqual([]);
+});
+
+it('a change that came after those in sight stays unseen', async () => {
+  await phoneWith({ cases: [person('Luis')] });
+  await move('Luis', { day: '2031-09-09' });
+  const inSight = ids(useFamily().changes);
+  await move('Luis', { day: '2031-04-08' });
+  await markChangesSeen(inSight);
+  expect(useCaseList().summaries[0].unseen).toMatchObject([{ newValue: '2031-04-08' }]);
+});

@@ -1,0 +1,40 @@
+import { expect, it } from 'vitest';
+import { summarizeCase } from './case-summary';
+import { arrivalTime, hearingStage, hearingToAskAbout } from './hearing-stage';
+import { aCase, aHearing } from './testing/cases';
+
+const PHONE_ZONE = 'America/Chicago';
+const inNewYork = (time) => Date.parse(`2031-06-${time}-04:00`);
+
+it.each([
+  ['15T23:59', {}, 'far'],
+  ['16T00:00', {}, 'tomorrow'],
+  ['17T00:00', {}, 'today'],
+  ['17T08:30', {}, 'started'],
+  ['17T16:59', {}, 'started'],
+  ['17T17:00', {}, 'evening'],
+  ['18T00:00', {}, 'past'],
+  ['17T17:15', { time: '17:30' }, 'today'],
+  ['17T12:00', { time: null }, 'today'],
+  ['17T17:00', { time: null }, 'evening'],
+  ['17T17:00', { zone: null }, 'today'],
+  ['17T18:00', { zone: null }, 'evening'],
+  ['15T10:00', { zone: 'Pacific/Guam' }, 'tomorrow'],
+])('on June %s in New York, the hearing of June 17 %j is %s', (time, parts, stage) => {
+  expect(hearingStage(aHearing(parts), inNewYork(time), PHONE_ZONE)).toBe(stage);
+});
+
+it.each([
+  ['17T12:00', undefined, false],
+  ['17T17:00', undefined, true],
+  ['19T23:00', undefined, true],
+  ['20T00:00', undefined, false],
+  ['17T17:00', 'missed', false],
+])('on June %s, with the answer %s, the card asks how it went: %s', (time, went, asks) => {
+  const summary = summarizeCase(aCase({ hearings: [aHearing({ went })] }), [], inNewYork(time));
+  expect(hearingToAskAbout(summary, inNewYork(time), PHONE_ZONE) !== undefined).toBe(asks);
+});
+
+it('the hour to arrive is one before', () => {
+  expect(['08:30', '13:00'].map(arrivalTime)).toEqual(['07:30', '12:00']);
+});

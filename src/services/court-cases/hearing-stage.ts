@@ -1,0 +1,45 @@
+import type { Hearing } from '@/interfaces/hearing';
+import { DAY, daysUntil, HOUR, hourIn } from '@/pipes/dates';
+import { hearingPhase, isPast } from '@/services/family/hearing-phase';
+import type { CaseSummary } from './case-summary';
+import { hasBegun } from './coming-hearings';
+import { isDecidedAt } from './hearing-doubts';
+
+/** By then the courts have closed. */
+const EVENING_HOUR = 17;
+const DAYS_TO_ASK = 2;
+
+export type HearingStage = 'far' | 'tomorrow' | 'today' | 'started' | 'evening' | 'past';
+
+/** How near a hearing is, on the court's clock, or on the phone's while the court's zone is unknown. */
+export function hearingStage(hearing: Hearing, now: number, phoneZone: string): HearingStage {
+  if (Date.parse(hearing.day) - now > 2 * DAY) return 'far';
+  const phase = hearingPhase(hearing, now);
+  if (phase === 'past') return 'past';
+  const zone = hearing.zone ?? phoneZone;
+  const days = daysUntil(hearing.day, zone, now);
+  if (days > 0) return days === 1 ? 'tomorrow' : 'far';
+  if (hasBegun(hearing, now) && (days < 0 || hourIn(zone, now) >= EVENING_HOUR)) return 'evening';
+  return phase === 'started' ? 'started' : 'today';
+}
+
+/** The stage of the first of these hearings, from the day before it. */
+export function nearStage([next]: Hearing[], now: number, phoneZone: string) {
+  const stage = next && hearingStage(next, now, phoneZone);
+  return stage === 'far' || stage === 'past' ? undefined : stage;
+}
+
+/** The hearing to ask about: from its evening, for two days or until the person or the court has told. */
+export function hearingToAskAbout({ courtCase, coming, passed }: CaseSummary, now: number, phoneZone: string) {
+  const hearing = nearStage(coming, now, phoneZone) === 'evening' ? coming[0] : passed;
+  if (!hearing || hearing.went || isDecidedAt(courtCase, hearing, now)) return undefined;
+  return daysUntil(hearing.day, hearing.zone ?? phoneZone, now) >= -DAYS_TO_ASK ? hearing : undefined;
+}
+
+/** An hour before, for the security line. No court states a margin. */
+export const arrivalTime = (time: string) =>
+  new Date(Date.parse(`2000-01-01T${time}Z`) - HOUR).toISOString().slice(11, 16);
+
+/** Whether the case's main action stands beside its date: the way to a near hearing, or help with a deadline. */
+export const hasActionBesideDate = ({ coming, deadlines }: CaseSummary, now: number, phoneZone: string) =>
+  nearStage(coming, now, phoneZone) !== undefined || deadlines.some((deadline) => !isPast(deadline, now));

@@ -1,0 +1,82 @@
+import type { CourtCase } from '@/interfaces/court-case';
+import type { SavedHearing } from '@/interfaces/hearing';
+import type { CaseSummary } from './case-summary';
+import { isSameText, slotOf } from './coming-hearings';
+
+/** A hearing that the court has moved some relatives out of. */
+export interface Split {
+  hearing: SavedHearing;
+  moved: CourtCase[];
+  staying: CourtCase[];
+}
+
+/** How a case stands to the others on the phone. */
+export interface Relatives {
+  /** The others at its hearing, in the list's order. */
+  together: CourtCase[];
+  /** The first of those, unless this case comes before them all. */
+  leader?: CourtCase;
+  split?: Split;
+}
+
+const soleHearing = ({ coming, passed }: CaseSummary) => (coming.length === 1 ? coming[0] : passed);
+
+/** Two judges may sit in one building at one hour. */
+const isSameRoom = (a?: SavedHearing, b?: SavedHearing) =>
+  isSameText(a?.judge, b?.judge) && a?.medium === b?.medium && a?.link === b?.link;
+
+function append<Value>(lists: Map<string, Value[]>, key: string, value: Value) {
+  lists.set(key, [...(lists.get(key) ?? []), value]);
+}
+
+/** The cases in groups of those at one hearing. A group stands where its first case did. */
+export function groupByHearing(summaries: CaseSummary[]): CaseSummary[][] {
+  const groups: CaseSummary[][] = [];
+  const bySlot = new Map<string, CaseSummary[][]>();
+  for (const summary of summaries) {
+    const hearing = soleHearing(summary);
+    const slot = hearing && slotOf(hearing);
+    const group = slot && bySlot.get(slot)?.find(([first]) => first && isSameRoom(soleHearing(first), hearing));
+    if (group) group.push(summary);
+    else {
+      const alone = [summary];
+      groups.push(alone);
+      if (slot) append(bySlot, slot, alone);
+    }
+  }
+  return groups;
+}
+
+function findSplits(summaries: CaseSummary[]): Split[] {
+  const leavers = new Map<string, CourtCase[]>();
+  for (const { courtCase, coming } of summaries) {
+    for (const slot of courtCase.leftSlots ?? [])
+      if (!coming.some((hearing) => slotOf(hearing) === slot)) append(leavers, slot, courtCase);
+  }
+  const attending = summaries.flatMap(({ courtCase, coming }) =>
+    leavers.size > 0 ? coming.map((hearing) => ({ courtCase, hearing, slot: slotOf(hearing) })) : [],
+  );
+  return [...leavers].flatMap(([slot, moved]) => {
+    const rest = attending.filter((one) => one.slot === slot);
+    return rest[0] ? [{ hearing: rest[0].hearing, moved, staying: rest.map(({ courtCase }) => courtCase) }] : [];
+  });
+}
+
+/** By the case's id. */
+export function findRelatives(groups: CaseSummary[][]): Map<string, Relatives> {
+  const splits = findSplits(groups.flat());
+  const entries = groups.flatMap((group) => {
+    const cases = group.map(({ courtCase }) => courtCase);
+    return cases.map((courtCase, index): [string, Relatives] => [
+      courtCase.id,
+      {
+        together: cases.filter((other) => other !== courtCase),
+        leader: index > 0 ? cases[0] : undefined,
+        split:
+          splits.find(({ staying }) => staying.includes(courtCase)) ??
+          splits.find(({ moved }) => moved.includes(courtCase)),
+      },
+    ]);
+  });
+  return new Map(entries);
+}

@@ -1,0 +1,107 @@
+<script setup lang="ts">
+import { computed, defineAsyncComponent, ref, watch } from 'vue';
+import { vReveal } from '@/directives/reveal';
+import { findCases, useCaseList, type CaseFilter } from '@/services/court-cases/case-list';
+import type { CaseSummary } from '@/services/court-cases/case-summary';
+import { nearStage } from '@/services/court-cases/hearing-stage';
+import { useCheckState } from '@/services/court-checks/check-state';
+import { t } from '@/services/language/language';
+import { useClock } from '@/services/platform/clock';
+import { useReminderHealth } from '@/services/reminders/reminder-health';
+import { useScreen } from '@/services/screen/screen';
+import GrowingList from '@/views/shared/GrowingList.vue';
+import CaseRow from './CaseRow.vue';
+import HearingCard from './HearingCard.vue';
+import { useFollowedCase } from './use-followed-case';
+
+const caseList = useCaseList();
+const checkState = useCheckState();
+const clock = useClock();
+const reminderHealth = useReminderHealth();
+const screen = useScreen();
+
+const CaseSearch = defineAsyncComponent(() => import('./CaseSearch.vue'));
+const ReminderNotice = defineAsyncComponent(() => import('@/views/reminders/ReminderNotice.vue'));
+
+const CARDS_ON_FIRST_SCREEN = 1;
+const ROWS_ON_FIRST_SCREEN = 6;
+
+const query = ref('');
+const filter = ref<CaseFilter>('all');
+const listed = computed(() =>
+  caseList.isCompact ? findCases(caseList.summaries, query.value, filter.value) : caseList.summaries,
+);
+const { follow, index: followedIndex, revealOf } = useFollowedCase(() => listed.value);
+
+const lastSavedId = ref(checkState.justSavedId);
+watch(
+  () => checkState.justSavedId,
+  (id) => {
+    if (id) [lastSavedId.value, query.value, filter.value] = [id, '', 'all'];
+  },
+);
+// A search, or a round with its summary at the top, turns the person's mind elsewhere.
+watch([query, filter, () => checkState.round], () => {
+  if (!checkState.justSavedId) follow(undefined);
+});
+
+const isFollower = ({ courtCase }: CaseSummary) => caseList.relativesOf(courtCase.id).leader !== undefined;
+
+/** In a long list, only the case just saved and a hearing of today or tomorrow have a whole card. */
+const isRow = (summary: CaseSummary) =>
+  caseList.isCompact &&
+  summary.courtCase.id !== lastSavedId.value &&
+  (isFollower(summary) || !nearStage(summary.coming, clock.now, clock.zone));
+</script>
+
+<template>
+  <div v-if="caseList.isCompact" class="stack search" role="search">
+    <CaseSearch v-if="screen.isFirstShown" v-model:query="query" v-model:filter="filter" />
+  </div>
+  <p v-if="listed.length === 0" class="sheet" role="status">
+    {{ filter === 'all' || query.trim() ? t('common.noMatches') : t(`court.list.none.${filter}`) }}
+  </p>
+  <GrowingList
+    v-else
+    v-slot="{ shown }"
+    class="stack"
+    :class="caseList.isCompact ? 'compact' : 'loose'"
+    :items="listed"
+    :step="caseList.isCompact ? ROWS_ON_FIRST_SCREEN : CARDS_ON_FIRST_SCREEN"
+    :at-least="Math.max(ROWS_ON_FIRST_SCREEN, followedIndex + 1)"
+    :list-key="filter + query"
+  >
+    <!-- The next hearing comes first, and the warning right after it. -->
+    <template v-for="(summary, index) in shown" :key="summary.courtCase.id">
+      <component
+        :is="isRow(summary) ? CaseRow : HearingCard"
+        v-reveal="revealOf(summary.courtCase.id)"
+        :class="{ joined: isFollower(summary) && shown[index - 1] }"
+        :summary="summary"
+        @click.capture="follow(summary.courtCase.id)"
+      />
+      <ReminderNotice v-if="index === 0 && reminderHealth.status !== 'ready'" />
+    </template>
+  </GrowingList>
+</template>
+
+<style scoped>
+/* Its fields load later, and must not push a row from under a finger. */
+.search {
+  gap: 8px;
+  min-height: calc(2 * var(--target) + 8px);
+}
+.compact {
+  --to-join: -6px;
+  gap: 8px;
+}
+article + .joined {
+  margin-top: var(--to-join, -14px);
+  border-start-start-radius: 0;
+  border-start-end-radius: 0;
+}
+article:has(+ .joined) {
+  border-end-start-radius: 0;
+  border-end-end-radius: 0;
+}
+</style>

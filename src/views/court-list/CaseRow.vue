@@ -1,0 +1,101 @@
+<script setup lang="ts">
+import chevronIcon from '@icons/chevron-forward.svg';
+import { computed, useId } from 'vue';
+import { isUrgentFinding } from '@/interfaces/court-answer';
+import { isExample } from '@/interfaces/court-case';
+import { ROUTES } from '@/interfaces/routes';
+import { dayAndTime } from '@/pipes/court-time';
+import { calendarState } from '@/services/calendar/calendar-state';
+import { useCaseList } from '@/services/court-cases/case-list';
+import { describeNews } from '@/services/court-cases/case-news';
+import { nextDateOf, type CaseSummary } from '@/services/court-cases/case-summary';
+import { isMediumInDoubt } from '@/services/court-cases/hearing-doubts';
+import { locale, t } from '@/services/language/language';
+import { useClock } from '@/services/platform/clock';
+import AppIcon from '@/views/shared/AppIcon.vue';
+import ChangedBadge from '@/views/shared/ChangedBadge.vue';
+
+/** A case of a long list: whose, what comes next, and whatever makes that doubtful. */
+const { summary } = defineProps<{ summary: CaseSummary }>();
+
+const caseList = useCaseList();
+const clock = useClock();
+
+const nameId = useId();
+const courtCase = computed(() => summary.courtCase);
+const next = computed(() => nextDateOf(summary, clock.now));
+const relatives = computed(() => caseList.relativesOf(courtCase.value.id));
+const finding = computed(() => (summary.decisionLeads ? summary.findings[0] : undefined));
+
+const warning = computed(() => {
+  const { coming, unseen, doubt, passed, selfCheck } = summary;
+  if (describeNews(unseen, coming).isEarlier) return t('court.movedEarlier');
+  if (doubt) return t(`court.${doubt}.title`);
+  if (passed) return t('court.passed.title');
+  if (selfCheck?.said === 'changed') return t('court.selfCheck.untyped.title');
+  if (selfCheck?.said === 'none' && coming[0]) return t('court.selfCheck.missing');
+  if (coming[0]?.medium && isMediumInDoubt(courtCase.value, coming[0]))
+    return t(`court.mediumDoubt.${coming[0].medium}`);
+  return calendarState(courtCase.value.id) === 'outdated' ? t('court.calendarOutdated') : undefined;
+});
+
+const remark = computed(() => {
+  const { id, failure, nameToConfirm, record } = courtCase.value;
+  if (isExample(courtCase.value)) return t('court.example.title');
+  if (nameToConfirm) return t('court.whose.title');
+  if (caseList.isPaused(id)) return t('court.paused.title');
+  if (failure) return t(`court.failure.${failure.outcome}.title`);
+  if (summary.needsCheck) return t(record ? 'court.list.stale' : 'court.neverConfirmed');
+  return next.value?.kind === 'hearing' && next.value.source === 'notice' ? t('court.source.notice') : undefined;
+});
+</script>
+
+<template>
+  <article class="sheet case-row" :aria-labelledby="nameId" data-testid="hearing-card">
+    <div class="lines">
+      <div class="row spread">
+        <h2 :id="nameId">{{ courtCase.label }}</h2>
+        <ChangedBadge v-if="summary.unseen.length > 0" />
+      </div>
+      <p v-if="warning" class="danger strong">{{ warning }}</p>
+      <p v-if="finding" class="strong" :class="{ danger: isUrgentFinding(finding.kind) }">
+        {{ t(`court.outcome.${finding.kind}.title`) }}
+      </p>
+      <p v-if="next && next.kind !== 'hearing'" class="strong">{{ t(`court.deadline.${next.kind}.title`) }}</p>
+      <p v-if="next" :class="{ soft: !summary.isFresh }">{{ dayAndTime(next, locale, 'long') }}</p>
+      <p v-else-if="courtCase.record && !finding && !summary.passed">{{ t('court.outcome.noHearing.title') }}</p>
+      <p v-if="relatives.leader" class="soft">{{ t('court.family.sameAs', { name: relatives.leader.label }) }}</p>
+      <p v-else-if="relatives.split" class="strong">
+        {{ t(relatives.split.moved.includes(courtCase) ? 'court.split.moved' : 'court.split.staying') }}
+      </p>
+      <p v-if="remark" class="soft">{{ remark }}</p>
+    </div>
+    <RouterLink :to="{ name: ROUTES.courtCase, params: { id: courtCase.id } }" :aria-describedby="nameId">
+      <span class="visually-hidden">{{ t('court.details') }}</span>
+      <AppIcon class="soft" :icon="chevronIcon" />
+    </RouterLink>
+  </article>
+</template>
+
+<style scoped>
+.case-row {
+  position: relative;
+  padding: 12px 44px 12px 16px;
+}
+.case-row:active {
+  opacity: 0.6;
+}
+h2 {
+  min-width: 0;
+  font-size: 1.125rem;
+}
+a {
+  position: absolute;
+  inset: 0;
+  display: flex;
+  align-items: center;
+  justify-content: flex-end;
+  padding-right: 10px;
+  border-radius: inherit;
+}
+</style>

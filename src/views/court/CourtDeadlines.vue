@@ -1,0 +1,44 @@
+<script setup lang="ts">
+import guideIcon from '@icons/book-outline.svg';
+import helpIcon from '@icons/help-buoy-outline.svg';
+import { computed } from 'vue';
+import { countdown } from '@/pipes/countdown';
+import type { CaseSummary } from '@/services/court-cases/case-summary';
+import { isPast } from '@/services/family/hearing-phase';
+import { t } from '@/services/language/language';
+import { useClock } from '@/services/platform/clock';
+import AppButton from '@/views/shared/AppButton.vue';
+import LinkRow from '@/views/shared/LinkRow.vue';
+import DateLeaf from './DateLeaf.vue';
+import { guide } from './guide';
+
+/** The days that the court's site gives for filing, or else the question for the one on the order. */
+const { summary } = defineProps<{ summary: CaseSummary }>();
+
+const clock = useClock();
+const deadlines = computed(() =>
+  summary.deadlines.map((deadline) => ({ ...deadline, zone: null, at: null, hasPassed: isPast(deadline, clock.now) })),
+);
+</script>
+
+<template>
+  <div v-for="deadline in deadlines" :key="deadline.kind" class="stack" data-testid="deadline">
+    <h3>{{ t(`court.deadline.${deadline.kind}.title`) }}</h3>
+    <DateLeaf :day="deadline.day" :faded="deadline.hasPassed || !summary.isFresh">
+      <template v-if="!deadline.hasPassed" #countdown>{{ countdown(deadline, clock.now, clock.zone, t) }}</template>
+    </DateLeaf>
+    <AppButton :kind="deadline.hasPassed ? 'soft' : 'primary'" :icon="helpIcon" :to="guide('free-help')">{{
+      t('court.deadline.help')
+    }}</AppButton>
+    <p v-if="deadline.hasPassed" class="strong">{{ t('court.deadline.passed') }}</p>
+    <p v-else>
+      <strong>{{ t(`court.deadline.${deadline.kind}.receive`) }}</strong> {{ t('court.deadline.source') }}
+    </p>
+  </div>
+  <div class="rows">
+    <LinkRow :icon="guideIcon" :to="guide('appeals')">{{ t('court.guide.appeals') }}</LinkRow>
+    <LinkRow v-if="deadlines.length === 0" :icon="helpIcon" :to="guide('free-help')">{{
+      t('court.guide.freeHelp')
+    }}</LinkRow>
+  </div>
+</template>
