@@ -45,7 +45,7 @@ test('asks once for exact alarms; without them the last reminder is not held bac
   await page.getByRole('link', { name: /^Add an? / }).click();
   await fillCourtCase(page, ROSA);
   await tap(page, 'Save and look up');
-  await expect(page.getByRole('dialog')).toContainText('until after your hearing');
+  await expect(page.getByRole('dialog')).toContainText('too late');
   await tap(page, 'Not now');
   await phone.relaunch();
   await expect(screen(page)).toContainText('Reminders may come late');

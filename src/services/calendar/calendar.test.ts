@@ -81,6 +81,13 @@ describe('relatives at one hearing', () => {
     await useCalendar().remove(await remove('son'));
     expect(events).toEqual([]);
   });
+
+  it('are still warned of an old event when the one who added it is deleted', async () => {
+    await inCalendar(rosa, son);
+    await move('son', '2031-04-08');
+    await deleteCase('rosa');
+    expect(offer('son')).toBe('outdated');
+  });
 });
 
 it('a new name or other reminders offer an update, and no reminders mean no alarms', async () => {

@@ -1,9 +1,11 @@
 import fc from 'fast-check';
+import { DateTime } from 'luxon';
 import { describe, expect, it } from 'vitest';
 import { DAY, dayIn } from '@/pipes/dates';
 import { anItem, anyItem, days } from '@/services/agenda/testing/items';
 import { anyPhoneZone, dayFromNow, NOW } from '@/services/court-cases/testing/cases';
 import { MOST_PLANNED, planReminders } from './plan-reminders';
+import { daysAfter, hourFinder } from './reminder-times';
 
 const plan = (items, parts = {}) => planReminders(items, { now: NOW, phoneZone: 'America/New_York', ...parts });
 const ofItems = (reminders) => reminders.filter(({ item }) => item);
@@ -62,6 +64,12 @@ describe('other dates', () => {
     const other = (ownerId) => anItem({ kind: 'other', ownerId, time: null, place: null, reminderOffsets: [0] });
     expect(plan([other('rent'), other('school')])).toHaveLength(2);
   });
+});
+
+it.each(['America/New_York', 'America/Adak', 'Europe/Madrid', 'America/Santiago'])('finds each morning of a year in %s', (zone) => {
+  const atHour = hourFinder(zone);
+  const year = Array.from({ length: 365 }, (_, index) => daysAfter('2031-01-01', index));
+  expect(year.map((day) => atHour(day, 5))).toEqual(year.map((day) => DateTime.fromISO(`${day}T05`, { zone }).toMillis()));
 });
 
 it('every dated item has each of its reminders, before it, in any zone and across changes of the clocks', () => {

@@ -12,16 +12,21 @@ export const daysAfter = (day: string, days: number) =>
 export type AtHour = (day: string, hour: number, zone?: string | null) => number;
 
 /**
- * Finds the instant of an hour, on the phone's clock unless a zone is given. Looking up a zone is slow, so it counts
- * from each day's noon, which is right from the early morning on: clocks change at night.
+ * Finds the instant of an hour, on the phone's clock unless a zone is given. Looking up a zone is slow, so it asks about
+ * single days only in a month when the clocks change. They do so at night, so a day's offset is that of its noon.
  */
 export function hourFinder(phoneZone: string): AtHour {
-  const noons = new Map<string, number>();
+  const known = new Map<string, number>();
+  function offsetOn(day: string, zone: string): number {
+    const offset = known.get(day + zone) ?? DateTime.fromISO(`${day}T12`, { zone }).offset * MINUTE;
+    known.set(day + zone, offset);
+    return offset;
+  }
   return (day, hour, ownZone) => {
     const zone = ownZone ?? phoneZone;
-    const noon = noons.get(day + zone) ?? DateTime.fromISO(`${day}T12`, { zone }).toMillis();
-    noons.set(day + zone, noon);
-    return noon + (hour - 12) * HOUR;
+    const month = day.slice(0, 8);
+    const isSteady = day <= `${month}28` && offsetOn(`${month}01`, zone) === offsetOn(`${month}28`, zone);
+    return Date.parse(day) + hour * HOUR - offsetOn(isSteady ? `${month}01` : day, zone);
   };
 }
 
