@@ -66,11 +66,16 @@ describe('other dates', () => {
   });
 });
 
-it.each(['America/New_York', 'America/Adak', 'Europe/Madrid', 'America/Santiago'])('finds each morning of a year in %s', (zone) => {
-  const atHour = hourFinder(zone);
-  const year = Array.from({ length: 365 }, (_, index) => daysAfter('2031-01-01', index));
-  expect(year.map((day) => atHour(day, 5))).toEqual(year.map((day) => DateTime.fromISO(`${day}T05`, { zone }).toMillis()));
-});
+it.each(['America/New_York', 'America/Adak', 'Europe/Madrid', 'America/Santiago'])(
+  'finds each morning of a year in %s',
+  (zone) => {
+    const atHour = hourFinder(zone);
+    const year = Array.from({ length: 365 }, (_, index) => daysAfter('2031-01-01', index));
+    expect(year.map((day) => atHour(day, 5))).toEqual(
+      year.map((day) => DateTime.fromISO(`${day}T05`, { zone }).toMillis()),
+    );
+  },
+);
 
 it('every dated item has each of its reminders, before it, in any zone and across changes of the clocks', () => {
   fc.assert(
