@@ -85,5 +85,6 @@ test('after a deletion on the web page the next launch can erase the hearings to
   await deleteOnTheWeb(backend, email);
   await phone.launch();
   await page.getByRole('button', { name: 'Erase this phone’s data too' }).click();
+  await page.getByRole('button', { name: 'Yes, delete everything' }).click();
   await expectWipedPhone(phone);
 });

@@ -10,6 +10,7 @@ import {
   tapRestore,
   tapSubscribe,
 } from './support/billing';
+import { expectScreen } from './support/screens';
 
 const buyElsewhere = (backend, customerId: string, storeAccount: string) =>
   backend.control('POST', '/store/purchase', { customerId, storeAccount, productId: 'plus_yearly' });
@@ -46,6 +47,7 @@ test.describe('Restore while signed out', () => {
     await expect(page.getByRole('dialog')).toContainText(/you sign in first.*it will lose it/s);
     await page.getByRole('button', { name: 'Sign in and restore' }).click();
     await completeSignIn(page, backend, email);
+    await expectScreen(page, 'account');
     await expect(planSheet(page)).toContainText('Plus, yearly');
     await expect(paywall(page)).toBeHidden();
   }

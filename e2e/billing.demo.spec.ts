@@ -27,6 +27,7 @@ test('the demo buys from its own store, and its control page ends Plus', async (
   await expect(controls.getByText('plus_monthly: ended on')).toBeVisible();
   expect((await account.call('GET', '/profile')).isPlus).toBe(false);
 
+  await page.unroute('**/subscription/refresh');
   await page.evaluate(() => dispatchEvent(new Event('focus')));
   await expect(planSheet(page)).toContainText(/Free plan.*Plus ended on/);
 });

@@ -7,9 +7,8 @@ import { comingHearings } from '@/services/court-cases/coming-hearings';
 import { useFamily } from '@/services/family/family';
 import { locale, t } from '@/services/language/language';
 import { useClock } from '@/services/platform/clock';
-import { ask } from '@/services/screen/questions';
 import { useSession } from '@/services/session/session';
-import { deleteAccount } from '@/views/account/leaving';
+import { confirmErasing, deleteAccount } from '@/views/account/leaving';
 import AppButton from '@/views/shared/AppButton.vue';
 import AppPage from '@/views/page/AppPage.vue';
 import FailureNotice from '@/views/shared/FailureNotice.vue';
@@ -44,12 +43,7 @@ watch(
 );
 
 async function confirm() {
-  const isSure = await ask({
-    title: t('account.deletion.confirm'),
-    lines: [t('account.deletion.noUndo')],
-    choices: [{ value: 'delete', label: t('account.deletion.yes'), kind: 'danger' }],
-  });
-  if (isSure) await attempt(deleteAccount);
+  if (await confirmErasing()) await attempt(deleteAccount);
 }
 </script>
 

@@ -52,6 +52,13 @@ async function wipeAndSaySo(wipe: () => Promise<void>): Promise<void> {
   await offerToRemoveCalendarEvents(events);
 }
 
+export const confirmErasing = () =>
+  ask({
+    title: t('account.deletion.confirm'),
+    lines: [t('account.deletion.noUndo')],
+    choices: [{ value: 'delete', label: t('account.deletion.yes'), kind: 'danger' }],
+  });
+
 export const deleteAccount = () => wipeAndSaySo(useDeletion().deleteEverything);
 
 /** The account was deleted elsewhere, or the app was closed before the wipe. Hearings are never erased unasked. */
@@ -71,6 +78,7 @@ export async function offerToEraseAfterDeletion(): Promise<void> {
         }
       : { title, lines: [text], choices: [], dismissLabel: t('account.deleted.understood') },
   );
-  if (answer) await wipeAndSaySo(wipePhone);
+  // This question comes unasked, so one stray tap must not erase a hearing.
+  if (answer && (await confirmErasing())) await wipeAndSaySo(wipePhone);
   else if (isDeleted()) await session.end();
 }
