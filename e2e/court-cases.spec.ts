@@ -196,6 +196,7 @@ for (const damage of ['corrupt file', 'lost key']) {
     await launchWithRosa(phone, court, june);
     await expect.poll(() => hearingReminders(phone)).toHaveLength(3);
     await phone.kill();
+    phone.crashReports.expected.push(/The database has no key/);
     if (damage === 'lost key') phone.database.secret = undefined;
     else phone.database.corrupt();
     await phone.launch();

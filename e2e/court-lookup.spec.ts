@@ -122,6 +122,7 @@ test('shows the court’s time, and the phone’s beside it when they differ', a
 });
 
 test('asks for a zone that the address does not tell, and keeps it', async ({ phone, page, court }) => {
+  phone.notifications.permission.state = 'granted';
   const place = { ...COURTS.elPaso, address: 'DETENTION CENTER|1 COUNTY ROAD|SOMEWHERE, TX' };
   await launchWithRosa(phone, court, hearingAnswer({ aNumber: ROSA.aNumber, day: '2031-06-17', court: place }));
   await expect(hearingCard(page, 'Rosa')).toContainText('Tell us the court’s time zone');

@@ -50,6 +50,13 @@ describe('when the court moves one of a family', () => {
     expect(['Rosa', 'Luis', 'Ana'].map(splitOf)).toEqual([undefined, undefined, undefined]);
   });
 
+  it('a date dropped for one is not shown as the others’', async () => {
+    await family();
+    await recordAnswer(useFamily().findCase('Rosa'), found());
+    expect(useCaseList().relativesOf('Rosa').together).toEqual([]);
+    expect(useCaseList().relativesOf('Ana').leader.id).toBe('Luis');
+  });
+
   it('another judge at the same hour splits nobody off', async () => {
     await family();
     await move('Luis', { judge: 'Sample, Lee' });

@@ -21,9 +21,12 @@ export interface Relatives {
 
 const soleHearing = ({ coming, passed }: CaseSummary) => (coming.length === 1 ? coming[0] : passed);
 
-/** Two judges may sit in one building at one hour. */
-const isSameRoom = (a?: SavedHearing, b?: SavedHearing) =>
-  isSameText(a?.judge, b?.judge) && a?.medium === b?.medium && a?.link === b?.link;
+/** Two judges may sit in one building at one hour. A date dropped for one relative must not look dropped for all. */
+const readsAlike = (a?: SavedHearing, b?: SavedHearing) =>
+  isSameText(a?.judge, b?.judge) &&
+  a?.medium === b?.medium &&
+  a?.link === b?.link &&
+  (a?.source === 'dropped') === (b?.source === 'dropped');
 
 function append<Value>(lists: Map<string, Value[]>, key: string, value: Value) {
   lists.set(key, [...(lists.get(key) ?? []), value]);
@@ -36,7 +39,7 @@ export function groupByHearing(summaries: CaseSummary[]): CaseSummary[][] {
   for (const summary of summaries) {
     const hearing = soleHearing(summary);
     const slot = hearing && slotOf(hearing);
-    const group = slot && bySlot.get(slot)?.find(([first]) => first && isSameRoom(soleHearing(first), hearing));
+    const group = slot && bySlot.get(slot)?.find(([first]) => first && readsAlike(soleHearing(first), hearing));
     if (group) group.push(summary);
     else {
       const alone = [summary];

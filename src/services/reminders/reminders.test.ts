@@ -1,5 +1,7 @@
 import { expect, it, vi } from 'vitest';
-import { aCase, aHearing } from '@/services/court-cases/testing/cases';
+import { useCaseList } from '@/services/court-cases/case-list';
+import { aCase, aHearing, found, NOW } from '@/services/court-cases/testing/cases';
+import { recordAnswer } from '@/services/court-checks/record-answer';
 import { useFamily } from '@/services/family/family';
 import { useDiscreetWording } from '@/services/settings/discreet-wording';
 import { phoneWith } from '@/services/startup/testing/test-phone';
@@ -97,4 +99,32 @@ it('a plugin that never answers is shown as a failure, and does not hold up the 
   useNotifier().health = async () => 'ready';
   await useReminders().turnOn();
   expect([useReminderHealth().status, of(pending, 'rosa').length]).toEqual(['ready', 5]);
+});
+
+const timesOf = (pending) => of(pending, 'rosa').map(({ when }) => when);
+
+it('a clock that runs years ahead during a check, and is mended, loses no reminder', async () => {
+  const phone = await phoneWith({ cases: [rosa] });
+  const pending = await start(new Map());
+  const times = timesOf(pending);
+  phone.setClock('2034-01-01T12:00Z');
+  await recordAnswer(rosa, found(aHearing()));
+  await vi.waitFor(() => expect(timesOf(pending)).toEqual([]));
+
+  phone.setClock(NOW);
+  await vi.waitFor(() => expect(timesOf(pending).sort()).toEqual(times.sort()));
+  expect(useCaseList().summaries[0]).toMatchObject({ isStale: true, answeredAt: undefined });
+});
+
+it('while notifications are off, the reminders that are still true stay and the others go', async () => {
+  const phone = await phoneWith({ cases: [rosa] });
+  let health = 'ready';
+  const pending = await start(new Map(), { health: async () => health });
+  health = 'denied';
+  await phone.resume();
+  expect(timesOf(pending)).toHaveLength(5);
+
+  await recordAnswer(rosa, found(aHearing({ day: '2031-04-08' })));
+  await vi.waitFor(() => expect(of(pending, 'rosa').filter(({ body }) => body.includes('June 17'))).toEqual([]));
+  expect([...pending.values()].filter(({ when }) => when.weekday)).toHaveLength(1);
 });

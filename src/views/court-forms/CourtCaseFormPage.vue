@@ -25,6 +25,7 @@ import FailureNotice from '@/views/shared/FailureNotice.vue';
 import PickerField from '@/views/forms/PickerField.vue';
 import TextField from '@/views/forms/TextField.vue';
 import { useNavigation } from '@/views/page/use-page';
+import { useProblems } from '@/views/forms/use-problems';
 import { useSaving } from '@/views/forms/use-saving';
 import FactLine from '@/views/court/FactLine.vue';
 import MissingCase from '@/views/court-case/MissingCase.vue';
@@ -50,16 +51,14 @@ const initial = {
   nationality: (old ?? family.cases.findLast((courtCase) => !isExample(courtCase)))?.nationality ?? '',
 };
 const form = reactive({ ...initial });
-const wasSubmitted = ref(false);
 const isNumberRefused = ref(false);
 const reading = computed(() => readCaseForm(form, privateNumbers.aNumbers));
 const options = computed(() => nationalityOptions(language.value));
 const twin = old?.failure && !old.record ? twinNationality(old.nationality) : undefined;
-
-function errorOf(field: keyof CaseIdentity) {
-  const problem = wasSubmitted.value && reading.value.problems[field];
-  return problem ? t(`courtCase.problem.${problem}`) : undefined;
-}
+const { errorOf, validate } = useProblems(
+  () => reading.value.problems,
+  (problem) => t(`courtCase.problem.${problem}`),
+);
 
 const mayForget = () =>
   ask({
@@ -102,9 +101,8 @@ async function store(identity: CaseIdentity) {
 }
 
 async function submit() {
-  wasSubmitted.value = true;
   const { identity } = reading.value;
-  if (identity) await save(() => store(identity));
+  if (validate() && identity) await save(() => store(identity));
 }
 
 async function remove({ id: caseId, label }: CourtCase) {
