@@ -51,6 +51,8 @@ export async function screensOverTabs(phone: Phone, backend: Backend) {
     { name: 'article', params: { slug: 'missed-hearing' } },
     { name: 'consultation' },
     { name: 'paywall' },
+    { name: 'saveCopy' },
+    { name: 'restore' },
     { name: 'deleteAccount' },
   ];
 }

@@ -23,6 +23,8 @@ export const ROUTES = {
   account: 'account',
   deleteAccount: 'deleteAccount',
   paywall: 'paywall',
+  saveCopy: 'saveCopy',
+  restore: 'restore',
 } as const;
 
 /** The forms that the free limit guards, by route name. */

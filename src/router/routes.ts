@@ -3,6 +3,7 @@ import { ROUTES } from '@/interfaces/routes';
 import CourtListPage from '@/views/court-list/CourtListPage.vue';
 import HomeTabs from '@/views/page/HomeTabs.vue';
 import { accountRoutes, accountTab } from './account-routes';
+import { backupRoutes } from './backup-routes';
 import { judgesTab, rateRoutes } from './judge-routes';
 import { learnRoutes, learnTab } from './learn-routes';
 import { uscisRoutes, uscisTab } from './uscis-routes';
@@ -28,6 +29,7 @@ export const routes: RouteRecordRaw[] = [
   ...rateRoutes,
   ...accountRoutes,
   ...learnRoutes,
+  ...backupRoutes,
   {
     path: '/plus',
     name: ROUTES.paywall,

@@ -3,6 +3,7 @@ import { apiErrorSchema } from '@/interfaces/api/errors';
 import { judgeFreeText } from '@/interfaces/free-text';
 import { defineAdapter } from '@/services/platform/adapter';
 import { usePrivateNumbers } from '@/services/platform/private-numbers';
+import { readJson } from '@/services/platform/read-json';
 import { apiUrl } from '@/services/platform/addresses';
 import { ApiFailure } from './api-failure';
 
@@ -52,14 +53,6 @@ async function exchange(call: ApiCall<unknown>, accessToken?: string): Promise<{
 }
 
 // A proxy or a Wi-Fi sign-in page can answer in the server's place.
-function readJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
-
 function refusal(status: number, text: string): ApiFailure {
   const body = apiErrorSchema.safeParse(readJson(text)).data;
   if (status === 429) return new ApiFailure('tooManyRequests', status, body);

@@ -1,3 +1,4 @@
+import type backup from './messages/backup.en.json';
 import type billing from './messages/billing.en.json';
 import type demoBilling from './messages/demoBilling.en.json';
 import type common from './messages/common.en.json';
@@ -18,6 +19,7 @@ import type uscisMeanings from './messages/uscisMeanings.en.json';
 // One line a subject, so that `t` accepts only keys that exist.
 declare module '@/interfaces/language' {
   interface Messages {
+    backup: typeof backup;
     billing: typeof billing;
     demoBilling: typeof demoBilling;
     common: typeof common;

@@ -1,0 +1,46 @@
+import { expect, test } from './harness';
+import { openTab } from './support/account';
+import { restoreCopy, saveCopy } from './support/backup';
+import { hearingCard, screen } from './support/court';
+import { installFixture } from './support/released-phone';
+
+const NOW = '2027-01-07T15:00Z';
+
+/** Those that count back from an instant. The rest follow the phone's own clock, as they should. */
+const reminders = (phone) =>
+  phone.notifications.pending.filter(({ extra }) => extra?.caseId).map(({ firesAt, extra }) => [firesAt, extra.caseId]);
+
+async function agenda({ page }) {
+  await page.evaluate(`location.hash = '/home/court'`);
+  return page.evaluate(`document.querySelector('#app').__vue_app__.config.globalProperties.$pinia._s.get('agenda').items`);
+}
+
+test('a family moves to a phone of the other kind, in another zone, with no network @both', async ({ phone, otherPhone }) => {
+  installFixture(phone, 'phone-1.0.0-full/signed-in');
+  await otherPhone.setZone('America/Los_Angeles');
+  otherPhone.notifications.permission.state = 'granted';
+  for (const one of [phone, otherPhone]) {
+    await one.network.setAirplaneMode(true);
+    await one.setClock(NOW);
+    await one.launch();
+  }
+
+  await openTab(phone.page, 'Account');
+  const words = await saveCopy(phone.page);
+  const [{ name, bytes }] = phone.share.sent[0].files;
+  expect(name).toBe('copy-2027-01-07.age');
+  phone.leaks.record('the backup file', bytes.toString('latin1'));
+  await expect(screen(phone.page)).toContainText('Last copy: January 7, 2027. Nothing has changed since.');
+
+  await otherPhone.page.getByRole('link', { name: 'Restore a copy' }).click();
+  await otherPhone.app.pickFile(() => otherPhone.page.getByRole('button', { name: 'Choose the file' }).click(), name, bytes);
+  await restoreCopy(otherPhone.page, words.join('  ').toUpperCase(), /Rosa, Nora, Óscar.*stay paused: Delia, Celso, and Berta/);
+  await expect(hearingCard(otherPhone.page, 'Rosa')).toBeVisible();
+
+  expect(await agenda(otherPhone)).toEqual(await agenda(phone));
+  expect(reminders(phone).length).toBeGreaterThan(10);
+  await expect.poll(() => reminders(otherPhone)).toEqual(reminders(phone));
+
+  await phone.relaunch();
+  await expect.poll(() => phone.files.cached).toEqual([]);
+});

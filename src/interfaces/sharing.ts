@@ -1,0 +1,14 @@
+export interface SharedFile {
+  name: string;
+  type: string;
+  bytes: Uint8Array<ArrayBuffer>;
+}
+
+/** `handedOver` does not prove that the other app kept it. A browser downloads a file, and copies a text. */
+export type ShareResult = 'handedOver' | 'cancelled' | 'downloaded' | 'copied';
+
+export interface ShareSheet {
+  shareText(text: string): Promise<ShareResult>;
+  shareFile(file: SharedFile): Promise<ShareResult>;
+  removeTemporaryFiles(): Promise<void>;
+}

@@ -1,0 +1,7 @@
+import type { RouteRecordRaw } from 'vue-router';
+import { ROUTES } from '@/interfaces/routes';
+
+export const backupRoutes: RouteRecordRaw[] = [
+  { path: '/copy', name: ROUTES.saveCopy, component: () => import('@/views/backup/SaveCopyPage.vue') },
+  { path: '/restore', name: ROUTES.restore, component: () => import('@/views/backup/RestorePage.vue') },
+];

@@ -1,0 +1,41 @@
+import { safeParse } from 'valibot';
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  backupHeadSchema,
+  backupSchema,
+  type Backup,
+  type BackupProblem,
+} from '@/interfaces/backup';
+import { familyFromRecords, recordsBetween } from '@/services/family/family-records';
+import { FAMILY_KINDS } from '@/services/family/record-kinds';
+import { readJson } from '@/services/platform/read-json';
+import { checkRecords, presentVersion } from '@/services/storage/check-records';
+
+// A backup holds the phone's own records, so the same upgrades and checks open an old one.
+const KINDS = [FAMILY_KINDS.cases, FAMILY_KINDS.changes, FAMILY_KINDS.dates];
+
+export function writeBackup({ madeAt, cases, changes, dates }: Backup): string {
+  const empty = familyFromRecords([]);
+  const { saves } = recordsBetween(empty, { ...empty, cases, changes, dates });
+  return JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, madeAt, records: saves });
+}
+
+/** All of it or none: a copy that opened with a hearing missing would look whole. */
+export function readBackup(text: string): Backup | BackupProblem {
+  const json = readJson(text);
+  const head = safeParse(backupHeadSchema, json);
+  if (!head.success) return 'notBackup';
+  if (head.output.version > BACKUP_VERSION) return 'newerFormat';
+  const backup = safeParse(backupSchema, json);
+  if (!backup.success) return 'damaged';
+
+  const { madeAt, records } = backup.output;
+  const isKnown = records.every(({ kind, version }) =>
+    KINDS.some((known) => known.name === kind && version <= presentVersion(known)),
+  );
+  if (!isKnown) return 'newerFormat';
+  const { good, damaged } = checkRecords(records, KINDS);
+  const { cases, changes, dates } = familyFromRecords(good);
+  return damaged.length > 0 ? 'damaged' : { madeAt, cases, changes, dates };
+}

@@ -1,0 +1,20 @@
+import type { BackupData } from '@/interfaces/backup';
+
+/** Stands for the dates that belong to no court case, among the ids of the cases. */
+export const OTHER_DATES = 'otherDates';
+
+/** What can be chosen for a copy. */
+export function choicesIn({ cases, dates }: BackupData): string[] {
+  const ids = cases.map(({ id }) => id);
+  return dates.some(({ courtCaseId }) => !ids.includes(courtCaseId ?? '')) ? [...ids, OTHER_DATES] : ids;
+}
+
+export function chosenData({ cases, changes, dates }: BackupData, chosen: string[]): BackupData {
+  const wanted = new Set(chosen);
+  const caseIds = new Set<string | null>(cases.map(({ id }) => id));
+  return {
+    cases: cases.filter(({ id }) => wanted.has(id)),
+    changes: changes.filter(({ courtCaseId }) => wanted.has(courtCaseId)),
+    dates: dates.filter(({ courtCaseId }) => wanted.has(caseIds.has(courtCaseId) ? (courtCaseId ?? '') : OTHER_DATES)),
+  };
+}

@@ -1,0 +1,58 @@
+import { hex } from '@scure/base';
+import { defineStore } from 'pinia';
+import * as v from 'valibot';
+import { ref, shallowRef, watch } from 'vue';
+import type { BackupData } from '@/interfaces/backup';
+import { instantSchema } from '@/interfaces/time';
+import { useFamily } from '@/services/family/family';
+import { reportFault } from '@/services/platform/faults';
+import { coalesced } from '@/services/platform/turns';
+import { defineValue } from '@/services/storage/records';
+
+const noteSchema = v.object({
+  /** Whether the person has been told that their hearings are only on this phone. */
+  wasOffered: v.boolean(),
+  last: v.nullable(v.object({ madeAt: instantSchema, fingerprint: v.string() })),
+});
+const stored = defineValue({ name: 'lastCopy', schema: noteSchema });
+
+/** Of what a new phone would miss. A check that found nothing new changes nothing here. */
+async function fingerprintOf({ cases, dates }: BackupData): Promise<string> {
+  const facts = cases.map(({ label, aNumber, nationality, reminderOffsets, hearings, record }) => ({
+    ...{ label, aNumber, nationality, reminderOffsets, hearings },
+    ...{ findings: record?.findings, deadlines: record?.deadlines },
+  }));
+  // Sorted, since a record read back from the database has its fields in another order.
+  const text = JSON.stringify([facts, dates], (_, value: unknown) =>
+    value?.constructor === Object ? Object.fromEntries(Object.entries(value).sort()) : value,
+  );
+  return hex.encode(new Uint8Array(await crypto.subtle.digest('SHA-256', new TextEncoder().encode(text))));
+}
+
+export const useLastCopy = defineStore('lastCopy', () => {
+  const family = useFamily();
+  /** Undefined until it has been read. */
+  const note = shallowRef<v.InferOutput<typeof noteSchema>>();
+  /** Whether the phone has something that the last copy lacks. */
+  const isBehind = ref(false);
+
+  const load = coalesced(async () => {
+    note.value = (await stored.read().catch(reportFault)) ?? { wasOffered: false, last: null };
+    const { last } = note.value;
+    isBehind.value = last !== null && last.fingerprint !== (await fingerprintOf(family));
+  });
+  watch([() => family.cases, () => family.dates], load);
+
+  async function keep(last: NonNullable<typeof note.value>['last']): Promise<void> {
+    note.value = { wasOffered: true, last };
+    await stored.write(note.value).then(load, reportFault);
+  }
+
+  return {
+    note,
+    isBehind,
+    load,
+    noteOffer: () => keep(note.value?.last ?? null),
+    noteCopy: async (madeAt: string, data: BackupData) => keep({ madeAt, fingerprint: await fingerprintOf(data) }),
+  };
+});

@@ -1,0 +1,90 @@
+<script setup lang="ts">
+import fileIcon from '@icons/document-outline.svg';
+import { ref, shallowRef, useTemplateRef } from 'vue';
+import { vFocusFirstError } from '@/directives/reveal';
+import { MOST_BACKUP_MEGABYTES, type Backup, type BackupProblem } from '@/interfaces/backup';
+import { ROUTES } from '@/interfaces/routes';
+import { fileProblem } from '@/services/backup/age-file';
+import { openCopy } from '@/services/backup/backup';
+import { agePassphrase, unknownWords } from '@/services/backup/passphrase';
+import { t } from '@/services/language/language';
+import TextField from '@/views/forms/TextField.vue';
+import { useAttempt } from '@/views/forms/use-attempt';
+import AppPage from '@/views/page/AppPage.vue';
+import AppButton from '@/views/shared/AppButton.vue';
+import FailureNotice from '@/views/shared/FailureNotice.vue';
+import RestorePreview from './RestorePreview.vue';
+import WorkProgress from './WorkProgress.vue';
+
+// On Android an ending that it does not know can crash the picker. With no type at all, iOS offers the camera.
+const ACCEPT = import.meta.env.MODE === 'demo' ? '.age' : 'application/octet-stream';
+
+const { isBusy, failure, attempt } = useAttempt(() => t('backup.problem.unreadable'));
+const picker = useTemplateRef('picker');
+const file = shallowRef<File>();
+const typed = ref('');
+const wordsError = ref<string>();
+const copy = shallowRef<Backup>();
+
+function refuseFile(problem: BackupProblem) {
+  file.value = undefined;
+  failure.value = t(`backup.problem.${problem}`, { most: MOST_BACKUP_MEGABYTES });
+}
+
+async function takeFile({ target }: Event) {
+  const input = target as HTMLInputElement;
+  const chosen = input.files?.[0];
+  // So that choosing the same file again is a change too.
+  input.value = '';
+  if (!chosen) return;
+  const problem = await fileProblem(chosen);
+  if (problem) refuseFile(problem);
+  else file.value = chosen;
+}
+
+function refuseWords() {
+  const words = unknownWords(typed.value).join(', ');
+  wordsError.value = words ? t('backup.problem.unknownWords', { words }) : t('backup.problem.wrongPassphrase');
+}
+
+async function open() {
+  wordsError.value = agePassphrase(typed.value) ? undefined : t('backup.problem.noWords');
+  if (!file.value || wordsError.value) return;
+  const opened = await openCopy(file.value, typed.value);
+  if (typeof opened === 'object') copy.value = opened;
+  else if (opened === 'wrongPassphrase') refuseWords();
+  else refuseFile(opened);
+}
+</script>
+
+<template>
+  <AppPage :title="t('backup.restore.title')" :back="{ name: ROUTES.court }">
+    <RestorePreview v-if="copy" :copy="copy" />
+    <form v-else v-focus-first-error class="sheet stack loose" novalidate @submit.prevent="attempt(open)">
+      <p v-if="file" class="strong">{{ file.name }}</p>
+      <p v-else>{{ t('backup.restore.intro') }}</p>
+      <input ref="picker" type="file" hidden :accept="ACCEPT" @change="attempt(() => takeFile($event))" />
+      <AppButton :kind="file ? 'soft' : 'primary'" :icon="fileIcon" @click="picker?.click()">
+        {{ t(file ? 'backup.restore.chooseOther' : 'backup.restore.choose') }}
+      </AppButton>
+      <FailureNotice v-if="failure">{{ failure }}</FailureNotice>
+      <template v-if="file">
+        <TextField
+          v-model="typed"
+          multiline
+          rows="2"
+          maxlength="300"
+          autocomplete="off"
+          autocapitalize="none"
+          autocorrect="off"
+          spellcheck="false"
+          :label="t('backup.restore.words')"
+          :hint="t('backup.restore.wordsHint')"
+          :error="wordsError"
+        />
+        <WorkProgress v-if="isBusy" :text="t('backup.restore.working')" />
+        <AppButton type="submit" :busy="isBusy">{{ t('backup.restore.open') }}</AppButton>
+      </template>
+    </form>
+  </AppPage>
+</template>
