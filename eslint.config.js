@@ -28,10 +28,10 @@ const SERVICE_LAYERS = [
   ['platform', 'court-answer', 'search'],
   ['storage', 'http'],
   ['language', 'session', 'plan', 'settings', 'family'],
-  ['api', 'court-site', 'court-cases', 'own-dates'],
+  ['api', 'court-site', 'court-cases', 'own-dates', 'lock'],
   ['agenda', 'push', 'billing', 'articles', 'judges', 'consultations', 'crash-reports'],
   ['reminders', 'calendar', 'sharing', 'uscis'],
-  ['court-checks', 'account', 'backup', 'lock'],
+  ['court-checks', 'account', 'backup'],
   // `screen` has the dialogs, which only views and the router open.
   ['startup', 'screen'],
 ];

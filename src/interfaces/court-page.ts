@@ -21,6 +21,8 @@ export interface PageVisit {
   title: string;
   language: Language;
   words: PageWords;
+  /** Ends the visit as if the person had left. The page lies over the app, where the lock cannot cover it. */
+  signal?: AbortSignal;
   /**
    * Gets each answer that came from the court for this number, and the nationality that the person asked with if it is
    * not the case's. Says whether the page has done its job.

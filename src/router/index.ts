@@ -1,6 +1,7 @@
 import { createRouter, createWebHashHistory } from '@ionic/vue-router';
 import { languageGuard } from './language-guard';
 import { limitGuard } from './limit-guard';
+import { lockGuard } from './lock-guard';
 import { followTappedNotifications } from './notification-targets';
 import { moveOneAtATime } from './one-move-at-a-time';
 import { routes } from './routes';
@@ -10,6 +11,7 @@ export function createAppRouter() {
   // Hash addresses never reach a server, and cannot collide with the API's paths in the demo.
   const router = createRouter({ history: createWebHashHistory(), routes });
 
+  router.beforeEach(lockGuard);
   moveOneAtATime(router);
   router.beforeEach(languageGuard);
   router.beforeEach(signInGuard);

@@ -21,9 +21,9 @@ export const useRevocations = defineStore('revocations', () => {
   // On a full phone they are still sent while the app stays open.
   const saveWaiting = () => (waiting.size > 0 ? stored.write([...waiting]) : stored.remove()).catch(reportFault);
 
-  async function queue(refreshToken: string): Promise<void> {
+  async function queue(...refreshTokens: string[]): Promise<void> {
     await readWaiting().catch(reportFault);
-    waiting.add(refreshToken);
+    for (const token of refreshTokens) waiting.add(token);
     await saveWaiting();
   }
 

@@ -6,7 +6,7 @@ import { useRevocations } from './revocations';
 
 /** Crash reports follow the session by themselves. */
 export async function leaveOutsideServices(): Promise<void> {
-  usePush().forgetToken();
+  void usePush().forgetToken();
   await useSubscription().leave();
 }
 

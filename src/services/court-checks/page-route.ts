@@ -1,3 +1,4 @@
+import { watch } from 'vue';
 import type { CheckResult, Turn } from '@/interfaces/check-round';
 import { isAnswered, isFound, type CourtAnswer } from '@/interfaces/court-answer';
 import type { CourtCase } from '@/interfaces/court-case';
@@ -5,6 +6,7 @@ import type { PageWords } from '@/interfaces/court-page';
 import { fullANumber } from '@/pipes/a-number';
 import { courtFormOption } from '@/services/court-site/nationalities';
 import { language, loadMessages, t } from '@/services/language/language';
+import { useLock } from '@/services/lock/lock';
 import { useCourt } from './court';
 import { recordAnswer } from './record-answer';
 
@@ -39,6 +41,8 @@ export async function checkOnPage(courtCase: CourtCase, turn?: Turn): Promise<Ch
   }
 
   await loadMessages(language.value);
+  const locking = new AbortController();
+  const stopWatching = watch(() => useLock().isLocked, () => locking.abort());
   const end = await useCourt()
     .visitPage({
       aNumber: courtCase.aNumber,
@@ -46,9 +50,11 @@ export async function checkOnPage(courtCase: CourtCase, turn?: Turn): Promise<Ch
       title: t('courtCheck.page.title'),
       language: language.value,
       words: pageWords(courtCase, turn),
+      signal: locking.signal,
       onAnswer,
     })
-    .catch(() => void (failure = { outcome: 'error' }));
+    .catch(() => void (failure = { outcome: 'error' }))
+    .finally(stopWatching);
 
   if (result) return result;
   if (end === 'done' && failure.outcome === 'checkRequired') return 'skipped';

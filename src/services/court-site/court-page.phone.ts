@@ -50,6 +50,7 @@ export const visitCourtPage: VisitCourtPage = async (visit) => {
   /** The page, then the windows that its links opened. Each has events of its own. */
   const openViews = new Set<string | undefined>();
   let isOver = false;
+  visit.signal?.addEventListener('abort', () => ended.resolve('left'));
 
   // An event can come before the view's id does.
   const onView =

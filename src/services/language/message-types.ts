@@ -1,4 +1,6 @@
 import type backup from './messages/backup.en.json';
+import type lock from './messages/lock.en.json';
+import type demoLock from './messages/demoLock.en.json';
 import type billing from './messages/billing.en.json';
 import type demoBilling from './messages/demoBilling.en.json';
 import type common from './messages/common.en.json';
@@ -20,6 +22,8 @@ import type uscisMeanings from './messages/uscisMeanings.en.json';
 declare module '@/interfaces/language' {
   interface Messages {
     backup: typeof backup;
+    lock: typeof lock;
+    demoLock: typeof demoLock;
     billing: typeof billing;
     demoBilling: typeof demoBilling;
     common: typeof common;

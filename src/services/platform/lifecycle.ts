@@ -6,6 +6,9 @@ export const useLifecycle = defineAdapter('lifecycle', {
   onResume(listener: () => unknown): void {
     void App.addListener('resume', listener);
   },
+  onPause(listener: () => unknown): void {
+    void App.addListener('pause', listener);
+  },
   isInBackground: () => document.hidden,
   leaveApp: () => App.minimizeApp(),
 });

@@ -48,8 +48,8 @@ export const usePush = defineStore('push', () => {
   });
 
   /** Makes the token useless even if the server has not heard of the sign-out yet, and gets no other in its place. */
-  function forgetToken(): void {
-    pushPlatform
+  function forgetToken(): Promise<void> {
+    return pushPlatform
       .stopTokens()
       .catch(reportFault)
       .then(() => pushPlatform.deleteToken())

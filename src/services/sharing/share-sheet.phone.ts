@@ -4,17 +4,20 @@ import { Share, type ShareOptions } from '@capacitor/share';
 import { base64 } from '@scure/base';
 import type { ShareResult, ShareSheet } from '@/interfaces/sharing';
 import { defineAdapter } from '@/services/platform/adapter';
+import { useErrand } from '@/services/platform/errand';
 
 const FOLDER = { path: 'shared', directory: Directory.Cache };
 
-const present = (options: ShareOptions) =>
-  Share.share(options).then(
+function present(options: ShareOptions) {
+  useErrand().begin();
+  return Share.share(options).then(
     (): ShareResult => 'handedOver',
     (error: unknown): ShareResult => {
       if ((error as Error).message === 'Share canceled') return 'cancelled';
       throw error;
     },
   );
+}
 
 // This rejects when there is no folder.
 const removeTemporaryFiles = () => Filesystem.rmdir({ ...FOLDER, recursive: true }).catch(() => undefined);

@@ -1,5 +1,6 @@
 import { useFamily } from '@/services/family/family';
 import { useLanguageChoice } from '@/services/language/language';
+import { useLock } from '@/services/lock/lock';
 import { usePlus } from '@/services/plan/plus';
 import { useClock } from '@/services/platform/clock';
 import { reportFault } from '@/services/platform/faults';
@@ -14,7 +15,7 @@ export async function prepareFirstScreen(): Promise<void> {
   useClock().start();
   useNetwork().start().catch(reportFault);
   const steps = [
-    withinSeconds(DATABASE_PATIENCE_SECONDS, useFamily().load()),
+    withinSeconds(DATABASE_PATIENCE_SECONDS, Promise.all([useLock().start().catch(reportFault), useFamily().load()])),
     useLanguageChoice().load(),
     usePlus().load(),
   ];

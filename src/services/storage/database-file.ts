@@ -1,6 +1,6 @@
 import { integer, minValue, number, pipe } from 'valibot';
 import { reportFault } from '@/services/platform/faults';
-import { definePreference } from './preferences';
+import { definePreference, usePreferencesPlugin } from './preferences';
 import { useSqlite } from './sqlite';
 
 // The plugin cannot rename a file, so one is set aside by moving on to the next number.
@@ -29,3 +29,10 @@ function currentNumber(): Promise<number> {
 export const currentFile = async () => nameOf(await currentNumber());
 
 export const moveToNextFile = async () => fileNumber.write((await currentNumber()) + 1);
+
+/** All but the file's number, without which the app would try a file that was set aside. */
+export async function clearPreferences(): Promise<void> {
+  const file = await currentNumber();
+  await usePreferencesPlugin().clear();
+  if (file > 1) await fileNumber.write(file);
+}

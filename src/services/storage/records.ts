@@ -1,4 +1,5 @@
 import { defineStore } from 'pinia';
+import { ref } from 'vue';
 import type { RawRecord, RecordKey, RecordKind, Statement } from '@/interfaces/storage';
 import { reportFault } from '@/services/platform/faults';
 import { oneAtATime } from '@/services/platform/turns';
@@ -67,13 +68,16 @@ export const useRecords = defineStore('records', () => {
     });
   }
 
+  /** Goes up when the database is erased or set aside, and so all that was read from it is gone. */
+  const filesLeft = ref(0);
   const leavingFile = (leave: () => Promise<void>) => () =>
     inTurn(async () => {
       await leave();
+      filesLeft.value += 1;
       unwritten = [];
     });
 
-  return { read, write, setAside: leavingFile(() => database.setAside()), erase: leavingFile(() => database.erase()) };
+  return { read, write, filesLeft, setAside: leavingFile(() => database.setAside()), erase: leavingFile(() => database.erase()) };
 });
 
 /** Removes the one record of each of these kinds together, or none of them. */

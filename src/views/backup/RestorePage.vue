@@ -8,6 +8,7 @@ import { fileProblem } from '@/services/backup/age-file';
 import { openCopy } from '@/services/backup/backup';
 import { agePassphrase, unknownWords } from '@/services/backup/passphrase';
 import { t } from '@/services/language/language';
+import { useErrand } from '@/services/platform/errand';
 import TextField from '@/views/forms/TextField.vue';
 import { useAttempt } from '@/views/forms/use-attempt';
 import AppPage from '@/views/page/AppPage.vue';
@@ -29,6 +30,11 @@ const copy = shallowRef<Backup>();
 function refuseFile(problem: BackupProblem) {
   file.value = undefined;
   failure.value = t(`backup.problem.${problem}`, { most: MOST_BACKUP_MEGABYTES });
+}
+
+function pickFile() {
+  useErrand().begin();
+  picker.value?.click();
 }
 
 async function takeFile({ target }: Event) {
@@ -64,7 +70,7 @@ async function open() {
       <p v-if="file" class="strong">{{ file.name }}</p>
       <p v-else>{{ t('backup.restore.intro') }}</p>
       <input ref="picker" type="file" hidden :accept="ACCEPT" @change="attempt(() => takeFile($event))" />
-      <AppButton :kind="file ? 'soft' : 'primary'" :icon="fileIcon" @click="picker?.click()">
+      <AppButton :kind="file ? 'soft' : 'primary'" :icon="fileIcon" @click="pickFile">
         {{ t(file ? 'backup.restore.chooseOther' : 'backup.restore.choose') }}
       </AppButton>
       <FailureNotice v-if="failure">{{ failure }}</FailureNotice>
