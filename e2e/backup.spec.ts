@@ -1,21 +1,27 @@
 import { expect, test } from './harness';
 import { openTab } from './support/account';
 import { restoreCopy, saveCopy } from './support/backup';
-import { hearingCard, screen } from './support/court';
+import { hearingCard, hearingReminders, screen } from './support/court';
 import { installFixture } from './support/released-phone';
 
 const NOW = '2027-01-07T15:00Z';
 
-/** Those that count back from an instant. The rest follow the phone's own clock, as they should. */
-const reminders = (phone) =>
-  phone.notifications.pending.filter(({ extra }) => extra?.caseId).map(({ firesAt, extra }) => [firesAt, extra.caseId]);
+/** The chosen ones come at the same instants. The evening's follow each phone's own clock, with the same words. */
+const reminders = (phone) => ({
+  chosen: hearingReminders(phone),
+  all: phone.notifications.pending.map(({ body, extra }) => `${extra.caseId} ${body}`).sort(),
+});
 
 async function agenda({ page }) {
-  await page.evaluate(`location.hash = '/home/court'`);
-  return page.evaluate(`document.querySelector('#app').__vue_app__.config.globalProperties.$pinia._s.get('agenda').items`);
+  return page.evaluate(
+    `document.querySelector('#app').__vue_app__.config.globalProperties.$pinia._s.get('agenda').items`,
+  );
 }
 
-test('a family moves to a phone of the other kind, in another zone, with no network @both', async ({ phone, otherPhone }) => {
+test('a family moves to a phone of the other kind, in another zone, with no network @both', async ({
+  phone,
+  otherPhone,
+}) => {
   installFixture(phone, 'phone-1.0.0-full/signed-in');
   await otherPhone.setZone('America/Los_Angeles');
   otherPhone.notifications.permission.state = 'granted';
@@ -33,12 +39,20 @@ test('a family moves to a phone of the other kind, in another zone, with no netw
   await expect(screen(phone.page)).toContainText('Last copy: January 7, 2027. Nothing has changed since.');
 
   await otherPhone.page.getByRole('link', { name: 'Restore a copy' }).click();
-  await otherPhone.app.pickFile(() => otherPhone.page.getByRole('button', { name: 'Choose the file' }).click(), name, bytes);
-  await restoreCopy(otherPhone.page, words.join('  ').toUpperCase(), /Rosa, Nora, Óscar.*stay paused: Delia, Celso, and Berta/);
+  await otherPhone.app.pickFile(
+    () => otherPhone.page.getByRole('button', { name: 'Choose the file' }).click(),
+    name,
+    bytes,
+  );
+  await restoreCopy(
+    otherPhone.page,
+    words.join('  ').toUpperCase(),
+    /Rosa, Óscar, Delia.*stay paused: Celso, Berta, and Nora/,
+  );
   await expect(hearingCard(otherPhone.page, 'Rosa')).toBeVisible();
 
   expect(await agenda(otherPhone)).toEqual(await agenda(phone));
-  expect(reminders(phone).length).toBeGreaterThan(10);
+  expect(reminders(phone).chosen.length).toBeGreaterThan(10);
   await expect.poll(() => reminders(otherPhone)).toEqual(reminders(phone));
 
   await phone.relaunch();

@@ -1,7 +1,8 @@
+import { hearingAnswer } from '../stand-ins/court/answers';
 import { expect, expectAccessible, test } from './harness';
 import { openTab } from './support/account';
 import { saveCopy } from './support/backup';
-import { hearingCard, openCourtCase, tap } from './support/court';
+import { hearingCard, launchWithRosa, openCourtCase, ROSA, tap } from './support/court';
 import { installFixture } from './support/released-phone';
 
 const MINUTE = 60_000;
@@ -12,15 +13,19 @@ async function leaveFor(phone, time) {
   await phone.app.resume();
 }
 
-test.beforeEach(async ({ phone }) => {
+async function launchFamilyOffline(phone) {
   installFixture(phone, 'phone-1.0.0-full/signed-in');
   await phone.setClock('2027-01-07T15:00Z');
-});
-
-test('the lock covers screens, dialogs and a tapped reminder, and never costs a hearing @both', async ({ phone, page }) => {
-  const locked = page.getByRole('heading', { name: 'The app is locked' });
   await phone.network.setAirplaneMode(true);
   await phone.launch({ path: '/home/account' });
+}
+
+test('the lock covers screens, dialogs and a tapped reminder, and never costs a hearing @both', async ({
+  phone,
+  page,
+}) => {
+  const locked = page.getByRole('heading', { name: 'The app is locked' });
+  await launchFamilyOffline(phone);
   await page.getByRole('switch', { name: 'Lock the app' }).click();
   await expect.poll(() => phone.privacyScreen.isEnabled).toBe(true);
 
@@ -49,16 +54,16 @@ test('the lock covers screens, dialogs and a tapped reminder, and never costs a 
     phone.lock.answer = 'userCancel';
     await phone.kill();
     const plans = phone.callsTo('LocalNotifications', 'schedule').length;
-    const { id, extra } = phone.notifications.pending.find((one) => one.extra?.caseId);
+    const reminder = phone.notifications.pending.find((one) => one.extra?.caseId);
     await phone.launch();
-    await phone.notifications.tap(id);
+    await phone.notifications.tap(reminder);
     await expect(locked).toBeVisible();
     await expect.poll(() => phone.callsTo('LocalNotifications', 'schedule').length).toBeGreaterThan(plans);
     expect(await page.locator('body').innerText()).not.toMatch(/Rosa|2027/);
     expect(phone.privacyScreen.isEnabled).toBe(true);
     phone.lock.answer = 'accepted';
     await tap(page, 'Unlock');
-    await expect(page).toHaveURL(new RegExp(extra.caseId));
+    await expect(page).toHaveURL(new RegExp(reminder.extra.caseId));
     await expect(page.getByTestId('change-history')).toBeVisible();
   });
 
@@ -72,8 +77,9 @@ test('the lock covers screens, dialogs and a tapped reminder, and never costs a 
 });
 
 test("the court's page does not trip the lock, and is closed when time away does", async ({ phone, page, court }) => {
+  await launchWithRosa(phone, court, hearingAnswer({ aNumber: ROSA.aNumber, day: '2031-06-17' }));
   await court.setDirectReply('captcha');
-  await phone.launch({ path: '/home/account' });
+  await openTab(page, 'Account');
   await page.getByRole('switch', { name: 'Lock the app' }).click();
   await openTab(page, 'Court');
   await openCourtCase(page, 'Rosa');
@@ -86,13 +92,15 @@ test("the court's page does not trip the lock, and is closed when time away does
 });
 
 test('erasing the phone needs no network, and leaves nothing of the family @both', async ({ phone, page }) => {
-  await phone.network.setAirplaneMode(true);
-  await phone.launch({ path: '/home/account' });
+  await launchFamilyOffline(phone);
   await saveCopy(page);
   const key = phone.database.secret;
   await tap(page, 'Erase this phone');
   await tap(page, 'Erase everything');
-  await page.getByRole('dialog').getByRole('button', { name: /^Remove/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Remove/ })
+    .click();
   await expect(page.getByRole('button', { name: 'Español' })).toBeVisible();
 
   expect(phone.database.secret).not.toBe(key);

@@ -68,6 +68,7 @@ test("a crash report has the server's user id, and no A-Number or receipt", asyn
   const { account, receipt } = await launchWithCases(phone, backend, 'Ana');
   await expect.poll(() => phone.crashReports.userId).toBe(account.userId);
   expect(phone.crashReports.reports).toEqual([]);
+  phone.crashReports.expected.push(/failed$/);
   await page.evaluate(
     (text) => void setTimeout(() => Promise.reject(new Error(text))),
     `A# 087-654-329 and ${receipt} failed`,

@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { Encrypter, generateIdentity, identityToRecipient } from 'age-encryption';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
@@ -34,7 +33,11 @@ function encrypted(text) {
   return encrypter.encrypt(text);
 }
 const backup = (edit = (json) => json) =>
-  encrypted(JSON.stringify(edit(JSON.parse(writeBackup({ madeAt: '2031-03-01T00:00:00.000Z', cases: [ROSA], changes: [], dates: [] })))));
+  encrypted(
+    JSON.stringify(
+      edit(JSON.parse(writeBackup({ madeAt: '2031-03-01T00:00:00.000Z', cases: [ROSA], changes: [], dates: [] }))),
+    ),
+  );
 const open = async (bytes, words = WORDS) => openCopy(new Blob([await bytes]), words);
 
 describe('the passphrase', () => {
@@ -46,7 +49,12 @@ describe('the passphrase', () => {
 
   it('is the same in any letter case, accents and spacing', () => {
     const gap = fc.constantFrom('', ' ', '  ', '\n', ', ', '-', '\u00a0', ' 2. ');
-    const spelling = fc.constantFrom((text) => text, (text) => text.toUpperCase(), (text) => text.normalize('NFD'), agePassphrase);
+    const spelling = fc.constantFrom(
+      (text) => text,
+      (text) => text.toUpperCase(),
+      (text) => text.normalize('NFD'),
+      agePassphrase,
+    );
     fc.assert(
       fc.property(gap, spelling, (between, spell) => {
         expect(agePassphrase(` ${WORDS.split(' ').map(spell).join(between)}\n`)).toBe('abaconinosuenolapizmieltigre');
@@ -60,7 +68,15 @@ describe('the passphrase', () => {
 });
 
 it('holds the chosen cases and nothing of the device or the session, and notes when the phone has more', async () => {
-  const event = { id: 'note', eventId: 'calendar-7', ownerIds: ['rosa'], title: '', day: '2031-06-17', zone: null, stamp: '' };
+  const event = {
+    id: 'note',
+    eventId: 'calendar-7',
+    ownerIds: ['rosa'],
+    title: '',
+    day: '2031-06-17',
+    zone: null,
+    stamp: '',
+  };
   const { shared } = await phone({ cases: [ROSA, MARCO], events: [event] });
   await useSession().begin('a-token', { email: 'rosa@example.org' });
   await saveCopy(['rosa'], WORDS);
@@ -104,13 +120,29 @@ describe('a file that cannot be restored', () => {
     ['notBackup', 'of age, for a key', forAKey],
     ['notBackup', 'of age, with something else in it', () => encrypted('a shopping list')],
     ['tooLarge', 'over the size', () => Buffer.alloc(10 * 2 ** 20 + 1)],
-    ['tooSlow', 'with a higher work factor', () => edited((bytes) => Buffer.from(bytes.toString('latin1').replace(' 2\n', ' 18\n'), 'latin1'))],
+    [
+      'tooSlow',
+      'with a higher work factor',
+      () => edited((bytes) => Buffer.from(bytes.toString('latin1').replace(' 2\n', ' 18\n'), 'latin1')),
+    ],
     ['damaged', 'cut in its header', () => edited((bytes) => bytes.subarray(0, 90))],
     ['damaged', 'cut at its end', () => edited((bytes) => bytes.subarray(0, -1))],
-    ['damaged', 'with one byte altered', () => edited((bytes) => bytes.map((byte, at) => (at === 300 ? byte ^ 1 : byte)))],
-    ['damaged', 'with a case that is none', () => backup((json) => ({ ...json, records: [{ ...json.records[0], value: {} }] }))],
+    [
+      'damaged',
+      'with one byte altered',
+      () => edited((bytes) => bytes.map((byte, at) => (at === 300 ? byte ^ 1 : byte))),
+    ],
+    [
+      'damaged',
+      'with a case that is none',
+      () => backup((json) => ({ ...json, records: [{ ...json.records[0], value: {} }] })),
+    ],
     ['newerFormat', 'of a newer format', () => backup(({ format }) => ({ format, version: 2 }))],
-    ['newerFormat', 'with a newer record', () => backup((json) => ({ ...json, records: [{ ...json.records[0], version: 9 }] }))],
+    [
+      'newerFormat',
+      'with a newer record',
+      () => backup((json) => ({ ...json, records: [{ ...json.records[0], version: 9 }] })),
+    ],
   ])('is %s: one %s', async (problem, _, make, words = WORDS) => {
     await phone();
     expect(await open(make(), words)).toBe(problem);

@@ -5,6 +5,7 @@ import { useFamily } from '@/services/family/family';
 import { t } from '@/services/language/language';
 import { useClock } from '@/services/platform/clock';
 import { useShareSheet } from '@/services/sharing/share-sheet';
+import { useEncryption } from '@/services/storage/encryption';
 import { useAge } from './age';
 import { fileProblem } from './age-file';
 import { readBackup, writeBackup } from './backup-text';
@@ -35,5 +36,9 @@ export async function openCopy(file: Blob, passphrase: string): Promise<Backup |
   return 'text' in opened ? readBackup(opened.text) : 'damaged';
 }
 
-/** One transaction. The reminders follow the agenda by themselves. */
-export const restoreCopy = (copy: Backup) => useFamily().change((own) => mergeBackup(own, copy, useClock().tick()).data);
+/** One transaction, which the reminders follow. False when the database is not encrypted, and takes no A-Number. */
+export async function restoreCopy(copy: Backup): Promise<boolean> {
+  if (!(await useEncryption().check())) return false;
+  await useFamily().change((own) => mergeBackup(own, copy, useClock().tick()).data);
+  return true;
+}

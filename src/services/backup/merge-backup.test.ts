@@ -55,7 +55,10 @@ describe('one person on both', () => {
   });
 
   it("ties the copy's dates to this phone's case, and does not double one that both typed", () => {
-    const copy = holding([aCase({ id: 'hers' })], [aDate({ id: 'a', courtCaseId: 'hers' }), aDate({ id: 'b', courtCaseId: 'hers', kind: 'lawyer' })]);
+    const copy = holding(
+      [aCase({ id: 'hers' })],
+      [aDate({ id: 'a', courtCaseId: 'hers' }), aDate({ id: 'b', courtCaseId: 'hers', kind: 'lawyer' })],
+    );
     expect(merged(holding([aCase()], [aDate({ courtCaseId: 'rosa' })]), copy).dates).toMatchObject([
       { id: 'ice' },
       { id: 'b', courtCaseId: 'rosa' },
@@ -107,8 +110,15 @@ describe('whatever the phone and the copy hold', () => {
       fc.uniqueArray(anyDate, { selector: ({ id }) => id }),
       age,
     )
-    .map(([cases, dates, days]) => holding(cases, dates, cases.map((one) => aChange(one, days))));
-  const holds = (rule) => () => fc.assert(fc.property(anyData, anyData, (own, copy) => void rule(own, copy, merged(own, copy))));
+    .map(([cases, dates, days]) =>
+      holding(
+        cases,
+        dates,
+        cases.map((one) => aChange(one, days)),
+      ),
+    );
+  const holds = (rule) => () =>
+    fc.assert(fc.property(anyData, anyData, (own, copy) => void rule(own, copy, merged(own, copy))));
   const confirmedAt = (data, aNumber) => data.cases.find((one) => one.aNumber === aNumber)?.record?.confirmedAt ?? '';
 
   it(
@@ -120,7 +130,9 @@ describe('whatever the phone and the copy hold', () => {
     "the phone's cases keep their places, and each person is there once",
     holds((own, copy, { cases }) => {
       expect(cases.slice(0, own.cases.length).map(({ id }) => id)).toEqual(own.cases.map(({ id }) => id));
-      expect(cases.map(({ aNumber }) => aNumber)).toEqual([...new Set([...own.cases, ...copy.cases].map(({ aNumber }) => aNumber))]);
+      expect(cases.map(({ aNumber }) => aNumber)).toEqual([
+        ...new Set([...own.cases, ...copy.cases].map(({ aNumber }) => aNumber)),
+      ]);
       expect(new Set(cases.map(({ id }) => id)).size).toBe(cases.length);
     }),
   );
@@ -144,7 +156,8 @@ describe('whatever the phone and the copy hold', () => {
         for (const { day } of hearings.filter((one) => one.source === 'notice' && !isPast(one, NOW)))
           expect(cases[place].hearings).toContainEqual(expect.objectContaining({ day, source: 'notice' }));
       });
-      for (const { id, updatedAt } of own.dates) expect(dates.find((one) => one.id === id).updatedAt >= updatedAt).toBe(true);
+      for (const { id, updatedAt } of own.dates)
+        expect(dates.find((one) => one.id === id).updatedAt >= updatedAt).toBe(true);
       for (const { id, ...change } of own.changes) expect(changes).toContainEqual(expect.objectContaining(change));
     }),
   );

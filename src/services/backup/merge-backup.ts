@@ -54,7 +54,9 @@ export function mergeBackup(own: BackupData, copy: BackupData, now: number): Mer
   for (const copied of copy.cases) {
     const old = cases.get(copied.aNumber);
     const id = old?.id ?? (takenIds.has(copied.id) ? crypto.randomUUID() : copied.id);
-    const { courtCase, differences } = old ? mergeCase(old, copied, now) : { courtCase: { ...copied, id }, differences: [] };
+    const { courtCase, differences } = old
+      ? mergeCase(old, copied, now)
+      : { courtCase: { ...copied, id }, differences: [] };
     const detectedAt = courtCase.record?.confirmedAt ?? courtCase.createdAt;
     const news = differences.toReversed().map((one) => ({ ...one, id: '', courtCaseId: id, detectedAt, seen: false }));
     const [ownHistory = [], copiedHistory = []] = [histories.get(id), copiedHistories.get(copied.id)];
@@ -62,7 +64,10 @@ export function mergeBackup(own: BackupData, copy: BackupData, now: number): Mer
 
     // New ids make new rows, which the database then keeps in this order.
     if (history !== ownHistory)
-      histories.set(id, history.map((change) => ({ ...change, id: crypto.randomUUID(), courtCaseId: id })));
+      histories.set(
+        id,
+        history.map((change) => ({ ...change, id: crypto.randomUUID(), courtCaseId: id })),
+      );
     if (courtCase !== old) (old ? updatedCases : addedCases).push(courtCase);
     cases.set(copied.aNumber, courtCase);
     takenIds.add(id);

@@ -16,10 +16,16 @@ function withCourtsNews(own: CourtCase, copy: CourtCase, at: string) {
  * One person's case on this phone, with what a copy knows that is newer. The name and the reminders stay the phone's.
  * A typed date is only ever added: where two differ, the card asks the person to choose.
  */
-export function mergeCase(own: CourtCase, copy: CourtCase, now: number): { courtCase: CourtCase; differences: Difference[] } {
+export function mergeCase(
+  own: CourtCase,
+  copy: CourtCase,
+  now: number,
+): { courtCase: CourtCase; differences: Difference[] } {
   const copyAnswered = answerTime(copy, now) ?? '';
   const hasNews = copyAnswered > (own.record?.confirmedAt ?? '');
-  const { courtCase, differences } = hasNews ? withCourtsNews(own, copy, copyAnswered) : { courtCase: own, differences: [] };
+  const { courtCase, differences } = hasNews
+    ? withCourtsNews(own, copy, copyAnswered)
+    : { courtCase: own, differences: [] };
 
   const isTypedLater = !own.hearingsEditedAt || (copy.hearingsEditedAt ?? '') > own.hearingsEditedAt;
   const isWanted = ({ source }: SavedHearing) => (source === 'notice' ? isTypedLater : source === 'dropped' && hasNews);

@@ -42,7 +42,10 @@ export async function checkOnPage(courtCase: CourtCase, turn?: Turn): Promise<Ch
 
   await loadMessages(language.value);
   const locking = new AbortController();
-  const stopWatching = watch(() => useLock().isLocked, () => locking.abort());
+  const stopWatching = watch(
+    () => useLock().isLocked,
+    () => locking.abort(),
+  );
   const end = await useCourt()
     .visitPage({
       aNumber: courtCase.aNumber,

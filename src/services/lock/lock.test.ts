@@ -73,7 +73,11 @@ it('is turned off only by the owner, and on only where the phone has a lock', as
     await useLock().turn(on);
     return useLock().isOn;
   };
-  expect([await turned(false, 'cancelled'), await turned(false, 'noScreenLock'), await turned(true, 'noScreenLock')]).toEqual([true, false, false]);
+  expect([
+    await turned(false, 'cancelled'),
+    await turned(false, 'noScreenLock'),
+    await turned(true, 'noScreenLock'),
+  ]).toEqual([true, false, false]);
 });
 
 it('covers the cases of a database that opens late', async () => {

@@ -69,7 +69,10 @@ export const useLock = defineStore('lock', () => {
     });
     lifecycle.onResume(comeBack);
     watch(isOn, async (on) => (await phoneLock()).hideInSwitcher(on).catch(reportFault));
-    watch(() => useRecords().filesLeft, () => (isOn.value = isLocked.value = false));
+    watch(
+      () => useRecords().filesLeft,
+      () => (isOn.value = isLocked.value = false),
+    );
     // A database that opens late keeps its cases covered until it has said whether there is a lock.
     watch(
       () => useFamily().storage === 'ready',

@@ -30,6 +30,7 @@ const STARTERS: (() => unknown)[] = [
   async () => (await import('@/services/platform/keyboard')).useKeyboard().addDoneKey(),
   async () =>
     useFamily().storage === 'ready' && (await import('@/services/storage/encryption')).useEncryption().check(),
+  async () => (await import('@/services/sharing/share-sheet')).useShareSheet().removeTemporaryFiles(),
   keepReserve,
 ];
 

@@ -77,7 +77,13 @@ export const useRecords = defineStore('records', () => {
       unwritten = [];
     });
 
-  return { read, write, filesLeft, setAside: leavingFile(() => database.setAside()), erase: leavingFile(() => database.erase()) };
+  return {
+    read,
+    write,
+    filesLeft,
+    setAside: leavingFile(() => database.setAside()),
+    erase: leavingFile(() => database.erase()),
+  };
 });
 
 /** Removes the one record of each of these kinds together, or none of them. */

@@ -8,8 +8,12 @@ import { useFeatures } from '@/services/api/features';
 import { language, t, useLanguageChoice } from '@/services/language/language';
 import { useSession } from '@/services/session/session';
 import { offerToSignOut } from '@/views/account/leaving';
+import BackupRows from '@/views/backup/BackupRows.vue';
+import EraseRow from '@/views/lock/EraseRow.vue';
+import LockSwitch from '@/views/lock/LockSwitch.vue';
 import DiscreetSwitch from '@/views/reminders/DiscreetSwitch.vue';
 import ReminderDefaults from '@/views/reminders/ReminderDefaults.vue';
+import AfterOpening from '@/views/page/AfterOpening.vue';
 import AppPage from '@/views/page/AppPage.vue';
 import ChoiceField from '@/views/forms/ChoiceField.vue';
 import LinkRow from '@/views/shared/LinkRow.vue';
@@ -52,14 +56,21 @@ onShown(features.load);
     >
     <SignInInvitation v-else />
     <ReminderDefaults />
-    <DiscreetSwitch />
-    <SubscriptionRow />
-    <div v-if="session.profile || session.state === 'lost'" class="sheet rows">
-      <LinkRow :icon="signOutIcon" @click="offerToSignOut">{{ t('account.signOut.action') }}</LinkRow>
-      <LinkRow v-if="session.profile" :icon="deleteIcon" :to="{ name: ROUTES.deleteAccount }">{{
-        t('account.deletion.title')
-      }}</LinkRow>
-    </div>
-    <AboutApp />
+    <AfterOpening>
+      <BackupRows />
+      <section class="sheet rows">
+        <LockSwitch />
+        <DiscreetSwitch />
+        <EraseRow />
+      </section>
+      <SubscriptionRow />
+      <div v-if="session.profile || session.state === 'lost'" class="sheet rows">
+        <LinkRow :icon="signOutIcon" @click="offerToSignOut">{{ t('account.signOut.action') }}</LinkRow>
+        <LinkRow v-if="session.profile" :icon="deleteIcon" :to="{ name: ROUTES.deleteAccount }">{{
+          t('account.deletion.title')
+        }}</LinkRow>
+      </div>
+      <AboutApp />
+    </AfterOpening>
   </AppPage>
 </template>

@@ -21,7 +21,7 @@ import WorkProgress from './WorkProgress.vue';
 const ACCEPT = import.meta.env.MODE === 'demo' ? '.age' : 'application/octet-stream';
 
 const { isBusy, failure, attempt } = useAttempt(() => t('backup.problem.unreadable'));
-const picker = useTemplateRef('picker');
+const picker = useTemplateRef<HTMLInputElement>('picker');
 const file = shallowRef<File>();
 const typed = ref('');
 const wordsError = ref<string>();

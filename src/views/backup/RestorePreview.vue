@@ -13,6 +13,8 @@ import { usePlus } from '@/services/plan/plus';
 import { useClock } from '@/services/platform/clock';
 import { useReminders } from '@/services/reminders/reminders';
 import { showToast } from '@/services/screen/toast';
+import { useEncryption } from '@/services/storage/encryption';
+import UnencryptedNotice from '@/views/court-forms/UnencryptedNotice.vue';
 import { useSaving } from '@/views/forms/use-saving';
 import { useNavigation } from '@/views/page/use-page';
 import AppButton from '@/views/shared/AppButton.vue';
@@ -36,11 +38,12 @@ const lists = computed(() =>
     .map((list) => ({ title: t(`backup.restore.${list}`), names: namesOf(merge[list]) })),
 );
 
-const namesOf = (cases: { label: string }[]) => new Intl.ListFormat(locale.value).format(cases.map(({ label }) => label));
+const namesOf = (cases: { label: string }[]) =>
+  new Intl.ListFormat(locale.value).format(cases.map(({ label }) => label));
 const leave = () => navigation.home({ name: ROUTES.court });
 
 async function restore() {
-  await restoreCopy(copy);
+  if (!(await restoreCopy(copy))) return;
   showToast(t('backup.restore.done'));
   leave();
   void useReminders().askOnce();
@@ -64,6 +67,7 @@ async function restore() {
         {{ t('backup.restore.paused', { most: FREE_CASE_LIMIT, names: namesOf(paused) }) }}
       </NoticeBox>
       <p>{{ t('backup.restore.nothingLost') }}</p>
+      <UnencryptedNotice v-if="useEncryption().isMissing" />
       <FailureNotice v-if="failure">{{ failure }}</FailureNotice>
       <AppButton :busy="isBusy" @click="attempt(restore)">{{ t('backup.restore.action') }}</AppButton>
     </template>

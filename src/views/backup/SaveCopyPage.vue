@@ -54,7 +54,9 @@ async function save() {
     <EmptyState v-if="choices.length === 0" :icon="copyIcon" :title="t('backup.save.nothing')" />
 
     <section v-else-if="done" v-reveal="true" class="sheet stack">
-      <NoticeBox role="status" :icon="doneIcon" :title="t('backup.save.done')">{{ t(`backup.save.${done}`) }}</NoticeBox>
+      <NoticeBox role="status" :icon="doneIcon" :title="t('backup.save.done')">{{
+        t(`backup.save.${done}`)
+      }}</NoticeBox>
       <PassphraseWords :words="words" />
       <p>{{ t('backup.save.forRelative') }}</p>
       <AppButton @click="navigation.back(BACK)">{{ t('backup.save.finish') }}</AppButton>

@@ -25,6 +25,7 @@ const screen = useScreen();
 
 const CheckRound = defineAsyncComponent(() => import('@/views/court-checks/CheckRound.vue'));
 const PinnedNotice = defineAsyncComponent(() => import('@/views/learn/PinnedNotice.vue'));
+const CopyOffer = defineAsyncComponent(() => import('@/views/backup/CopyOffer.vue'));
 const DamagedRecords = defineAsyncComponent(() => import('@/views/court/DamagedRecords.vue'));
 const StorageFailure = defineAsyncComponent(() => import('@/views/court/StorageFailure.vue'));
 
@@ -55,9 +56,11 @@ const checkAll = () => checkOrExplain();
       :text="t('court.empty.text')"
     >
       <AppButton :to="ADD" :icon="addIcon">{{ t('court.empty.button') }}</AppButton>
+      <AppButton kind="plain" :to="{ name: ROUTES.restore }">{{ t('court.empty.restore') }}</AppButton>
     </EmptyState>
 
     <AfterOpening>
+      <CopyOffer v-if="hasCases && screen.isFirstShown" />
       <AppButton v-if="hasCases || family.damaged.length > 0" kind="soft" :to="ADD" :icon="addIcon">{{
         t('common.addAnother')
       }}</AppButton>

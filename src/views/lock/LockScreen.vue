@@ -21,7 +21,11 @@ async function unlock() {
   await sayIfLockIsGone();
 }
 
-watch(() => lock.isOn, (isOn) => isOn && unlock(), { immediate: true });
+watch(
+  () => lock.isOn,
+  (isOn) => isOn && unlock(),
+  { immediate: true },
+);
 onUnmounted(useBackButton(OVER_DIALOGS, () => useLifecycle().leaveApp()).unregister);
 </script>
 

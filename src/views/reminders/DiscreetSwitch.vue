@@ -34,7 +34,7 @@ async function choose(isOn: boolean) {
 </script>
 
 <template>
-  <section class="sheet stack tight">
+  <div>
     <SwitchRow
       :model-value="discreetWording.isOn ?? false"
       :hint="t('reminders.discreet.hint')"
@@ -44,5 +44,5 @@ async function choose(isOn: boolean) {
     </SwitchRow>
     <FailureNotice v-if="failure">{{ failure }}</FailureNotice>
     <CalendarOutcome v-if="result" :result="result" is-still-true />
-  </section>
+  </div>
 </template>

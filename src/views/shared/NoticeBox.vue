@@ -28,6 +28,7 @@ defineProps<{ danger?: boolean; title?: string; icon?: Component }>();
   border-radius: var(--control-radius);
   background: var(--accent-wash);
   color: var(--ink);
+  text-align: start;
 }
 .is-danger {
   --mark: var(--danger);
