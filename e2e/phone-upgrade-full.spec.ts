@@ -23,6 +23,7 @@ test('opens every state of a busy phone from version 1.0.0', async ({ phone, pag
       .first()
       .click();
     await expect(page.getByRole('heading', { level: 1, name })).toBeVisible();
+    await expect(screen(page)).toHaveCount(1);
   };
 
   await test.step('the court cases', async () => {
@@ -36,6 +37,7 @@ test('opens every state of a busy phone from version 1.0.0', async ({ phone, pag
       await openCase(name);
       await expect(screen(page)).toContainText(words);
       await page.goBack();
+      await expect(page.getByRole('heading', { level: 1, name })).toBeHidden();
     }
     await expect.poll(() => phone.callsTo('LocalNotifications', 'schedule')).not.toEqual([]);
     expect(remindedDays(phone)).toEqual(['April 13', 'May 11', 'June 15', 'July 20', 'August 10']);
