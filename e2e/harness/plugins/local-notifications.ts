@@ -35,7 +35,6 @@ export function localNotifications(device: Device, { askFor, coverWith }: Lifecy
     const isSilenced = isAndroid && !isAndroid7() && reminder.channelId && !(channel && channel.importance !== 0);
     if (currentPermission() !== 'granted' || isSilenced) return;
     delivered.set(reminder.id, reminder);
-    plugin.history.push(reminder);
   }
 
   const clock = alarms(device, show);
@@ -99,8 +98,6 @@ export function localNotifications(device: Device, { askFor, coverWith }: Lifecy
     exactAlarmSettingsOpened: 0,
     /** Android gives an app that is seldom opened one inexact alarm a day. */
     enterStandby: () => void (clock.isInStandby = true),
-    /** All that was shown, oldest first, up to the last look at `pending` or `delivered`. */
-    history: [] as Reminder[],
     get pending() {
       return clock.catchUp();
     },
