@@ -7,17 +7,17 @@ import { useSqlite } from '@/services/storage/sqlite';
 import { useLock } from './lock';
 import { usePhoneLock } from './phone-lock';
 
-let phone, pause, answer;
+let phone, pause, resume, answer;
 
 function giveAdapters() {
-  useLifecycle().onPause = (listener) => (pause = listener);
+  useLifecycle().onAway = (...listeners) => ([pause, resume] = listeners);
   Object.assign(usePhoneLock(), { checkOwner: async () => answer, hideInSwitcher: async () => undefined });
 }
 
-async function away(seconds) {
+function away(seconds) {
   pause();
   phone.now += seconds * 1000;
-  await phone.resume();
+  resume();
   return useLock().isLocked;
 }
 
@@ -33,24 +33,24 @@ it.each([
   [59, false],
   [60, true],
   [-3600, true],
-])('after %i seconds away, locked is %s', async (seconds, isLocked) => {
-  expect(await away(seconds)).toBe(isLocked);
+])('after %i seconds away, locked is %s', (seconds, isLocked) => {
+  expect(away(seconds)).toBe(isLocked);
 });
 
 it('gives the share sheet and the picker ten minutes, and only that once', async () => {
   useErrand().begin();
-  expect([await away(599), await away(60)]).toEqual([false, true]);
+  expect([away(599), away(60)]).toEqual([false, true]);
   await useLock().unlock();
   useErrand().begin();
-  expect(await away(600)).toBe(true);
+  expect(away(600)).toBe(true);
 });
 
 it('is not tripped by its own prompt, however long that takes', async () => {
-  await away(60);
+  away(60);
   pause();
   phone.now += 300_000;
   await useLock().unlock();
-  await phone.resume();
+  resume();
   expect(useLock().isLocked).toBe(false);
 });
 

@@ -56,6 +56,10 @@ export const useLock = defineStore('lock', () => {
     return 'passed';
   }
 
+  function leave(): void {
+    away ??= { since: time.now(), allowed: useErrand().hasJustBegun() ? MOST_AWAY_ON_ERRAND : MOST_AWAY };
+  }
+
   function comeBack(): void {
     // A clock that was set back is time away too.
     if (isOn.value && away && Math.abs(time.now() - away.since) >= away.allowed) isLocked.value = true;
@@ -63,11 +67,7 @@ export const useLock = defineStore('lock', () => {
   }
 
   function start(): Promise<void> {
-    const lifecycle = useLifecycle();
-    lifecycle.onPause(() => {
-      away ??= { since: time.now(), allowed: useErrand().hasJustBegun() ? MOST_AWAY_ON_ERRAND : MOST_AWAY };
-    });
-    lifecycle.onResume(comeBack);
+    useLifecycle().onAway(leave, comeBack);
     watch(isOn, async (on) => (await phoneLock()).hideInSwitcher(on).catch(reportFault));
     watch(
       () => useRecords().filesLeft,
