@@ -97,7 +97,7 @@ export function createUscisChecks(core: Core, queue: ReceiptQueue, outbox: Outbo
 
   return {
     job,
-    isDown: async () => (await quota.read()).isFailing,
+    isDown: outage.isDown,
 
     /** Checks every receipt now, within the day's quota, whatever its turn. No failure keeps the others waiting. */
     async checkAll(): Promise<void> {

@@ -55,6 +55,9 @@ export function createFirstStatus({ db, log, settings }: Core, queue: ReceiptQue
         sleep(hasRecent ? WAIT_MS.withRecentStatus : WAIT_MS.withNothingToShow, undefined, { ref: false }),
       ]);
     }
-    if (hasRecent) await copyRecentStatus(added.id, added.receiptNumber);
+    if (!hasRecent) return;
+    await copyRecentStatus(added.id, added.receiptNumber);
+    // The other account may be one that nobody uses.
+    await queue.reopen([added.receiptNumber]);
   };
 }

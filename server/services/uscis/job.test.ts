@@ -75,6 +75,31 @@ describe('failures', () => {
     expect(await isDown(receipts.user)).toBe(false);
   });
 
+  it('does not call USCIS down, or pause, for a few bad receipts on a quiet server', async () => {
+    const sound = await followMany(1);
+    for (let bad = 0; bad < 2; bad++) {
+      const { receiptNumber } = await follow(await signIn(), newReceipt(), REFUSALS.broken);
+      for (let retry = 0; retry < 5; retry++) {
+        await db.execute(sql`update uscis_receipts set held_until = null`);
+        expect(await runJob()).toContain(receiptNumber);
+      }
+      expect(await isDown(sound.user)).toBe(false);
+    }
+  });
+
+  it('calls USCIS down when each of the few receipts of a quiet server keeps failing', async () => {
+    const receipts = await followMany(2);
+    for (const receipt of receipts) await setReply(receipt, REFUSALS.badGateway);
+    const said = [];
+    for (let round = 0; round < 3; round++) {
+      await callsAfter('16 minutes');
+      said.push(await isDown(receipts.user));
+    }
+    await setStatus(receipts[0], RECEIVED);
+    await callsAfter('16 minutes');
+    expect([...said, await isDown(receipts.user)]).toEqual([false, false, true, false]);
+  });
+
   it('is not held up by receipts that always fail', async () => {
     const broken = await followMany(8);
     const [sound] = await followMany(1);

@@ -3,15 +3,22 @@ import type { Core } from '../../interfaces/core';
 import type { Settings } from '../../interfaces/settings';
 import type { Claim, UscisFailure } from '../../interfaces/uscis';
 import { NOW, secondsFromNow } from '../database/columns';
-import { uscisQuota } from '../database/schema/uscis';
+import { uscisQuota, uscisReceipts } from '../database/schema/uscis';
 import { quotaDay } from './quota-day';
 
 const RUN_OF_FAILURES = 5;
+const TRIES_OF_EACH = 3;
 const { failures, pauses, pausedUntil, lastSlot } = uscisQuota;
 
 /** No call is booked this far ahead, so the times in the quota's row come from a clock that has been corrected. */
 export const CLOCK_WENT_BACK = sql`(${lastSlot} > now() + interval '1 minute')`;
 export const IS_FAILING = sql<boolean>`(${pauses} > 0 or ${failures} >= ${RUN_OF_FAILURES})`;
+
+/** A server with too few receipts under way to make a run goes by whether each of them keeps failing. */
+const ALL_OF_A_FEW_FAIL = sql`(
+  select count(*) between 1 and ${RUN_OF_FAILURES - 1} and bool_and(few.failures >= ${TRIES_OF_EACH})
+  from (select failures from ${uscisReceipts} where lane <> 'last' limit ${RUN_OF_FAILURES}) few
+)`;
 
 const longestPause = ({ JOB_RETRY_SECONDS }: Settings) => Math.max(JOB_RETRY_SECONDS, 15 * 60);
 
@@ -27,16 +34,25 @@ export function createOutage({ db, log, settings }: Core) {
     .where(gt(failures, 0))
     .prepare('uscis-answered');
 
+  const findDown = db
+    .select({ isDown: sql<boolean>`${IS_FAILING} or ${ALL_OF_A_FEW_FAIL}` })
+    .from(uscisQuota)
+    .where(gt(failures, 0))
+    .prepare('uscis-down');
+
   return {
+    isDown: async () => (await findDown.execute())[0]?.isDown ?? false,
+
     async noteFailure({ outcome }: UscisFailure, claim: Claim): Promise<void> {
+      const isOfAll = outcome === 'outage' || outcome === 'unauthorized';
+      // A receipt that fails again and again says nothing of the others, and must not stop their checks.
+      if (!isOfAll && claim.failures > 0) return;
       const [run] = await db
         .insert(uscisQuota)
         .values({ day: quotaDay(settings).today, calls: 0, lastSlot: NOW, failures: 1 })
         .onConflictDoUpdate({ target: uscisQuota.id, set: { failures: sql`${failures} + 1` } })
         .returning({ isFailing: IS_FAILING });
-      // A few receipts that always fail must not stop the checks of all the others.
-      const isRun = run?.isFailing && claim.failures === 0;
-      if (!isRun && outcome !== 'outage' && outcome !== 'unauthorized') return;
+      if (!isOfAll && !run?.isFailing) return;
 
       const [paused] = await db
         .update(uscisQuota)

@@ -93,6 +93,15 @@ it('shows a status just fetched for another account at once, with no call and no
   expect(await callsFor(receipt)).toHaveLength(1);
 });
 
+it("takes a receipt out of an unused account's last place when it gives its status to a new one", async () => {
+  const [receipt] = await followMany(1);
+  await db.execute(sql`update uscis_receipts set lane = 'last', due_at = now() + interval '5 hours 52 minutes'`);
+  await db.execute(sql`update uscis_quota set paced_until = now() + interval '1 minute'`);
+  await follow(await signIn(), receipt);
+  await passTime('15 minutes');
+  expect(await runJob()).toEqual([receipt]);
+});
+
 it('holds an account that adds and removes receipts to its share', async () => {
   const churner = await signIn();
   const receipts = Array.from({ length: 10 }, newReceipt);

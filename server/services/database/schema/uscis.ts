@@ -123,7 +123,7 @@ export const uscisQuota = pgTable('uscis_quota', {
   /** The time up to which the day's routine calls have been spent. */
   pacedUntil: instant(),
   pausedUntil: instant(),
-  /** Failed calls, and the pauses that they caused, since USCIS last answered. */
+  /** The run of failures, and the pauses that it caused, since USCIS last answered. */
   failures: integer().notNull().default(0),
   pauses: integer().notNull().default(0),
 });
