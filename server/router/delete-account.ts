@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { codeField } from '../../src/interfaces/api/auth';
 import { emailField } from '../../src/interfaces/api/fields';
 import type { App } from '../interfaces/http';
+import { USE_REMEMBERED_SECONDS } from '../services/accounts/email-codes';
 import type { Services } from '../services/service-list';
 import { DELETE_ACCOUNT_WORDS, type DeleteAccountProblem } from '../views/delete-account-words';
 import { startErrorReply } from './error-replies';
@@ -58,12 +59,10 @@ export async function deleteAccountRoutes(app: App, { codes, accounts, log }: Se
     if (!code) return show(reply.code(400), 'code', 'wrong_code');
 
     // A double tap or a reload brings the code again. It then finishes the same deletion, and no later account's.
-    const attempt = { purpose, email, code } as const;
-    const askedAt = await codes.redeem(attempt).catch(async (error: unknown) => {
-      const usedAt = await codes.findUse(attempt);
-      if (!usedAt) throw error;
-      return usedAt;
-    });
+    const askedAt = await codes.redeemForm(
+      { purpose, email, code },
+      { sender: '', repeatSeconds: USE_REMEMBERED_SECONDS },
+    );
     await accounts.deleteByEmail(email, askedAt);
     return show(reply, 'done');
   });

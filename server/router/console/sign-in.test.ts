@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
+import { emailCodes } from '../../services/database/schema/accounts';
 import { articles } from '../../services/database/schema/articles';
 import { editorSessions } from '../../services/database/schema/editors';
 import { consoleVisitor, signInAsEditor } from '../../testing/console-visitor';
@@ -34,6 +35,19 @@ describe('signing in to the console', () => {
     expect(home.headers.get('cache-control')).toBe('no-store');
     expect(editor.setCookies).toHaveLength(2);
     for (const cookie of editor.setCookies) expect(cookie).toMatch(/^__Host-.*HttpOnly; Secure; SameSite=Lax/);
+  });
+
+  it('signs in on a double click, and takes the used code from no other page, and not later', async () => {
+    const email = editors.pop();
+    const askFor = async () => (await consoleVisitor(url).open('/admin')).submit({ email });
+    const [others, own] = [await askFor(), await askFor()];
+    const code = await lastCode(email);
+    const presses = [...(await Promise.all([own.submit({ code }), own.submit({ code })])), await own.submit({ code })];
+    expect(presses.map(({ path }) => path)).toEqual(Array(3).fill('/admin/articles'));
+
+    expect((await others.submit({ code })).status).toBe(400);
+    await db.update(emailCodes).set({ usedAt: sql`${emailCodes.usedAt} - interval '1 minute'` });
+    expect((await own.submit({ code })).status).toBe(400);
   });
 
   it('answers alike for someone who is not listed, and sends them nothing', async () => {

@@ -25,10 +25,10 @@ export function signInPages(app: App, { editors }: Services): void {
     return reply.consolePage('sign-in', { form: { email }, codeSent: true });
   });
 
-  const attempt = z.object({ email: emailField, code: codeField.catch('') });
-  app.post('/admin/verify', { schema: { body: attempt } }, async ({ body: { email, code } }, reply) => {
+  const attempt = z.object({ email: emailField, code: codeField.catch(''), _csrf: z.string() });
+  app.post('/admin/verify', { schema: { body: attempt } }, async ({ body: { email, code, _csrf } }, reply) => {
     try {
-      const token = await editors.signIn(email, code);
+      const token = await editors.signIn(email, code, _csrf);
       reply.setCookie(SESSION_COOKIE, token, { ...COOKIE_OPTIONS, maxAge: EDITOR_SESSION_SECONDS });
     } catch (error) {
       if (!(error instanceof Refusal && error.code === 'wrong_code')) throw error;

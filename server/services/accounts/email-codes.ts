@@ -11,13 +11,18 @@ import { MailFailure } from '../mail';
 import { createCodeLimits } from './code-limits';
 
 const ATTEMPTS_PER_CODE = 5;
-const USE_REMEMBERED_SECONDS = 3600;
+export const USE_REMEMBERED_SECONDS = 3600;
 
 interface Inbox {
   purpose: CodePurpose;
   email: string;
 }
 type Attempt = Inbox & { code: string };
+
+interface Repeat {
+  sender: string;
+  repeatSeconds: number;
+}
 
 interface CodeRequest extends Inbox {
   language: Language;
@@ -88,6 +93,26 @@ export function createEmailCodes(core: Core) {
     return open.map(({ codeHash }) => codeHash);
   }
 
+  /** Uses the code up, with the others of its purpose, and says when. Throws `wrong_code`. */
+  async function redeem(attempt: Attempt, usedHash: string): Promise<Date> {
+    const codeHash = hashCode(attempt);
+    if (attempt.code.length !== LONG_CODE.digits) {
+      const guessedAt = await countGuess(attempt);
+      if (!guessedAt.includes(codeHash)) throw wrongCode();
+      await limits.wrongGuesses.giveBack(attempt.email, guessedAt.length);
+    }
+
+    const [used] = await db
+      .update(emailCodes)
+      .set({ codeHash: usedHash, usedAt: NOW, addressHash: null, expiresAt: secondsFromNow(USE_REMEMBERED_SECONDS) })
+      .where(and(eq(emailCodes.codeHash, codeHash), isLive))
+      .returning({ at: emailCodes.usedAt });
+    if (!used?.at) throw wrongCode();
+    await db.delete(emailCodes).where(sentTo(attempt));
+    await limits.allowAnother(attempt.purpose, attempt.email);
+    return used.at;
+  }
+
   return {
     /** Earlier codes go on working, since mails can arrive late and out of order. */
     async send(request: CodeRequest): Promise<CodeKind> {
@@ -121,32 +146,22 @@ export function createEmailCodes(core: Core) {
       return kind;
     },
 
-    /** Uses the code up, with the others of its purpose, and says when. Throws `wrong_code`. */
-    async redeem(attempt: Attempt): Promise<Date> {
-      const codeHash = hashCode(attempt);
-      const isLong = attempt.code.length === LONG_CODE.digits;
-      const guessedAt = isLong ? [] : await countGuess(attempt);
-      if (!isLong && !guessedAt.includes(codeHash)) throw wrongCode();
-      if (!isLong) await limits.wrongGuesses.giveBack(attempt.email, guessedAt.length);
+    redeem: (attempt: Attempt) => redeem(attempt, hashCode(attempt)),
 
-      const [used] = await db
-        .update(emailCodes)
-        .set({ usedAt: NOW, addressHash: null, expiresAt: secondsFromNow(USE_REMEMBERED_SECONDS) })
-        .where(and(eq(emailCodes.codeHash, codeHash), isLive))
-        .returning({ at: emailCodes.usedAt });
-      if (!used?.at) throw wrongCode();
-      await db.delete(emailCodes).where(sentTo(attempt));
-      await limits.allowAnother(attempt.purpose, attempt.email);
-      return used.at;
-    },
-
-    /** When this very code was used, if within the hour. It proves nothing new, since guesses at it are not counted. */
-    async findUse(attempt: Attempt): Promise<Date | undefined> {
-      const [code] = await db
-        .select({ usedAt: emailCodes.usedAt })
-        .from(emailCodes)
-        .where(and(eq(emailCodes.codeHash, hashCode(attempt)), gt(emailCodes.expiresAt, NOW)));
-      return code?.usedAt ?? undefined;
+    /**
+     * For a web form, which a double click or a reload sends twice. The same sender may bring a used code again, and
+     * is told when it was first used. Guesses at a used code are not counted, so only a secret `sender` proves anything.
+     */
+    async redeemForm(attempt: Attempt, { sender, repeatSeconds }: Repeat): Promise<Date> {
+      const usedHash = digest('used-code', `${hashCode(attempt)} ${sender}`);
+      return redeem(attempt, usedHash).catch(async (error: unknown) => {
+        const [used] = await db
+          .select({ at: emailCodes.usedAt })
+          .from(emailCodes)
+          .where(and(eq(emailCodes.codeHash, usedHash), gt(emailCodes.usedAt, secondsFromNow(-repeatSeconds))));
+        if (!used?.at) throw error;
+        return used.at;
+      });
     },
 
     forgetAccount: async (tx: Database, userId: string) => {

@@ -6,6 +6,8 @@ import { NOW, secondsFromNow } from '../database/columns';
 import { editorSessions } from '../database/schema/editors';
 
 export const EDITOR_SESSION_SECONDS = 12 * 3600;
+/** A browser drops the reply to the first press, with its cookie. Short, so that Back signs nobody in later. */
+const SECOND_PRESS_SECONDS = 20;
 
 /** Who may use the console. The list is checked at every request, so taking an address off it ends its sessions. */
 export function createEditors({ db, settings, digest }: Core, codes: ReturnType<typeof createEmailCodes>) {
@@ -16,9 +18,12 @@ export function createEditors({ db, settings, digest }: Core, codes: ReturnType<
     sendCode: (email: string, ip: string) =>
       codes.send({ purpose: 'editor', email, language: 'en', ip, deliver: isEditor(email) }),
 
-    /** Gives the new session's token. */
-    async signIn(email: string, code: string): Promise<string> {
-      await codes.redeem({ purpose: 'editor', email, code });
+    /** Gives the new session's token. `formToken` is a secret of the page that was sent. */
+    async signIn(email: string, code: string, formToken: string): Promise<string> {
+      await codes.redeemForm(
+        { purpose: 'editor', email, code },
+        { sender: formToken, repeatSeconds: SECOND_PRESS_SECONDS },
+      );
       const token = randomBytes(32).toString('base64url');
       const expiresAt = secondsFromNow(EDITOR_SESSION_SECONDS);
       await db.insert(editorSessions).values({ tokenHash: hash(token), email, expiresAt });
