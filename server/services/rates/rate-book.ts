@@ -1,7 +1,7 @@
 import courtTable from '../../../data/grant-rates/courts.json';
 import nationalities from '../../../data/nationalities.json';
-import type { RateSource } from '../../../src/interfaces/api/grant-rates';
-import { COUNTRY_PATTERN, type RateSubjectKind } from '../../../src/interfaces/grant-rate';
+import type { RateSource, YearRange } from '../../../src/interfaces/api/grant-rates';
+import { COUNTRY_PATTERN, MIN_DECISIONS, type RateSubjectKind } from '../../../src/interfaces/grant-rate';
 import type { RateCount, RateNames } from '../../interfaces/rate-import';
 import { YearCounts } from './year-counts';
 
@@ -27,6 +27,14 @@ function getOrAdd<Key, Value>(map: Map<Key, Value>, key: Key, make: () => Value)
   return value;
 }
 
+/** A line of a period's list. A judge's has the names of their courts. */
+export interface Listed {
+  subject: Subject;
+  courts?: string[];
+}
+
+const NO_COUNTS = new YearCounts();
+
 /** A judge, a court or the nation. */
 export class Subject {
   /** A judge's decisions at each of their courts. */
@@ -42,7 +50,27 @@ export class Subject {
   }
 
   counts(country = ALL_COUNTRIES): YearCounts {
-    return this.byCountry.get(country) ?? new YearCounts();
+    return this.byCountry.get(country) ?? NO_COUNTS;
+  }
+
+  /** A judge's courts in a period: first the one with most decisions in their last year, then others with ten or more. */
+  courtsIn(period: YearRange): Subject[] {
+    const { years, latest } = this.counts().over(period);
+    const lastYear = years?.to ?? latest?.year ?? period.to;
+    return [...this.courts]
+      .map(([court, counts]) => ({
+        court,
+        recent: counts.inYear(lastYear).decisions,
+        all: counts.over(period).decisions,
+      }))
+      .sort((one, other) => other.recent - one.recent || other.all - one.all)
+      .filter(({ all }, place) => place === 0 || all >= MIN_DECISIONS)
+      .map(({ court }) => court);
+  }
+
+  listedIn(period: YearRange): Listed {
+    const courts = this.courts.size > 0 ? this.courtsIn(period).map(({ label }) => label.name) : undefined;
+    return { subject: this, courts };
   }
 }
 
@@ -52,19 +80,25 @@ export class RateBook {
   readonly judges = new Map<string, Subject>();
   readonly courts = new Map<string, Subject>();
   readonly countries = new Map<string, string>();
-  private readonly sorted = new Map<RateSubjectKind, Subject[]>();
+  private readonly lists = new Map<string, Listed[]>();
 
   constructor(readonly source: RateSource) {}
 
-  inAlphabeticalOrder(kind: RateSubjectKind): Subject[] {
-    return getOrAdd(this.sorted, kind, () =>
-      [...this[kind].values()].sort((one, other) => NAME_ORDER.compare(one.label.name, other.label.name)),
+  /** Those who decided a case in the period, in alphabetical order. It is the same for every country, so it is kept. */
+  listedIn(kind: RateSubjectKind, period: YearRange): Listed[] {
+    const { from, to } = this.source.years;
+    if (period.from > to || period.to < from) return [];
+    return getOrAdd(this.lists, `${kind} ${period.from} ${period.to}`, () =>
+      [...this[kind].values()]
+        .filter((subject) => subject.counts().over(period).years)
+        .sort((one, other) => NAME_ORDER.compare(one.label.name, other.label.name))
+        .map((subject) => subject.listedIn(period)),
     );
   }
 
   /** The demo's invented counts come with `sample`, and count toward no national figure. */
   add(counts: Iterable<RateCount>, names: RateNames, sample?: true): void {
-    this.sorted.clear();
+    this.lists.clear();
     for (const count of counts) {
       if (count.court === EOIR_TEST_COURT) continue;
       if (!sample) this.nation.add(count);

@@ -7,8 +7,8 @@ import type {
   SubjectRate,
   YearRange,
 } from '../../../src/interfaces/api/grant-rates';
-import { MIN_DECISIONS, type RateSubjectKind } from '../../../src/interfaces/grant-rate';
-import { mainCountryCode, type RateBook, type Subject } from './rate-book';
+import type { RateSubjectKind } from '../../../src/interfaces/grant-rate';
+import { mainCountryCode, type Listed, type RateBook, type Subject } from './rate-book';
 
 const RECENT_YEARS = new Map([
   ['last3', 3],
@@ -19,21 +19,6 @@ function yearsOf(period: string, { from, to }: YearRange): YearRange {
   if (period === 'all') return { from, to };
   const recent = RECENT_YEARS.get(period);
   return recent ? { from: Math.max(from, to - recent + 1), to } : { from: Number(period), to: Number(period) };
-}
-
-/** A judge's courts in a period: first the one with most decisions in their last year, then others with ten or more. */
-function courtsOf(judge: Subject, period: YearRange): Subject[] {
-  if (judge.courts.size <= 1) return [...judge.courts.keys()];
-  const lastYear = judge.counts().over(period).years?.to ?? judge.counts().over(period).latest?.year ?? period.to;
-  return [...judge.courts]
-    .map(([court, counts]) => ({
-      court,
-      recent: counts.inYear(lastYear).decisions,
-      all: counts.over(period).decisions,
-    }))
-    .sort((one, other) => other.recent - one.recent || other.all - one.all)
-    .filter(({ all }, place) => place === 0 || all >= MIN_DECISIONS)
-    .map(({ court }) => court);
 }
 
 /** What the list and the detail share for one country and period. */
@@ -49,10 +34,9 @@ function view(book: RateBook, query: RateQuery) {
     nation: knows(book.nation) ? book.nation.counts(country).over(period) : null,
   };
 
-  function rateOf(subject: Subject): SubjectRate {
+  function rateOf({ subject, courts }: Listed): SubjectRate {
     const { code, name, sample } = subject.label;
     const { decisions, rate, years, latest } = subject.counts(country).over(period);
-    const courts = subject.courts.size > 0 ? courtsOf(subject, period).map(({ label }) => label.name) : undefined;
     return { code, name, sample, courts, decisions, rate, years, latest };
   }
   return { country, period, knows, context, rateOf };
@@ -61,11 +45,8 @@ function view(book: RateBook, query: RateQuery) {
 /** Every court and judge that decided a case in the period, with their figures for the country. */
 export function listRates(book: RateBook, query: RateQuery): RateList {
   const { period, knows, context, rateOf } = view(book, query);
-  const isListed = (subject: Subject) => knows(subject) && subject.counts().over(period).years;
-  const [courts, judges] = [
-    book.inAlphabeticalOrder('courts').filter(isListed),
-    book.inAlphabeticalOrder('judges').filter(isListed),
-  ];
+  const known = (kind: RateSubjectKind) => book.listedIn(kind, period).filter(({ subject }) => knows(subject));
+  const [courts, judges] = [known('courts'), known('judges')];
   const { first = Infinity } = query;
   return {
     ...context,
@@ -85,7 +66,7 @@ export function rateDetail(
   const subject = book[kind].get(code);
   if (!subject || !knows(subject)) return undefined;
 
-  const [court] = courtsOf(subject, period);
+  const [court] = subject.courtsIn(period);
   // A single year has no course to show, so it is set among all the others.
   const { years } = subject.counts().over(period.from === period.to ? book.source.years : period);
   const byYear = Array.from({ length: years ? years.to - years.from + 1 : 0 }, (_, index) => {
@@ -97,7 +78,7 @@ export function rateDetail(
       nation: context.nation && book.nation.counts(country).inYear(year),
     };
   });
-  return { ...context, subject: rateOf(subject), court: court?.label ?? null, byYear };
+  return { ...context, subject: rateOf(subject.listedIn(period)), court: court?.label ?? null, byYear };
 }
 
 export function judgeNames(book: RateBook): JudgeNames {
