@@ -18,6 +18,8 @@ import { COOKIE_OPTIONS, SESSION_COOKIE, signInPages } from './sign-in';
 const CONTENT_POLICY =
   "default-src 'none'; style-src 'self'; img-src data:; form-action 'self'; frame-ancestors 'none'; base-uri 'none'";
 
+const STYLE_SHEETS = ['layout', 'controls', 'content'];
+
 /** Going back restores what was typed only to a page that the browser may keep. These hold nothing about a person. */
 const WRITING_PAGES = ['article', 'notice'];
 
@@ -34,7 +36,8 @@ function requireEditor(app: App) {
 export async function consoleRoutes(app: App, services: Services): Promise<void> {
   const { settings, editors, digest, log } = services;
   const helpers = consoleHelpers(settings.EDITOR_TIME_ZONE);
-  const styles = await readFile(packageFile('server/views/console/console.css'));
+  const sheets = STYLE_SHEETS.map((name) => readFile(packageFile(`server/views/console/styles/${name}.css`)));
+  const styles = Buffer.concat(await Promise.all(sheets));
 
   app.addHook('onRoute', (route) => {
     route.schema = { ...route.schema, hide: true };
