@@ -25,7 +25,7 @@ const appFoldersBut = (allowed) =>
 
 /** The subjects of `services`, from the bottom up. One imports only those in the rows above its own. */
 const SERVICE_LAYERS = [
-  ['platform', 'court-answer', 'search'],
+  ['platform', 'court-answer', 'search', 'shared-rules'],
   ['storage', 'http'],
   ['language', 'session', 'plan', 'settings', 'family'],
   ['api', 'court-site', 'court-cases', 'own-dates', 'lock'],
@@ -49,7 +49,8 @@ const zones = [
     from: appFoldersBut([folder, ...allowed]),
   })),
   { target: './src', from: ['./server', './cli', './stand-ins'] },
-  { target: './server', from: [...appFoldersBut(['interfaces', 'pipes']), './cli', './stand-ins'] },
+  { target: './server', from: [...appFoldersBut(['interfaces', 'pipes', 'services']), './cli', './stand-ins'] },
+  { target: './server', from: './src/services', except: ['./shared-rules'] },
   { target: './cli', from: './src' },
 ];
 

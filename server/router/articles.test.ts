@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { shelfOf, shelfSums } from '../../src/interfaces/article-shelves';
+import { shelfOf, shelfSums } from '../../src/services/shared-rules/article-shelves';
 import { digestOf } from '../services/articles/article-row';
 import { loadStartingLibrary, readStartingLibrary } from '../services/articles/starting-library';
 import { articles, loadedArticles } from '../services/database/schema/articles';

@@ -3,6 +3,10 @@ import type { Language } from './language';
 export const ARTICLE_KINDS = ['news', 'guide', 'decision'] as const;
 export type ArticleKind = (typeof ARTICLE_KINDS)[number];
 
+/** How many sums a phone sends to learn what changed: see services/shared-rules/article-shelves.ts. */
+export const SHELVES = 32;
+export const ARTICLES_PER_DOWNLOAD = 50;
+
 /** The guides that other screens link to. The app can say their gist before it has downloaded them. */
 export const LINKED_GUIDES = [
   'checking-your-hearing',

@@ -17,19 +17,6 @@ export interface RateFilters {
 
 export type RateSubjectKind = 'judges' | 'courts';
 
-/** The filters in an address's query. What is missing or malformed takes its default. */
-export function filtersFromQuery({ country, period }: Record<string, unknown>): RateFilters {
-  const code = typeof country === 'string' ? country.toUpperCase() : '';
-  return {
-    country: COUNTRY_PATTERN.test(code) ? code : '',
-    period: typeof period === 'string' && PERIOD_PATTERN.test(period) ? period : DEFAULT_PERIOD,
-  };
-}
-
-export function filtersAsQuery({ country, period }: RateFilters): Record<string, string> {
-  return { ...(country && { country }), ...(period !== DEFAULT_PERIOD && { period }) };
-}
-
 /** The lines of the chart and the columns of its table. */
 export const RATE_SERIES = ['own', 'court', 'nation'] as const;
 export type RateSeries = (typeof RATE_SERIES)[number];

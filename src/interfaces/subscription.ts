@@ -32,9 +32,3 @@ export type PurchaseOutcome =
   | 'unavailable'
   | 'unconfirmed'
   | 'nothingToRestore';
-
-/** Paid time runs to the later of the period's end and the grace that follows a failed payment. */
-export function endOfPlus(expires: string | null, graceExpires?: string | null): string {
-  if (expires === null) return NEVER;
-  return new Date(Math.max(Date.parse(expires), Date.parse(graceExpires ?? expires))).toISOString();
-}

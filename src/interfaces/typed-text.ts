@@ -3,13 +3,6 @@ export function foldText(text: string): string {
   return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase().replace(/\s+/g, ' ').trim();
 }
 
-/** Whether every word of the query is somewhere in the folded text, in any order. */
-export function matchesSearch(foldedText: string, query: string): boolean {
-  return foldText(query)
-    .split(/[^\p{L}\p{N}]+/u)
-    .every((word) => foldedText.includes(word));
-}
-
 /** Drops what people and pasted text put between the characters of a number: spaces, dashes, dots, hidden marks. */
 export function withoutSeparators(text: string): string {
   return text.normalize('NFKC').replace(/[\s\p{Pd}\p{Cf}\u2212._/]/gu, '');

@@ -4,8 +4,9 @@ import { readANumber } from '@/interfaces/a-number';
 import { aHearing } from '@/services/court-cases/testing/cases';
 import { groupedANumber, maskedANumber } from './a-number';
 import { countdown } from './countdown';
-import { courtNameBeside, judgeName, phoneNumber, placeText } from './court-place';
+import { courtNameBeside, judgeName, placeText } from './court-place';
 import { phoneTime } from './court-time';
+import { phoneNumber } from './phone-number';
 
 const t = (key, values = {}) => [key.split('.').at(-1), ...Object.values(values)].join(' ');
 

@@ -32,17 +32,9 @@ export function judgeName(name: string): string {
   return placeText(name.replace(/^([^,]+), ([^,]+)$/, '$2 $1'));
 }
 
-/** "(212) 555-0100", or "1-800-898-7180" as agencies print a free line, with marks that keep it on one line. */
-export function phoneNumber(digits: string): string {
-  const form = digits.startsWith('800') ? '1-$1-$2-$3' : '($1)\u00a0$2-$3';
-  return digits.replace(/^(\d{3})(\d{3})(\d{4})$/, form.replaceAll('-', '-\u2060'));
-}
-
 /** Opens the phone's maps app, or the site in a browser. */
 export const mapLink = (address: string) =>
   `https://www.google.com/maps/search/?api=1&query=${encodeURIComponent(address)}`;
 
 export const directionsLink = (address: string) =>
   `https://www.google.com/maps/dir/?api=1&destination=${encodeURIComponent(address)}`;
-
-export const callLink = (digits: string) => `tel:+1${digits}`;

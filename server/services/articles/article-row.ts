@@ -1,5 +1,5 @@
 import { createHash, randomInt } from 'node:crypto';
-import { REVISION_RANGE } from '../../../src/interfaces/article-shelves';
+import { REVISION_RANGE } from '../../../src/services/shared-rules/article-shelves';
 import { foldText } from '../../../src/interfaces/typed-text';
 import type { ArticleContent } from '../../interfaces/article-content';
 import { NOW } from '../database/columns';

@@ -1,6 +1,7 @@
 import { and, inArray, lte, sql } from 'drizzle-orm';
 import type { Article } from '../../../src/interfaces/api/articles';
-import { ARTICLES_PER_DOWNLOAD, changesFor, type ArticleChanges } from '../../../src/interfaces/article-shelves';
+import { ARTICLES_PER_DOWNLOAD } from '../../../src/interfaces/article';
+import { changesFor, type ArticleChanges } from '../../../src/services/shared-rules/article-shelves';
 import type { Core } from '../../interfaces/core';
 import { NOW, onlyRow } from '../database/columns';
 import { articles } from '../database/schema/articles';

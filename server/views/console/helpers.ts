@@ -3,7 +3,7 @@ import { ARTICLE_MARKUP, type ArticleKind } from '../../../src/interfaces/articl
 import type { CaseType, RequestStatus } from '../../../src/interfaces/consultation';
 import type { Language } from '../../../src/interfaces/language';
 import { articleHtml, sourcesMarkdown } from '../../../src/pipes/article-html';
-import { phoneNumber } from '../../../src/pipes/phone-number';
+import { contactPhone } from '../../../src/pipes/contact-phone';
 import type { ArticleContent } from '../../interfaces/article-content';
 import type { ArticleFilter, ArticleState } from '../../interfaces/console';
 
@@ -35,7 +35,7 @@ export function consoleHelpers(zone: string) {
     zoneName: `${zone.replace(/.*\//, '').replaceAll('_', ' ')} time`,
     day: (day: string) => days.format(new Date(day)),
     time: (instant: Date) => times.format(instant),
-    phoneNumber,
+    contactPhone,
   };
 }
 

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { ARTICLE_KINDS } from '../article';
-import { ARTICLES_PER_DOWNLOAD, SHELVES } from '../article-shelves';
+import { ARTICLE_KINDS, ARTICLES_PER_DOWNLOAD, SHELVES } from '../article';
 import { LANGUAGES } from '../language';
 
 export const articleSchema = z.object({

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { ref } from 'vue';
-import { changesFor, REVISION_RANGE } from '@/interfaces/article-shelves';
+import { changesFor, REVISION_RANGE } from '@/services/shared-rules/article-shelves';
 import { useHttp } from '@/services/http/send';
 import { phoneWith } from '@/services/startup/testing/test-phone';
 import { useDatabase } from '@/services/storage/database';

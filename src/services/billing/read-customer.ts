@@ -1,6 +1,12 @@
 import type { CustomerInfo } from '@revenuecat/purchases-capacitor';
-import { endOfPlus, ENTITLEMENT, type Period, type Subscription } from '@/interfaces/subscription';
+import { ENTITLEMENT, NEVER, type Period, type Subscription } from '@/interfaces/subscription';
 import { HOUR } from '@/pipes/dates';
+
+/** Paid time runs to the later of the period's end and the grace that follows a failed payment. */
+function endOfPlus(expires: string | null, graceExpires?: string | null): string {
+  if (expires === null) return NEVER;
+  return new Date(Math.max(Date.parse(expires), Date.parse(graceExpires ?? expires))).toISOString();
+}
 
 /** The stores' product names are the operator's to choose, but each must say which plan it is. */
 function periodOf(product: string): Period | null {

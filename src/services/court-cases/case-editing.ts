@@ -1,10 +1,10 @@
-import { eventsWithout } from '@/interfaces/calendar';
 import type { CaseIdentity, CourtCase } from '@/interfaces/court-case';
 import type { FamilyData } from '@/interfaces/family';
 import { useFamily } from '@/services/family/family';
 import { usePlus } from '@/services/plan/plus';
 import { useClock } from '@/services/platform/clock';
 import { readDefaultOffsets } from '@/services/settings/default-offsets';
+import { eventsWithout } from '@/services/family/calendar-notes';
 
 export type SaveResult = { kind: 'saved' | 'duplicate'; id: string } | { kind: 'overLimit' };
 

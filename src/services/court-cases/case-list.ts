@@ -1,9 +1,10 @@
 import { defineStore } from 'pinia';
 import { computed } from 'vue';
-import { foldText, matchesSearch } from '@/interfaces/typed-text';
+import { foldText } from '@/interfaces/typed-text';
 import { useFamily } from '@/services/family/family';
 import { usePlus } from '@/services/plan/plus';
 import { useClock } from '@/services/platform/clock';
+import { matchesSearch } from '@/services/search/matches-search';
 import { byUrgency, summarizeCase, type CaseSummary } from './case-summary';
 import { findRelatives, groupByHearing, type Relatives } from './relatives';
 

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
-import { foldText, matchesSearch } from '@/interfaces/typed-text';
+import { foldText } from '@/interfaces/typed-text';
+import { matchesSearch } from '@/services/search/matches-search';
 import { nationalityOptions } from './nationalities';
 
 it.each([

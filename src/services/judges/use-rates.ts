@@ -2,10 +2,11 @@ import { computed, shallowRef, watch } from 'vue';
 import type { ZodType } from 'zod';
 import type { ApiCall } from '@/interfaces/api-call';
 import { rateDetailSchema, rateListSchema, type RateContext } from '@/interfaces/api/grant-rates';
-import { filtersAsQuery, type RateFilters, type RateSubjectKind } from '@/interfaces/grant-rate';
+import type { RateFilters, RateSubjectKind } from '@/interfaces/grant-rate';
 import { callWithoutAccount } from '@/services/api/client';
 import { afterPaint } from '@/services/platform/clock';
 import { useNetwork } from '@/services/platform/network';
+import { filtersAsQuery } from './filter-query';
 import { useRateCache } from './rate-cache';
 
 /** A few screens of the list. They show before the rest is asked for, so its length does not delay them. */

@@ -1,7 +1,7 @@
 <script setup lang="ts">
 import callIcon from '@icons/call-outline.svg';
 import siteIcon from '@icons/globe-outline.svg';
-import { callLink, phoneNumber } from '@/pipes/court-place';
+import { callLink, phoneNumber } from '@/pipes/phone-number';
 import { HOTLINE, officialSite } from '@/services/court-site/official-sources';
 import { t } from '@/services/language/language';
 import LinkRow from '@/views/shared/LinkRow.vue';

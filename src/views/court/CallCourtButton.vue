@@ -1,6 +1,6 @@
 <script setup lang="ts">
 import callIcon from '@icons/call-outline.svg';
-import { callLink, phoneNumber } from '@/pipes/court-place';
+import { callLink, phoneNumber } from '@/pipes/phone-number';
 import { HOTLINE } from '@/services/court-site/official-sources';
 import { t } from '@/services/language/language';
 import AppButton from '@/views/shared/AppButton.vue';

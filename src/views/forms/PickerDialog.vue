@@ -2,8 +2,9 @@
 import checkIcon from '@icons/checkmark.svg';
 import { computed, ref } from 'vue';
 import type { PickerOption } from '@/interfaces/picker';
-import { foldText, matchesSearch } from '@/interfaces/typed-text';
+import { foldText } from '@/interfaces/typed-text';
 import { t } from '@/services/language/language';
+import { matchesSearch } from '@/services/search/matches-search';
 import AppDialog from '@/views/overlays/AppDialog.vue';
 import AppIcon from '@/views/shared/AppIcon.vue';
 import GrowingList from '@/views/shared/GrowingList.vue';

@@ -1,8 +1,9 @@
 <script setup lang="ts">
 import chevronIcon from '@icons/chevron-forward.svg';
 import type { SubjectRate } from '@/interfaces/api/grant-rates';
-import { filtersAsQuery, type RateFilters, type RateSubjectKind } from '@/interfaces/grant-rate';
+import type { RateFilters, RateSubjectKind } from '@/interfaces/grant-rate';
 import { ROUTES } from '@/interfaces/routes';
+import { filtersAsQuery } from '@/services/judges/filter-query';
 import AppIcon from '@/views/shared/AppIcon.vue';
 import { useNavigation } from '@/views/page/use-page';
 import RateSummary from './RateSummary.vue';

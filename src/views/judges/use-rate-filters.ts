@@ -1,6 +1,7 @@
 import { shallowRef, watch } from 'vue';
 import { useRoute, useRouter } from 'vue-router';
-import { filtersAsQuery, filtersFromQuery, type RateFilters } from '@/interfaces/grant-rate';
+import type { RateFilters } from '@/interfaces/grant-rate';
+import { filtersAsQuery, filtersFromQuery } from '@/services/judges/filter-query';
 import { useIsInFront } from '@/views/page/use-page';
 
 /** This screen's filters, which live in its address. They hold still while another screen is in front. */

@@ -3,7 +3,7 @@ import sentIcon from '@icons/checkmark-circle-outline.svg';
 import chatIcon from '@icons/chatbubbles-outline.svg';
 import { vFocusFirstError } from '@/directives/reveal';
 import { ROUTES } from '@/interfaces/routes';
-import { phoneNumber } from '@/pipes/phone-number';
+import { contactPhone } from '@/pipes/contact-phone';
 import { legalUrl } from '@/services/billing/legal';
 import { useConsultation } from '@/services/consultations/use-consultation';
 import { t } from '@/services/language/language';
@@ -45,7 +45,7 @@ async function sendOrSignIn() {
         :title="t('consultation.sent.title')"
         :text="t('consultation.sent.text', { contactName: sent.contactName })"
       >
-        <p class="contact strong">{{ sent.phone ? phoneNumber(sent.phone) : sent.email }}</p>
+        <p class="contact strong">{{ sent.phone ? contactPhone(sent.phone) : sent.email }}</p>
         <AppButton @click="navigation.back(LEARN)">{{ t('consultation.sent.done') }}</AppButton>
         <AppButton kind="plain" @click="navigation.replace(FREE_HELP)">{{ t('consultation.freeHelp') }}</AppButton>
       </EmptyState>

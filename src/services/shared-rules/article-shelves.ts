@@ -1,15 +1,14 @@
+import { SHELVES } from '../../interfaces/article';
+
 /*
  * How a phone learns what changed without listing what it holds. Each save gives an article a new random revision
  * number, which also puts it on one of a few shelves. The phone sends each shelf's sum, and the server lists only
  * the shelves whose sum differs. Neither side keeps a history, so scheduled publishing, deletions, an interrupted
  * download and a server restored from backup all need nothing more.
  */
-export const SHELVES = 32;
 
 /** Eleven digits: never mistaken for an A-Number, and sums stay exact far past any real library. */
 export const REVISION_RANGE = { min: 10_000_000_000, max: 99_999_999_999 };
-
-export const ARTICLES_PER_DOWNLOAD = 50;
 
 export const shelfOf = (revision: number) => revision % SHELVES;
 
