@@ -30,7 +30,8 @@ const SERVICE_LAYERS = [
   ['language', 'session', 'plan', 'settings', 'family'],
   ['api', 'court-site', 'court-cases', 'own-dates', 'lock'],
   ['agenda', 'push', 'billing', 'articles', 'judges', 'consultations', 'crash-reports'],
-  ['reminders', 'calendar', 'sharing', 'uscis'],
+  ['reminders', 'calendar', 'uscis'],
+  ['sharing'],
   ['court-checks', 'account', 'backup'],
   // `screen` has the dialogs, which only views and the router open.
   ['startup', 'screen'],

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import type { Backend, Phone } from '../harness';
-import { otherDevice, signIn } from './account';
+import { goBack, otherDevice, signIn } from './account';
+import { fillDate, OFFICE } from './dates';
 import { EVIDENCE, newReceipt, RECEIVED, setStatus } from './uscis';
 
 export const ROUTER = `document.querySelector('#app').__vue_app__.config.globalProperties.$router`;
@@ -30,7 +31,7 @@ export async function expectMove(page: Page, name: string, move: () => Promise<u
 }
 
 /** Goes to a screen as a link to it does. */
-export const openScreen = (page: Page, to: { name: string; params?: object }) =>
+export const openScreen = (page: Page, to: { name: string; params?: object; query?: object }) =>
   expectMove(page, to.name, () => page.evaluate(`${ROUTER}.push(${JSON.stringify(to)})`));
 
 /** Signs in, saves a USCIS case, and lists every screen that covers the tabs. A court case must be saved already. */
@@ -41,9 +42,16 @@ export async function screensOverTabs(phone: Phone, backend: Backend) {
   await setStatus(backend, receiptNumber, EVIDENCE, [RECEIVED]);
   const uscis = await account.call('POST', '/uscis-cases', { label: 'María Guadalupe, residencia', receiptNumber });
   const [court] = phone.database.select("SELECT id FROM records WHERE kind = 'courtCase'");
+  await openScreen(phone.page, { name: 'addDate', query: { kind: 'checkIn' } });
+  await expectMove(phone.page, 'date', () => fillDate(phone.page, { day: '2040-06-15', time: '09:00', place: OFFICE }));
+  const dateId = phone.page.url().split('/').at(-1);
+  await expectMove(phone.page, 'account', () => goBack(phone.page));
   return [
     { name: 'addCourtCase' },
     ...['courtCase', 'editCourtCase', 'noticeHearing', 'selfCheck'].map((name) => ({ name, params: { id: court.id } })),
+    { name: 'dates' },
+    { name: 'addDate' },
+    ...['date', 'editDate', 'shareDate'].map((name) => ({ name, params: { id: dateId } })),
     { name: 'addUscisCase' },
     ...['uscisCase', 'editUscisCase'].map((name) => ({ name, params: { id: uscis.id } })),
     { name: 'judgeRates', params: { code: 'SAMPLE1' } },

@@ -1,4 +1,4 @@
-import type { Hearing } from './hearing';
+import type { Hearing, SavedHearing } from './hearing';
 import type { OwnDateKind } from './own-date';
 import type { NotificationTarget } from './routes';
 
@@ -30,5 +30,5 @@ export interface AgendaItem extends When {
   /** What a tap on it, or on its reminder, opens. */
   target: NotificationTarget;
   /** For a hearing: its judge, medium, link and so on. */
-  hearing?: Hearing;
+  hearing?: Hearing & Partial<Pick<SavedHearing, 'source'>>;
 }

@@ -73,3 +73,7 @@ export function judgeFreeText(typed: string, savedANumbers: readonly string[] = 
   const unexplained = EVERYDAY_NUMBERS.reduce((left, pattern) => left.replace(pattern, MASK), rest);
   return LONG_RUN.test(unexplained) ? 'doubtful' : 'fine';
 }
+
+/** For text that stays on the phone unless the person passes it on, where a doubtful run of digits is let be. */
+export const holdsANumber = (typed: string, savedANumbers: readonly string[]) =>
+  ['saved', 'plain'].includes(judgeFreeText(typed, savedANumbers));

@@ -26,6 +26,8 @@ export const ownDateSchema = v.object({
   day: daySchema,
   time: v.nullable(timeSchema),
   zone: v.nullable(zoneSchema),
+  /** Once both the time and the zone are known. Stored, so that the first screen need not work it out. */
+  at: v.optional(instantSchema),
   place: v.nullable(v.string()),
   note: v.nullable(v.string()),
   doneAt: v.nullable(instantSchema),

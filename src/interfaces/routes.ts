@@ -10,6 +10,11 @@ export const ROUTES = {
   editCourtCase: 'editCourtCase',
   noticeHearing: 'noticeHearing',
   selfCheck: 'selfCheck',
+  dates: 'dates',
+  addDate: 'addDate',
+  date: 'date',
+  editDate: 'editDate',
+  shareDate: 'shareDate',
   uscis: 'uscis',
   addUscisCase: 'addUscisCase',
   uscisCase: 'uscisCase',
@@ -35,6 +40,7 @@ export const NEW_CASE_FORMS: Partial<Record<string, CaseKind>> = {
 
 /** What a tapped reminder or push is about. With no case, it leads to that kind's list. */
 export interface NotificationTarget {
-  type: CaseKind;
+  type: CaseKind | 'date';
+  /** The id of the case, or of the person's own date. */
   caseId?: string;
 }

@@ -4,6 +4,7 @@ import { limitGuard } from './limit-guard';
 import { lockGuard } from './lock-guard';
 import { followTappedNotifications } from './notification-targets';
 import { moveOneAtATime } from './one-move-at-a-time';
+import { openingGuard } from './opening-guard';
 import { routes } from './routes';
 import { followLostSession, signInGuard } from './sign-in-guard';
 
@@ -14,6 +15,7 @@ export function createAppRouter() {
   router.beforeEach(lockGuard);
   moveOneAtATime(router);
   router.beforeEach(languageGuard);
+  router.beforeEach(openingGuard);
   router.beforeEach(signInGuard);
   router.beforeEach(limitGuard);
   // Again, because a session can be lost while a screen's code is loading.

@@ -6,6 +6,7 @@ import { useQuestions } from '@/services/screen/questions';
 
 const SCREENS = {
   court: { list: ROUTES.court, detail: ROUTES.courtCase },
+  date: { list: ROUTES.dates, detail: ROUTES.date },
   uscis: { list: ROUTES.uscis, detail: ROUTES.uscisCase },
 };
 

@@ -4,6 +4,7 @@ import CourtListPage from '@/views/court-list/CourtListPage.vue';
 import HomeTabs from '@/views/page/HomeTabs.vue';
 import { accountRoutes, accountTab } from './account-routes';
 import { backupRoutes } from './backup-routes';
+import { dateRoutes } from './date-routes';
 import { judgesTab, rateRoutes } from './judge-routes';
 import { learnRoutes, learnTab } from './learn-routes';
 import { uscisRoutes, uscisTab } from './uscis-routes';
@@ -25,6 +26,7 @@ export const routes: RouteRecordRaw[] = [
       learnTab,
     ],
   },
+  ...dateRoutes,
   ...uscisRoutes,
   ...rateRoutes,
   ...accountRoutes,

@@ -1,6 +1,6 @@
 import { readANumber, type ANumberProblem } from '@/interfaces/a-number';
 import type { CaseIdentity } from '@/interfaces/court-case';
-import { judgeFreeText } from '@/interfaces/free-text';
+import { holdsANumber } from '@/interfaces/free-text';
 import type { CourtZone, HearingMedium } from '@/interfaces/hearing';
 import { phoneDigits, tidy } from '@/interfaces/typed-text';
 import { zoneOfAddress } from '@/services/court-answer/zone-of-address';
@@ -35,7 +35,7 @@ export interface NoticeForm {
 /** These texts go into the calendar, which syncs to other companies' servers. */
 function textProblem(typed: string, most: number, aNumbers: string[]): FormProblem | undefined {
   if (tidy(typed).length > most) return 'tooMuch';
-  return ['saved', 'plain'].includes(judgeFreeText(typed, aNumbers)) ? 'holdsANumber' : undefined;
+  return holdsANumber(typed, aNumbers) ? 'holdsANumber' : undefined;
 }
 
 export function readCaseForm(

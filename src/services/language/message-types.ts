@@ -7,6 +7,7 @@ import type common from './messages/common.en.json';
 import type court from './messages/court.en.json';
 import type courtCase from './messages/courtCase.en.json';
 import type courtCheck from './messages/courtCheck.en.json';
+import type dates from './messages/dates.en.json';
 import type reminders from './messages/reminders.en.json';
 import type demo from './messages/demo.en.json';
 import type api from './messages/api.en.json';
@@ -30,6 +31,7 @@ declare module '@/interfaces/language' {
     court: typeof court;
     courtCase: typeof courtCase;
     courtCheck: typeof courtCheck;
+    dates: typeof dates;
     reminders: typeof reminders;
     demo: typeof demo;
     api: typeof api;

@@ -19,6 +19,7 @@ import NoticeBox from '@/views/shared/NoticeBox.vue';
 import OfflineNotice from '@/views/shared/OfflineNotice.vue';
 import AsylumClock from './AsylumClock.vue';
 import CalendarAction from '@/views/reminders/CalendarAction.vue';
+import CaseDates from '@/views/dates/CaseDates.vue';
 import CaseGuides from './CaseGuides.vue';
 import CaseLinks from './CaseLinks.vue';
 import CaseReminders from '@/views/reminders/CaseReminders.vue';
@@ -101,6 +102,7 @@ const isQuiet = computed(() => summary.value && hasActionBesideDate(summary.valu
       </section>
       <ReminderNotice />
       <AfterOpening>
+        <CaseDates :case-id="id" of="court" />
         <CaseLinks :summary="summary" />
         <ChangeHistory :changes="family.changesOf(id)" />
         <CaseReminders :court-case="summary.courtCase" />

@@ -29,6 +29,7 @@ import { useProblems } from '@/views/forms/use-problems';
 import { useSaving } from '@/views/forms/use-saving';
 import FactLine from '@/views/court/FactLine.vue';
 import MissingCase from '@/views/court-case/MissingCase.vue';
+import { askAboutDates } from '@/views/dates/ask-about-dates';
 import UnencryptedNotice from './UnencryptedNotice.vue';
 
 const { id } = defineProps<{ id?: string }>();
@@ -82,6 +83,8 @@ async function store(identity: CaseIdentity) {
   const replaced = isNewNumber && saved?.record ? saved : undefined;
   const addsExample = !id && isNewNumber && identity.aNumber === EXAMPLE_A_NUMBER;
   if ((replaced && !(await mayForget())) || (addsExample && !(await wantsExample()))) return;
+  const settleDates = replaced && (await askAboutDates(replaced));
+  if (settleDates === null) return;
   const events = replaced ? eventsOf(replaced.id) : [];
   const result = await saveCase(identity, id);
   if (result.kind === 'overLimit') {
@@ -94,6 +97,7 @@ async function store(identity: CaseIdentity) {
     return;
   }
   if (addsExample) await makeExample(result.id);
+  await settleDates?.();
   await offerToRemoveCalendarEvents(events);
   navigation.back(LIST);
   const isOnlyRenamed = !isNewNumber && saved?.nationality === identity.nationality;
@@ -117,9 +121,12 @@ async function remove({ id: caseId, label }: CourtCase) {
     }))
   )
     return;
+  const settleDates = await askAboutDates(courtCase);
+  if (!settleDates) return;
   await save(async () => {
     const events = eventsOf(caseId);
     await deleteCase(caseId);
+    await settleDates();
     await offerToRemoveCalendarEvents(events);
     navigation.home(LIST);
   });

@@ -25,6 +25,7 @@ import { useSaving } from '@/views/forms/use-saving';
 import { mayStopReminding } from '@/views/court-case/may-stop-reminding';
 import MissingCase from '@/views/court-case/MissingCase.vue';
 import { useAddressZone } from './use-address-zone';
+import NotAHearingLink from '@/views/dates/NotAHearingLink.vue';
 import ZoneField from './ZoneField.vue';
 
 const { id } = defineProps<{ id: string }>();
@@ -104,6 +105,7 @@ async function remove(hearing: SavedHearing) {
     :back="detail"
     :unsaved="JSON.stringify(form) !== JSON.stringify(initial)"
   >
+    <NotAHearingLink v-if="family.findCase(id)" :case-id="id" />
     <form v-if="family.findCase(id)" v-focus-first-error class="sheet stack loose" novalidate @submit.prevent="submit">
       <p>{{ t('courtCase.notice.intro') }}</p>
       <div class="stack tight">

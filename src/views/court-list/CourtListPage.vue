@@ -4,6 +4,7 @@ import calendarIcon from '@icons/calendar-clear-outline.svg';
 import refreshIcon from '@icons/refresh.svg';
 import { computed, defineAsyncComponent } from 'vue';
 import { ROUTES } from '@/interfaces/routes';
+import { hasSeveralDates } from '@/services/agenda/several-dates';
 import { useCheckState } from '@/services/court-checks/check-state';
 import { useFamily } from '@/services/family/family';
 import { t } from '@/services/language/language';
@@ -15,6 +16,7 @@ import EmptyState from '@/views/shared/EmptyState.vue';
 import IconButton from '@/views/shared/IconButton.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
 import OfflineNotice from '@/views/shared/OfflineNotice.vue';
+import { loadComingUp } from '@/views/dates/load-coming-up';
 import CaseList from './CaseList.vue';
 import OfficialSources from '@/views/court-checks/OfficialSources.vue';
 import { checkOrExplain } from '@/views/court-checks/check-or-explain';
@@ -23,6 +25,8 @@ const checkState = useCheckState();
 const family = useFamily();
 const screen = useScreen();
 
+const ComingUp = defineAsyncComponent(loadComingUp);
+const DateLinks = defineAsyncComponent(() => import('@/views/dates/DateLinks.vue'));
 const CheckRound = defineAsyncComponent(() => import('@/views/court-checks/CheckRound.vue'));
 const PinnedNotice = defineAsyncComponent(() => import('@/views/learn/PinnedNotice.vue'));
 const CopyOffer = defineAsyncComponent(() => import('@/views/backup/CopyOffer.vue'));
@@ -31,6 +35,7 @@ const StorageFailure = defineAsyncComponent(() => import('@/views/court/StorageF
 
 const ADD = { name: ROUTES.addCourtCase };
 const hasCases = computed(() => family.storage === 'ready' && family.cases.length > 0);
+const showsComingUp = computed(hasSeveralDates);
 const checkAll = () => checkOrExplain();
 </script>
 
@@ -47,6 +52,7 @@ const checkAll = () => checkOrExplain();
 
     <CheckRound v-if="hasCases && checkState.round" :round="checkState.round" />
     <DamagedRecords v-if="family.damaged.length > 0" />
+    <ComingUp v-if="showsComingUp" />
     <StorageFailure v-if="family.storage !== 'ready'" />
     <CaseList v-else-if="hasCases" />
     <EmptyState
@@ -64,6 +70,7 @@ const checkAll = () => checkOrExplain();
       <AppButton v-if="hasCases || family.damaged.length > 0" kind="soft" :to="ADD" :icon="addIcon">{{
         t('common.addAnother')
       }}</AppButton>
+      <DateLinks v-if="screen.isFirstShown && family.storage === 'ready'" />
       <div class="sheet rows"><OfficialSources /></div>
       <p class="soft">{{ t('common.notGovernment') }}</p>
     </AfterOpening>

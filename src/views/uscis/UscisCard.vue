@@ -7,6 +7,7 @@ import { ROUTES } from '@/interfaces/routes';
 import type { ServedCase } from '@/interfaces/uscis-case';
 import { explainStatus, formName } from '@/pipes/uscis-status';
 import { language, t } from '@/services/language/language';
+import NextDate from '@/views/dates/NextDate.vue';
 import AppIcon from '@/views/shared/AppIcon.vue';
 import ChangedBadge from '@/views/shared/ChangedBadge.vue';
 import LastCheck from './LastCheck.vue';
@@ -46,6 +47,7 @@ const casePage = router.resolve({ name: ROUTES.uscisCase, params: { id: uscisCas
       <p v-else-if="explained.explanation">{{ t(`uscisMeanings.${explained.explanation}.means`) }}</p>
       <LastCheck v-if="uscisCase.lastCheckedAt" :at="uscisCase.lastCheckedAt" />
     </a>
+    <NextDate :case-id="uscisCase.id" />
     <PausedNotice v-if="uscisCase.pausedSince" :since="uscisCase.pausedSince" />
   </article>
 </template>

@@ -10,6 +10,9 @@ import { useSession } from '@/services/session/session';
 import { useUscisBanner } from '@/services/uscis/banner';
 import { changeUscisCase, deleteUscisCase } from '@/services/uscis/case-editing';
 import SignInInvitation from '@/views/account/SignInInvitation.vue';
+import { askAboutDates } from '@/views/dates/ask-about-dates';
+import CaseDates from '@/views/dates/CaseDates.vue';
+import LetterDateOffer from '@/views/dates/LetterDateOffer.vue';
 import AppButton from '@/views/shared/AppButton.vue';
 import AfterOpening from '@/views/page/AfterOpening.vue';
 import AppPage from '@/views/page/AppPage.vue';
@@ -58,7 +61,13 @@ async function remove(label: string) {
     lines: [t('uscis.remove.text')],
     choices: [{ value: 'delete', label: t('common.delete'), kind: 'danger' }],
   });
-  if (isSure) await attempt(() => deleteUscisCase(id).then(() => navigation.back(LIST)));
+  const settleDates = isSure && (await askAboutDates({ id, label }));
+  if (!settleDates) return;
+  await attempt(async () => {
+    await deleteUscisCase(id);
+    await settleDates();
+    navigation.back(LIST);
+  });
 }
 </script>
 
@@ -86,6 +95,7 @@ async function remove(label: string) {
           <AppButton v-if="explained.advice === 'check_court'" kind="soft" :to="{ name: ROUTES.addCourtCase }">
             {{ t('uscis.todo.court') }}
           </AppButton>
+          <LetterDateOffer :case-id="id" :explained="explained" />
         </WhatToDo>
         <LastCheck v-if="uscisCase.lastCheckedAt" :at="uscisCase.lastCheckedAt" />
         <PausedNotice v-if="uscisCase.pausedSince" :since="uscisCase.pausedSince" />
@@ -93,6 +103,7 @@ async function remove(label: string) {
       <StatusExplained v-if="uscisCase.statusTitle" :meaning="explained?.explanation" />
       <StatusMessage v-if="uscisCase.statusBody" :english="uscisCase.statusBody" :spanish="uscisCase.statusBodyEs" />
       <AfterOpening>
+        <CaseDates :case-id="id" of="uscis" />
         <section v-if="uscisCase.statusTitle" class="sheet stack">
           <h2>{{ t('uscis.history.title') }}</h2>
           <template v-if="uscisCase.timeline">

@@ -1,0 +1,86 @@
+import { defineStore } from 'pinia';
+import { computed } from 'vue';
+import type { AgendaItem } from '@/interfaces/agenda';
+import type { OwnDateKind } from '@/interfaces/own-date';
+import { HOUR } from '@/pipes/dates';
+import { useCaseList } from '@/services/court-cases/case-list';
+import { isPast } from '@/services/family/hearing-phase';
+import { DATE_KINDS } from '@/services/own-dates/date-kinds';
+import { useOwnDates } from '@/services/own-dates/own-dates';
+import { useClock } from '@/services/platform/clock';
+import { useAgenda } from './agenda';
+import { sharedKey } from './shared-key';
+import { steadyList } from './steady-list';
+
+export type ItemState = 'coming' | 'estimate' | 'inDoubt' | 'unconfirmed' | 'overdue' | 'done' | 'past';
+
+const isOwn = ({ source }: AgendaItem) => source === 'person';
+
+/** The person's own date that has passed, could hurt, and has not been dealt with. */
+const isOverdue = (item: AgendaItem, now: number) =>
+  isOwn(item) && !item.isDone && DATE_KINDS[item.kind as OwnDateKind].canHurt && isPast(item, now);
+
+function isSameHour(a: AgendaItem, b: AgendaItem): boolean {
+  const [first, second] = [a, b].map(({ at, day, time }) => Date.parse(a.at && b.at && at ? at : `${day}T${time}Z`));
+  return Math.abs(Number(first) - Number(second)) < HOUR;
+}
+
+/** What the lists of dates say beyond the agenda itself. */
+export const useOverview = defineStore('overview', () => {
+  const agenda = useAgenda();
+  const caseList = useCaseList();
+  const clock = useClock();
+  const ownDates = useOwnDates();
+
+  const overdue = steadyList(() => agenda.items.filter((item) => isOverdue(item, clock.now)));
+  /** An estimate is nothing to act on. */
+  const ahead = computed(() => agenda.coming.filter(({ source }) => source !== 'estimate'));
+  const summaries = computed(() => new Map(caseList.summaries.map((summary) => [summary.courtCase.id, summary])));
+  const openById = computed(
+    () => new Map([...overdue.value, ...ahead.value].filter(isOwn).map((item, place) => [item.id, { item, place }])),
+  );
+  const timedByDay = computed(() => {
+    const days = new Map<string, AgendaItem[]>();
+    for (const item of ahead.value) if (item.time && !days.get(item.day)?.push(item)) days.set(item.day, [item]);
+    return days;
+  });
+
+  function stateOf(item: AgendaItem): ItemState {
+    if (item.isDone) return isOwn(item) ? 'done' : 'past';
+    if (isPast(item, clock.now)) return isOverdue(item, clock.now) ? 'overdue' : 'past';
+    if (item.source === 'estimate') return 'estimate';
+    if (item.inDoubt) return 'inDoubt';
+    return item.source === 'court' && !summaries.value.get(item.ownerId)?.isFresh ? 'unconfirmed' : 'coming';
+  }
+
+  /** Another date within an hour of it. Relatives at one appointment are none, and hearings have rules of their own. */
+  function clashOf(item: AgendaItem): AgendaItem | undefined {
+    if (!item.time || item.isDone) return undefined;
+    return timedByDay.value
+      .get(item.day)
+      ?.find(
+        (other) =>
+          other.id !== item.id &&
+          (isOwn(item) || isOwn(other)) &&
+          isSameHour(item, other) &&
+          sharedKey(other) !== sharedKey(item),
+      );
+  }
+
+  /** A case's own dates that are still to be dealt with: the overdue ones, and then the soonest. */
+  const openOfCase = (caseId: string) =>
+    ownDates
+      .ofCase(caseId)
+      .flatMap(({ id }) => openById.value.get(id) ?? [])
+      .sort((a, b) => a.place - b.place)
+      .map(({ item }) => item);
+
+  return {
+    overdue,
+    ahead,
+    stateOf,
+    clashOf,
+    openOfCase,
+    hasChanged: (item: AgendaItem) => Boolean(summaries.value.get(item.ownerId)?.unseen.length),
+  };
+});

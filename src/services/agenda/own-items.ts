@@ -1,0 +1,38 @@
+import type { AgendaItem } from '@/interfaces/agenda';
+import type { FamilyData } from '@/interfaces/family';
+import type { OwnDate } from '@/interfaces/own-date';
+import { DAY, MINUTE } from '@/pipes/dates';
+import { DATE_KINDS } from '@/services/own-dates/date-kinds';
+
+export function ownItem(date: OwnDate, name = date.name): AgendaItem {
+  const { id, kind, day, time, zone, at = null, place } = date;
+  return {
+    id,
+    kind,
+    ownerId: id,
+    name,
+    day,
+    time,
+    zone,
+    at,
+    place,
+    source: 'person',
+    asOf: date.updatedAt,
+    inDoubt: false,
+    isDone: date.doneAt !== null,
+    reminderOffsets: DATE_KINDS[kind].reminderDays.map((days) => (days * DAY) / MINUTE),
+    target: { type: 'date', caseId: id },
+  };
+}
+
+/** An item that is `known` and still true is given again, so that one edit draws one row. */
+export function ownItems({ cases, dates }: Pick<FamilyData, 'cases' | 'dates'>, known: WeakMap<OwnDate, AgendaItem>) {
+  const labels = new Map<string | null, string>(cases.map(({ id, label }) => [id, label]));
+  return dates.map((date) => {
+    const name = labels.get(date.courtCaseId) ?? date.name;
+    const old = known.get(date);
+    const item = old?.name === name ? old : ownItem(date, name);
+    known.set(date, item);
+    return item;
+  });
+}

@@ -1,0 +1,119 @@
+<script setup lang="ts">
+import lockIcon from '@icons/lock-closed-outline.svg';
+import { computed } from 'vue';
+import { vFocusFirstError, vReveal } from '@/directives/reveal';
+import { COURT_ZONES, type CourtZone } from '@/interfaces/hearing';
+import type { OwnDateKind } from '@/interfaces/own-date';
+import { ROUTES } from '@/interfaces/routes';
+import { capitalized, clockTime, hearingDay, zoneName } from '@/pipes/court-time';
+import { ownItem } from '@/services/agenda/own-items';
+import { isOddTime } from '@/services/court-cases/court-forms';
+import { useFamily } from '@/services/family/family';
+import { locale, t } from '@/services/language/language';
+import { saveDate } from '@/services/own-dates/date-editing';
+import { readDateForm } from '@/services/own-dates/date-form';
+import { DATE_KINDS } from '@/services/own-dates/date-kinds';
+import { reportFault } from '@/services/platform/faults';
+import { useReminders } from '@/services/reminders/reminders';
+import { ask } from '@/services/screen/questions';
+import { useUscisCases } from '@/services/uscis/cases';
+import FactLine from '@/views/court/FactLine.vue';
+import SelectField from '@/views/forms/SelectField.vue';
+import TextField from '@/views/forms/TextField.vue';
+import { useSaving } from '@/views/forms/use-saving';
+import AppPage from '@/views/page/AppPage.vue';
+import { useNavigation } from '@/views/page/use-page';
+import AppButton from '@/views/shared/AppButton.vue';
+import FailureNotice from '@/views/shared/FailureNotice.vue';
+import ClashNotice from './ClashNotice.vue';
+import KindChoices from './KindChoices.vue';
+import KindHeading from './KindHeading.vue';
+import MissingDate from './MissingDate.vue';
+import OwnerField from './OwnerField.vue';
+import { useDateForm, type FormStart } from './use-date-form';
+
+const { id, start = {} } = defineProps<{ id?: string; start?: FormStart }>();
+
+const family = useFamily();
+const reminders = useReminders();
+useUscisCases().load().catch(reportFault);
+
+// Made once, so that a second tap on Save is an edit.
+const dateId = id ?? crypto.randomUUID();
+const datePage = { name: ROUTES.date, params: { id: dateId } };
+const navigation = useNavigation();
+const { isBusy, failure, attempt } = useSaving();
+const { old, kind, form, isUnsaved, problems, errorOf, validate } = useDateForm(id, start);
+
+const zones = computed(() => [
+  { value: '' as const, label: t('courtCase.zone.unknown') },
+  ...(Object.keys(COURT_ZONES) as CourtZone[]).map((value) => ({ value, label: capitalized(zoneName(value, t)) })),
+]);
+const hasDay = computed(() => form.day !== '' && problems.value.day !== 'farDay');
+const asTyped = (ofKind: OwnDateKind) =>
+  ownItem({ id: dateId, ...readDateForm(ofKind, form), doneAt: null, updatedAt: '' });
+
+const isTimeMeant = () =>
+  ask({
+    title: t('dates.form.oddTime.title', { time: clockTime(form.time, locale.value) }),
+    lines: [t('dates.form.oddTime.text')],
+    choices: [{ value: 'meant', label: t('courtCase.notice.oddTime.yes'), kind: 'soft' }],
+    dismissLabel: t('courtCase.notice.oddTime.no'),
+  });
+
+async function submit(ofKind: OwnDateKind) {
+  if (!validate()) return;
+  await attempt(async () => {
+    const isOdd = DATE_KINDS[ofKind].isVisit && form.time !== old?.time && isOddTime(form.time);
+    if (isOdd && !(await isTimeMeant())) return;
+    await saveDate(readDateForm(ofKind, form), dateId);
+    if (id) navigation.back(datePage);
+    else navigation.replace(datePage);
+    void reminders.askOnce();
+  });
+}
+</script>
+
+<template>
+  <AppPage
+    :title="t(id ? 'dates.form.editTitle' : 'dates.add')"
+    :back="id ? datePage : { name: ROUTES.court }"
+    :unsaved="isUnsaved"
+  >
+    <MissingDate v-if="family.storage !== 'ready' || (id && !old)" />
+    <KindChoices v-else-if="!kind" :court-case-id="form.owner.courtCaseId" @choose="kind = $event" />
+    <template v-else>
+      <form v-focus-first-error v-reveal class="sheet stack loose" novalidate @submit.prevent="submit(kind)">
+        <KindHeading :kind="kind" @change="kind = undefined" />
+        <OwnerField v-model="form.owner" :error="errorOf('name')" />
+        <div class="stack tight">
+          <TextField
+            v-model="form.day"
+            type="date"
+            max="9999-12-31"
+            :label="t('dates.form.day')"
+            :hint="kind === 'lawyer' || kind === 'other' ? undefined : t('dates.form.dayHint')"
+            :error="errorOf('day')"
+          />
+          <!-- In words, since phones differ on whether the day or the month comes first. -->
+          <p v-if="hasDay" class="strong" role="status">{{ capitalized(hearingDay(form.day, locale)) }}</p>
+        </div>
+        <TextField v-model="form.time" type="time" :label="t('dates.form.time')" />
+        <ClashNotice v-if="hasDay && form.time" :item="asTyped(kind)" />
+        <TextField v-model="form.place" autocomplete="off" :label="t('dates.form.place')" :error="errorOf('place')" />
+        <SelectField v-if="form.time" v-model="form.zone" :label="t('dates.form.zone')" :options="zones" />
+        <TextField
+          v-model="form.note"
+          multiline
+          rows="2"
+          autocomplete="off"
+          :label="t('dates.form.note')"
+          :error="errorOf('note')"
+        />
+        <FailureNotice v-if="failure">{{ failure }}</FailureNotice>
+        <AppButton type="submit" :busy="isBusy">{{ t('common.save') }}</AppButton>
+      </form>
+      <FactLine class="soft" :icon="lockIcon">{{ t('dates.form.privacy') }}</FactLine>
+    </template>
+  </AppPage>
+</template>

@@ -1,0 +1,111 @@
+<script setup lang="ts">
+import chevronIcon from '@icons/chevron-forward.svg';
+import { computed } from 'vue';
+import { useRouter } from 'vue-router';
+import type { AgendaItem } from '@/interfaces/agenda';
+import { ROUTES } from '@/interfaces/routes';
+import { countdown } from '@/pipes/countdown';
+import { clockTime, hearingDay, phoneTime, zoneName } from '@/pipes/court-time';
+import { calendarDay } from '@/pipes/dates';
+import { useOverview } from '@/services/agenda/overview';
+import { locale, t } from '@/services/language/language';
+import { useOwnDates } from '@/services/own-dates/own-dates';
+import { useClock } from '@/services/platform/clock';
+import AppIcon from '@/views/shared/AppIcon.vue';
+import CalendarLeaf from '@/views/shared/CalendarLeaf.vue';
+
+/** One date of a list. `whose` is left out where the screen already says it. */
+const { item, whose } = defineProps<{ item: AgendaItem; whose?: string }>();
+
+const clock = useClock();
+const overview = useOverview();
+const ownDates = useOwnDates();
+
+const NOTE_AS_TITLE = 40;
+
+// Not a RouterLink: each of those works out its address again on every navigation, which a long list makes felt.
+const router = useRouter();
+const page = computed(() =>
+  router.resolve({ name: item.source === 'person' ? ROUTES.date : ROUTES.courtCase, params: { id: item.ownerId } }),
+);
+
+const state = computed(() => overview.stateOf(item));
+const isOver = computed(() => ['overdue', 'done', 'past'].includes(state.value));
+const title = computed(() => {
+  const note = item.kind === 'other' ? ownDates.find(item.id)?.note?.split('\n')[0] : undefined;
+  return note && note.length <= NOTE_AS_TITLE ? note : t(`dates.kinds.${item.kind}`);
+});
+const when = computed(() => {
+  const daysLeft = !isOver.value && countdown({ ...item, at: null }, clock.now, clock.zone, t);
+  const zone = item.zone && phoneTime(item, clock.zone, locale.value) && zoneName(item.zone, t);
+  return [daysLeft, item.time && clockTime(item.time, locale.value), zone].filter(Boolean).join(', ');
+});
+const warning = computed(() => {
+  if (state.value === 'overdue' || state.value === 'inDoubt') return t(`dates.state.${state.value}`);
+  if (isOver.value) return undefined;
+  if (overview.hasChanged(item)) return t('common.changed');
+  return overview.clashOf(item) && t('dates.state.clash');
+});
+</script>
+
+<template>
+  <a class="date-row" :href="page.href" data-testid="date-row" @click.prevent="router.push(page)">
+    <CalendarLeaf
+      class="small"
+      :month="calendarDay(item.day, locale, { month: 'short' })"
+      :day="String(Number(item.day.slice(-2)))"
+      :faded="state !== 'coming'"
+    />
+    <span class="text">
+      <span class="strong">{{ title }}</span>
+      <span class="visually-hidden">{{ hearingDay(item.day, locale) }}</span>
+      <span class="soft">{{ [whose, when].filter(Boolean).join(' · ') }}</span>
+      <span v-if="warning" class="danger strong">{{ warning }}</span>
+      <span v-else-if="state === 'unconfirmed' || state === 'estimate' || state === 'done'" class="soft strong">
+        {{ t(`dates.state.${state}`) }}
+      </span>
+    </span>
+    <AppIcon class="soft chevron" :icon="chevronIcon" />
+  </a>
+</template>
+
+<style scoped>
+.date-row {
+  position: relative;
+  display: flex;
+  align-items: center;
+  gap: 4px 10px;
+  padding-block: 6px;
+  color: inherit;
+  line-height: 1.3;
+  text-decoration: none;
+}
+.text {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-width: 0;
+}
+.small.leaf {
+  width: 46px;
+  border-radius: 10px;
+}
+.small :deep(.month) {
+  font-size: 13px;
+  line-height: 16px;
+  letter-spacing: 0;
+}
+.small :deep(.day) {
+  font-size: 22px;
+  line-height: 28px;
+}
+@container (width < 14rem) {
+  .date-row {
+    flex-direction: column;
+    align-items: stretch;
+  }
+  .chevron {
+    display: none;
+  }
+}
+</style>
