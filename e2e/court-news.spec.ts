@@ -147,3 +147,25 @@ test('a notice keeps its chosen zone, names its one difference, and goes without
   await expect(page.locator('form')).toHaveCount(0);
   await expect(screen(page)).not.toContainText('your notice says');
 });
+
+test('an order with no date from the court asks for the one on it, until that is added', async ({
+  phone,
+  page,
+  court,
+}) => {
+  await launchWithRosa(
+    phone,
+    court,
+    decidedAnswer({ DecisionCode: 'X', CompDate: midnight('2031-02-25') }, { aNumber: ROSA.aNumber }),
+  );
+  const card = hearingCard(page, 'Rosa');
+  await expect(card.getByTestId('deadline')).toHaveCount(0);
+  await card.getByRole('link', { name: 'Add the date on the order' }).click();
+  await page.locator('form input[type=date]').fill('2031-03-27');
+  await tap(page, 'Save');
+  await expect(page.locator('form')).toHaveCount(0);
+  await tap(page, 'Back');
+  await expect(card).toContainText('How appeals work');
+  await expect(card).not.toContainText('What date does your order give');
+  expect(storedRows(phone, 'ownDate')).toMatchObject([{ kind: 'filing', day: '2031-03-27' }]);
+});

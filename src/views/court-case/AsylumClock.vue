@@ -5,7 +5,7 @@ import { calendarDay, dayIn } from '@/pipes/dates';
 import { clockEstimates } from '@/services/court-cases/asylum-clock';
 import { locale, t } from '@/services/language/language';
 import { useClock } from '@/services/platform/clock';
-import { guide } from '@/views/court/guide';
+import { guide } from '@/views/court/links';
 import LinkRow from '@/views/shared/LinkRow.vue';
 
 const { courtCase } = defineProps<{ courtCase: CourtCase }>();

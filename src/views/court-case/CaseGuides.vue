@@ -4,7 +4,7 @@ import type { CaseSummary } from '@/services/court-cases/case-summary';
 import { nearStage } from '@/services/court-cases/hearing-stage';
 import { t } from '@/services/language/language';
 import { useClock } from '@/services/platform/clock';
-import { guide } from '@/views/court/guide';
+import { guide } from '@/views/court/links';
 import LinkRow from '@/views/shared/LinkRow.vue';
 
 /** The guides that fit the case as it stands, less those that stand beside its date already. */

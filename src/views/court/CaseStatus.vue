@@ -18,7 +18,7 @@ import NoticeBox from '@/views/shared/NoticeBox.vue';
 import CallCourtButton from './CallCourtButton.vue';
 import CaseDecision from './CaseDecision.vue';
 import FactLine from './FactLine.vue';
-import { guide } from './guide';
+import { guide } from './links';
 import HearingBlock from './HearingBlock.vue';
 
 /** What is known of a case, written once for its card and its own screen. */

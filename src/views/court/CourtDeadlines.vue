@@ -2,23 +2,33 @@
 import guideIcon from '@icons/book-outline.svg';
 import helpIcon from '@icons/help-buoy-outline.svg';
 import { computed } from 'vue';
+import type { OwnDate } from '@/interfaces/own-date';
 import { countdown } from '@/pipes/countdown';
 import type { CaseSummary } from '@/services/court-cases/case-summary';
+import { useFamily } from '@/services/family/family';
 import { isPast } from '@/services/family/hearing-phase';
 import { t } from '@/services/language/language';
 import { useClock } from '@/services/platform/clock';
 import AppButton from '@/views/shared/AppButton.vue';
 import LinkRow from '@/views/shared/LinkRow.vue';
 import DateLeaf from './DateLeaf.vue';
-import { guide } from './guide';
+import { filingForm, guide } from './links';
 
 /** The days that the court's site gives for filing, or else the question for the one on the order. */
 const { summary } = defineProps<{ summary: CaseSummary }>();
 
 const clock = useClock();
+const family = useFamily();
+
 const deadlines = computed(() =>
   summary.deadlines.map((deadline) => ({ ...deadline, zone: null, at: null, hasPassed: isPast(deadline, clock.now) })),
 );
+const asksForDate = computed(() => {
+  const { undatedOrder: order, courtCase } = summary;
+  const isItsDate = ({ courtCaseId, kind, day }: OwnDate) =>
+    courtCaseId === courtCase.id && kind === 'filing' && day > (order?.day ?? '');
+  return order && !family.dates.some(isItsDate);
+});
 </script>
 
 <template>
@@ -34,6 +44,11 @@ const deadlines = computed(() =>
     <p v-else>
       <strong>{{ t(`court.deadline.${deadline.kind}.receive`) }}</strong> {{ t('court.deadline.source') }}
     </p>
+  </div>
+  <div v-if="asksForDate" class="stack">
+    <h3>{{ t('court.deadline.ask.title') }}</h3>
+    <p>{{ t('court.deadline.ask.text') }}</p>
+    <AppButton kind="soft" :to="filingForm(summary.courtCase.id)">{{ t('court.deadline.ask.button') }}</AppButton>
   </div>
   <div class="rows">
     <LinkRow :icon="guideIcon" :to="guide('appeals')">{{ t('court.guide.appeals') }}</LinkRow>

@@ -16,7 +16,7 @@ import LinkRow from '@/views/shared/LinkRow.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
 import CallCourtButton from './CallCourtButton.vue';
 import FactLine from './FactLine.vue';
-import { guide } from './guide';
+import { guide } from './links';
 
 /** From the day before a hearing until it is over: the way there, and what to do. None of it needs the internet to be read. */
 const { hearing, stage, inPerson } = defineProps<{

@@ -8,7 +8,7 @@ import { showToast } from '@/services/screen/toast';
 import { useSaving } from '@/views/forms/use-saving';
 import { useNavigation } from '@/views/page/use-page';
 import AppButton from '@/views/shared/AppButton.vue';
-import { guide } from './guide';
+import { filingForm, guide } from './links';
 
 const { id, hearing } = defineProps<{ id: string; hearing: Hearing }>();
 
@@ -19,7 +19,7 @@ const { isBusy, failure, attempt: save } = useSaving();
 const nextScreen = (went: HearingResult) =>
   ({
     newDate: { name: ROUTES.noticeHearing, params: { id } },
-    filing: guide('free-help'),
+    filing: filingForm(id),
     decision: guide('appeals'),
     missed: guide('missed-hearing'),
   })[went];

@@ -13,7 +13,7 @@ import { markDone } from '@/services/own-dates/date-editing';
 import { DATE_KINDS } from '@/services/own-dates/date-kinds';
 import { useClock } from '@/services/platform/clock';
 import { ask } from '@/services/screen/questions';
-import { guide } from '@/views/court/guide';
+import { guide } from '@/views/court/links';
 import { useSaving } from '@/views/forms/use-saving';
 import CalendarAction from '@/views/reminders/CalendarAction.vue';
 import AppButton from '@/views/shared/AppButton.vue';

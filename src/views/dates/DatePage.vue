@@ -25,7 +25,7 @@ import { useReminderHealth } from '@/services/reminders/reminder-health';
 import { ask } from '@/services/screen/questions';
 import DateLeaf from '@/views/court/DateLeaf.vue';
 import FactLine from '@/views/court/FactLine.vue';
-import { guide } from '@/views/court/guide';
+import { guide } from '@/views/court/links';
 import { useSaving } from '@/views/forms/use-saving';
 import AfterOpening from '@/views/page/AfterOpening.vue';
 import AppPage from '@/views/page/AppPage.vue';
