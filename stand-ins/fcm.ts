@@ -3,6 +3,7 @@ import { generateKeyPair, randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 import { z } from 'zod';
 import { createFaults } from './faults';
+import { messageSchema } from './fcm-message';
 import { html } from './html';
 import { replySchema, type Reply, type StandInSetup } from './stand-in';
 
@@ -33,11 +34,6 @@ export const FCM_REFUSALS = {
   unavailable: refusal(503, 'UNAVAILABLE', 'The service is currently unavailable.', 'UNAVAILABLE'),
 };
 
-const messageSchema = z.looseObject({
-  token: z.string(),
-  notification: z.object({ title: z.string(), body: z.string() }).optional(),
-  data: z.record(z.string(), z.string()).optional(),
-});
 const trialSchema = z.object({
   validate_only: z.literal(true),
   message: z.union([messageSchema, z.object({ topic: z.string() })]),
