@@ -7,6 +7,8 @@ export default defineConfig({
     include: ['{src,server,cli,stand-ins,scripts,e2e}/**/*.test.ts'],
     setupFiles: ['scripts/testing/seed-properties.ts'],
     env: { VITE_API_URL: 'http://127.0.0.1:9' },
+    // Optimising the embedded database's WebAssembly costs more than a test file gains by it.
+    execArgv: ['--liftoff-only'],
     maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 120_000,

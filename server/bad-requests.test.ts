@@ -3,6 +3,7 @@ import { afterAll, expect, it } from 'vitest';
 import { flood, oddText, spoiltJson } from './testing/bad-input';
 import { HEAP_CAP, MOST_MS, runs } from './testing/capped-readers';
 import { signInAsEditor } from './testing/console-visitor';
+import { newDataFolder } from './testing/data-folder';
 import { watchRoutes } from './testing/every-route';
 import { sampleConsultation } from './testing/sample-library';
 import { buildCli } from './testing/server-process';
@@ -15,7 +16,7 @@ const [cli, host] = await Promise.all([buildCli(), startTestServer()]);
 afterAll(cli.close);
 const { url } = await cli.serve({
   ...host.environment,
-  DATA_DIR: `${host.environment.DATA_DIR}/capped`,
+  DATA_DIR: await newDataFolder(`${host.environment.DATA_DIR}/capped`),
   PORT: '0',
   LOG_LEVEL: 'info',
   NODE_OPTIONS: HEAP_CAP,
@@ -46,7 +47,8 @@ function jsonBodies({ url: pattern, schema }) {
 
 function formBodies({ schema }, good) {
   const value = fc.oneof(anyText, flood(['x', ' ', '\n', '> ', '['], 15_000), flood(['x'], 270_000));
-  const changes = fc.tuple(fc.constantFrom(...fieldsOf(schema?.body)), value);
+  const fields = fieldsOf(schema?.body).filter((field) => field !== '_csrf');
+  const changes = fc.tuple(fc.constantFrom(...fields), value);
   return changes.map(([field, text]) => ({
     type: 'application/x-www-form-urlencoded',
     body: new URLSearchParams({ ...good, [field]: text }).toString(),

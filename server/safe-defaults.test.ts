@@ -1,11 +1,11 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import pg from 'pg';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { createLog } from './services/log';
 import { createApp } from './router/app';
+import { newDataFolder } from './testing/data-folder';
 import { startOwnPostgres } from './testing/own-postgres';
 import { startPgBouncer } from './testing/pgbouncer';
 import { buildCli } from './testing/server-process';
@@ -108,7 +108,7 @@ describe('/health', () => {
   });
 
   it.skipIf(POSTGRES_URL || process.platform !== 'linux')("fails when the embedded database's cannot", async () => {
-    const DATA_DIR = mkdtempSync(join(tmpdir(), 'tracker-full-'));
+    const DATA_DIR = await newDataFolder();
     onTestFinished(() => rmSync(DATA_DIR, { recursive: true }));
     const { child, health } = await serve({ DATA_DIR });
     expect(await health()).toBe(200);

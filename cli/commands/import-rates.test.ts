@@ -2,6 +2,8 @@ import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { expect, it } from 'vitest';
 import { archiveShelf } from '../../server/services/rates/testing/archives';
+import { newDataFolder } from '../../server/testing/data-folder';
+import { QUICK_START } from '../../server/testing/server-process';
 import { startTestServer } from '../../server/testing/test-server';
 
 // The embedded database, whichever one the other tests use.
@@ -10,7 +12,7 @@ const shelf = archiveShelf();
 const archive = await shelf.make();
 
 function importRates(args: string[], DATA_DIR = shelf.newPath()) {
-  const command = ['--import', 'tsx', 'cli/main.ts', 'import-rates', ...args];
+  const command = [...QUICK_START, '--import', 'tsx', 'cli/main.ts', 'import-rates', ...args];
   return new Promise((resolve) =>
     execFile(process.execPath, command, { env: { ...environment, DATA_DIR } }, (error, stdout, stderr) =>
       resolve({ code: error?.code ?? 0, stdout, stderr }),
@@ -31,7 +33,7 @@ it('prints only the counts, reports beside them, and stores nothing', async () =
 
 it('downloads and publishes a release once', async () => {
   await standIns.put('/control/eoir', { file: archive.path });
-  const dataDir = shelf.newPath();
+  const dataDir = await newDataFolder(shelf.newPath());
   expect(await importRates([], dataDir)).toMatchObject({
     code: 0,
     stdout: expect.stringContaining('up to 2026-09-01'),

@@ -22,9 +22,8 @@ async function makeBlank() {
 }
 
 /** A DATA_DIR whose embedded database has no table yet. Copying one takes a twentieth of the time of making one. */
-export async function newDataFolder() {
+export async function newDataFolder(folder = mkdtempSync(join(tmpdir(), 'tracker-test-'))) {
   if (!existsSync(BLANK)) await makeBlank();
-  const folder = mkdtempSync(join(tmpdir(), 'tracker-test-'));
   cpSync(BLANK, join(folder, 'database'), { recursive: true });
   return folder;
 }

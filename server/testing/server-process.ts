@@ -19,6 +19,9 @@ export const REQUIRED_SETTINGS: Environment = {
   RATES_IMPORT_DAYS: '0',
 };
 
+/** The flag of vitest.config.ts, which a benchmark's processes do not get. */
+export const QUICK_START = process.execArgv.filter((flag) => flag === '--liftoff-only');
+
 /** Builds the CLI as it ships, into a folder of its own. `close` ends every process that it started. */
 export async function buildCli() {
   mkdirSync(packageFile('.cache'), { recursive: true });
@@ -36,7 +39,7 @@ export async function buildCli() {
   const started = [];
 
   function run(args: string[], env: Environment = {}) {
-    const child = spawn(process.execPath, [join(outdir, 'main.js'), ...args], { env, cwd: tmpdir() });
+    const child = spawn(process.execPath, [...QUICK_START, join(outdir, 'main.js'), ...args], { env, cwd: tmpdir() });
     let output = '';
     child.stdout.on('data', (chunk) => (output = (output + chunk).slice(-20_000)));
     child.stderr.on('data', (chunk) => (output += chunk));

@@ -1,9 +1,9 @@
 import { PGlite } from '@electric-sql/pglite';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import pg from 'pg';
 import { onTestFinished } from 'vitest';
+import { newDataFolder } from '../../../testing/data-folder';
 import { createDatabase, POSTGRES_URL } from '../../../testing/test-database';
 
 /** Each table's rows, by column name. */
@@ -19,7 +19,7 @@ export async function readTables(query: (text: string) => Promise<{ rows }>) {
 /** A database for one test, as a fixture in this folder left it. `stored` is what it holds before any migration. */
 export async function restoreDump(name: string) {
   const dump = readFileSync(new URL(name, import.meta.url), 'utf8');
-  const dataDir = mkdtempSync(join(tmpdir(), 'tracker-upgrade-'));
+  const dataDir = await newDataFolder();
   onTestFinished(() => rmSync(dataDir, { recursive: true }));
 
   if (!POSTGRES_URL) {

@@ -152,8 +152,8 @@ describe('publishing', () => {
     ['has no B_TblProceeding.csv', () => shelf.make({ edit: editing(PROCEEDINGS, () => undefined) })],
     ['has shrunk sharply', () => shelf.make({ rows: 3000 })],
     [
-      'to 0 decisions by named judges',
-      () => shelf.make({ edit: editing('tblLookupJudge.csv', (text) => text.split('\n')[0]) }),
+      'decisions by named judges',
+      () => shelf.make({ edit: editing('tblLookupJudge.csv', (text) => text.split('\n', 2).join('\n')) }),
     ],
     ['is older than the published one', () => shelf.make({ released: '2026-07-01' })],
   ])('keeps the previous rows, and says that the archive %s', async (reason, make) => {
