@@ -30,6 +30,23 @@ const inlineIcons: Plugin = {
   },
 };
 
+// vue-i18n looks into Vue's whole namespace for one function, which would keep all of Vue in the start-up script.
+const VUE_NAMESPACE = `import * as Vue from 'vue';`;
+const onlyUsedVue: Plugin = {
+  name: 'only-used-vue',
+  apply: 'build',
+  transform: {
+    filter: { id: /vue-i18n\.runtime\.mjs$/ },
+    handler(code) {
+      if (!code.includes(VUE_NAMESPACE)) this.error('vue-i18n has changed, and may no longer need this plugin.');
+      return code.replace(
+        VUE_NAMESPACE,
+        `import { getCurrentInstance as current } from 'vue'; const Vue = { getCurrentInstance: current };`,
+      );
+    },
+  },
+};
+
 // jeep-sqlite fetches its engine from this fixed address.
 const SQLITE_ENGINE = 'assets/sql-wasm.wasm';
 const readSqliteEngine = () => readFileSync(path('node_modules/sql.js/dist/sql-wasm.wasm'));
@@ -52,6 +69,7 @@ export default defineConfig(({ mode }) => {
     plugins: [
       completeMessages,
       inlineIcons,
+      onlyUsedVue,
       vue({
         features: { optionsAPI: true },
         template: { compilerOptions: { isCustomElement: (tag) => tag.startsWith('ion-') } },

@@ -69,6 +69,7 @@ test('the paywall leaves when signing in to restore brings Plus', async ({ phone
   await signOut(page);
   await openPaywallFromAccount(page);
   await tapRestore(page);
+  await page.getByRole('button', { name: 'Sign in and restore' }).click();
   await completeSignIn(page, backend, email);
   await expectScreen(page, 'account');
   await expect(planSheet(page)).toContainText('Plus, monthly');

@@ -23,7 +23,8 @@ export interface SqlitePlatform {
 
 export interface Sqlite extends Pick<SqlitePlatform, 'forgetKey' | 'encryptText' | 'decryptText'> {
   exists(database: string): Promise<boolean>;
-  open(database: string): Promise<void>;
+  /** Takes the name while it is still being found, so that the key is looked for meanwhile. */
+  open(database: Promise<string>): Promise<void>;
   isEncrypted(database: string): Promise<boolean>;
   select(database: string, statement: string, values: SqlValue[]): Promise<object[]>;
   /** These two are each one transaction. */

@@ -193,7 +193,9 @@ export function inAppBrowser(device: Device) {
 
     /** What pages have left in the web view's cookies, local storage and IndexedDB. */
     async leftoverData() {
-      const state = await storage?.storageState({ indexedDB: true }).catch(() => undefined);
+      // Reading a storage that is erased meanwhile may never end.
+      const erased = new Promise<undefined>((resolve) => storage?.once('close', () => resolve(undefined)));
+      const state = await Promise.race([storage?.storageState({ indexedDB: true }).catch(() => undefined), erased]);
       const stored = state?.origins.flatMap(({ localStorage, indexedDB = [] }) => [...localStorage, ...indexedDB]);
       return [...(state?.cookies ?? []), ...(stored ?? [])].map(({ name }) => name);
     },

@@ -1,25 +1,37 @@
 import { App } from '@capacitor/app';
-import { defineAdapter } from './adapter';
+import { defineStore } from 'pinia';
 
-export const useLifecycle = defineAdapter('lifecycle', {
-  /** Calls the listener each time the app comes back from the background. */
-  onResume(listener: () => unknown): void {
-    // Android also pauses and resumes the app around a prompt or a sheet, but calls it inactive only once it is out of sight.
-    let wasPaused = false;
-    let wasInactive = false;
-    void App.addListener('pause', () => (wasPaused = true));
-    void App.addListener('appStateChange', ({ isActive }) => (wasInactive ||= !isActive));
-    void App.addListener('resume', () => {
-      const wasOnlyCovered = wasPaused && !wasInactive;
-      wasPaused = wasInactive = false;
-      if (!wasOnlyCovered) listener();
-    });
-  },
+type Listener = () => unknown;
+
+export const useLifecycle = defineStore('lifecycle', () => {
+  const resumeListeners: Listener[] = [];
+
   /** For any time that the app is not in front, also behind a prompt or a sheet. */
-  onAway(leave: () => unknown, comeBack: () => unknown): void {
+  function onAway(leave: Listener, comeBack: Listener): void {
     void App.addListener('pause', leave);
     void App.addListener('resume', comeBack);
-  },
-  isInBackground: () => document.hidden,
-  leaveApp: () => App.minimizeApp(),
+  }
+
+  // Android also pauses the app behind a prompt or a sheet, but calls it inactive only once it is out of sight.
+  function watchForResume(): void {
+    let wasPaused = false;
+    let wasInactive = false;
+    void App.addListener('appStateChange', ({ isActive }) => (wasInactive ||= !isActive));
+    onAway(
+      () => (wasPaused = true),
+      () => {
+        const wasOnlyCovered = wasPaused && !wasInactive;
+        wasPaused = wasInactive = false;
+        // Each in a turn of its own, so that one that throws stops no other.
+        if (!wasOnlyCovered) resumeListeners.forEach((listener) => queueMicrotask(listener));
+      },
+    );
+  }
+
+  /** Calls the listener each time the app comes back from the background. */
+  function onResume(listener: Listener): void {
+    if (resumeListeners.push(listener) === 1) watchForResume();
+  }
+
+  return { onAway, onResume, isInBackground: () => document.hidden, leaveApp: () => App.minimizeApp() };
 });

@@ -25,8 +25,9 @@ export const useDatabase = defineStore('database', () => {
 
   async function open(): Promise<string> {
     if (openFile) return openFile;
-    const file = await currentFile();
-    await sqlite.open(file);
+    const name = currentFile();
+    await sqlite.open(name);
+    const file = await name;
     const [row] = (await sqlite.select(file, 'PRAGMA user_version', [])) as { user_version: number }[];
     version = row?.user_version ?? 0;
     if (version > MIGRATIONS.length) throw new Error('The database was written by a newer version of the app.');

@@ -16,8 +16,9 @@ const closeConnections = () => CapacitorSQLite.checkConnectionsConsistency({ dbN
 export const useSqlite: () => Sqlite = defineAdapter<Sqlite>('sqlite', {
   exists,
 
-  async open(database) {
-    if (!(await sqlitePlatform.findKey())) {
+  async open(name) {
+    const [database, hasKey] = await Promise.all([name, sqlitePlatform.findKey()]);
+    if (!hasKey) {
       // A locked iPhone hides the key. Making a new one would shut the saved cases away for good.
       if (await exists(database)) throw new Error('The database has no key.');
       await sqlitePlatform.makeKey();

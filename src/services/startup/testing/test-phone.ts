@@ -104,7 +104,7 @@ export class TestPhone {
     });
     Object.assign(useSqlite(), {
       exists: async (file) => this.files.has(file),
-      open: async (file) => void (this.files.has(file) || this.importFile(file, [])),
+      open: (name) => name.then((file) => void (this.files.has(file) || this.importFile(file, []))),
       isEncrypted: async () => this.isEncrypted,
       select: async (file, statement, values) => this.select(statement, values, file),
       runScript: async (file, script) =>
