@@ -32,7 +32,7 @@ export async function fillCourtCase(page: Page, { name, aNumber, nationality } =
 
 /** From the court list, in either language. It returns when the lookup has begun. */
 export async function submitCourtCase(page: Page, person = ANA) {
-  await page.getByRole('link', { name: /^(Add an? |Agregar un )/ }).click();
+  await page.getByRole('link', { name: /^(Add an? (A-Number|case)|Agregar un (Número A|caso))$/ }).click();
   await fillCourtCase(page, person);
   await page.getByRole('button', { name: /^(Save and|Guardar y)/ }).click();
   await expect(hearingCard(page, person.name)).toBeVisible();
@@ -60,7 +60,7 @@ export async function openCourtCase(page: Page, name: string) {
     .getByRole('link', { name: /^(See details|Review the dates|Ver detalles|Revisar las fechas)/ })
     .click();
   await expect(page.getByRole('heading', { level: 1, name })).toBeVisible();
-  await expect(page.getByRole('tablist')).toBeHidden();
+  await expect(page.locator('ion-tab-bar')).toBeHidden();
 }
 
 export const checkAllCases = (page: Page) => page.getByRole('button', { name: /^(Check all|Consultar todos)/ }).click();
