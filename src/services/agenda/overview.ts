@@ -1,24 +1,17 @@
 import { defineStore } from 'pinia';
 import { computed } from 'vue';
 import type { AgendaItem } from '@/interfaces/agenda';
-import type { OwnDateKind } from '@/interfaces/own-date';
 import { HOUR } from '@/pipes/dates';
 import { useCaseList } from '@/services/court-cases/case-list';
 import { isPast } from '@/services/family/hearing-phase';
-import { DATE_KINDS } from '@/services/own-dates/date-kinds';
 import { useOwnDates } from '@/services/own-dates/own-dates';
 import { useClock } from '@/services/platform/clock';
 import { useAgenda } from './agenda';
+import { isOverdue, isOwn } from './own-items';
 import { sharedKey } from './shared-key';
 import { steadyList } from './steady-list';
 
 export type ItemState = 'coming' | 'estimate' | 'inDoubt' | 'unconfirmed' | 'overdue' | 'done' | 'past';
-
-const isOwn = ({ source }: AgendaItem) => source === 'person';
-
-/** The person's own date that has passed, could hurt, and has not been dealt with. */
-const isOverdue = (item: AgendaItem, now: number) =>
-  isOwn(item) && !item.isDone && DATE_KINDS[item.kind as OwnDateKind].canHurt && isPast(item, now);
 
 function isSameHour(a: AgendaItem, b: AgendaItem): boolean {
   const [first, second] = [a, b].map(({ at, day, time }) => Date.parse(a.at && b.at && at ? at : `${day}T${time}Z`));

@@ -1,8 +1,15 @@
 import type { AgendaItem } from '@/interfaces/agenda';
 import type { FamilyData } from '@/interfaces/family';
-import type { OwnDate } from '@/interfaces/own-date';
+import type { OwnDate, OwnDateKind } from '@/interfaces/own-date';
 import { DAY, MINUTE } from '@/pipes/dates';
+import { isPast } from '@/services/family/hearing-phase';
 import { DATE_KINDS } from '@/services/own-dates/date-kinds';
+
+export const isOwn = ({ source }: AgendaItem) => source === 'person';
+
+/** The person's own date that has passed, could hurt, and has not been dealt with. */
+export const isOverdue = (item: AgendaItem, now: number) =>
+  isOwn(item) && !item.isDone && DATE_KINDS[item.kind as OwnDateKind].canHurt && isPast(item, now);
 
 export function ownItem(date: OwnDate, name = date.name): AgendaItem {
   const { id, kind, day, time, zone, at = null, place } = date;

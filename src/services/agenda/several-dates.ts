@@ -1,5 +1,6 @@
-import { useFamily } from '@/services/family/family';
+import { useClock } from '@/services/platform/clock';
 import { useAgenda } from './agenda';
+import { isOverdue, isOwn } from './own-items';
 import { sharedKey } from './shared-key';
 
 /**
@@ -7,10 +8,12 @@ import { sharedKey } from './shared-key';
  * has a case whose sources disagree. No card shows the person's own dates, so one of those is enough.
  */
 export function hasSeveralDates(): boolean {
-  const { coming } = useAgenda();
+  const { items, coming } = useAgenda();
+  const { now } = useClock();
   const [first, ...rest] = coming.filter(({ source }) => source !== 'estimate');
   return (
-    useFamily().dates.some(({ doneAt }) => !doneAt) ||
+    coming.some(isOwn) ||
+    items.some((item) => isOverdue(item, now)) ||
     rest.some(
       (item) =>
         first && (item.kind !== first.kind || (item.ownerId !== first.ownerId && sharedKey(item) !== sharedKey(first))),

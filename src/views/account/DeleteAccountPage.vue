@@ -3,10 +3,9 @@ import { computed, watch } from 'vue';
 import { ROUTES } from '@/interfaces/routes';
 import { placeText } from '@/pipes/court-place';
 import { hearingWhen } from '@/pipes/court-time';
-import { comingHearings } from '@/services/court-cases/coming-hearings';
-import { useFamily } from '@/services/family/family';
+import { plainWhen } from '@/pipes/plain-when';
+import { useOverview } from '@/services/agenda/overview';
 import { locale, t } from '@/services/language/language';
-import { useClock } from '@/services/platform/clock';
 import { useSession } from '@/services/session/session';
 import { confirmErasing, deleteAccount } from '@/views/account/leaving';
 import AppButton from '@/views/shared/AppButton.vue';
@@ -19,20 +18,15 @@ import { useNavigation } from '@/views/page/use-page';
 import SignInInvitation from './SignInInvitation.vue';
 import StoreBillingNotice from './StoreBillingNotice.vue';
 
-const clock = useClock();
-const family = useFamily();
+const overview = useOverview();
 const session = useSession();
 
 const BACK = { name: ROUTES.account };
-const HEARINGS_ON_SCREEN = 5;
+const DATES_ON_SCREEN = 5;
 const navigation = useNavigation();
 const { isBusy, failure, attempt } = useAttempt();
 
-const hearings = computed(() =>
-  family.cases.flatMap((courtCase) =>
-    comingHearings(courtCase, clock.now).map((hearing) => ({ label: courtCase.label, hearing })),
-  ),
-);
+const dates = computed(() => [...overview.overdue, ...overview.ahead]);
 
 watch(
   () => session.state,
@@ -49,15 +43,16 @@ async function confirm() {
 
 <template>
   <AppPage :title="t('account.deletion.title')" :back="BACK">
-    <section v-if="hearings.length > 0" class="sheet stack">
+    <section v-if="dates.length > 0" class="sheet stack">
       <h2>{{ t('account.deletion.hearings') }}</h2>
       <NoticeBox danger>{{ t('account.deletion.stillAttend') }}</NoticeBox>
-      <GrowingList v-slot="{ shown }" :items="hearings" :step="HEARINGS_ON_SCREEN"
+      <GrowingList v-slot="{ shown }" :items="dates" :step="DATES_ON_SCREEN"
         ><ul class="plain-list stack">
-          <li v-for="({ label, hearing }, index) in shown" :key="index">
-            <h3>{{ label }}</h3>
-            <p>{{ hearingWhen(hearing, locale, t) }}</p>
-            <p v-if="hearing.address" class="soft">{{ placeText(hearing.address) }}</p>
+          <li v-for="item in shown" :key="item.id">
+            <h3>{{ item.name }}</h3>
+            <p class="strong">{{ t(`dates.kinds.${item.kind}`) }}</p>
+            <p>{{ (item.hearing ? hearingWhen : plainWhen)(item, locale, t) }}</p>
+            <p v-if="item.place" class="soft">{{ placeText(item.place) }}</p>
           </li>
         </ul></GrowingList
       >

@@ -2,6 +2,8 @@ import fc from 'fast-check';
 import { OWN_DATE_KINDS } from '@/interfaces/own-date';
 import { DEFAULT_OFFSETS, OFFSET_CHOICES } from '@/interfaces/reminder';
 import { aHearing, anyCourtZone, anyTime, dayFromNow } from '@/services/court-cases/testing/cases';
+import { aDate } from '@/services/own-dates/testing/dates';
+import { ownItem } from '../own-items';
 
 export const days = (...counts) => counts.map((count) => count * 1440);
 
@@ -23,6 +25,14 @@ export function anItem({ kind = 'hearing', ownerId = 'rosa', day = '2031-06-17',
 const anyWhen = { day: fc.integer({ min: 2, max: 400 }).map(dayFromNow), ownerId: fc.uuid(), place: fc.uuid() };
 const anyClock = { time: fc.option(anyTime), zone: fc.option(anyCourtZone) };
 const dayOnly = { time: fc.constant(null), zone: fc.constant(null) };
+
+/** As the form saves it, with its kind's own reminders. */
+export const anyOwnItem = fc
+  .record({
+    ...{ id: fc.uuid(), kind: fc.constantFrom(...OWN_DATE_KINDS), day: anyWhen.day },
+    ...{ time: fc.option(anyTime, { nil: '' }), zone: fc.option(anyCourtZone, { nil: '' }) },
+  })
+  .map((typed) => ownItem(aDate(typed)));
 
 /** Of every kind, over more than a year, so across both changes of the clocks. No two are shared. */
 export const anyItem = fc
