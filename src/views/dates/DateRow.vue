@@ -6,7 +6,7 @@ import type { AgendaItem } from '@/interfaces/agenda';
 import { ROUTES } from '@/interfaces/routes';
 import { countdown } from '@/pipes/countdown';
 import { clockTime, hearingDay, phoneTime, zoneName } from '@/pipes/court-time';
-import { calendarDay } from '@/pipes/dates';
+import { calendarDay, dayIn, daysUntil } from '@/pipes/dates';
 import { useOverview } from '@/services/agenda/overview';
 import { locale, t } from '@/services/language/language';
 import { useOwnDates } from '@/services/own-dates/own-dates';
@@ -21,6 +21,7 @@ const clock = useClock();
 const overview = useOverview();
 const ownDates = useOwnDates();
 
+const COUNTED_DAYS = 7;
 const NOTE_AS_TITLE = 40;
 
 // Not a RouterLink: each of those works out its address again on every navigation, which a long list makes felt.
@@ -36,7 +37,12 @@ const title = computed(() => {
   return note && note.length <= NOTE_AS_TITLE ? note : t(`dates.kinds.${item.kind}`);
 });
 const when = computed(() => {
-  const daysLeft = !isOver.value && countdown({ ...item, at: null }, clock.now, clock.zone, t);
+  // A hearing's card counts hours too, and so can say one day less.
+  const isCounted = !isOver.value && (!item.hearing || daysUntil(item.day, clock.zone, clock.now) <= COUNTED_DAYS);
+  const year = item.day.slice(0, 4);
+  const daysLeft = isCounted
+    ? countdown({ ...item, at: null }, clock.now, clock.zone, t)
+    : !dayIn(clock.zone, clock.now).startsWith(year) && year;
   const zone = item.zone && phoneTime(item, clock.zone, locale.value) && zoneName(item.zone, t);
   return [daysLeft, item.time && clockTime(item.time, locale.value), zone].filter(Boolean).join(', ');
 });

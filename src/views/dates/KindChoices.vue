@@ -1,5 +1,5 @@
 <script setup lang="ts">
-import hearingIcon from '@icons/scale-outline.svg';
+import hearingIcon from '@icons/people-outline.svg';
 import { OWN_DATE_KINDS, type OwnDateKind } from '@/interfaces/own-date';
 import { ROUTES } from '@/interfaces/routes';
 import { useFamily } from '@/services/family/family';
