@@ -8,8 +8,7 @@ import { card, changeStatus, EVIDENCE, launchWithCases, openCase } from './suppo
 
 const NOTE = 'Ask for officer Quiroga';
 const june = hearingAnswer({ aNumber: ROSA.aNumber, day: '2031-06-17' });
-const follow = (page, name, screenName) =>
-  expectMove(page, screenName, () => page.getByRole('link', { name }).click());
+const follow = (page, name, screenName) => expectMove(page, screenName, () => page.getByRole('link', { name }).click());
 const save = (page, typed) => expectMove(page, 'date', () => fillDate(page, typed));
 const pendingDays = (phone, title) =>
   phone.notifications.pending.filter((one) => one.title === title).map(({ firesAt }) => firesAt.toJSON().slice(5, 10));
