@@ -163,6 +163,13 @@ describe('without exact alarms', () => {
     ).toEqual(['06-15T16:00']);
   });
 
+  it('the last day to appeal does not lose its reminder to an appointment on the day before', () => {
+    const onTheDay = { time: null, zone: null, reminderOffsets: days(0) };
+    const lawyer = anItem({ kind: 'lawyer', day: dayFromNow(1), ...onTheDay });
+    const appeal = anItem({ kind: 'appeal', day: dayFromNow(2), ...onTheDay });
+    expect(ofItems(plan([lawyer, appeal], { isExact: false })).map(({ item }) => item)).toContain(appeal);
+  });
+
   it('all are over a day apart, but for the last before each hearing', () => {
     fc.assert(
       fc.property(anyItems(12), anyPhoneZone, (items, phoneZone) => {

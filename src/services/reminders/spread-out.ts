@@ -30,12 +30,15 @@ export function spreadOut(dates: ItemReminder[][], now: number, spacing: Spacing
   const lasts = dates.map((reminders) => reminders.findLast(({ kind }) => kind !== 'after'));
   for (const last of lasts) if (last?.item.kind === 'hearing') spacing.take(last.at);
 
-  // Any other date's last reminder moves to an earlier day, so that it is not left with none.
-  const keptLasts = lasts.map((last) => {
-    if (!last || last.item.kind === 'hearing') return last;
-    const at = DAYS_EARLIER.map((days) => last.at - days * DAY).find((time) => time > now && spacing.tryToTake(time));
-    return at === undefined ? undefined : { ...last, at };
-  });
+  // Any other date's last reminder moves to an earlier day, so that it is not left with none. The court's choose first.
+  const keptLasts = lasts.map((last) => (last?.item.kind === 'hearing' ? last : undefined));
+  for (const isCourts of [true, false]) {
+    for (const [index, last] of lasts.entries()) {
+      if (!last || keptLasts[index] || (last.item.source === 'court') !== isCourts) continue;
+      const at = DAYS_EARLIER.map((days) => last.at - days * DAY).find((time) => time > now && spacing.tryToTake(time));
+      if (at !== undefined) keptLasts[index] = { ...last, at };
+    }
+  }
 
   return dates
     .map((reminders, index) => {
