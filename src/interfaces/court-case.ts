@@ -24,6 +24,8 @@ export const courtCaseSchema = v.object({
   held: v.optional(v.array(savedHearingSchema)),
   /** The slots of coming hearings that the court has moved this person out of, where relatives may remain. */
   leftSlots: v.optional(v.array(v.string())),
+  /** Whether the court has moved a relative out of this case's hearing since this case was last checked. */
+  hasMovedRelative: v.optional(v.boolean()),
   /** The court's last readable answer, and when it came. */
   record: v.nullable(v.object({ ...courtRecordSchema.entries, confirmedAt: instantSchema })),
   /** The last check, when it did not confirm anything. */

@@ -65,6 +65,7 @@ export function applyAnswer(
       hearings: withSharedZones(hearingsAfter(kept, hearing, now)),
       record: { ...record, confirmedAt: at },
       failure: null,
+      hasMovedRelative: undefined,
       nameToConfirm: courtCase.record ? courtCase.nameToConfirm : (name ?? null),
     },
     differences: compareAnswers(courtCase, { ...answer, hearing }, now),

@@ -28,7 +28,9 @@ function edited(data: FamilyData, old: CourtCase, identity: CaseIdentity): Parti
     ...old,
     ...identity,
     ...((isRenumbered || old.nationality !== identity.nationality) && { failure: null, offeredNationality: undefined }),
-    ...(isOtherPerson && { ...nothingKnown(), selfCheck: undefined, held: undefined, leftSlots: undefined }),
+    // What the person found by the hotline, they found under the old number.
+    ...(isRenumbered && { selfCheck: undefined }),
+    ...(isOtherPerson && { ...nothingKnown(), hasMovedRelative: undefined, held: undefined, leftSlots: undefined }),
   };
   return {
     cases: data.cases.map((courtCase) => (courtCase === old ? next : courtCase)),

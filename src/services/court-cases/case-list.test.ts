@@ -1,4 +1,6 @@
 import { describe, expect, it } from 'vitest';
+import { DAY } from '@/pipes/dates';
+import { recordSelfCheck } from '@/services/court-checks/own-word';
 import { recordAnswer } from '@/services/court-checks/record-answer';
 import { useFamily } from '@/services/family/family';
 import { phoneWith } from '@/services/startup/testing/test-phone';
@@ -39,6 +41,22 @@ describe('when the court moves one of a family', () => {
     await move('Luis', { day: '2031-08-05' });
     await phone.launch();
     for (const id of ['Rosa', 'Luis', 'Ana']) expect(splitOf(id)).toEqual([['Luis'], ['Rosa', 'Ana'], '2031-06-17']);
+  });
+
+  it('the others are no longer sure of their date, until the court or the person has checked it', async () => {
+    const phone = await phoneWith({
+      cases: [...['Rosa', 'Luis', 'Ana', 'Eva'].map((id) => person(id)), person('Ivo', { day: '2031-07-01' })],
+    });
+    const unsure = () => listed(useCaseList().summaries.filter(({ isFresh, needsCheck }) => !isFresh && needsCheck));
+    phone.setClock(NOW + 2 * DAY);
+    await move('Eva', {});
+    await move('Luis', { day: '2031-04-08' });
+    await phone.launch();
+    expect(unsure()).toEqual(['Rosa', 'Ana']);
+    await move('Rosa', {});
+    await recordSelfCheck('Ana', 'same');
+    await move('Luis', { day: '2031-04-08' });
+    expect(unsure()).toEqual([]);
   });
 
   it('that ends once the others have moved too, or the one has come back', async () => {

@@ -57,7 +57,9 @@ export function summarizeCase(courtCase: CourtCase, changes: HearingChange[], no
     selfCheck,
     /** Whether the last check, the court's or the person's, is recent and bears out what the card shows. */
     isFresh: isRecent && !(selfCheck?.said === 'none' && coming.length > 0),
-    isStale: !isRecent && selfCheck?.said !== 'changed' && Boolean(record ?? selfCheck),
+    /** Whether age is all that is wrong with the last check. The other causes have their own words. */
+    isStale:
+      !isRecent && !passed && !courtCase.hasMovedRelative && selfCheck?.said !== 'changed' && !!(record ?? selfCheck),
     /** Whether all that the card shows is the court's own word. */
     isConfirmed: record !== null && !passed && coming.every(({ source }) => source === 'listed'),
     hasNoReminders: coming.length > 0 && courtCase.reminderOffsets.length === 0,

@@ -10,6 +10,7 @@ export const standingSelfCheck = ({ selfCheck }: CourtCase, now: number): SelfCh
 
 /** When the case was last known to be up to date. After "it changed", it is not until the new date has been typed. */
 export function lastCheckTime(courtCase: CourtCase, now: number): string | undefined {
+  if (courtCase.hasMovedRelative) return undefined;
   const selfCheck = standingSelfCheck(courtCase, now);
   if (selfCheck) return selfCheck.said === 'changed' ? undefined : selfCheck.at;
   return answerTime(courtCase, now);

@@ -9,6 +9,7 @@ export function recordSelfCheck(id: string, said: SelfCheck['said']): Promise<vo
   const at = new Date(useClock().tick()).toISOString();
   return useFamily().updateCase(id, ({ failure }) => ({
     selfCheck: { at, said },
+    hasMovedRelative: undefined,
     // A check that did not finish needs no more telling, but what the court said does.
     failure: failure && isAnswered(failure) ? failure : null,
   }));

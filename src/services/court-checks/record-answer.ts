@@ -3,6 +3,7 @@ import { isAnswered, isFound, type CourtAnswer } from '@/interfaces/court-answer
 import type { CourtCase } from '@/interfaces/court-case';
 import { useClock } from '@/services/platform/clock';
 import { applyAnswer } from '@/services/court-cases/apply-answer';
+import { doubtingRelatives } from '@/services/court-cases/moved-relative';
 import { useFamily } from '@/services/family/family';
 
 /** Whether the court would still be asked the same thing about this case. */
@@ -39,7 +40,7 @@ export async function recordAnswer(
       seen: false,
     }));
     return {
-      cases: data.cases.map((other) => (other === current ? next : other)),
+      cases: doubtingRelatives(data.cases, current, next, now).map((other) => (other === current ? next : other)),
       changes: [...data.changes, ...changes],
     };
   });
