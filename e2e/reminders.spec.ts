@@ -45,9 +45,11 @@ test('asks once for exact alarms; without them the last reminder is not held bac
   await page.getByRole('link', { name: /^Add an? / }).click();
   await fillCourtCase(page, ROSA);
   await tap(page, 'Save and look up');
+  await tap(page, 'Yes');
   await expect(page.getByRole('dialog')).toContainText('too late');
-  await tap(page, 'Not now');
+  await page.getByRole('dialog').getByRole('button', { name: 'Not now' }).click();
   await phone.relaunch();
+  await openCourtCase(page, 'Rosa');
   await expect(screen(page)).toContainText('Reminders may come late');
   expect(phone.notifications.exactAlarmSettingsOpened).toBe(0);
 
@@ -58,6 +60,7 @@ test('asks once for exact alarms; without them the last reminder is not held bac
 
   await phone.setClock(TODAY);
   await phone.launch();
+  await openCourtCase(page, 'Rosa');
   phone.notifications.exactAlarmsAnswer = 'granted';
   await tap(page, 'Open Settings');
   await expectJune(phone);

@@ -38,8 +38,7 @@ export interface PhoneNotification {
 /** Whether reminders will come, or else why not. */
 export type PhoneHealth = 'ready' | 'notAsked' | 'denied' | 'inexact' | 'needsPhone';
 
-/** With `mayBePaused` they come now, but Android may stop the unused app before a far hearing. */
-export type ReminderHealth = PhoneHealth | 'failed' | 'mayBePaused';
+export type ReminderHealth = PhoneHealth | 'failed';
 
 export interface Notifier {
   health(): Promise<PhoneHealth>;

@@ -75,15 +75,18 @@ it('warns once that Android pauses an unused app, and only of a hearing over two
   const phone = await phoneWith({ cases: [son] });
   const android = { pausesUnusedApps: async () => true };
   await start(new Map(), android);
-  expect(useReminderHealth().status).toBe('ready');
+  expect(useReminderHealth().mayBePaused).toBe(false);
   await useFamily().change(() => ({ cases: [son, rosa] }));
   await useReminders().replan();
-  expect(useReminderHealth().status).toBe('mayBePaused');
+  expect(useReminderHealth().mayBePaused).toBe(true);
+  useNotifier().health = async () => 'inexact';
+  await useReminders().replan();
+  expect(useReminderHealth()).toMatchObject({ status: 'inexact', mayBePaused: true });
 
   useReminderAdvice().markGiven('pausedApp');
   await phone.launch();
   await start(new Map(), android);
-  expect(useReminderHealth().status).toBe('ready');
+  expect(useReminderHealth().mayBePaused).toBe(false);
 });
 
 it('a plugin that never answers is shown as a failure, and does not hold up the next try', async () => {

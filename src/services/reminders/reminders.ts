@@ -1,6 +1,6 @@
 import { defineStore } from 'pinia';
 import { watch } from 'vue';
-import type { PhoneHealth, PhoneNotification, ReminderHealth } from '@/interfaces/reminder';
+import type { PhoneHealth, PhoneNotification } from '@/interfaces/reminder';
 import { MINUTE } from '@/pipes/dates';
 import { useAgenda } from '@/services/agenda/agenda';
 import { useFamily } from '@/services/family/family';
@@ -55,9 +55,9 @@ export const useReminders = defineStore('reminders', () => {
     ];
   }
 
-  async function withAdvice(health: PhoneHealth): Promise<ReminderHealth> {
-    const isFar = health === 'ready' && advice.farHearings.length > 0;
-    return isFar && (await notifier.pausesUnusedApps()) && (await advice.isDue('pausedApp')) ? 'mayBePaused' : health;
+  async function mayBePaused(health: PhoneHealth): Promise<boolean> {
+    const isFar = isAllowed(health) && advice.farHearings.length > 0;
+    return isFar && (await notifier.pausesUnusedApps()) && advice.isDue('pausedApp');
   }
 
   // What cannot be read is not gone: its reminders stay as they are, whether it is one record or all of them.
@@ -83,12 +83,12 @@ export const useReminders = defineStore('reminders', () => {
       await notifier.cancel(unwanted.filter((id) => id !== TEST_ID && !heldIds.includes(id)));
       scheduled = plan;
     }
-    reminderHealth.status = await withAdvice(health);
+    reminderHealth.$patch({ status: health, isKnown: true, mayBePaused: await mayBePaused(health) });
   }
 
   function fail(error: unknown): void {
     reportFault(error);
-    reminderHealth.status = 'failed';
+    reminderHealth.$patch({ status: 'failed', isKnown: true });
   }
 
   /** Brings the phone's reminders in line with the agenda. */

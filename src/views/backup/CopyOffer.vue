@@ -1,24 +1,16 @@
 <script setup lang="ts">
 import copyIcon from '@icons/archive-outline.svg';
-import { computed } from 'vue';
 import { ROUTES } from '@/interfaces/routes';
 import { useLastCopy } from '@/services/backup/last-copy';
-import { useFamily } from '@/services/family/family';
 import { t } from '@/services/language/language';
 import AppButton from '@/views/shared/AppButton.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
 
-const family = useFamily();
 const lastCopy = useLastCopy();
-const isDue = computed(
-  () => lastCopy.note?.wasOffered === false && family.cases.some(({ hearings }) => hearings.length > 0),
-);
-
-void lastCopy.load();
 </script>
 
 <template>
-  <NoticeBox v-if="isDue" :icon="copyIcon" :title="t('backup.offer.title')">
+  <NoticeBox :icon="copyIcon" :title="t('backup.offer.title')">
     {{ t('backup.offer.text') }}
     <template #actions>
       <AppButton kind="soft" :to="{ name: ROUTES.saveCopy }" @click="lastCopy.noteOffer()">

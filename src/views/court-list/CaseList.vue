@@ -7,7 +7,6 @@ import { nearStage } from '@/services/court-cases/hearing-stage';
 import { useCheckState } from '@/services/court-checks/check-state';
 import { t } from '@/services/language/language';
 import { useClock } from '@/services/platform/clock';
-import { useReminderHealth } from '@/services/reminders/reminder-health';
 import { useScreen } from '@/services/screen/screen';
 import GrowingList from '@/views/shared/GrowingList.vue';
 import CaseRow from './CaseRow.vue';
@@ -17,11 +16,10 @@ import { useFollowedCase } from './use-followed-case';
 const caseList = useCaseList();
 const checkState = useCheckState();
 const clock = useClock();
-const reminderHealth = useReminderHealth();
 const screen = useScreen();
 
 const CaseSearch = defineAsyncComponent(() => import('./CaseSearch.vue'));
-const ReminderNotice = defineAsyncComponent(() => import('@/views/reminders/ReminderNotice.vue'));
+const ListAdvice = defineAsyncComponent(() => import('./ListAdvice.vue'));
 
 const CARDS_ON_FIRST_SCREEN = 1;
 const ROWS_ON_FIRST_SCREEN = 6;
@@ -47,6 +45,12 @@ watch([query, filter, () => checkState.round], () => {
 
 const isFollower = ({ courtCase }: CaseSummary) => caseList.relativesOf(courtCase.id).leader !== undefined;
 
+/** Advice follows the first hearing and all who share it. Nothing stands between the rows of a long list. */
+const adviceIndex = computed(() => {
+  const [first] = listed.value;
+  return first && !caseList.isCompact ? caseList.relativesOf(first.courtCase.id).together.length : undefined;
+});
+
 /** In a long list, only the case just saved and a hearing of today or tomorrow have a whole card. */
 const isRow = (summary: CaseSummary) =>
   caseList.isCompact &&
@@ -71,7 +75,6 @@ const isRow = (summary: CaseSummary) =>
     :at-least="Math.max(ROWS_ON_FIRST_SCREEN, followedIndex + 1)"
     :list-key="filter + query"
   >
-    <!-- The next hearing comes first, and the warning right after it. -->
     <template v-for="(summary, index) in shown" :key="summary.courtCase.id">
       <component
         :is="isRow(summary) ? CaseRow : HearingCard"
@@ -80,9 +83,10 @@ const isRow = (summary: CaseSummary) =>
         :summary="summary"
         @click.capture="follow(summary.courtCase.id)"
       />
-      <ReminderNotice v-if="index === 0 && reminderHealth.status !== 'ready'" />
+      <ListAdvice v-if="screen.isFirstShown && index === adviceIndex" />
     </template>
   </GrowingList>
+  <ListAdvice v-if="screen.isFirstShown && caseList.isCompact" />
 </template>
 
 <style scoped>

@@ -29,7 +29,6 @@ const ComingUp = defineAsyncComponent(loadComingUp);
 const DateLinks = defineAsyncComponent(() => import('@/views/dates/DateLinks.vue'));
 const CheckRound = defineAsyncComponent(() => import('@/views/court-checks/CheckRound.vue'));
 const PinnedNotice = defineAsyncComponent(() => import('@/views/learn/PinnedNotice.vue'));
-const CopyOffer = defineAsyncComponent(() => import('@/views/backup/CopyOffer.vue'));
 const DamagedRecords = defineAsyncComponent(() => import('@/views/court/DamagedRecords.vue'));
 const StorageFailure = defineAsyncComponent(() => import('@/views/court/StorageFailure.vue'));
 
@@ -48,7 +47,7 @@ const checkAll = () => checkOrExplain();
 
     <OfflineNotice />
     <NoticeBox v-if="family.hasUnstoredAnswer" danger role="alert">{{ t('court.unstored') }}</NoticeBox>
-    <PinnedNotice v-if="screen.isFirstShown" />
+    <PinnedNotice v-if="!hasCases && screen.isFirstShown" />
 
     <CheckRound v-if="hasCases && checkState.round" :round="checkState.round" />
     <DamagedRecords v-if="family.damaged.length > 0" />
@@ -66,7 +65,6 @@ const checkAll = () => checkOrExplain();
     </EmptyState>
 
     <AfterOpening>
-      <CopyOffer v-if="hasCases && screen.isFirstShown" />
       <AppButton v-if="hasCases || family.damaged.length > 0" kind="soft" :to="ADD" :icon="addIcon">{{
         t('common.addAnother')
       }}</AppButton>

@@ -11,7 +11,6 @@ import { byMonth } from '@/services/agenda/by-month';
 import { useOverview } from '@/services/agenda/overview';
 import { useFamily } from '@/services/family/family';
 import { locale, t } from '@/services/language/language';
-import { useReminderHealth } from '@/services/reminders/reminder-health';
 import StorageFailure from '@/views/court/StorageFailure.vue';
 import SegmentField from '@/views/forms/SegmentField.vue';
 import AppPage from '@/views/page/AppPage.vue';
@@ -25,7 +24,6 @@ import DateRow from './DateRow.vue';
 const agenda = useAgenda();
 const family = useFamily();
 const overview = useOverview();
-const reminderHealth = useReminderHealth();
 
 const ADD = { name: ROUTES.addDate };
 const ROWS_ON_SCREEN = 8;
@@ -58,7 +56,7 @@ function sections(shown: AgendaItem[]) {
     <StorageFailure v-if="family.storage !== 'ready'" />
     <template v-else>
       <SegmentField v-model="view" :label="t('dates.all.title')" :options="views" />
-      <ReminderNotice v-if="agenda.coming.length > 0 && !['ready', 'mayBePaused'].includes(reminderHealth.status)" />
+      <ReminderNotice v-if="agenda.coming.length > 0" />
       <GrowingList
         v-if="listed.length > 0"
         v-slot="{ shown }"

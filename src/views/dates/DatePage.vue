@@ -21,7 +21,6 @@ import { deleteDates, markDone } from '@/services/own-dates/date-editing';
 import { DATE_KINDS } from '@/services/own-dates/date-kinds';
 import { useOwnDates } from '@/services/own-dates/own-dates';
 import { useClock } from '@/services/platform/clock';
-import { useReminderHealth } from '@/services/reminders/reminder-health';
 import { ask } from '@/services/screen/questions';
 import DateLeaf from '@/views/court/DateLeaf.vue';
 import FactLine from '@/views/court/FactLine.vue';
@@ -48,7 +47,6 @@ const agenda = useAgenda();
 const clock = useClock();
 const overview = useOverview();
 const ownDates = useOwnDates();
-const reminderHealth = useReminderHealth();
 
 const HOME = { name: ROUTES.court };
 const navigation = useNavigation();
@@ -102,7 +100,7 @@ async function remove() {
         <ClashNotice v-if="state === 'coming'" :item="item" />
         <DateActions :date="date" :state="state" />
       </section>
-      <ReminderNotice v-if="state === 'coming' && reminderHealth.status !== 'mayBePaused'" />
+      <ReminderNotice v-if="state === 'coming'" />
       <AfterOpening>
         <div class="sheet rows">
           <LinkRow v-if="date.place && state === 'coming'" :icon="mapIcon" :href="mapLink(date.place)">

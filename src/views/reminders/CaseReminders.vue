@@ -17,6 +17,6 @@ const save = (offsets: number[]) => setReminderOffsets(courtCase.id, offsets);
     <h2>{{ t('reminders.title') }}</h2>
     <OffsetChoices :label="t('reminders.title')" :offsets="courtCase.reminderOffsets" :save="save" />
     <p v-if="courtCase.reminderOffsets.length > 0" class="soft">{{ t('reminders.weekly') }}</p>
-    <TestReminderButton v-if="['ready', 'mayBePaused'].includes(reminderHealth.status)" />
+    <TestReminderButton v-if="reminderHealth.status === 'ready'" />
   </section>
 </template>

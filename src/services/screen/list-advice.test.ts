@@ -1,0 +1,44 @@
+import { expect, it } from 'vitest';
+import { nextTick } from 'vue';
+import { DAY } from '@/pipes/dates';
+import { useLastCopy } from '@/services/backup/last-copy';
+import { confirmName } from '@/services/court-cases/case-editing';
+import { aCase, aHearing, NOW } from '@/services/court-cases/testing/cases';
+import { useReminderHealth } from '@/services/reminders/reminder-health';
+import { phoneWith } from '@/services/startup/testing/test-phone';
+import { useListAdvice } from './list-advice';
+
+const rosa = (parts = {}) => aCase({ hearings: [aHearing()], ...parts });
+
+async function adviceWith(health) {
+  const advice = useListAdvice();
+  await useLastCopy().load();
+  useReminderHealth().$patch({ isKnown: true, ...health });
+  await nextTick();
+  return advice;
+}
+
+it('waits for the name check, and then gives one piece of advice a launch', async () => {
+  const phone = await phoneWith({ cases: [rosa({ nameToConfirm: 'EXAMPLE, ROSA' })] });
+  const advice = await adviceWith({ status: 'inexact', mayBePaused: true });
+  expect(advice.shown).toBeUndefined();
+  await confirmName('rosa');
+  expect(advice.shown).toBe('farHearing');
+  expect((await adviceWith({ mayBePaused: false })).shown).toBeUndefined();
+
+  await phone.launch();
+  expect((await adviceWith({ status: 'inexact' })).shown).toBe('copy');
+  await useLastCopy().noteOffer();
+  expect(useListAdvice().shown).toBeUndefined();
+
+  await phone.launch();
+  expect((await adviceWith({ status: 'inexact' })).shown).toBe('lateReminders');
+});
+
+it.each([
+  [0, undefined],
+  [2, 'copy'],
+])('with reminders off and a case %i days old, the advice beside the warning is %s', async (days, shown) => {
+  await phoneWith({ cases: [rosa({ createdAt: new Date(NOW - days * DAY).toISOString() })] });
+  expect(await adviceWith({ status: 'denied' })).toMatchObject({ areRemindersOff: true, shown });
+});

@@ -1,0 +1,45 @@
+import { defineStore } from 'pinia';
+import { computed, ref, watch } from 'vue';
+import { usePinnedNotice } from '@/services/articles/pinned-notice';
+import { useLastCopy } from '@/services/backup/last-copy';
+import { DAY } from '@/pipes/dates';
+import { useFamily } from '@/services/family/family';
+import { useClock } from '@/services/platform/clock';
+import { useReminderHealth } from '@/services/reminders/reminder-health';
+
+export type Advice = 'pinned' | 'farHearing' | 'copy' | 'lateReminders';
+
+/** The court list gives one piece of advice at a time, and the others wait their turn. */
+export const useListAdvice = defineStore('listAdvice', () => {
+  const clock = useClock();
+  const family = useFamily();
+  const lastCopy = useLastCopy();
+  const pinned = usePinnedNotice();
+  const health = useReminderHealth();
+
+  /** That no reminder will come is a warning, and waits for nothing. */
+  const areRemindersOff = computed(() => ['notAsked', 'denied', 'failed'].includes(health.status));
+  const needsAttention = computed(
+    () => family.cases.some(({ nameToConfirm }) => nameToConfirm) || family.changes.some(({ seen }) => !seen),
+  );
+  const isCopyDue = computed(
+    () => lastCopy.note?.wasOffered === false && family.cases.some(({ hearings }) => hearings.length > 0),
+  );
+  const isFirstDay = computed(() => family.cases.every(({ createdAt }) => clock.now - Date.parse(createdAt) < DAY));
+
+  // Putting one away must not bring up the next, which waits for another launch.
+  const hasHadOne = ref(false);
+  watch([() => health.mayBePaused, isCopyDue], (now, before) => {
+    hasHadOne.value ||= before.some((wasDue, index) => wasDue && !now[index]);
+  });
+
+  const shown = computed((): Advice | undefined => {
+    if (pinned.shown) return 'pinned';
+    if (!health.isKnown || !lastCopy.note || needsAttention.value || hasHadOne.value) return undefined;
+    if (health.mayBePaused) return 'farHearing';
+    if (isCopyDue.value && !(areRemindersOff.value && isFirstDay.value)) return 'copy';
+    return health.status === 'inexact' || health.status === 'needsPhone' ? 'lateReminders' : undefined;
+  });
+
+  return { shown, areRemindersOff, start: () => Promise.all([lastCopy.load(), pinned.start()]) };
+});
