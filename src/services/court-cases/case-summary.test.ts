@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { applyAnswer } from './apply-answer';
-import { byUrgency, summarizeCase } from './case-summary';
+import { byUrgency, isNewsOfDecision, summarizeCase } from './case-summary';
 import { aCase, aHearing, found, NOW } from './testing/cases';
 
 const DAY = 86_400_000;
@@ -28,6 +28,19 @@ it('a decision on the day of the hearing leads, raises no doubt, and leaves no h
   const { courtCase, ...summary } = summaryAfter([found(aHearing()), decided('removalOrdered', '2031-06-17')], noon);
   expect(summary).toMatchObject({ decisionLeads: true, needsChoice: false, coming: [{ day: '2031-06-17' }] });
   expect(summarizeCase(courtCase, [], noon + DAY)).toMatchObject({ decisionLeads: true, passed: undefined });
+});
+
+it('a new decision is its own news, unless a hearing is still ahead', () => {
+  const newsAt = (now, day) => {
+    const { courtCase, differences } = applyAnswer(
+      summaryAfter([found(aHearing())], NOW).courtCase,
+      decided('removalOrdered', day),
+      now,
+    );
+    return isNewsOfDecision(summarizeCase(courtCase, differences, now));
+  };
+  expect(newsAt(Date.parse('2031-06-18T16:00Z'), '2031-06-17')).toBe(true);
+  expect(newsAt(NOW, '2031-03-02')).toBe(false);
 });
 
 it('an old decision does not lead a new hearing, listed or typed', () => {

@@ -75,6 +75,13 @@ export function summarizeCase(courtCase: CourtCase, changes: HearingChange[], no
 }
 export type CaseSummary = ReturnType<typeof summarizeCase>;
 
+/** Whether the news is a decision that leads the card anyway, with no hearing beside it that might have moved. */
+export const isNewsOfDecision = ({ unseen, decisionLeads, findings, coming }: CaseSummary) =>
+  decisionLeads &&
+  findings.length > 0 &&
+  unseen.some(({ field }) => field === 'outcome') &&
+  coming.every(({ day }) => day === findings[0]?.day);
+
 /** The soonest of a case's hearings and of the court's deadlines that have not passed. */
 export function nextDateOf({ coming: [hearing], deadlines }: CaseSummary, now: number) {
   const deadline = deadlines.find((one) => !isPast(one, now) && (!hearing || one.day < hearing.day));

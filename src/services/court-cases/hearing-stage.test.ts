@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { summarizeCase } from './case-summary';
-import { arrivalTime, hearingStage, hearingToAskAbout } from './hearing-stage';
-import { aCase, aHearing } from './testing/cases';
+import { arrivalTime, hearingStage, hearingToAskAbout, stageInCase } from './hearing-stage';
+import { aCase, aHearing, found } from './testing/cases';
 
 const PHONE_ZONE = 'America/Chicago';
 const inNewYork = (time) => Date.parse(`2031-06-${time}-04:00`);
@@ -37,4 +37,15 @@ it.each([
 
 it('the hour to arrive is one before', () => {
   expect(['08:30', '13:00'].map(arrivalTime)).toEqual(['07:30', '12:00']);
+});
+
+it.each([
+  ['removalOrdered', '17T10:00', 'started'],
+  ['removalOrdered', '17T18:00', 'past'],
+  ['granted', '17T10:00', 'past'],
+])('with %s on its day, the hearing at %s is %s', (kind, time, stage) => {
+  const now = inNewYork(time);
+  const record = { ...found(), findings: [{ kind, day: '2031-06-17' }], confirmedAt: new Date(now).toISOString() };
+  const summary = summarizeCase(aCase({ record, hearings: [aHearing({ source: 'dropped' })] }), [], now);
+  expect(stageInCase(summary, summary.coming[0], now, PHONE_ZONE)).toBe(stage);
 });

@@ -23,6 +23,18 @@ export function hearingStage(hearing: Hearing, now: number, phoneZone: string): 
   return phase === 'started' ? 'started' : 'today';
 }
 
+/** A decision ends the hearing. But a removal order may be for not coming, and one who is late should still go in. */
+export function stageInCase(
+  { courtCase, passed, findings }: CaseSummary,
+  hearing: Hearing,
+  now: number,
+  phoneZone: string,
+) {
+  const stage = hearing === passed ? 'past' : hearingStage(hearing, now, phoneZone);
+  const mayBeLate = stage !== 'evening' && findings.some(({ kind }) => kind === 'removalOrdered');
+  return isDecidedAt(courtCase, hearing, now) && !mayBeLate ? 'past' : stage;
+}
+
 /** The stage of the first of these hearings, from the day before it. */
 export function nearStage([next]: Hearing[], now: number, phoneZone: string) {
   const stage = next && hearingStage(next, now, phoneZone);

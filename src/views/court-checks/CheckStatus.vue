@@ -7,7 +7,7 @@ import ConfirmedLine from './ConfirmedLine.vue';
 import FailedCheck from './FailedCheck.vue';
 
 /** How the last check of a case went, and who last confirmed it. */
-defineProps<{ summary: CaseSummary; exact?: boolean }>();
+defineProps<{ summary: CaseSummary; exact?: boolean; short?: boolean }>();
 
 const NationalityOffer = defineAsyncComponent(() => import('./NationalityOffer.vue'));
 const checkState = useCheckState();
@@ -24,5 +24,5 @@ const checkState = useCheckState();
     :failure="summary.courtCase.failure"
     :has-hearing="summary.coming.length > 0"
   />
-  <ConfirmedLine v-if="!isExample(summary.courtCase)" :summary="summary" :exact="exact" />
+  <ConfirmedLine v-if="!isExample(summary.courtCase)" :summary="summary" :exact="exact" :short="short" />
 </template>

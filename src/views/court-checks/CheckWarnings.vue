@@ -21,6 +21,9 @@ defineProps<{ summary: CaseSummary }>();
     :id="summary.courtCase.id"
     :name="summary.courtCase.nameToConfirm"
   />
+  <p v-if="summary.courtCase.hasMovedRelative && summary.coming.length > 0" class="danger strong">
+    {{ t('court.family.relativeMoved') }}
+  </p>
   <NoticeBox v-if="summary.selfCheck?.said === 'changed'" danger :title="t('court.selfCheck.untyped.title')">
     {{ t('court.selfCheck.untyped.text') }}
     <template #actions>

@@ -10,7 +10,7 @@ import { useClock } from '@/services/platform/clock';
 import { useNetwork } from '@/services/platform/network';
 import FactLine from '@/views/court/FactLine.vue';
 
-const { summary, exact } = defineProps<{ summary: CaseSummary; exact?: boolean }>();
+const { summary, exact } = defineProps<{ summary: CaseSummary; exact?: boolean; short?: boolean }>();
 
 const clock = useClock();
 const network = useNetwork();
@@ -38,6 +38,6 @@ const showsTime = computed(() => (exact || !network.isOnline) && !summary.courtC
       </p>
     </template>
     <p v-if="!summary.courtCase.record">{{ t('court.neverConfirmed') }}</p>
-    <p v-if="summary.isStale" class="strong">{{ t('court.stale') }}</p>
+    <p v-if="summary.isStale" class="strong">{{ t(short ? 'court.list.stale' : 'court.stale') }}</p>
   </FactLine>
 </template>

@@ -32,10 +32,12 @@ const warning = computed(() => {
   if (describeNews(unseen, coming).isEarlier) return t('court.movedEarlier');
   if (doubt) return t(`court.${doubt}.title`);
   if (passed) return t('court.passed.title');
+  if (courtCase.value.hasMovedRelative && coming[0]) return t('court.family.relativeMoved');
   if (selfCheck?.said === 'changed') return t('court.selfCheck.untyped.title');
   if (selfCheck?.said === 'none' && coming[0]) return t('court.selfCheck.missing');
   if (coming[0]?.medium && isMediumInDoubt(courtCase.value, coming[0]))
     return t(`court.mediumDoubt.${coming[0].medium}`);
+  if (summary.hasNoReminders) return t('court.noReminders');
   return calendarState(courtCase.value.id) === 'outdated' ? t('court.calendarOutdated') : undefined;
 });
 
@@ -45,7 +47,8 @@ const remark = computed(() => {
   if (nameToConfirm) return t('court.whose.title');
   if (caseList.isPaused(id)) return t('court.paused.title');
   if (failure) return t(`court.failure.${failure.outcome}.title`);
-  if (summary.needsCheck) return t(record ? 'court.list.stale' : 'court.neverConfirmed');
+  if (summary.needsCheck && !record) return t('court.neverConfirmed');
+  if (summary.isStale) return t('court.list.stale');
   return next.value?.kind === 'hearing' && next.value.source === 'notice' ? t('court.source.notice') : undefined;
 });
 </script>

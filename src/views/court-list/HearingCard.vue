@@ -3,7 +3,7 @@ import { computed, useId } from 'vue';
 import { ROUTES } from '@/interfaces/routes';
 import { calendarState } from '@/services/calendar/calendar-state';
 import { useCaseList } from '@/services/court-cases/case-list';
-import type { CaseSummary } from '@/services/court-cases/case-summary';
+import { isNewsOfDecision, type CaseSummary } from '@/services/court-cases/case-summary';
 import { hasActionBesideDate } from '@/services/court-cases/hearing-stage';
 import { useCheckState } from '@/services/court-checks/check-state';
 import { t } from '@/services/language/language';
@@ -52,7 +52,11 @@ const kind = computed(() => (isQuiet.value ? 'soft' : 'primary'));
     <MaskedNumber class="number" :a-number="courtCase.aNumber" />
     <CaseStatus :summary="summary" :same-as="leader?.label">
       <template #news>
-        <ChangeNotice v-if="summary.unseen.length > 0" :changes="summary.unseen" :coming="summary.coming" />
+        <ChangeNotice
+          v-if="summary.unseen.length > 0 && !isNewsOfDecision(summary)"
+          :changes="summary.unseen"
+          :coming="summary.coming"
+        />
       </template>
     </CaseStatus>
     <p v-if="summary.coming.some(({ zone }) => !zone)" class="strong">{{ t('court.askZone') }}</p>

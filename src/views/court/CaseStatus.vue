@@ -77,7 +77,7 @@ const listsNothing = computed(
       </NoticeBox>
       <HearingBlock :summary="summary" :hearing="summary.passed" />
     </template>
-    <FactLine v-if="relatives.together.length > 0" :icon="familyIcon">
+    <FactLine v-if="relatives.together.length > 0 && !relatives.split?.staying.includes(courtCase)" :icon="familyIcon">
       {{ t('court.family.also', { names: nameList(relatives.together, locale, t) }) }}
     </FactLine>
     <SplitNotice
@@ -92,8 +92,8 @@ const listsNothing = computed(
   <NoticeBox v-if="listsNothing" :title="t('court.outcome.noHearing.title')">
     {{ t('court.outcome.noHearing.next') }}
   </NoticeBox>
-  <CheckStatus :summary="summary" :exact="exact" />
-  <PausedNotice v-if="caseList.isPaused(courtCase.id)" :created-at="courtCase.createdAt" />
+  <CheckStatus :summary="summary" :exact="exact" :short="Boolean(sameAs)" />
+  <PausedNotice v-if="caseList.isPaused(courtCase.id)" :created-at="courtCase.createdAt" :short="Boolean(sameAs)" />
 </template>
 
 <style scoped>

@@ -9,7 +9,7 @@ import { courtNameBeside, judgeName, placeText } from '@/pipes/court-place';
 import { courtTime, phoneTime } from '@/pipes/court-time';
 import type { CaseSummary } from '@/services/court-cases/case-summary';
 import { awaitsCourt, isMediumInDoubt } from '@/services/court-cases/hearing-doubts';
-import { hearingStage } from '@/services/court-cases/hearing-stage';
+import { stageInCase } from '@/services/court-cases/hearing-stage';
 import { locale, t } from '@/services/language/language';
 import { useClock } from '@/services/platform/clock';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
@@ -22,7 +22,7 @@ const { summary, hearing } = defineProps<{ summary: CaseSummary; hearing: SavedH
 const HearingDay = defineAsyncComponent(() => import('./HearingDay.vue'));
 const clock = useClock();
 
-const stage = computed(() => (hearing === summary.passed ? 'past' : hearingStage(hearing, clock.now, clock.zone)));
+const stage = computed(() => stageInCase(summary, hearing, clock.now, clock.zone));
 const isNear = computed(() => stage.value !== 'far' && stage.value !== 'past');
 const counts = computed(() => stage.value === 'far' || (hearing.at && ['tomorrow', 'today'].includes(stage.value)));
 const isSure = computed(
@@ -42,7 +42,7 @@ const courtName = computed(() => courtNameBeside(hearing.court, showsAddress.val
 
 <template>
   <div class="stack" data-testid="hearing">
-    <p v-if="summary.coming.length > 1 || hearing.source !== 'listed'" class="strong">
+    <p v-if="stage !== 'past' && (summary.coming.length > 1 || hearing.source !== 'listed')" class="strong">
       {{ t(`court.source.${isUnconfirmed ? 'unconfirmed' : hearing.source}`) }}
     </p>
     <DateLeaf :day="hearing.day" :faded="!isSure">
@@ -50,12 +50,15 @@ const courtName = computed(() => courtNameBeside(hearing.court, showsAddress.val
       <p v-if="onPhone" class="soft">{{ t('court.phoneTime', { time: onPhone }) }}</p>
       <template v-if="counts" #countdown>{{ countdown(hearing, clock.now, clock.zone, t) }}</template>
     </DateLeaf>
-    <FactLine :icon="hearing.medium === 'online' ? onlineIcon : placeIcon">
+    <p v-if="summary.isStale && ['tomorrow', 'today'].includes(stage)" class="danger strong">
+      {{ t('court.day.stale') }}
+    </p>
+    <FactLine v-if="stage !== 'past'" :icon="hearing.medium === 'online' ? onlineIcon : placeIcon">
       <p class="strong">{{ t(`court.medium.${hearing.medium ?? 'unknown'}`) }}</p>
       <p v-if="courtName">{{ courtName }}</p>
       <p v-if="showsAddress">{{ hearing.address ? placeText(hearing.address) : t('court.noAddress') }}</p>
     </FactLine>
-    <FactLine v-if="hearing.judge" :icon="judgeIcon">{{
+    <FactLine v-if="hearing.judge && stage !== 'past'" :icon="judgeIcon">{{
       t('court.judge', { name: judgeName(hearing.judge) })
     }}</FactLine>
     <NoticeBox v-if="mediumInDoubt && hearing.medium" danger :title="t(`court.mediumDoubt.${hearing.medium}`)">
