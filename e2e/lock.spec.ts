@@ -67,6 +67,14 @@ test('the lock covers screens, dialogs and a tapped reminder, and never costs a 
     await expect(page.getByTestId('change-history')).toBeVisible();
   });
 
+  await test.step('a prompt that never comes leaves the hotline too', async () => {
+    const mend = phone.bridge.stall('BiometricAuthNative', 'internalAuthenticate');
+    await phone.relaunch();
+    await tap(page, 'Unlock');
+    await expect(page.getByRole('link', { name: /898/ })).toBeVisible();
+    mend();
+  });
+
   await test.step("without the phone's own lock, it opens and says so", async () => {
     phone.lock.screenLock = 'none';
     await phone.relaunch();

@@ -11,6 +11,7 @@ import { useFamily } from '@/services/family/family';
 import { useLanguageChoice } from '@/services/language/language';
 import { usePlus } from '@/services/plan/plus';
 import { useSession } from '@/services/session/session';
+import { useSqlite } from '@/services/storage/sqlite';
 import { useDeletion } from './deletion';
 import { useProfileSync } from './profile';
 import { askForCode, useSignIn } from './sign-in';
@@ -159,6 +160,15 @@ describe('deleting the account in the app', () => {
     await expect(useDeletion().deleteEverything()).rejects.toMatchObject({ kind: 'unreachable' });
     await phone.start();
     expect([useSession().state, useFamily().cases.length]).toEqual(['signedIn', 1]);
+  });
+
+  it('erases a phone that is too full to delete a row', async () => {
+    const { remove } = useSqlite();
+    useSqlite().remove = (file) => remove(file).then(() => void (phone.isDiskFull = false));
+    phone.isDiskFull = true;
+    await useDeletion().deleteEverything();
+    await phone.start();
+    expect([useSession().state, stored()]).toEqual(['signedOut', expect.not.stringContaining('courtCase')]);
   });
 
   it('finishes at the second try when the reply was lost', async () => {

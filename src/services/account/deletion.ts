@@ -2,8 +2,8 @@ import { defineStore } from 'pinia';
 import { ref, watch } from 'vue';
 import { callWithAccount, renewSession } from '@/services/api/client';
 import { keepInStepWithServer } from '@/services/api/keep-in-step';
-import { eraseFamily } from '@/services/family/erase';
 import { useFamily } from '@/services/family/family';
+import { familyFromRecords } from '@/services/family/family-records';
 import { useSession } from '@/services/session/session';
 import { useRecords } from '@/services/storage/records';
 import { forgetAccount, leaveOutsideServices } from './sign-out';
@@ -11,7 +11,8 @@ import { forgetAccount, leaveOutsideServices } from './sign-out';
 export async function wipePhone(): Promise<void> {
   const family = useFamily();
   const records = useRecords();
-  if (family.storage === 'ready') await eraseFamily();
+  // A full phone refuses even to delete rows, and must still get as far as deleting the file.
+  if (family.storage === 'ready') await family.changeWithoutFail(() => familyFromRecords([]));
   // A file that will not open cannot be deleted, but it is unreadable once its key has gone.
   await records.erase().catch(() => records.setAside().then(records.erase));
   await family.load();

@@ -54,6 +54,12 @@ describe('one person on both', () => {
     expect(merged(decided, copy)).toEqual(decided);
   });
 
+  it('never leaves a case with no date while the copy has a typed one', () => {
+    const typed = aHearing({ day: '2031-05-04', source: 'notice' });
+    const copy = holding([aCase({ hearings: [typed], hearingsEditedAt: daysAgo(20) })]);
+    expect(merged(holding([aCase({ hearingsEditedAt: daysAgo(5) })]), copy).cases[0].hearings).toEqual([typed]);
+  });
+
   it("ties the copy's dates to this phone's case, and does not double one that both typed", () => {
     const copy = holding(
       [aCase({ id: 'hers' })],
@@ -64,6 +70,21 @@ describe('one person on both', () => {
       { id: 'b', courtCaseId: 'rosa' },
     ]);
   });
+});
+
+it('keeps both of two dates on one day that say different things', () => {
+  const own = holding([], [aDate({ kind: 'other', note: 'School' })]);
+  const notesAfter = (parts) =>
+    merged(own, holding([], [aDate({ id: 'hers', kind: 'other', ...parts })])).dates.map(({ note }) => note);
+  expect(notesAfter({ note: 'Consulate' })).toEqual(['School', 'Consulate']);
+  expect(notesAfter({ place: '26 Federal Plaza' })).toEqual(['School', null]);
+  expect(notesAfter({ note: 'school.' })).toEqual(['School']);
+  expect(notesAfter({})).toEqual(['School']);
+});
+
+it('keeps its own date against an edit from a phone whose clock ran ahead', () => {
+  const own = holding([], [aDate()]);
+  expect(merged(own, holding([], [aDate({ day: '2031-09-09', updatedAt: daysAgo(-400) })]))).toEqual(own);
 });
 
 it('keeps two numbers apart, even under one id', () => {

@@ -2,6 +2,8 @@ import type { BackupData } from '@/interfaces/backup';
 import type { CourtCase, Difference, HearingChange } from '@/interfaces/court-case';
 import type { OwnDate } from '@/interfaces/own-date';
 import { foldText } from '@/interfaces/typed-text';
+import { HOUR } from '@/pipes/dates';
+import { isSameText } from '@/services/court-cases/coming-hearings';
 import { mergeCase } from './merge-case';
 
 export interface Merge {
@@ -14,11 +16,13 @@ export interface Merge {
 
 const gist = ({ field, oldValue, newValue }: Difference) => JSON.stringify([field, oldValue, newValue]);
 
-function historyByCase(changes: HearingChange[]) {
-  const groups = new Map<string, HearingChange[]>();
-  for (const change of changes) groups.set(change.courtCaseId, [...(groups.get(change.courtCaseId) ?? []), change]);
+function grouped<Item>(items: Item[], keyOf: (item: Item) => string) {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) groups.set(keyOf(item), [...(groups.get(keyOf(item)) ?? []), item]);
   return groups;
 }
+
+const historyByCase = (changes: HearingChange[]) => grouped(changes, ({ courtCaseId }) => courtCaseId);
 
 /** What is news to this phone is unseen. The rest of the copy's history only fills the gaps. */
 function joinedHistory(own: HearingChange[], news: HearingChange[], copied: HearingChange[]): HearingChange[] {
@@ -28,18 +32,25 @@ function joinedHistory(own: HearingChange[], news: HearingChange[], copied: Hear
   return [...[...own, ...missing].sort((a, b) => a.detectedAt.localeCompare(b.detectedAt)), ...news];
 }
 
-function mergeDates(own: OwnDate[], copied: OwnDate[]): OwnDate[] {
-  const essence = ({ kind, day, time, courtCaseId, name }: OwnDate) =>
-    JSON.stringify([kind, day, time, courtCaseId ?? foldText(name)]);
+const essence = ({ kind, day, time, courtCaseId, name }: OwnDate) =>
+  JSON.stringify([kind, day, time, courtCaseId ?? foldText(name)]);
+
+/** A double can be deleted, but a place or a note that was left out is lost unseen. */
+const saysAllOf = (own: OwnDate, copy: OwnDate) =>
+  (['place', 'note'] as const).every((field) => !copy[field] || isSameText(own[field], copy[field]));
+
+function mergeDates(own: OwnDate[], copied: OwnDate[], now: number): OwnDate[] {
   const copies = new Map(copied.map((date) => [date.id, date]));
   const updated = own.map((date) => {
     const copy = copies.get(date.id);
     copies.delete(date.id);
-    return copy && copy.updatedAt > date.updatedAt ? copy : date;
+    // An edit dated in the future was made by a wrong clock, and would beat every later one.
+    return copy && copy.updatedAt > date.updatedAt && Date.parse(copy.updatedAt) < now + HOUR ? copy : date;
   });
   // Two people may have typed the same appointment, each on their own phone.
-  const known = new Set(updated.map(essence));
-  return [...updated, ...[...copies.values()].filter((date) => !known.has(essence(date)))];
+  const alike = grouped(updated, essence);
+  const isKnown = (date: OwnDate) => alike.get(essence(date))?.some((one) => saysAllOf(one, date));
+  return [...updated, ...[...copies.values()].filter((date) => !isKnown(date))];
 }
 
 /** A case is the same one when its A-Number is. The phone's own cases keep their places, and new ones follow them. */
@@ -77,6 +88,7 @@ export function mergeBackup(own: BackupData, copy: BackupData, now: number): Mer
   const dates = mergeDates(
     own.dates,
     copy.dates.map((date) => ({ ...date, courtCaseId: idHere.get(date.courtCaseId ?? '') ?? null })),
+    now,
   );
   const ownDates = new Set(own.dates);
   return {

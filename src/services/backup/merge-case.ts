@@ -1,7 +1,7 @@
 import type { CourtCase, Difference } from '@/interfaces/court-case';
 import type { SavedHearing } from '@/interfaces/hearing';
 import { applyAnswer } from '@/services/court-cases/apply-answer';
-import { agree, answerTime } from '@/services/court-cases/coming-hearings';
+import { agree, answerTime, comingHearings } from '@/services/court-cases/coming-hearings';
 import { isPast } from '@/services/family/hearing-phase';
 
 /** The copy's word from the court counts as an answer that came when the copy says, so it keeps its true age. */
@@ -28,7 +28,9 @@ export function mergeCase(
     : { courtCase: own, differences: [] };
 
   const isTypedLater = !own.hearingsEditedAt || (copy.hearingsEditedAt ?? '') > own.hearingsEditedAt;
-  const isWanted = ({ source }: SavedHearing) => (source === 'notice' ? isTypedLater : source === 'dropped' && hasNews);
+  // With no date here, one that was removed on purpose may come back. That is the smaller harm.
+  const takesTyped = isTypedLater || comingHearings(courtCase, now).length === 0;
+  const isWanted = ({ source }: SavedHearing) => (source === 'notice' ? takesTyped : source === 'dropped' && hasNews);
   const added = copy.hearings.filter(
     (hearing) => isWanted(hearing) && !isPast(hearing, now) && !courtCase.hearings.some((one) => agree(one, hearing)),
   );

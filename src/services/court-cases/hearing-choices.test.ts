@@ -144,3 +144,12 @@ it('saying how it went ends that hearing for those named, through the court’s 
   await courtSays('06-17');
   expect(useAgenda().coming.map(({ ownerId }) => ownerId)).toEqual(['ana']);
 });
+
+it('takes neither a zone nor how a hearing went for a decision about dates, to which a copy would give way', async () => {
+  await phoneWithJune();
+  const [hearing] = useFamily().cases[0].hearings;
+  await sayHowItWent(['rosa'], hearing, 'newDate');
+  await setZone('rosa', hearing, 'America/Chicago');
+  expect(useFamily().cases[0].hearings).toMatchObject([{ went: 'newDate', zone: 'America/Chicago' }]);
+  expect(useFamily().cases[0].hearingsEditedAt).toBeUndefined();
+});

@@ -11,6 +11,7 @@ import { afterTyping } from './self-check';
 
 // What the person tells the app about a case's hearings.
 
+/** For a decision about which dates count. A restored copy gives way to it. */
 function withHearings(courtCase: CourtCase, hearings: SavedHearing[]): CourtCase {
   return {
     ...courtCase,
@@ -60,11 +61,10 @@ export function saveNoticeHearing(id: string, form: NoticeForm): Promise<void> {
 
 /** The answer to "How did it go?", for all who were at that hearing. */
 export function sayHowItWent(ids: string[], held: Hearing, went: HearingResult): Promise<void> {
-  const answered = (courtCase: CourtCase) =>
-    withHearings(
-      courtCase,
-      courtCase.hearings.map((hearing) => (agree(hearing, held) ? { ...hearing, went } : hearing)),
-    );
+  const answered = (courtCase: CourtCase) => ({
+    ...courtCase,
+    hearings: courtCase.hearings.map((hearing) => (agree(hearing, held) ? { ...hearing, went } : hearing)),
+  });
   return useFamily().change(({ cases }) => ({
     cases: cases.map((one) => (ids.includes(one.id) ? answered(one) : one)),
   }));
@@ -95,7 +95,9 @@ export function discardHearing(id: string, discarded: Hearing): Promise<void> {
 export const unmuteHearing = (id: string) => changeHearings(id, unmuted);
 
 export function setZone(id: string, chosen: Hearing, zone: CourtZone | null): Promise<void> {
-  return changeHearings(id, (hearings) =>
-    hearings.map((hearing) => (agree(hearing, chosen) ? withInstant({ ...hearing, zone }) : hearing)),
-  );
+  return useFamily().updateCase(id, ({ hearings }) => ({
+    hearings: withSharedZones(
+      hearings.map((hearing) => (agree(hearing, chosen) ? withInstant({ ...hearing, zone }) : hearing)),
+    ),
+  }));
 }

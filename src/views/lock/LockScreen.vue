@@ -1,7 +1,7 @@
 <script setup lang="ts">
 import lockIcon from '@icons/lock-closed-outline.svg';
 import { useBackButton } from '@ionic/vue';
-import { onUnmounted, watch } from 'vue';
+import { onUnmounted, ref, watch } from 'vue';
 import { t } from '@/services/language/language';
 import { useLock } from '@/services/lock/lock';
 import { useLifecycle } from '@/services/platform/lifecycle';
@@ -14,11 +14,18 @@ import DemoPrompt from './demo-prompt';
 
 const OVER_DIALOGS = 1000;
 const lock = useLock();
+/** The button is out of reach while a prompt shows, so a tap on it may mean that none has come. */
+const hasTapped = ref(false);
 
 // The button is never busy, since a prompt that does not answer must leave a way to try again.
 async function unlock() {
   await lock.unlock();
   await sayIfLockIsGone();
+}
+
+function retry() {
+  hasTapped.value = true;
+  return unlock();
 }
 
 watch(
@@ -36,8 +43,8 @@ onUnmounted(useBackButton(OVER_DIALOGS, () => useLifecycle().leaveApp()).unregis
       <DemoPrompt />
       <EmptyState :icon="lockIcon" :title="t('lock.locked')" :text="t('lock.remindersGoOn')">
         <FailureNotice v-if="lock.lastCheck === 'failed'">{{ t('lock.failed') }}</FailureNotice>
-        <AppButton @click="unlock">{{ t(lock.lastCheck === 'failed' ? 'common.retry' : 'lock.unlock') }}</AppButton>
-        <template v-if="lock.lastCheck">
+        <AppButton @click="retry">{{ t(lock.lastCheck === 'failed' ? 'common.retry' : 'lock.unlock') }}</AppButton>
+        <template v-if="lock.lastCheck || hasTapped">
           <p class="soft">{{ t('lock.hotline') }}</p>
           <CallCourtButton />
         </template>
