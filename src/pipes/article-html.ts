@@ -23,6 +23,15 @@ export function articleHtml(source: string): string {
   return markdown.parse(source, { async: false });
 }
 
+/** More than a phone's screen holds. */
+const OPENING_LETTERS = 900;
+
+/** The first paragraphs, which are drawn before the rest. */
+export function openingOf(source: string): string {
+  const end = source.indexOf('\n\n', OPENING_LETTERS);
+  return end < 0 ? source : source.slice(0, end);
+}
+
 export function sourcesMarkdown(sources: string[]): string {
   return sources.map((source) => `- ${source}`).join('\n');
 }

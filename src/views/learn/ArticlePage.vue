@@ -8,6 +8,7 @@ import { readingTime } from '@/pipes/reading-time';
 import { useFeatures } from '@/services/api/features';
 import { useArticle } from '@/services/articles/use-article';
 import { language, locale, t } from '@/services/language/language';
+import AfterOpening from '@/views/page/AfterOpening.vue';
 import AppPage from '@/views/page/AppPage.vue';
 import LinkRow from '@/views/shared/LinkRow.vue';
 import LoadingState from '@/views/shared/LoadingState.vue';
@@ -45,16 +46,18 @@ void features.load();
         <ArticleText class="body" :lang="article.language" :source="article.bodyMarkdown" />
       </article>
 
-      <NoticeBox>{{ t('learn.disclaimer') }}</NoticeBox>
-      <section class="sheet stack">
-        <h3>{{ t('learn.sources') }}</h3>
-        <ArticleText class="soft" :lang="article.language" :source="sourcesMarkdown(article.sources)" />
-      </section>
-      <div v-if="features.available.consultations" class="sheet rows">
-        <LinkRow :icon="chatIcon" :to="{ name: ROUTES.consultation }" :hint="t('consultation.offerHint')">
-          {{ t('consultation.offer') }}
-        </LinkRow>
-      </div>
+      <AfterOpening>
+        <NoticeBox>{{ t('learn.disclaimer') }}</NoticeBox>
+        <section class="sheet stack">
+          <h3>{{ t('learn.sources') }}</h3>
+          <ArticleText class="soft" :lang="article.language" :source="sourcesMarkdown(article.sources)" />
+        </section>
+        <div v-if="features.available.consultations" class="sheet rows">
+          <LinkRow :icon="chatIcon" :to="{ name: ROUTES.consultation }" :hint="t('consultation.offerHint')">
+            {{ t('consultation.offer') }}
+          </LinkRow>
+        </div>
+      </AfterOpening>
     </template>
     <LoadingState v-else-if="article === undefined" />
     <ArticleAbsence v-else :slug="slug" :absence="absence" />

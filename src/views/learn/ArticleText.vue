@@ -2,19 +2,21 @@
 import { useRouter } from 'vue-router';
 import { vMarkdown } from '@/directives/markdown';
 import { ROUTES } from '@/interfaces/routes';
-import { useNavigation } from '@/views/page/use-page';
+import { openingOf } from '@/pipes/article-html';
+import { useHasOpened, useNavigation } from '@/views/page/use-page';
 
 defineProps<{ source: string }>();
 
 const router = useRouter();
 const navigation = useNavigation();
+const hasOpened = useHasOpened();
 const routeTo = (slug: string) => ({ name: ROUTES.article, params: { slug } });
 const articleHref = (slug: string) => router.resolve(routeTo(slug)).href;
 const openArticle = (slug: string) => navigation.push(routeTo(slug));
 </script>
 
 <template>
-  <div v-markdown="{ source, articleHref, openArticle }" class="text stack" />
+  <div v-markdown="{ source: hasOpened ? source : openingOf(source), articleHref, openArticle }" class="text stack" />
 </template>
 
 <style scoped>

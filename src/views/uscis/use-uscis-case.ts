@@ -6,7 +6,7 @@ import { coalesced } from '@/services/platform/turns';
 import { useSession } from '@/services/session/session';
 import { readUscisCase } from '@/services/uscis/case-editing';
 import { useUscisCases } from '@/services/uscis/cases';
-import { useIsInFront } from '@/views/page/use-page';
+import { useHasOpened, useIsInFront } from '@/views/page/use-page';
 
 /** A case for the screen that shows it: the saved copy at once, then the server's, and again when its status moves. */
 export function useUscisCase(id: string) {
@@ -15,6 +15,7 @@ export function useUscisCase(id: string) {
   const uscis = useUscisCases();
   const uscisCase = computed(() => uscis.find(id));
   const inFront = useIsInFront();
+  const hasOpened = useHasOpened();
   const failure = ref('');
   const hasAnswer = ref(false);
 
@@ -28,11 +29,12 @@ export function useUscisCase(id: string) {
       failure.value = explainFailure(error);
     }
   });
-  const readIfShown = () => inFront.value && session.userId && read();
+  // The saved copy is drawn first, since storing the server's would hold it up.
+  const readIfShown = () => inFront.value && session.userId && (hasOpened.value || !uscisCase.value) && read();
   const isOutdated = ({ timeline, isTimelineOld, unseenEventId }: KeptUscisCase) =>
     !timeline || isTimelineOld === true || unseenEventId !== null;
 
-  watch([inFront, () => session.userId, () => network.isOnline], readIfShown, { immediate: true });
+  watch([inFront, hasOpened, () => session.userId, () => network.isOnline], readIfShown, { immediate: true });
   // The list is asked for every minute, which is how an open case learns of a change, or that the server is gone.
   watch([() => uscis.served, () => uscis.failure], () => {
     const isInDoubt = failure.value !== '' || uscis.failure !== '';
