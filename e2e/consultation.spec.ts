@@ -1,5 +1,6 @@
 import { API_URL, expect, expectAccessible } from './harness';
 import { completeSignIn, signIn } from './support/account';
+import { setChecked } from './support/checkbox';
 import { heading, test } from './support/learn';
 
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
@@ -37,7 +38,7 @@ test('Acceptance check 10: Consultation request', async ({ phone, page, backend 
   expect(await rows()).toEqual([]);
   await expectAccessible(page);
 
-  await consent(page).check();
+  await setChecked(consent(page));
   await send(page).dblclick();
   await expect(sent(page)).toBeVisible();
   await expect(page.getByText(/Demo Legal Aid will contact you at:\s*\(305\) 555-0123/)).toBeVisible();
@@ -71,7 +72,7 @@ test('the form names each problem beside its field', async ({ phone, page }) => 
 test('a message with an A-Number does not leave the phone', async ({ phone, page, backend, leaks }) => {
   leaks.aNumbers.add('234567890');
   const rows = await signInAndFillIn({ phone, page, backend });
-  await consent(page).check();
+  await setChecked(consent(page));
   await message(page).fill('Mi número es A-234-567-890');
   await send(page).click();
   await expect(message(page)).toHaveAccessibleDescription(/Please take it out/);
@@ -92,7 +93,7 @@ test('what was typed survives Sign-in, also when the phone closes the app meanwh
   backend,
 }) => {
   const goToSignIn = async () => {
-    await consent(page).check();
+    await setChecked(consent(page));
     await page.getByRole('button', { name: 'Sign in to send' }).click();
     await expect(consent(page)).toBeHidden();
   };
@@ -116,7 +117,7 @@ test('a session that ended leads through Sign-in and back to the form', async ({
   const text = 'delete from sessions where user_id = (select user_id from profiles where email = $1)';
   await backend.services.query({ text, values: [email] });
 
-  await consent(page).check();
+  await setChecked(consent(page));
   await send(page).click();
   await expect(consent(page)).toBeHidden();
   await completeSignIn(page, backend, email);
@@ -136,14 +137,14 @@ test('a lost reply keeps the form, and a retry after a restart makes no second r
     await expect(message(page)).toBeDisabled();
     await route.abort();
   });
-  await consent(page).check();
+  await setChecked(consent(page));
   await send(page).click();
   await expect(page.getByRole('alert')).toContainText('What you typed is still here');
   expect(await rows()).toHaveLength(1);
 
   await page.unroute(`${API_URL}/consultations`);
   await phone.relaunch({ path: '/consultation' });
-  await consent(page).check();
+  await setChecked(consent(page));
   await send(page).click();
   await expect(sent(page)).toBeVisible();
   expect(await rows()).toHaveLength(1);
@@ -156,7 +157,7 @@ test('consent is asked again when the contact changes, and not at all when there
 }) => {
   const { settings } = backend.services;
   const rows = await signInAndFillIn({ phone, page, backend });
-  await consent(page).check();
+  await setChecked(consent(page));
   try {
     settings.CONSULTATION_CONTACT_NAME = 'Another Office';
     await send(page).click();

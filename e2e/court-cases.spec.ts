@@ -1,5 +1,6 @@
 import { hearingAnswer, REFUSALS } from '../stand-ins/court/answers';
 import { expect, expectAccessible, test } from './harness';
+import { setChecked } from './support/checkbox';
 import {
   addCourtCase,
   ANA,
@@ -149,8 +150,8 @@ test('reminders follow the case’s choices, hold no name, and open the case fro
 }) => {
   await launchWithRosa(phone, court, june);
   await openCourtCase(page, 'Rosa');
-  await page.getByRole('checkbox', { name: '7 days before' }).uncheck();
-  await page.getByRole('checkbox', { name: '1 hour before' }).check();
+  await setChecked(page.getByRole('checkbox', { name: '7 days before' }), false);
+  await setChecked(page.getByRole('checkbox', { name: '1 hour before' }));
   await expect
     .poll(() => hearingReminders(phone))
     .toEqual(['2031-06-16T08:30', '2031-06-17T06:30', '2031-06-17T07:30'].map(inNewYork));

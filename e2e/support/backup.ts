@@ -1,10 +1,11 @@
 import { expect, type Page } from '@playwright/test';
+import { setChecked } from './checkbox';
 import { screen, tap } from './court';
 
 /** From a screen that offers it. Gives the words. */
 export async function saveCopy(page: Page) {
   await page.getByRole('link', { name: /^Save a copy/ }).click();
-  await page.getByRole('checkbox', { name: 'I wrote them down, in order' }).check();
+  await setChecked(page.getByRole('checkbox', { name: 'I wrote them down, in order' }));
   const words = await page.getByTestId('passphrase').getByRole('listitem').allTextContents();
   await tap(page, 'Save the copy');
   await tap(page, 'Done');

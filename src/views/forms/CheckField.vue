@@ -1,33 +1,36 @@
 <script setup lang="ts">
+import { defineCustomElement } from '@ionic/core/components/ion-checkbox.js';
+import type { CheckboxCustomEvent } from '@ionic/vue';
 import FormField from './FormField.vue';
+
+// Defined here, not imported from @ionic/vue, which would put it in the start-up script.
+defineCustomElement();
 
 defineProps<{ error?: string }>();
 const checked = defineModel<boolean>({ required: true });
+const change = ({ detail }: CheckboxCustomEvent) => (checked.value = detail.checked);
 </script>
 
 <template>
   <FormField v-slot="{ control }" :error="error">
-    <label class="check pressable"
-      ><input v-model="checked" type="checkbox" v-bind="control" /><span><slot /></span
-    ></label>
+    <ion-checkbox label-placement="end" justify="start" :checked.prop="checked" v-bind="control" @ionChange="change">
+      <slot />
+    </ion-checkbox>
   </FormField>
 </template>
 
 <style scoped>
-.check {
-  display: flex;
-  align-items: center;
-  gap: 12px;
+ion-checkbox {
+  --size: 24px;
+  --border-width: 2px;
+  --border-radius: 6px;
+  --border-color: var(--line-strong);
+  --checkbox-background: var(--sheet);
+  display: grid;
   min-height: var(--target);
 }
-span {
-  min-width: 0;
-}
-input {
-  flex: none;
-  width: 24px;
-  height: 24px;
-  margin: 0;
-  accent-color: var(--accent);
+ion-checkbox::part(label) {
+  margin-inline: 12px 0;
+  white-space: normal;
 }
 </style>
