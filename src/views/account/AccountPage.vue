@@ -1,6 +1,6 @@
 <script setup lang="ts">
 import signOutIcon from '@icons/log-out-outline.svg';
-import deleteIcon from '@icons/trash-outline.svg';
+import deleteIcon from '@icons/person-remove-outline.svg';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/interfaces/language';
 import { ROUTES } from '@/interfaces/routes';
 import { useProfileSync } from '@/services/account/profile';

@@ -1,5 +1,5 @@
 <script setup lang="ts">
-import eraseIcon from '@icons/trash-bin-outline.svg';
+import eraseIcon from '@icons/trash-outline.svg';
 import { useFamily } from '@/services/family/family';
 import { t } from '@/services/language/language';
 import { ask } from '@/services/screen/questions';

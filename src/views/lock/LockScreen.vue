@@ -42,8 +42,8 @@ onUnmounted(useBackButton(OVER_DIALOGS, () => useLifecycle().leaveApp()).unregis
       <h1 class="visually-hidden">{{ t('common.appName') }}</h1>
       <DemoPrompt />
       <EmptyState :icon="lockIcon" :title="t('lock.locked')" :text="t('lock.remindersGoOn')">
-        <FailureNotice v-if="lock.lastCheck === 'failed'">{{ t('lock.failed') }}</FailureNotice>
         <AppButton @click="retry">{{ t(lock.lastCheck === 'failed' ? 'common.retry' : 'lock.unlock') }}</AppButton>
+        <FailureNotice v-if="lock.lastCheck === 'failed'">{{ t('lock.failed') }}</FailureNotice>
         <template v-if="lock.lastCheck || hasTapped">
           <p class="soft">{{ t('lock.hotline') }}</p>
           <CallCourtButton />

@@ -42,4 +42,10 @@ defineProps<{ danger?: boolean; title?: string; icon?: Component }>();
 .is-danger strong {
   color: var(--mark);
 }
+@container (width < 14rem) {
+  .words {
+    flex-direction: column;
+    gap: 4px;
+  }
+}
 </style>

@@ -90,6 +90,7 @@ ion-app ion-alert:is(.ios, .md) {
     width: 100%;
     min-height: 56px;
     margin: 0;
+    border-top: 1px solid var(--line);
     border-radius: 0;
     background: var(--sheet);
   }
