@@ -1,5 +1,6 @@
 import { hearingAnswer } from '../stand-ins/court/answers';
 import { CALENDARS, expect, expectAccessible, test } from './harness';
+import { setChecked } from './support/checkbox';
 import { openTab } from './support/account';
 import {
   defaultReminders,
@@ -90,7 +91,7 @@ test('the event goes where it is seen, and turns discreet with the reminders @bo
   await expect(screen(page)).toContainText('Look in “Personal”');
   expect(phone.calendar.events).toMatchObject([{ calendarId: CALENDARS.personal.id }]);
 
-  await page.getByRole('checkbox', { name: '7 days before' }).uncheck();
+  await setChecked(page.getByRole('checkbox', { name: '7 days before' }), false);
   await expect(screen(page).getByRole('button', { name: 'Update calendar' })).toBeVisible();
   await expect(screen(page)).not.toContainText('up to date');
 
