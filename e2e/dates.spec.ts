@@ -3,7 +3,7 @@ import { expect, expectAccessible, test } from './harness';
 import { goBack } from './support/account';
 import { hearingCard, inNewYork, launchWithRosa, openCourtCase, ROSA, screen, tap, TODAY } from './support/court';
 import { comingUp, fillDate, OFFICE } from './support/dates';
-import { expectMove } from './support/screens';
+import { expectMove, expectScreen } from './support/screens';
 import { card, changeStatus, EVIDENCE, launchWithCases, openCase } from './support/uscis';
 
 const NOTE = 'Ask for officer Quiroga';
@@ -45,6 +45,8 @@ test('one person’s year, from a notice with no date to an appeal @both', async
   await test.step('September: the first hearing leaves papers to file', async () => {
     await reopenOn('2031-09-15T19:30');
     await expect(rosa).toContainText(/Tomorrow.*Arrive by/);
+    await expect(comingUp(page)).toBeAttached();
+    await expect(rosa.getByRole('link', { name: 'Get directions' })).toBeInViewport({ ratio: 0.99 });
     await reopenOn('2031-09-16T19:30');
     await expectMove(page, 'addDate', () => tap(page, 'I have something to file'));
     await save(page, { day: '2031-11-03' });
@@ -53,10 +55,15 @@ test('one person’s year, from a notice with no date to an appeal @both', async
 
   await test.step('November: a reminder opens the deadline', async () => {
     await court.answer(hearingAnswer({ aNumber: ROSA.aNumber, day: '2032-02-03' }));
-    await reopenOn('2031-11-03T08:30');
+    await reopenOn('2031-11-02T12:00');
     await expect(rosa).toContainText('February 3, 2032');
+    await expect.poll(() => pendingDays(phone, 'You have a court hearing')).toContain('02-03');
+    await phone.kill();
+    await phone.setClock(inNewYork('2031-11-03T08:30'));
     const reminder = phone.notifications.delivered.findLast(({ title }) => title === 'Deadline to file papers');
-    await expectMove(page, 'date', () => phone.notifications.tap(reminder));
+    await phone.notifications.tap(reminder);
+    await phone.launch();
+    await expectScreen(page, 'date');
     await tap(page, 'Mark as done');
     await expect(screen(page).getByRole('status')).toHaveText('Done');
   });

@@ -2,8 +2,10 @@ import fc from 'fast-check';
 import { DateTime } from 'luxon';
 import { describe, expect, it } from 'vitest';
 import { DAY, dayIn } from '@/pipes/dates';
-import { anItem, anyItem, days } from '@/services/agenda/testing/items';
+import { ownItem } from '@/services/agenda/own-items';
+import { anItem, anyItem, anyOwnItem, days } from '@/services/agenda/testing/items';
 import { anyPhoneZone, dayFromNow, NOW } from '@/services/court-cases/testing/cases';
+import { aDate } from '@/services/own-dates/testing/dates';
 import { MOST_PLANNED, planReminders } from './plan-reminders';
 import { daysAfter, hourFinder } from './reminder-times';
 
@@ -60,6 +62,11 @@ describe('other dates', () => {
     expect(plan([checkIn])).toMatchObject([{ at: Date.parse('2031-06-17T05:30-04:00') }]);
   });
 
+  it("begin 180 days ahead for a permit's expiry", () => {
+    const permit = ownItem(aDate({ kind: 'permitExpiry', day: '2031-12-01' }));
+    expect(times(plan([permit]), 'chosen').at(0)).toBe('06-04T13:00');
+  });
+
   it('are not merged when all that they share is a day', () => {
     const other = (ownerId) => anItem({ kind: 'other', ownerId, time: null, place: null, reminderOffsets: [0] });
     expect(plan([other('rent'), other('school')])).toHaveLength(2);
@@ -79,7 +86,7 @@ it.each(['America/New_York', 'America/Adak', 'Europe/Madrid', 'America/Santiago'
 
 it('every dated item has each of its reminders, before it, in any zone and across changes of the clocks', () => {
   fc.assert(
-    fc.property(anyItem, anyPhoneZone, (item, phoneZone) => {
+    fc.property(fc.oneof(anyItem, anyOwnItem), anyPhoneZone, (item, phoneZone) => {
       const reminders = ofItems(plan([item], { phoneZone, now: NOW - 200 * DAY }));
       const chosen = reminders.filter(({ kind }) => kind === 'chosen').map(({ at }) => at);
       const dayOf = (at) => dayIn(item.zone ?? phoneZone, at);
@@ -94,7 +101,7 @@ it('every dated item has each of its reminders, before it, in any zone and acros
         else expect(dayOf(at) <= item.day).toBe(true);
       }
     }),
-    { numRuns: 300 },
+    { numRuns: 500 },
   );
 });
 

@@ -4,10 +4,14 @@ import calendarIcon from '@icons/calendar-clear-outline.svg';
 import refreshIcon from '@icons/refresh.svg';
 import { computed, defineAsyncComponent } from 'vue';
 import { ROUTES } from '@/interfaces/routes';
+import { useAgenda } from '@/services/agenda/agenda';
 import { hasSeveralDates } from '@/services/agenda/several-dates';
+import { useCaseList } from '@/services/court-cases/case-list';
+import { nearStage } from '@/services/court-cases/hearing-stage';
 import { useCheckState } from '@/services/court-checks/check-state';
 import { useFamily } from '@/services/family/family';
 import { t } from '@/services/language/language';
+import { useClock } from '@/services/platform/clock';
 import { useScreen } from '@/services/screen/screen';
 import AppButton from '@/views/shared/AppButton.vue';
 import AfterOpening from '@/views/page/AfterOpening.vue';
@@ -21,7 +25,10 @@ import CaseList from './CaseList.vue';
 import OfficialSources from '@/views/court-checks/OfficialSources.vue';
 import { checkOrExplain } from '@/views/court-checks/check-or-explain';
 
+const agenda = useAgenda();
+const caseList = useCaseList();
 const checkState = useCheckState();
+const clock = useClock();
 const family = useFamily();
 const screen = useScreen();
 
@@ -35,6 +42,11 @@ const StorageFailure = defineAsyncComponent(() => import('@/views/court/StorageF
 const ADD = { name: ROUTES.addCourtCase };
 const hasCases = computed(() => family.storage === 'ready' && family.cases.length > 0);
 const showsComingUp = computed(hasSeveralDates);
+/** When the next date is a hearing of today or tomorrow, nothing pushes its directions off the screen. */
+const hearingLeads = computed(() => {
+  const hearings = agenda.coming[0]?.hearing && !caseList.isCompact && caseList.summaries[0]?.coming;
+  return Boolean(hearings && nearStage(hearings, clock.now, clock.zone));
+});
 const checkAll = () => checkOrExplain();
 </script>
 
@@ -51,7 +63,7 @@ const checkAll = () => checkOrExplain();
 
     <CheckRound v-if="hasCases && checkState.round" :round="checkState.round" />
     <DamagedRecords v-if="family.damaged.length > 0" />
-    <ComingUp v-if="showsComingUp" />
+    <ComingUp v-if="showsComingUp && !hearingLeads" />
     <StorageFailure v-if="family.storage !== 'ready'" />
     <CaseList v-else-if="hasCases" />
     <EmptyState
@@ -65,6 +77,7 @@ const checkAll = () => checkOrExplain();
     </EmptyState>
 
     <AfterOpening>
+      <ComingUp v-if="showsComingUp && hearingLeads" />
       <AppButton v-if="hasCases || family.damaged.length > 0" kind="soft" :to="ADD" :icon="addIcon">{{
         t('common.addAnother')
       }}</AppButton>
