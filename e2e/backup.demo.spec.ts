@@ -12,6 +12,7 @@ test('the demo downloads a copy, locks with a marked prompt, is erased, and rest
   await arrive();
   await page.getByRole('link', { name: 'Add an A-Number' }).click();
   await page.getByRole('button', { name: /^Ana/ }).click();
+  await page.getByRole('button', { name: 'Yes', exact: true }).click();
   await expect(page.getByText('Your hearing is saved only on this phone')).toBeVisible();
   const [download, words] = await Promise.all([page.waitForEvent('download'), saveCopy(page)]);
   await expect(hearingCard(page, 'Ana')).toBeVisible();

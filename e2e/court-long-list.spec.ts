@@ -20,7 +20,7 @@ test.beforeEach(async ({ phone, page, backend, court }) => {
   await phone.launch();
 });
 
-test('a long list is compact, is drawn as it is scrolled, and is searched by name', async ({ page }) => {
+test('a long list is compact, is drawn as it is scrolled, and is searched by name', async ({ phone, page }) => {
   const last = hearingCard(page, `Relative ${COPIES}`);
   await expect(hearingCard(page, 'Relative 5')).toBeAttached();
   await expect(last).not.toBeAttached();
@@ -39,6 +39,10 @@ test('a long list is compact, is drawn as it is scrolled, and is searched by nam
   await expect(page.getByText('Nothing matches')).toBeVisible();
   await page.locator('ion-segment-button', { hasText: 'All' }).click();
   await openCourtCase(page, 'Relative 27');
+
+  phone.notifications.permission.state = 'denied';
+  await phone.relaunch();
+  await expect(page.getByText('Reminders are off')).toBeInViewport();
 });
 
 test('a new case at the end of a long list is brought into view', async ({ page, court }) => {

@@ -78,11 +78,14 @@ test('relatives at one hearing stand together, and are told when one is split of
   await expect(hearingCard(page, 'Rosa')).toContainText('Also at this hearing: Luis and Ana');
   await expect(hearingCard(page, 'Ana')).toContainText(/Same hearing as Rosa\s*June 17, 2031/);
   await expect(page.getByTestId('hearing')).toHaveCount(1);
+  await expect(screen(page)).toContainText(/Luis.*Ana.*Same hearing as Rosa.*months away/);
+  await expect(screen(page)).not.toContainText('Save a copy');
 
   await court.answer(rosaOn('2031-09-09'));
   await checkOnPage(phone, hearingCard(page, 'Rosa'));
   for (const name of ['Rosa', 'Luis'])
     await expect(hearingCard(page, name)).toContainText(/another hearing: Rosa\s*Luis and Ana must still attend/);
+  await expect(hearingCard(page, 'Ana')).toContainText('A relative’s date changed. Check this one too.');
   await expectAccessible(page);
 });
 
@@ -94,6 +97,7 @@ test('the card leads through the hearing day, offline, to the next date', async 
   await phone.setClock(inNewYork('2031-06-16T18:00'));
   await phone.launch();
   await expect(card).toContainText('Tomorrow');
+  await expect(card.getByText('Not confirmed lately. Check before you go.')).toBeInViewport();
   await expect(card).toContainText(/Arrive by 7:30\sAM.*Bring your notice.*Call the court/);
   await expect(card.getByRole('link', { name: 'Get directions' })).toHaveAttribute('href', /destination=26%20FEDERAL/);
   await expectAccessible(page);

@@ -1,7 +1,8 @@
 import { expect, it } from 'vitest';
+import { saveCase } from '@/services/court-cases/case-editing';
 import { useCaseList } from '@/services/court-cases/case-list';
 import { saveNoticeHearing } from '@/services/court-cases/hearing-choices';
-import { NOW } from '@/services/court-cases/testing/cases';
+import { aCase, NOW } from '@/services/court-cases/testing/cases';
 import { useCourtChecks } from './check-cases';
 import { recordSelfCheck } from './own-word';
 import { confirmedCase, DAY, JUNE, onPage, phoneWithCourt } from './testing/test-court';
@@ -25,6 +26,13 @@ it('“none” erases no hearing, and does not make it look sure', async () => {
   await recordSelfCheck('rosa', 'none');
   expect(summary()).toMatchObject({ needsCheck: false, isFresh: false });
   expect(days()).toEqual(['2031-06-17']);
+});
+
+it('“none” under a mistyped number says nothing of the right one', async () => {
+  await phoneWithCourt(aCase());
+  await recordSelfCheck('rosa', 'none');
+  await saveCase({ label: 'Rosa', aNumber: '076543218', nationality: 'MX' }, 'rosa');
+  expect(summary()).toMatchObject({ needsCheck: true, selfCheck: undefined });
 });
 
 it('“it changed” counts as a check only once the new date is typed, and both dates stay', async () => {

@@ -18,7 +18,7 @@ export const useListAdvice = defineStore('listAdvice', () => {
   const health = useReminderHealth();
 
   /** That no reminder will come is a warning, and waits for nothing. */
-  const areRemindersOff = computed(() => ['notAsked', 'denied', 'failed'].includes(health.status));
+  const areRemindersOff = computed(() => health.status !== 'ready' && health.status !== 'inexact');
   const needsAttention = computed(
     () => family.cases.some(({ nameToConfirm }) => nameToConfirm) || family.changes.some(({ seen }) => !seen),
   );
@@ -37,8 +37,9 @@ export const useListAdvice = defineStore('listAdvice', () => {
     if (pinned.shown) return 'pinned';
     if (!health.isKnown || !lastCopy.note || needsAttention.value || hasHadOne.value) return undefined;
     if (health.mayBePaused) return 'farHearing';
-    if (isCopyDue.value && !(areRemindersOff.value && isFirstDay.value)) return 'copy';
-    return health.status === 'inexact' || health.status === 'needsPhone' ? 'lateReminders' : undefined;
+    const hasRemindersToMend = areRemindersOff.value && health.status !== 'needsPhone';
+    if (isCopyDue.value && !(hasRemindersToMend && isFirstDay.value)) return 'copy';
+    return health.status === 'inexact' ? 'lateReminders' : undefined;
   });
 
   return { shown, areRemindersOff, start: () => Promise.all([lastCopy.load(), pinned.start()]) };

@@ -59,6 +59,7 @@ const isRow = (summary: CaseSummary) =>
 </script>
 
 <template>
+  <ListAdvice v-if="screen.isFirstShown && caseList.isCompact" only="warning" />
   <div v-if="caseList.isCompact" class="stack search" role="search">
     <CaseSearch v-if="screen.isFirstShown" v-model:query="query" v-model:filter="filter" />
   </div>
@@ -86,7 +87,7 @@ const isRow = (summary: CaseSummary) =>
       <ListAdvice v-if="screen.isFirstShown && index === adviceIndex" />
     </template>
   </GrowingList>
-  <ListAdvice v-if="screen.isFirstShown && caseList.isCompact" />
+  <ListAdvice v-if="screen.isFirstShown && caseList.isCompact" only="advice" />
 </template>
 
 <style scoped>

@@ -6,6 +6,9 @@ import ReminderNotice from '@/views/reminders/ReminderNotice.vue';
 import { useExactAlarmsQuestion } from '@/views/reminders/use-exact-alarms-question';
 import FarHearingNotice from '@/views/reminders/FarHearingNotice.vue';
 
+/** A long list has the two apart, since at its end nobody would see that reminders are off. */
+defineProps<{ only?: 'warning' | 'advice' }>();
+
 const advice = useListAdvice();
 
 void advice.start();
@@ -13,8 +16,11 @@ useExactAlarmsQuestion();
 </script>
 
 <template>
-  <ReminderNotice v-if="advice.areRemindersOff || advice.shown === 'lateReminders'" />
-  <PinnedNotice v-if="advice.shown === 'pinned'" />
-  <FarHearingNotice v-else-if="advice.shown === 'farHearing'" />
-  <CopyOffer v-else-if="advice.shown === 'copy'" />
+  <ReminderNotice v-if="advice.areRemindersOff && only !== 'advice'" />
+  <template v-if="only !== 'warning'">
+    <PinnedNotice v-if="advice.shown === 'pinned'" />
+    <FarHearingNotice v-else-if="advice.shown === 'farHearing'" />
+    <CopyOffer v-else-if="advice.shown === 'copy'" />
+    <ReminderNotice v-else-if="advice.shown === 'lateReminders'" />
+  </template>
 </template>
