@@ -55,8 +55,8 @@ onShown(features.load);
       >{{ t('account.alerts') }}</AlertSwitch
     >
     <SignInInvitation v-else />
-    <ReminderDefaults />
     <AfterOpening>
+      <ReminderDefaults />
       <BackupRows />
       <section class="sheet rows">
         <LockSwitch />
