@@ -68,3 +68,16 @@ test('an older tab does not overwrite what a newer one saved', async ({ page, co
   await page.getByRole('heading', { level: 1 }).click();
   await expect(hearingCard(page, 'Rosa')).toBeVisible();
 });
+
+test('a hearing is copied as text, and downloaded as a calendar file', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await addSample(page);
+  await openCourtCase(page, 'Ana');
+  await page.getByRole('link', { name: 'Send the date to someone' }).click();
+  await page.getByRole('button', { name: 'Send as a message' }).click();
+  await expect(page.getByText('Copied.')).toBeVisible();
+  expect(await page.evaluate('navigator.clipboard.readText()')).toMatch(/Ana\nWhen: .*\n.*Where: /s);
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Send as a calendar file' }).click();
+  expect(readFileSync(await (await download).path(), 'utf8')).toContain('BEGIN:VEVENT');
+});

@@ -1,10 +1,20 @@
 import { decidedAnswer, hearingAnswer, midnight, noHearingAnswer } from '../stand-ins/court/answers';
 import { expect, expectAccessible, test } from './harness';
-import { goBack } from './support/account';
-import { hearingCard, inNewYork, launchWithRosa, openCourtCase, ROSA, screen, tap, TODAY } from './support/court';
+import { goBack, openTab } from './support/account';
+import {
+  hearingCard,
+  inNewYork,
+  launchWithRosa,
+  openCourtCase,
+  ROSA,
+  screen,
+  storedRows,
+  tap,
+  TODAY,
+} from './support/court';
 import { comingUp, fillDate, OFFICE } from './support/dates';
 import { expectMove, expectScreen } from './support/screens';
-import { card, changeStatus, EVIDENCE, launchWithCases, openCase } from './support/uscis';
+import { card, changeStatus, EVIDENCE, fillCaseForm, launchWithCases, openCase } from './support/uscis';
 
 const NOTE = 'Ask for officer Quiroga';
 const june = hearingAnswer({ aNumber: ROSA.aNumber, day: '2031-06-17' });
@@ -173,4 +183,19 @@ test('USCIS’s request offers the letter’s date, and the app opens on the car
   await phone.relaunch();
   await expect(card(page, 'Ana').getByTestId('date-row')).toContainText(/answer USCIS.*May 4, 2040/);
   await expectAccessible(page);
+
+  await test.step('the date follows a new name, outlives the case when asked, and can be deleted', async () => {
+    await openCase(page, 'Ana');
+    await follow(page, 'Edit', 'editUscisCase');
+    await expectMove(page, 'uscisCase', () => fillCaseForm(page, 'Ana María', receipt));
+    expect(storedRows(phone, 'ownDate')).toMatchObject([{ name: 'Ana María' }]);
+    await tap(page, 'Delete this case');
+    await tap(page, 'Delete');
+    await expectMove(page, 'uscis', () => tap(page, 'Keep the date'));
+    await openTab(page, 'Court');
+    await expectMove(page, 'date', () => comingUp(page).getByTestId('date-row').click());
+    await tap(page, 'Delete this date');
+    await tap(page, 'Delete');
+    await expect.poll(() => storedRows(phone, 'ownDate')).toEqual([]);
+  });
 });

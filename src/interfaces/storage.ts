@@ -18,10 +18,11 @@ export interface SqlitePlatform {
   forgetKey(): Promise<void>;
   /** Protects private text that the engine itself would store in the clear. */
   encryptText(text: string): Promise<string>;
-  decryptText(text: string): Promise<string>;
+  /** One that cannot be decrypted comes back empty. */
+  decryptTexts(texts: string[]): Promise<string[]>;
 }
 
-export interface Sqlite extends Pick<SqlitePlatform, 'forgetKey' | 'encryptText' | 'decryptText'> {
+export interface Sqlite extends Pick<SqlitePlatform, 'forgetKey' | 'encryptText' | 'decryptTexts'> {
   exists(database: string): Promise<boolean>;
   /** Takes the name while it is still being found, so that the key is looked for meanwhile. */
   open(database: Promise<string>): Promise<void>;

@@ -1,10 +1,8 @@
 import { START_LOCATION, type NavigationGuard } from 'vue-router';
 import { ROUTES } from '@/interfaces/routes';
-import { hasSeveralDates } from '@/services/agenda/several-dates';
 import { useFamily } from '@/services/family/family';
 import { reportFault } from '@/services/platform/faults';
 import { withinSeconds } from '@/services/platform/turns';
-import { loadComingUp } from '@/views/dates/load-coming-up';
 
 const PATIENCE_SECONDS = 2;
 
@@ -19,11 +17,10 @@ async function hasOnlyUscisCases(): Promise<boolean> {
   return uscis.cases.length > 0 && openDates.every(({ uscisCaseId }) => uscis.find(uscisCaseId ?? undefined));
 }
 
-/** Chooses the tab that the app opens on, and has "Coming up" ready, so that it never pushes a card that is showing. */
+/** Someone with only USCIS cases opens the app on that tab. */
 export const openingGuard: NavigationGuard = async (to, from) => {
-  if (from !== START_LOCATION || to.name !== ROUTES.court) return true;
-  const patiently = <Result>(work: Promise<Result>) => withinSeconds(PATIENCE_SECONDS, work).catch(reportFault);
-  if (to.redirectedFrom && (await patiently(hasOnlyUscisCases()))) return { name: ROUTES.uscis };
-  if (hasSeveralDates()) await patiently(loadComingUp());
-  return true;
+  if (from !== START_LOCATION || to.name !== ROUTES.court || !to.redirectedFrom) return true;
+  return (await withinSeconds(PATIENCE_SECONDS, hasOnlyUscisCases()).catch(reportFault))
+    ? { name: ROUTES.uscis }
+    : true;
 };

@@ -7,7 +7,7 @@ import { reportFault } from '@/services/platform/faults';
 import { definePreference } from '@/services/storage/preferences';
 
 /** The subjects that the first screen needs. The rest load once it shows, and before any other screen opens. */
-const FIRST_SUBJECTS = ['common', 'court', 'demo'];
+const FIRST_SUBJECTS = ['common', 'court', 'dates', 'demo'];
 
 const files =
   import.meta.env.MODE === 'demo'

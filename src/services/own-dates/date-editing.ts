@@ -33,6 +33,16 @@ export const markDone = (id: string, isDone: boolean) =>
 export const keepUnderName = (ids: string[], name: string) =>
   updateDates(ids, () => ({ name, courtCaseId: null, uscisCaseId: null }));
 
+/** A USCIS case is not in the agenda's reach, so its dates carry its name. */
+export async function renameDatesOf(uscisCaseId: string, name: string): Promise<void> {
+  const dates = useFamily().dates.filter((date) => date.uscisCaseId === uscisCaseId && date.name !== name);
+  if (dates.length > 0)
+    await updateDates(
+      dates.map(({ id }) => id),
+      () => ({ name }),
+    );
+}
+
 export function deleteDates(ids: string[]): Promise<void> {
   const gone = new Set(ids);
   return useFamily().change(({ dates, events }) => ({

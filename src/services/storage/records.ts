@@ -2,6 +2,7 @@ import { defineStore } from 'pinia';
 import { ref } from 'vue';
 import type { RawRecord, RecordKey, RecordKind, Statement } from '@/interfaces/storage';
 import { reportFault } from '@/services/platform/faults';
+import { readJson } from '@/services/platform/read-json';
 import { oneAtATime } from '@/services/platform/turns';
 import { checkRecords, presentVersion } from './check-records';
 import { useDatabase } from './database';
@@ -28,13 +29,10 @@ export const useRecords = defineStore('records', () => {
   /** Upgrades that the phone had no room for. They go in the next write's transaction. */
   let unwritten: RawRecord[] = [];
 
-  const decode = async ({ body, ...key }: Row): Promise<RawRecord> => ({
-    ...key,
-    value: await sqlite
-      .decryptText(body)
-      .then((text): unknown => JSON.parse(text))
-      .catch(() => undefined),
-  });
+  async function decode(rows: Row[]): Promise<RawRecord[]> {
+    const texts = await sqlite.decryptTexts(rows.map(({ body }) => body));
+    return rows.map(({ kind, id, version }, index) => ({ kind, id, version, value: readJson(texts[index] ?? '') }));
+  }
 
   const saving = async ({ kind, id, version, value }: RawRecord): Promise<Statement> => ({
     statement: SAVE,
@@ -61,7 +59,7 @@ export const useRecords = defineStore('records', () => {
         `SELECT kind, id, version, body FROM records WHERE kind IN (${kinds.map(() => '?').join()}) ORDER BY rowid`,
         kinds.map(({ name }) => name),
       );
-      const { good, upgraded, damaged } = checkRecords(await Promise.all(rows.map(decode)), kinds);
+      const { good, upgraded, damaged } = checkRecords(await decode(rows), kinds);
       unwritten.push(...upgraded);
       if (upgraded.length > 0) write([]).catch(reportFault);
       return { good, damaged };

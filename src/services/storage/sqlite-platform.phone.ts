@@ -2,7 +2,7 @@ import { CapacitorSQLite } from '@capacitor-community/sqlite';
 import type { SqlitePlatform } from '@/interfaces/storage';
 
 const findKey = async () => (await CapacitorSQLite.isSecretStored()).result === true;
-const asIs = (text: string) => Promise.resolve(text);
+const asIs = <Text>(text: Text) => Promise.resolve(text);
 
 export const sqlitePlatform: SqlitePlatform = {
   encrypted: true,
@@ -18,5 +18,5 @@ export const sqlitePlatform: SqlitePlatform = {
   persist: () => Promise.resolve(),
   forgetKey: () => CapacitorSQLite.clearEncryptionSecret(),
   encryptText: asIs,
-  decryptText: asIs,
+  decryptTexts: asIs,
 };

@@ -56,5 +56,5 @@ export const useSqlite: () => Sqlite = defineAdapter<Sqlite>('sqlite', {
   },
 
   encryptText: (text) => sqlitePlatform.encryptText(text),
-  decryptText: (text) => sqlitePlatform.decryptText(text),
+  decryptTexts: (texts) => sqlitePlatform.decryptTexts(texts),
 });

@@ -20,7 +20,7 @@ import EmptyState from '@/views/shared/EmptyState.vue';
 import IconButton from '@/views/shared/IconButton.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
 import OfflineNotice from '@/views/shared/OfflineNotice.vue';
-import { loadComingUp } from '@/views/dates/load-coming-up';
+import ComingUp from '@/views/dates/ComingUp.vue';
 import CaseList from './CaseList.vue';
 import OfficialSources from '@/views/court-checks/OfficialSources.vue';
 import { checkOrExplain } from '@/views/court-checks/check-or-explain';
@@ -32,7 +32,6 @@ const clock = useClock();
 const family = useFamily();
 const screen = useScreen();
 
-const ComingUp = defineAsyncComponent(loadComingUp);
 const DateLinks = defineAsyncComponent(() => import('@/views/dates/DateLinks.vue'));
 const CheckRound = defineAsyncComponent(() => import('@/views/court-checks/CheckRound.vue'));
 const PinnedNotice = defineAsyncComponent(() => import('@/views/learn/PinnedNotice.vue'));

@@ -7,6 +7,7 @@ import type { NewUscisCase } from '@/interfaces/api/uscis';
 import { ROUTES } from '@/interfaces/routes';
 import { failedWith } from '@/services/http/api-failure';
 import { t } from '@/services/language/language';
+import { renameDatesOf } from '@/services/own-dates/date-editing';
 import { usePush } from '@/services/push/push';
 import { ask } from '@/services/screen/questions';
 import { showToast } from '@/services/screen/toast';
@@ -83,6 +84,7 @@ async function change(caseId: string, fields: NewUscisCase) {
   const erasesHistory = saved.value?.statusTitle && saved.value.receiptNumber !== fields.receiptNumber;
   if (erasesHistory && !(await mayEraseHistory())) return;
   await changeUscisCase(caseId, fields);
+  await renameDatesOf(caseId, fields.label);
   navigation.back(casePage(caseId));
 }
 
