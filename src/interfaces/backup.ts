@@ -4,8 +4,8 @@ import { instantSchema } from './time';
 
 export const BACKUP_FORMAT = 'immigration-case-tracker-backup';
 export const BACKUP_VERSION = 1;
-/** Several times the size of 200 cases with their history and 2,000 dates. */
-export const MOST_BACKUP_MEGABYTES = 10;
+/** 200 cases, with 4,000 changes and 2,000 dates, take 4.5. */
+export const MOST_BACKUP_MEGABYTES = 50;
 
 /** What every version of the format begins with. */
 export const backupHeadSchema = v.object({ format: v.literal(BACKUP_FORMAT), version: v.number() });

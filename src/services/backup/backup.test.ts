@@ -119,7 +119,7 @@ describe('a file that cannot be restored', () => {
     ['notBackup', 'that is a photo', () => Buffer.from('ffd8ffe000104a464946', 'hex')],
     ['notBackup', 'of age, for a key', forAKey],
     ['notBackup', 'of age, with something else in it', () => encrypted('a shopping list')],
-    ['tooLarge', 'over the size', () => Buffer.alloc(10 * 2 ** 20 + 1)],
+    ['tooLarge', 'over the size', () => Buffer.alloc(50 * 2 ** 20 + 1)],
     [
       'tooSlow',
       'with a higher work factor',
