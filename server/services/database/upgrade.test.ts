@@ -9,6 +9,10 @@ import { openDatabase } from './open-database';
 import { readTables, restoreDump } from './testing/restore-dump';
 
 const MARTAS_REFRESH_TOKEN = 'zXtyXtlTsgERXJkxKMuSKRCORReaSmQMZWkaD0iRYPA';
+const MARTAS_TOKENS_IN_2_0_0 = {
+  phone: '1TDHv9YZGkQtb2D2HbGKKuapInly6zXM4XWT6PMfBkE',
+  tablet: 'EWIhWQnxEXhgyAsQO7_OeSNwdCm5GT84X4_sjzpQyMA',
+};
 
 /** Migrates a fixture, checks that each row still has each of its values, and starts the server on it. */
 async function upgrade(fixture: string) {
@@ -105,4 +109,33 @@ it('opens one that has rows in all 20 tables, with its sessions, Plus, rates and
   await demo.jobs.runNow('pushes');
   const pushed = (await standIns.get('/control/pushes')).body.map(({ data }) => data.eventId);
   expect(pushed).toContain(cases[1].alertEventId);
+});
+
+it('opens one made by 2.0.0, with rows in all 22 tables, each phone’s marks and the pinned notice', async () => {
+  const { demo, stored, api, standIns } = await upgrade('server-2.0.0.sql');
+  const { db } = demo.services;
+  expect(Object.values(stored).filter((rows) => rows.length > 0)).toHaveLength(22);
+
+  const tables = await readTables((text) => db.execute(sql.raw(text)));
+  expectNoArticleRevived(stored, tables);
+  expect(tables.articles.map(({ title }) => title)).toContain('An editor’s title');
+  expect((await api.get('/notice')).body.notice).toMatchObject({ es: 'Un aviso inventado.', lastDay: '2099-01-01' });
+  const { body: rates } = await api.get('/grant-rates?period=all');
+  expect(rates.judges).toContainEqual(expect.objectContaining({ code: '2AA', decisions: 59, rate: 84.7 }));
+
+  // The fixture grows older, and its sessions would expire.
+  await db.execute(sql`update sessions set expires_at = now() + interval '1 day'`);
+  async function unseenOn(refreshToken: string) {
+    const { accessToken } = (await api.post('/auth/refresh', { refreshToken })).body;
+    const { body: cases } = await api.get('/uscis-cases', undefined, { authorization: `Bearer ${accessToken}` });
+    return cases.filter(({ unseenEventId }) => unseenEventId).map(({ label }) => label);
+  }
+  expect(await unseenOn(MARTAS_TOKENS_IN_2_0_0.phone)).toEqual(['Asilo de Iñaki']);
+  expect(await unseenOn(MARTAS_TOKENS_IN_2_0_0.tablet)).toEqual(['Permiso de Marta', 'Asilo de Iñaki']);
+
+  await demo.services.outbox.makeAllDue();
+  await demo.jobs.runNow('pushes');
+  expect((await standIns.get('/control/pushes')).body).toMatchObject([
+    { token: 'martas-phone', data: { eventId: stored.push_outbox[0].event_id } },
+  ]);
 });
