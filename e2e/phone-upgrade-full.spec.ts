@@ -2,6 +2,7 @@ import { API_URL, expect, test } from './harness';
 import { openTab } from './support/account';
 import { hearingCard, screen } from './support/court';
 import { installFixture } from './support/released-phone';
+import { expectMove } from './support/screens';
 import { card } from './support/uscis';
 
 async function launchOffline(phone, snapshot) {
@@ -72,4 +73,21 @@ test('a session that was lost under version 1.0.0 still offers its address, and 
   await openTab(page, 'Account');
   await screen(page).getByRole('link', { name: 'Sign in' }).click();
   await expect(page.getByRole('textbox', { name: 'E-mail' })).toHaveValue('rosa@example.org');
+});
+
+test('a phone from version 2.0.0 asks for its owner, and has its hearings, dates and reminders', async ({
+  phone,
+  page,
+}) => {
+  installFixture(phone, 'phone-2.0.0/signed-in');
+  await phone.network.setAirplaneMode(true);
+  await phone.setClock('2027-01-12T15:30Z');
+  await phone.launch({ language: null });
+
+  await expect(hearingCard(page, 'Inés')).toContainText('14 de septiembre de 2027');
+  expect(phone.lock.timesAsked).toBe(1);
+  await expectMove(page, 'dates', () => page.getByRole('link', { name: 'Ver todo' }).click());
+  await expect(screen(page)).toContainText(/Work permit.*Tía Lucía/s);
+  const scheduled = () => JSON.stringify(phone.callsTo('LocalNotifications', 'schedule'));
+  await expect.poll(scheduled).toContain('2027-09-07T17:00');
 });
