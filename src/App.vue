@@ -1,6 +1,6 @@
 <script setup lang="ts">
-import { IonApp, IonRouterOutlet, isPlatform } from '@ionic/vue';
-import { defineAsyncComponent, watchEffect } from 'vue';
+import { IonApp, IonRouterOutlet, isPlatform, type AnimationBuilder } from '@ionic/vue';
+import { defineAsyncComponent, shallowRef, watch, watchEffect } from 'vue';
 import { language, loadMessages, t } from '@/services/language/language';
 import { useLock } from '@/services/lock/lock';
 import { useScreen } from '@/services/screen/screen';
@@ -13,6 +13,12 @@ const LockScreen = defineAsyncComponent(() =>
   loadMessages(language.value).then(() => import('@/views/lock/LockScreen.vue')),
 );
 const swipesBack = isPlatform('ios');
+const motion = shallowRef<AnimationBuilder>();
+
+watch(
+  () => screen.isFirstShown,
+  async () => (motion.value = (await import('@/views/page/page-motion')).pageMotion),
+);
 
 watchEffect(() => {
   document.documentElement.lang = language.value;
@@ -23,7 +29,7 @@ watchEffect(() => {
 <template>
   <!-- Every screen and dialog is inside, and nothing there counts as seen while it is hidden. -->
   <IonApp v-show="!lock.isLocked">
-    <IonRouterOutlet :swipe-gesture="swipesBack && !screen.hasUnsavedWork" />
+    <IonRouterOutlet :animation.prop="motion" :swipe-gesture="swipesBack && !screen.hasUnsavedWork" />
     <AppOverlays v-if="screen.isFirstShown" />
   </IonApp>
   <LockScreen v-if="lock.isLocked" />

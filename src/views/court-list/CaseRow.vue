@@ -14,6 +14,7 @@ import { locale, t } from '@/services/language/language';
 import { useClock } from '@/services/platform/clock';
 import AppIcon from '@/views/shared/AppIcon.vue';
 import ChangedBadge from '@/views/shared/ChangedBadge.vue';
+import ScreenLink from '@/views/shared/ScreenLink.vue';
 
 /** A case of a long list: whose, what comes next, and whatever makes that doubtful. */
 const { summary } = defineProps<{ summary: CaseSummary }>();
@@ -73,10 +74,10 @@ const remark = computed(() => {
       </p>
       <p v-if="remark" class="soft">{{ remark }}</p>
     </div>
-    <RouterLink :to="{ name: ROUTES.courtCase, params: { id: courtCase.id } }" :aria-describedby="nameId">
+    <ScreenLink :to="{ name: ROUTES.courtCase, params: { id: courtCase.id } }" :aria-describedby="nameId">
       <span class="visually-hidden">{{ t('court.details') }}</span>
       <AppIcon class="soft" :icon="chevronIcon" />
-    </RouterLink>
+    </ScreenLink>
   </article>
 </template>
 

@@ -8,6 +8,7 @@ import { groupShared } from '@/services/agenda/shared-key';
 import { t } from '@/services/language/language';
 import LinkRow from '@/views/shared/LinkRow.vue';
 import DateRow from './DateRow.vue';
+import ScreenLink from '@/views/shared/ScreenLink.vue';
 
 const overview = useOverview();
 
@@ -36,7 +37,7 @@ const onlyOverdue = computed(() => (overview.overdue.length === 1 ? overview.ove
   <section class="sheet rows" :aria-labelledby="titleId">
     <div class="row spread">
       <h2 :id="titleId">{{ t('dates.comingUp') }}</h2>
-      <RouterLink class="all strong" :to="{ name: ROUTES.dates }">{{ t('dates.seeAll') }}</RouterLink>
+      <ScreenLink class="all strong" :to="{ name: ROUTES.dates }">{{ t('dates.seeAll') }}</ScreenLink>
     </div>
     <DateRow v-if="onlyOverdue" :item="onlyOverdue" :whose="onlyOverdue.name" />
     <LinkRow v-else-if="overview.overdue.length > 0" class="overdue" :icon="alertIcon" :to="{ name: ROUTES.dates }">

@@ -1,7 +1,6 @@
 <script setup lang="ts">
 import chevronIcon from '@icons/chevron-forward.svg';
 import { computed } from 'vue';
-import { useRouter } from 'vue-router';
 import type { AgendaItem } from '@/interfaces/agenda';
 import { ROUTES } from '@/interfaces/routes';
 import { countdown } from '@/pipes/countdown';
@@ -13,6 +12,7 @@ import { useOwnDates } from '@/services/own-dates/own-dates';
 import { useClock } from '@/services/platform/clock';
 import AppIcon from '@/views/shared/AppIcon.vue';
 import CalendarLeaf from '@/views/shared/CalendarLeaf.vue';
+import ScreenLink from '@/views/shared/ScreenLink.vue';
 
 /** One date of a list. `whose` is left out where the screen already says it. */
 const { item, whose } = defineProps<{ item: AgendaItem; whose?: string }>();
@@ -24,11 +24,10 @@ const ownDates = useOwnDates();
 const COUNTED_DAYS = 7;
 const NOTE_AS_TITLE = 40;
 
-// Not a RouterLink: each of those works out its address again on every navigation, which a long list makes felt.
-const router = useRouter();
-const page = computed(() =>
-  router.resolve({ name: item.source === 'person' ? ROUTES.date : ROUTES.courtCase, params: { id: item.ownerId } }),
-);
+const page = computed(() => ({
+  name: item.source === 'person' ? ROUTES.date : ROUTES.courtCase,
+  params: { id: item.ownerId },
+}));
 
 const state = computed(() => overview.stateOf(item));
 const isOver = computed(() => ['overdue', 'done', 'past'].includes(state.value));
@@ -55,7 +54,7 @@ const warning = computed(() => {
 </script>
 
 <template>
-  <a class="date-row" :href="page.href" data-testid="date-row" @click.prevent="router.push(page)">
+  <ScreenLink class="date-row" :to="page" data-testid="date-row">
     <CalendarLeaf
       class="small"
       :month="calendarDay(item.day, locale, { month: 'short' })"
@@ -72,7 +71,7 @@ const warning = computed(() => {
       </span>
     </span>
     <AppIcon class="soft chevron" :icon="chevronIcon" />
-  </a>
+  </ScreenLink>
 </template>
 
 <style scoped>

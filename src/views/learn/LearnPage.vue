@@ -1,8 +1,9 @@
 <script setup lang="ts">
 import bookIcon from '@icons/book-outline.svg';
-import { computed, ref } from 'vue';
+import { computed, ref, watch } from 'vue';
 import { ARTICLE_KINDS, type ArticleKind } from '@/interfaces/article';
 import { ROUTES } from '@/interfaces/routes';
+import { articleHtml } from '@/pipes/article-html';
 import { useLibrary } from '@/services/articles/library';
 import { useArticleList } from '@/services/articles/use-article-list';
 import { useFeatures } from '@/services/api/features';
@@ -16,7 +17,7 @@ import FailureNotice from '@/views/shared/FailureNotice.vue';
 import LoadingState from '@/views/shared/LoadingState.vue';
 import OfflineNotice from '@/views/shared/OfflineNotice.vue';
 import SearchField from '@/views/forms/SearchField.vue';
-import { onShown } from '@/views/page/use-page';
+import { onShown, useHasOpened } from '@/views/page/use-page';
 import ArticleList from './ArticleList.vue';
 
 const library = useLibrary();
@@ -33,6 +34,8 @@ const held = computed(() => library.cards?.length ?? null);
 const tabs = computed(() => ARTICLE_KINDS.map((value) => ({ value, label: t(`learn.tabs.${value}`) })));
 
 onShown(library.update);
+// The first parse compiles the parser's patterns. Here that happens while the person is still choosing.
+watch(useHasOpened(), () => articleHtml('## A\n\n**B** [c](d), e.\n\n- F\n- G\n\n1. H'));
 </script>
 
 <template>

@@ -8,8 +8,10 @@ import { t } from '@/services/language/language';
 import { useLifecycle } from '@/services/platform/lifecycle';
 import { ask } from '@/services/screen/questions';
 import { useScreen } from '@/services/screen/screen';
+import AfterOpening from './AfterOpening.vue';
 import PageHeader from './PageHeader.vue';
-import { useHasOpened, useIsInFront, useNavigation } from './use-page';
+import { useIsInFront, useNavigation } from './use-page';
+import WhileInFront from './WhileInFront.vue';
 
 const { back, unsaved, refresh } = defineProps<{
   title: string;
@@ -29,7 +31,6 @@ const OVER_HISTORY = 10;
 const route = useRoute();
 const navigation = useNavigation();
 const inFront = useIsInFront();
-const hasOpened = useHasOpened();
 
 const mayLoseTyping = () =>
   ask({
@@ -64,12 +65,13 @@ watchEffect(() => {
       <template v-if="$slots.pinned" #pinned><slot name="pinned" /></template>
     </PageHeader>
     <IonContent>
-      <ion-refresher v-if="refresh && hasOpened" slot="fixed" aria-hidden="true" @ionRefresh="pull">
-        <ion-refresher-content />
-      </ion-refresher>
+      <AfterOpening v-if="refresh"
+        ><ion-refresher slot="fixed" aria-hidden="true" @ionRefresh="pull">
+          <ion-refresher-content /> </ion-refresher
+      ></AfterOpening>
       <div class="page-body column stack loose" :class="{ 'reaches-edge': back }"><slot /></div>
     </IonContent>
-    <UscisBanner v-if="screen.isFirstShown && inFront" :reaches-edge="!!back" />
+    <WhileInFront><UscisBanner v-if="screen.isFirstShown" :reaches-edge="!!back" /></WhileInFront>
   </IonPage>
 </template>
 

@@ -2,7 +2,6 @@
 import chevronIcon from '@icons/chevron-forward.svg';
 import bellIcon from '@icons/notifications.svg';
 import { computed } from 'vue';
-import { useRouter } from 'vue-router';
 import { ROUTES } from '@/interfaces/routes';
 import type { ServedCase } from '@/interfaces/uscis-case';
 import { explainStatus, formName } from '@/pipes/uscis-status';
@@ -15,19 +14,16 @@ import PausedNotice from './PausedNotice.vue';
 import ReceiptNumber from './ReceiptNumber.vue';
 import StatusSummary from './StatusSummary.vue';
 import WhatToDo from './WhatToDo.vue';
+import ScreenLink from '@/views/shared/ScreenLink.vue';
 
 const { uscisCase } = defineProps<{ uscisCase: ServedCase }>();
 
 const explained = computed(() => explainStatus(uscisCase));
-
-// Not a RouterLink: each of those works out its address again on every navigation, which a long list makes felt.
-const router = useRouter();
-const casePage = router.resolve({ name: ROUTES.uscisCase, params: { id: uscisCase.id } });
 </script>
 
 <template>
   <article class="card sheet stack" :aria-label="uscisCase.label">
-    <a class="open stack" :href="casePage.href" @click.prevent="router.push(casePage)">
+    <ScreenLink class="open stack" :to="{ name: ROUTES.uscisCase, params: { id: uscisCase.id } }">
       <div class="top">
         <div class="whose">
           <div class="row spread">
@@ -46,7 +42,7 @@ const casePage = router.resolve({ name: ROUTES.uscisCase, params: { id: uscisCas
       <WhatToDo v-if="explained.advice" :advice="explained.advice" />
       <p v-else-if="explained.explanation">{{ t(`uscisMeanings.${explained.explanation}.means`) }}</p>
       <LastCheck v-if="uscisCase.lastCheckedAt" :at="uscisCase.lastCheckedAt" />
-    </a>
+    </ScreenLink>
     <NextDate :case-id="uscisCase.id" />
     <PausedNotice v-if="uscisCase.pausedSince" :since="uscisCase.pausedSince" />
   </article>

@@ -101,8 +101,8 @@ async function remove(label: string) {
         <PausedNotice v-if="uscisCase.pausedSince" :since="uscisCase.pausedSince" />
       </section>
       <StatusExplained v-if="uscisCase.statusTitle" :meaning="explained?.explanation" />
-      <StatusMessage v-if="uscisCase.statusBody" :english="uscisCase.statusBody" :spanish="uscisCase.statusBodyEs" />
       <AfterOpening>
+        <StatusMessage v-if="uscisCase.statusBody" :english="uscisCase.statusBody" :spanish="uscisCase.statusBodyEs" />
         <CaseDates :case-id="id" of="uscis" />
         <section v-if="uscisCase.statusTitle" class="sheet stack">
           <h2>{{ t('uscis.history.title') }}</h2>
