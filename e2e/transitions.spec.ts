@@ -109,3 +109,22 @@ test('a question never takes the tap that opened it', async ({ phone, page }) =>
   await confirm.click();
   await expect(page.getByRole('link', { name: 'Add an A-Number' })).toBeVisible();
 });
+
+test('no screen takes a tap while it is moving', async ({ phone, page }) => {
+  await phone.launch();
+  await addCourtCase(page);
+  await expectScreen(page, 'court');
+  const reached = await page.getByRole('link', { name: 'See details' }).evaluate(async (link: HTMLElement) => {
+    const reached = new Set<string>();
+    let isMoving = true;
+    const next = (name) => new Promise((resolve) => document.addEventListener(name, resolve, { capture: true }));
+    const started = next('ionNavWillChange');
+    link.click();
+    await started;
+    void next('ionNavDidChange').then(() => (isMoving = false));
+    for (; isMoving; await new Promise(requestAnimationFrame))
+      reached.add(document.elementFromPoint(180, 300)!.className);
+    return [...reached];
+  });
+  expect(reached).toEqual(['tap-shield']);
+});

@@ -5,11 +5,12 @@ const LONGEST_MOVE_MS = 10_000;
 
 /**
  * Holds each navigation until the screens have stopped moving, by a link, the back button or a swipe. Given a new route
- * in the middle of a transition, Ionic can leave the old screen on top of the app for good.
+ * in the middle of a transition, Ionic can leave the old screen on top of the app for good. Meanwhile no screen takes a tap.
  */
 export function moveOneAtATime(router: Router): void {
   let transitions = 0;
   let moving: Promise<void> | undefined;
+  const shield = Object.assign(document.createElement('div'), { className: 'tap-shield' });
 
   async function untilStill() {
     const limit = performance.now() + LONGEST_MOVE_MS;
@@ -17,11 +18,14 @@ export function moveOneAtATime(router: Router): void {
     do await new Promise(requestAnimationFrame);
     while (transitions > 0 && performance.now() < limit);
     transitions = 0;
+    shield.remove();
     moving = undefined;
   }
 
   function count(change: number) {
     transitions = Math.max(0, transitions + change);
+    if (transitions > 0) document.querySelector('ion-app')?.append(shield);
+    else shield.remove();
     moving ??= untilStill();
   }
 

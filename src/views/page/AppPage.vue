@@ -66,8 +66,7 @@ watchEffect(() => {
     </PageHeader>
     <IonContent>
       <AfterOpening v-if="refresh"
-        ><ion-refresher slot="fixed" aria-hidden="true" @ionRefresh="pull">
-          <ion-refresher-content /> </ion-refresher
+        ><ion-refresher slot="fixed" aria-hidden="true" @ionRefresh="pull"> <ion-refresher-content /> </ion-refresher
       ></AfterOpening>
       <div class="page-body column stack loose" :class="{ 'reaches-edge': back }"><slot /></div>
     </IonContent>

@@ -149,6 +149,8 @@ fieldset {
 
 /* `@container (width < 14rem)` then tells that the text is large for the screen. */
 .page-body {
+  /* Ionic turns this off on a moving screen, which would restyle all that it holds. The router shields it instead. */
+  pointer-events: auto;
   container-type: inline-size;
   padding-block: 4px 24px;
 }
