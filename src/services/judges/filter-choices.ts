@@ -3,7 +3,7 @@ import type { RateContext } from '@/interfaces/api/grant-rates';
 import { NAMED_PERIODS } from '@/interfaces/grant-rate';
 import type { PickerOption } from '@/interfaces/picker';
 import { markedYear } from '@/pipes/grant-rate';
-import { language, locale, t } from '@/services/language/language';
+import { language, t } from '@/services/language/language';
 
 const NAMES = new Map(nationalities.map((country) => [country.code, country]));
 
@@ -12,12 +12,11 @@ export function countryChoices(context: RateContext | undefined, chosen: string)
   const countries = new Map(context?.countries.map(({ code, name }) => [code, name]));
   if (chosen && !countries.has(chosen)) countries.set(chosen, chosen);
 
-  const { compare } = new Intl.Collator(locale.value);
   const choices = [...countries].map(([value, name]) => {
     const names = NAMES.get(value) ?? { en: name, es: name };
     return { value, label: names[language.value] || name, aliases: `${names.en} ${names.es}` };
   });
-  return [{ value: '', label: t('judges.allCountries') }, ...choices.sort((a, b) => compare(a.label, b.label))];
+  return [{ value: '', label: t('judges.allCountries') }, ...choices];
 }
 
 export function periodChoices(context: RateContext | undefined, chosen: string): PickerOption[] {

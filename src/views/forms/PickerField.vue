@@ -2,18 +2,30 @@
 import downIcon from '@icons/chevron-down.svg';
 import { computed, ref, watch } from 'vue';
 import type { PickerOption } from '@/interfaces/picker';
-import { t } from '@/services/language/language';
+import { locale, t } from '@/services/language/language';
 import AppIcon from '@/views/shared/AppIcon.vue';
 import FormField from './FormField.vue';
 import PickerDialog from './PickerDialog.vue';
 import { useIsInFront } from '@/views/page/use-page';
 
 /** One of many choices, found by typing. */
-const { options } = defineProps<{ label: string; hint?: string; error?: string; options: PickerOption[] }>();
+const { options, alphabetical } = defineProps<{
+  label: string;
+  hint?: string;
+  error?: string;
+  options: PickerOption[];
+  /** Sorts them once the list is opened, and not before the screen is. One with no value stays first. */
+  alphabetical?: boolean;
+}>();
 const chosen = defineModel<string>({ required: true });
 
 const isOpen = ref(false);
 const chosenLabel = computed(() => options.find((option) => option.value === chosen.value)?.label);
+const listed = computed(() => {
+  if (!alphabetical) return options;
+  const { compare } = new Intl.Collator(locale.value);
+  return options.toSorted((a, b) => compare(a.value && a.label, b.value && b.label));
+});
 
 // A tapped notification can cover this screen, and a dialog left open under it would block every tap.
 watch(useIsInFront(), () => (isOpen.value = false));
@@ -38,7 +50,7 @@ watch(useIsInFront(), () => (isOpen.value = false));
       v-if="isOpen"
       :id="`${control.id}-list`"
       :title="label"
-      :options="options"
+      :options="listed"
       :chosen="chosen"
       @choose="chosen = $event"
       @dismiss="isOpen = false"

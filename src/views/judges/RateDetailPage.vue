@@ -10,6 +10,7 @@ import { filtersAsQuery } from '@/services/judges/filter-query';
 import { useRateDetail } from '@/services/judges/use-rates';
 import { t } from '@/services/language/language';
 import AppButton from '@/views/shared/AppButton.vue';
+import AfterOpening from '@/views/page/AfterOpening.vue';
 import AppPage from '@/views/page/AppPage.vue';
 import EmptyState from '@/views/shared/EmptyState.vue';
 import LinkRow from '@/views/shared/LinkRow.vue';
@@ -76,20 +77,21 @@ const lacksCountries = computed(() => context.value?.source.imported === false &
       <RateHeadline :subject="rates.subject" :partial-years="rates.source.partialYears" />
       <section v-if="rates.byYear.length > 0" class="sheet stack">
         <h2>{{ t('judges.byYear.title') }}</h2>
-        <RateChart :detail="rates" :names="names" />
+        <AfterOpening><RateChart :detail="rates" :names="names" /></AfterOpening>
         <RateTable :detail="rates" :names="names" />
       </section>
-      <div class="sheet rows">
-        <LinkRow
-          v-if="rates.court"
-          :icon="courtIcon"
-          :hint="rates.court.name"
-          :to="{ name: ROUTES.courtRates, params: { code: rates.court.code }, query: filtersAsQuery(filters) }"
-        >
-          {{ t('judges.seeCourt') }}
-        </LinkRow>
-        <RateSourceNote open :source="rates.source" :has-sample="rates.subject.sample" />
-      </div>
+      <AfterOpening
+        ><div class="sheet rows">
+          <LinkRow
+            v-if="rates.court"
+            :icon="courtIcon"
+            :hint="rates.court.name"
+            :to="{ name: ROUTES.courtRates, params: { code: rates.court.code }, query: filtersAsQuery(filters) }"
+          >
+            {{ t('judges.seeCourt') }}
+          </LinkRow>
+          <RateSourceNote open :source="rates.source" :has-sample="rates.subject.sample" /></div
+      ></AfterOpening>
     </template>
   </AppPage>
 </template>

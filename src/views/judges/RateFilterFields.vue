@@ -20,6 +20,7 @@ const periods = computed(() => periodChoices(context, filters.period));
       class="country"
       :label="t('judges.country')"
       :options="countries"
+      alphabetical
       :model-value="filters.country"
       @update:model-value="emit('change', { country: $event })"
     />

@@ -70,7 +70,9 @@ watchEffect(() => {
       ></AfterOpening>
       <div class="page-body column stack loose" :class="{ 'reaches-edge': back }"><slot /></div>
     </IonContent>
-    <WhileInFront><UscisBanner v-if="screen.isFirstShown" :reaches-edge="!!back" /></WhileInFront>
+    <WhileInFront
+      ><AfterOpening><UscisBanner v-if="screen.isFirstShown" :reaches-edge="!!back" /></AfterOpening
+    ></WhileInFront>
   </IonPage>
 </template>
 
