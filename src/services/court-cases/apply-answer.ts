@@ -4,7 +4,8 @@ import type { Hearing, SavedHearing } from '@/interfaces/hearing';
 import { hearingPhase, isPast } from '@/services/family/hearing-phase';
 import { agree, isSameText, mutedHearing, slotOf, whenKey } from './coming-hearings';
 import { compareAnswers } from './compare-answers';
-import { withInstant, withSharedZones } from '@/services/court-answer/hearing-instant';
+import { withInstant } from '@/services/court-answer/hearing-instant';
+import { withSharedZones } from './shared-zones';
 
 /** A zone that the person chose holds for as long as the address does. */
 function withKnownZone(hearing: Hearing, saved: SavedHearing[]): Hearing {

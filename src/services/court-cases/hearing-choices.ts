@@ -1,7 +1,8 @@
 import type { CourtCase } from '@/interfaces/court-case';
 import type { CourtZone, Hearing, HearingResult, SavedHearing } from '@/interfaces/hearing';
 import { phoneDigits, tidy } from '@/interfaces/typed-text';
-import { withInstant, withSharedZones } from '@/services/court-answer/hearing-instant';
+import { withInstant } from '@/services/court-answer/hearing-instant';
+import { withSharedZones } from './shared-zones';
 import { useFamily } from '@/services/family/family';
 import { hearingPhase } from '@/services/family/hearing-phase';
 import { useClock } from '@/services/platform/clock';
