@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { yearRange } from './grant-rate';
+import { markedYear } from './grant-rate';
 import { CHART, rateChart } from './rate-chart';
 
 const years = (rates, first = 2022) =>
@@ -22,7 +22,6 @@ it.each([1, 5, 6, 47])('labels at most five of %i years, always the latest', (co
   expect(labels.at(-1)).toEqual({ label: '2026*', x: expect.toSatisfy(Number.isFinite) });
 });
 
-it('marks partial years in a range', () => {
-  expect(yearRange({ from: 2020, to: 2025 }, [2020, 2026])).toBe('2020*–2025');
-  expect(yearRange({ from: 2026, to: 2026 }, [2026])).toBe('2026*');
+it('marks a partial year', () => {
+  expect([2020, 2025].map((year) => markedYear(year, [2020, 2026]))).toEqual(['2020*', '2025']);
 });

@@ -10,7 +10,7 @@ import AppButton from '@/views/shared/AppButton.vue';
 import EmptyState from '@/views/shared/EmptyState.vue';
 import FailureNotice from '@/views/shared/FailureNotice.vue';
 import { sayIfLockIsGone } from './lock-gone';
-import DemoPrompt from './demo-prompt';
+import OwnerPrompt from './owner-prompt';
 
 const OVER_DIALOGS = 1000;
 const lock = useLock();
@@ -40,7 +40,7 @@ onUnmounted(useBackButton(OVER_DIALOGS, () => useLifecycle().leaveApp()).unregis
   <main v-if="lock.isOn" class="lock">
     <div class="page-body column stack loose">
       <h1 class="visually-hidden">{{ t('common.appName') }}</h1>
-      <DemoPrompt />
+      <OwnerPrompt />
       <EmptyState :icon="lockIcon" :title="t('lock.locked')" :text="t('lock.remindersGoOn')">
         <AppButton @click="retry">{{ t(lock.lastCheck === 'failed' ? 'common.retry' : 'lock.unlock') }}</AppButton>
         <FailureNotice v-if="lock.lastCheck === 'failed'">{{ t('lock.failed') }}</FailureNotice>

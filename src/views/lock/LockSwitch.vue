@@ -4,7 +4,7 @@ import { useLock } from '@/services/lock/lock';
 import SwitchRow from '@/views/forms/SwitchRow.vue';
 import { useSaving } from '@/views/forms/use-saving';
 import FailureNotice from '@/views/shared/FailureNotice.vue';
-import DemoPrompt from './demo-prompt';
+import OwnerPrompt from './owner-prompt';
 
 const lock = useLock();
 const { failure, attempt } = useSaving();
@@ -20,7 +20,7 @@ async function turn(on: boolean) {
     <SwitchRow :model-value="lock.isOn" :hint="t('lock.hint')" @update:model-value="attempt(() => turn($event))">
       {{ t('lock.switch') }}
     </SwitchRow>
-    <DemoPrompt v-if="!lock.isLocked" />
+    <OwnerPrompt v-if="!lock.isLocked" />
     <FailureNotice v-if="failure">{{ failure }}</FailureNotice>
   </div>
 </template>
