@@ -124,9 +124,9 @@ test('signing out revokes the session and its pushes, and can keep the court cas
 
   await signOut(page, 'Sign out and keep court cases');
   await expect.poll(tokens, 'Only the other device is left').toEqual([null]);
-  expect(phone.push.token).not.toBe(token);
+  await expect.poll(() => phone.push.token).not.toBe(token);
   expect(stored(phone)).not.toContain(receipt);
-  expect(phone.crashReports.userId).toBe('');
+  await expect.poll(() => phone.crashReports.userId).toBe('');
   await phone.relaunch();
   await expect(hearingCard(page, 'Ana')).toBeVisible();
   await expect.poll(() => hearingReminders(phone)).toEqual(reminders);
