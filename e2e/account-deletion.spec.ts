@@ -43,7 +43,7 @@ test("deletion lists the coming hearings, then removes the server's rows and wip
   await confirmDeletion(page);
   await expect(page.getByRole('heading', { name: 'You are not signed in' })).toBeVisible();
   await expectWipedPhone(phone);
-  expect(phone.callsTo('Purchases', 'logOut')).not.toEqual([]);
+  await expect.poll(() => phone.callsTo('Purchases', 'logOut')).not.toEqual([]);
   expect(phone.database.secret).not.toBe(key);
   for (const table of ['profiles', 'sessions', 'uscis_cases'])
     expect(await rowsOf(backend, table, account.userId)).toEqual([]);
@@ -65,7 +65,7 @@ test('after a deletion on the web page the phone forgets the address, and can ke
   await phone.app.resume();
   await expect(page.getByRole('dialog')).toContainText('Your account was deleted');
   await expectAccessible(page);
-  expect(phone.crashReports.userId).toBe('');
+  await expect.poll(() => phone.crashReports.userId).toBe('');
 
   await page.getByRole('button', { name: 'Keep my court cases' }).click();
   await expect(hearingCard(page, 'Ana')).toBeVisible();

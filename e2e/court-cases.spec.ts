@@ -156,7 +156,7 @@ test('reminders follow the case’s choices, hold no name, and open the case fro
     .poll(() => hearingReminders(phone))
     .toEqual(['2031-06-16T08:30', '2031-06-17T06:30', '2031-06-17T07:30'].map(inNewYork));
   expect(JSON.stringify(phone.notifications.pending)).not.toContain('Rosa');
-  expect(phone.notifications.pending.filter(({ schedule }) => schedule.on)).toHaveLength(1);
+  await expect.poll(() => phone.notifications.pending.filter(({ schedule }) => schedule.on)).toHaveLength(1);
 
   await phone.kill();
   await phone.notifications.tap(phone.notifications.pending.find(({ extra }) => extra.caseId));

@@ -60,7 +60,7 @@ test('the lock covers screens, dialogs and a tapped reminder, and never costs a 
     await expect(locked).toBeVisible();
     await expect.poll(() => phone.callsTo('LocalNotifications', 'schedule').length).toBeGreaterThan(plans);
     expect(await page.locator('body').innerText()).not.toMatch(/Rosa|2027/);
-    expect(phone.privacyScreen.isEnabled).toBe(true);
+    await expect.poll(() => phone.privacyScreen.isEnabled).toBe(true);
     phone.lock.answer = 'accepted';
     await tap(page, 'Unlock');
     await expect(page).toHaveURL(new RegExp(reminder.extra.caseId));
