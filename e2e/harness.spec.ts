@@ -12,6 +12,8 @@ test.beforeEach(async ({ phone, page }) => {
   await phone.setClock('2030-03-01T12:00:00Z');
   await phone.launch();
   await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+  // Android's start-up erases what the court's page stored, and so would erase what a test plants there.
+  if (phone.platform === 'android') await expect.poll(() => phone.callsTo('WebData', 'clear')).toHaveLength(1);
 });
 
 test('the app runs as the platform, on its clock and in its zone, also after a relaunch @both', async ({
@@ -110,6 +112,13 @@ test("the in-app browser carries the court's page, with its API and check on oth
   await expect
     .poll(() => phone.browser.leftoverData())
     .toEqual(phone.platform === 'ios' ? [] : ['disclaimer', 'cases']);
+});
+
+test('the in-app browser opens although its storage is erased at the same time', async ({ phone }) => {
+  const opened = phone.browser.methods.openWebView({ url: `${COURT_SITE_URL}/en/` });
+  while (!phone.browser.isOpen) await Promise.all([phone.browser.eraseStorage(), new Promise(setImmediate)]);
+  await opened;
+  expect((await phone.browser.shownPage()).url()).toBe(`${COURT_SITE_URL}/en/`);
 });
 
 test('an iPhone loses a call that cannot be cloned, and the test is told @both', async ({ phone, page }) => {

@@ -58,6 +58,8 @@ test('the lock covers screens, dialogs and a tapped reminder, and never costs a 
     await phone.launch();
     await phone.notifications.tap(reminder);
     await expect(locked).toBeVisible();
+    // The hotline shows once the launch's own prompt has been refused.
+    await expect(page.getByRole('link', { name: /898/ })).toBeVisible();
     await expect.poll(() => phone.callsTo('LocalNotifications', 'schedule').length).toBeGreaterThan(plans);
     expect(await page.locator('body').innerText()).not.toMatch(/Rosa|2027/);
     await expect.poll(() => phone.privacyScreen.isEnabled).toBe(true);

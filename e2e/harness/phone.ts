@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import type { BrowserContext, CDPSession, Page } from '@playwright/test';
+import type { CDPSession, Page } from '@playwright/test';
 import { APP_URL, type Servers } from './addresses';
 import { Bridge } from './bridge';
 import { SMALL_PHONE, USER_AGENTS, type Platform } from './browser-options';
@@ -41,7 +41,6 @@ class SimulatedPhone implements Device {
   private clockOffset?: number;
   private devTools!: CDPSession;
   private killing = Promise.resolve();
-  private readonly webViews: BrowserContext[] = [];
 
   constructor({ page, platform, servers, leaks }: PhoneParts) {
     this.page = page;
@@ -135,14 +134,13 @@ class SimulatedPhone implements Device {
     const browser = this.page.context().browser()!;
     const context = await browser.newContext({ ...SMALL_PHONE, userAgent: USER_AGENTS[this.platform] });
     this.leaks.watch(context);
-    this.webViews.push(context);
     return context;
   }
 
   async switchOff() {
     this.bridge.disconnect();
     await this.killing;
-    await Promise.all(this.webViews.map((context) => context.close()));
+    await this.plugins.browser.switchOff();
   }
 }
 

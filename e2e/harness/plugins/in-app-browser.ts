@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, type BrowserContext, type Page } from '@playwright/test';
+import { oneAtATime } from '../../../src/services/platform/turns';
 import { COURT_SITE_URL } from '../addresses';
 import type { Device, Options } from '../plugin';
 
@@ -36,6 +37,8 @@ export function inAppBrowser(device: Device) {
   /** The last is the active one, which a call with no id reaches. */
   let views: View[] = [];
   let opening: Promise<unknown> = Promise.resolve();
+  /** A phone opens, closes and erases on one thread. And Playwright may never end a call whose context closes. */
+  const inTurn = oneAtATime();
 
   /** The plugin writes these to the phone's log, whatever `loggingBehavior` says. */
   function log(line: string) {
@@ -88,9 +91,11 @@ export function inAppBrowser(device: Device) {
     if (preShowScript && !isPresentAfterPageLoad) {
       throw new Error('preShowScript requires isPresentAfterPageLoad to be true');
     }
-    storage ??= await device.newWebViewContext();
-    await storage.setOffline(!device.isOnline);
-    const view = await register(await storage.newPage(), options);
+    const view = await inTurn(async () => {
+      storage ??= await device.newWebViewContext();
+      await storage.setOffline(!device.isOnline);
+      return register(await storage.newPage(), options);
+    });
 
     const loading = view.page.goto(url).then(
       () => true,
@@ -106,7 +111,7 @@ export function inAppBrowser(device: Device) {
 
   async function remove(view: View) {
     views = views.filter((other) => other !== view);
-    await view.page.close();
+    await inTurn(() => view.page.close());
     // On Android this option spares the sites' storage.
     if (view.options.persistWebViewData === false && !isAndroid && views.length === 0) await plugin.eraseStorage();
   }
@@ -123,6 +128,11 @@ export function inAppBrowser(device: Device) {
     if (isAndroid) return;
     await runScript(page, 'indexedDB.databases().then((all) => all.map(({ name }) => indexedDB.deleteDatabase(name)))');
     await page.context().clearCookies();
+  }
+
+  async function discardStorage() {
+    await storage?.close();
+    storage = undefined;
   }
 
   const plugin = {
@@ -168,8 +178,13 @@ export function inAppBrowser(device: Device) {
     },
 
     onKill() {
-      for (const view of views) void remove(view);
+      const removeAll = () => views.forEach((view) => void remove(view));
+      removeAll();
+      // Again, for a view that was being made.
+      void inTurn(async () => removeAll());
     },
+
+    switchOff: () => inTurn(discardStorage),
 
     /** Waits until the person sees a page, and gives the one in front. */
     async shownPage() {
@@ -193,18 +208,18 @@ export function inAppBrowser(device: Device) {
 
     /** What pages have left in the web view's cookies, local storage and IndexedDB. */
     async leftoverData() {
-      // Reading a storage that is erased meanwhile may never end.
-      const erased = new Promise<undefined>((resolve) => storage?.once('close', () => resolve(undefined)));
-      const state = await Promise.race([storage?.storageState({ indexedDB: true }).catch(() => undefined), erased]);
+      const state = await inTurn(async () => storage?.storageState({ indexedDB: true }));
       const stored = state?.origins.flatMap(({ localStorage, indexedDB = [] }) => [...localStorage, ...indexedDB]);
       return [...(state?.cookies ?? []), ...(stored ?? [])].map(({ name }) => name);
     },
 
     async eraseStorage() {
-      if (views.length > 0) return void (await Promise.all(views.map(clearData)));
-      const erased = storage;
-      storage = undefined;
-      await erased?.close();
+      const open = await inTurn(async () => {
+        if (views.length === 0) await discardStorage();
+        return [...views];
+      });
+      // Out of turn, since a page that is still loading runs no script, and must not keep itself from being closed.
+      await Promise.all(open.map(clearData));
     },
   };
   return plugin;
