@@ -34,9 +34,9 @@ const header = ({ name, methods, callbacks = [] }: NativePlugin) => ({
   ],
 });
 
-/** What a phone runs in the page before the app. It needs a `callNative`, which takes a call and gives its replies. */
+/** What a phone runs in the page before the app. It needs a `callNative`, which takes a call and gives its replies, as JSON. */
 export const bridgeScript = (platform: Platform, plugins: NativePlugin[]) => `
-  const send = (json) => callNative(json).then((replies) => replies.forEach((reply) => Capacitor.fromNative(reply)));
+  const send = (json) => callNative(json).then((replies) => JSON.parse(replies).forEach((reply) => Capacitor.fromNative(reply)));
   ${TRANSPORT[platform]}
   window.Capacitor = { DEBUG: false, isLoggingEnabled: false, Plugins: {} };
   window.Capacitor.PluginHeaders = ${JSON.stringify(plugins.map(header))};

@@ -43,7 +43,9 @@ export class Bridge {
     this.page.on('request', (request) => {
       if (request.isNavigationRequest() && request.url().startsWith(APP_URL)) this.connect();
     });
-    await this.page.exposeFunction('callNative', (json: string) => this.answer(JSON.parse(json)));
+    await this.page.exposeFunction('callNative', async (json: string) =>
+      JSON.stringify(await this.answer(JSON.parse(json))),
+    );
     await this.page.addInitScript(`if (location.origin === '${APP_URL}') { ${bridgeScript(this.platform, plugins)} }`);
   }
 

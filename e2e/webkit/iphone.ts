@@ -13,7 +13,7 @@ import { createPlugins } from '../harness/plugins';
 import { startNetwork } from './network';
 
 const ZONE = 'America/New_York';
-const CALL_NATIVE = `const callNative = (body) => fetch('/native', { method: 'POST', body }).then((reply) => reply.json());`;
+const CALL_NATIVE = `const callNative = (body) => fetch('/native', { method: 'POST', body }).then((reply) => reply.text());`;
 
 const notInWebKit = () => Promise.reject(new Error('The WebKit phone cannot do this'));
 
