@@ -15,6 +15,8 @@ export interface ItemReminder {
   item: AgendaItem;
   /** The item's instant, or the start of its day. */
   startsAt: number;
+  /** Other dates that it names, since Android's one alarm a day leaves no room for their own. */
+  also?: AgendaItem[];
 }
 
 /** `openApp` stands in for those that the phone has no place for. */

@@ -28,8 +28,11 @@ const isWeeklyDay = (day: string) => new Date(day).getUTCDay() === WEEKLY_CHECK.
 /** All those of the court's near dates; then each other date's next one; then the rest. */
 function inOrderOfNeed(dates: ItemReminder[][], today: string): ItemReminder[] {
   const lastNearDay = daysAfter(today, NEAR_DAYS);
-  const rank = ({ item }: ItemReminder, index: number) =>
-    COURT_KINDS.includes(item.kind) && item.day <= lastNearDay ? 0 : 1 + Math.sign(index);
+  const isNear = ({ kind, day }: AgendaItem) => COURT_KINDS.includes(kind) && day <= lastNearDay;
+  function rank({ item, also }: ItemReminder, index: number): number {
+    if (isNear(item) || also?.some(isNear)) return 0;
+    return index === 0 || also ? 1 : 2;
+  }
   return dates
     .flatMap((reminders) => reminders.map((reminder, index) => ({ reminder, rank: rank(reminder, index) })))
     .sort((a, b) => a.rank - b.rank || a.reminder.at - b.reminder.at)

@@ -54,3 +54,13 @@ it('a deadline is true until its day ends, and says that the papers must have ar
   expect(reminder).toMatchObject({ isTimeSensitive: true, trueUntil: Date.parse('2031-06-18T00:00-04:00') });
   expect(reminder.body).toMatch(/^Tuesday, June 17, 2031, says the court’s website. The Board must receive/);
 });
+
+it.each([
+  [false, /\nAlso, Deadline to appeal: Tuesday, June 17, 2031\n.*check-in.*\nAnd 2 more dates: open the app.$/],
+  [true, /details.\nAlso, Tuesday, June 17, 2031\nAnd 2 more dates: open the app.$/],
+])('a reminder names the dates that it carries; discreet: %s', async (isDiscreet, expected) => {
+  const [reminder] = planReminders([anItem()], { now: NOW, phoneZone: 'America/New_York' });
+  const also = ['appeal', 'checkIn', 'checkIn', 'filing', 'other'].map((kind) => anItem({ kind, time: null }));
+  const wording = { t: await translatorFor('en'), locale: 'en-US', isDiscreet };
+  expect(notificationFor({ ...reminder, also }, wording).body).toMatch(expected);
+});

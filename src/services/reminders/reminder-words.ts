@@ -1,4 +1,4 @@
-import type { AgendaKind } from '@/interfaces/agenda';
+import type { AgendaItem, AgendaKind } from '@/interfaces/agenda';
 import type { Translate } from '@/interfaces/language';
 import type { ItemReminder, PhoneNotification, PlannedReminder } from '@/interfaces/reminder';
 import { hearingWhen } from '@/pipes/court-time';
@@ -13,6 +13,8 @@ export interface Wording {
   locale: string;
   isDiscreet: boolean;
 }
+
+const MOST_NAMED = 3;
 
 const BODIES: Partial<Record<AgendaKind, 'deadline' | 'estimate'>> = {
   appeal: 'deadline',
@@ -39,6 +41,16 @@ function itemWords({ kind, item }: ItemReminder, { t, locale, isDiscreet }: Word
   return { title: t(`reminders.${subject}.title`), body: t(body, { when: hearingWhen(item, locale, t) }) };
 }
 
+/** A line for each of the first few other dates, and a count of the rest. */
+function alsoLines(items: AgendaItem[], { t, locale, isDiscreet }: Wording): string[] {
+  const lines = items.slice(0, MOST_NAMED).map((item) => {
+    const what = isDiscreet || item.kind === 'hearing' ? [] : [t(`reminders.kinds.${item.kind}`)];
+    return t('reminders.also.one', { date: [...what, plainWhen(item, locale, t)].join(': ') });
+  });
+  const count = items.length - MOST_NAMED;
+  return [...new Set(lines), ...(count > 0 ? [t('reminders.also.more', { count })] : [])];
+}
+
 export function generalNotification(kind: 'check' | 'openApp' | 'test', { t, isDiscreet }: Wording) {
   const words =
     isDiscreet && kind !== 'test'
@@ -49,10 +61,12 @@ export function generalNotification(kind: 'check' | 'openApp' | 'test', { t, isD
 
 export function notificationFor(reminder: PlannedReminder, wording: Wording): Omit<PhoneNotification, 'id'> {
   if (!('item' in reminder)) return { when: reminder.at, ...generalNotification(reminder.kind, wording) };
-  const { kind, at, item, startsAt } = reminder;
+  const { kind, at, item, startsAt, also = [] } = reminder;
+  const { title, body } = itemWords(reminder, wording);
   const isBefore = kind !== 'after';
   return {
-    ...itemWords(reminder, wording),
+    title,
+    body: [body, ...alsoLines(also, wording)].join('\n'),
     when: at,
     target: item.target,
     ownerId: item.ownerId,

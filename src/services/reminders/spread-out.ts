@@ -1,3 +1,4 @@
+import type { AgendaItem } from '@/interfaces/agenda';
 import type { ItemReminder } from '@/interfaces/reminder';
 import { DAY, HOUR } from '@/pipes/dates';
 
@@ -5,7 +6,9 @@ import { DAY, HOUR } from '@/pipes/dates';
 
 /** A day, and the hour by which such an alarm may be late. */
 const GAP = DAY + HOUR;
-const DAYS_EARLIER = [0, 1, 2, 3, 4, 5, 6, 7];
+/** A date's last reminder is in the morning, so these are the mornings and evenings of its last week. */
+const EARLIER = Array.from({ length: 15 }, (_, halfDays) => (halfDays * DAY) / 2);
+const FIRST_TO_CHOOSE: AgendaItem['source'][] = ['court', 'person', 'estimate'];
 
 export class Spacing {
   private readonly taken = new Map<number, number[]>();
@@ -25,25 +28,45 @@ export class Spacing {
   }
 }
 
-/** Thins each date's reminders until all are over a day apart, sparing the last one before a hearing. */
-export function spreadOut(dates: ItemReminder[][], now: number, spacing: Spacing): ItemReminder[][] {
-  const lasts = dates.map((reminders) => reminders.findLast(({ kind }) => kind !== 'after'));
-  for (const last of lasts) if (last?.item.kind === 'hearing') spacing.take(last.at);
+const latestBy = (reminders: Iterable<ItemReminder>, time: number) =>
+  [...reminders].reduce<ItemReminder | undefined>(
+    (latest, one) => (one.at <= time && one.at > (latest?.at ?? 0) ? one : latest),
+    undefined,
+  );
 
-  // Any other date's last reminder moves to an earlier day, so that it is not left with none. The court's choose first.
-  const keptLasts = lasts.map((last) => (last?.item.kind === 'hearing' ? last : undefined));
-  for (const isCourts of [true, false]) {
-    for (const [index, last] of lasts.entries()) {
-      if (!last || keptLasts[index] || (last.item.source === 'court') !== isCourts) continue;
-      const at = DAYS_EARLIER.map((days) => last.at - days * DAY).find((time) => time > now && spacing.tryToTake(time));
-      if (at !== undefined) keptLasts[index] = { ...last, at };
-    }
+/** What becomes of each date's last reminder. A hearing's stays. Any other moves earlier, or is named in an earlier one. */
+function placeLasts(lasts: ItemReminder[], now: number, spacing: Spacing): Map<ItemReminder, ItemReminder> {
+  const placed = new Map<ItemReminder, ItemReminder>();
+  function spare(last: ItemReminder): void {
+    spacing.take(last.at);
+    placed.set(last, { ...last });
   }
+  lasts.filter(({ item }) => item.kind === 'hearing').forEach(spare);
 
+  const others = FIRST_TO_CHOOSE.flatMap((source) =>
+    lasts.filter((last) => last.item.source === source && !placed.has(last)),
+  );
+  for (const last of others) {
+    const at = EARLIER.map((span) => last.at - span).find((time) => time > now && spacing.tryToTake(time));
+    if (at !== undefined) placed.set(last, { ...last, at });
+  }
+  for (const last of others.filter((one) => !placed.has(one)).sort((a, b) => a.at - b.at)) {
+    const carrier = latestBy(placed.values(), last.at);
+    if (carrier) (carrier.also ??= []).push(last.item);
+    // So it is within a day and a half of now, and Android rations only an app that has gone unused for a week.
+    else spare(last);
+  }
+  return placed;
+}
+
+/** Thins the reminders until they are over a day apart, sparing the last one before a hearing. No date is left out. */
+export function spreadOut(dates: ItemReminder[][], now: number, spacing: Spacing): ItemReminder[][] {
+  const lasts = dates.flatMap((reminders) => reminders.findLast(({ kind }) => kind !== 'after') ?? []);
+  const placed = placeLasts(lasts, now, spacing);
+  const isLast = new Set(lasts);
+  const kept = (one: ItemReminder) => (isLast.has(one) ? placed.get(one) : spacing.tryToTake(one.at) ? one : undefined);
   return dates
-    .map((reminders, index) => {
-      const others = reminders.toReversed().filter((one) => one !== lasts[index] && spacing.tryToTake(one.at));
-      return [...others, keptLasts[index] ?? []].flat().sort((a, b) => a.at - b.at);
-    })
+    .map((reminders) => reminders.toReversed().flatMap((one) => kept(one) ?? []))
+    .map((reminders) => reminders.sort((a, b) => a.at - b.at))
     .filter((reminders) => reminders.length > 0);
 }
