@@ -7,7 +7,7 @@ import { aDate } from '@/services/own-dates/testing/dates';
 import { phoneWith } from '@/services/startup/testing/test-phone';
 import { useAgenda } from './agenda';
 import { useOverview } from './overview';
-import { hasSeveralDates } from './several-dates';
+import { doesHearingLead, hasSeveralDates } from './several-dates';
 
 const hearing = (parts = {}) => ({ ...aHearing({ day: '2031-06-17', time: '08:30' }), source: 'listed', ...parts });
 const withHearings = (id, ...hearings) => aCase({ id, label: id, hearings });
@@ -29,6 +29,19 @@ it.each([
 ])('"Coming up" with %s', async (_, data, isShown) => {
   await phoneWith(data);
   expect(hasSeveralDates()).toBe(isShown);
+});
+
+it.each([
+  ['17T06:00', '17', true],
+  ['17T06:00', '16', true],
+  ['16T12:00', '17', true],
+  ['16T12:00', '16', false],
+  ['15T12:00', '20', false],
+])('on June %s, with papers due on June %s, the hearing of June 17 comes first: %s', async (now, due, leads) => {
+  const dates = [aDate({ kind: 'filing', day: `2031-06-${due}`, time: '' })];
+  const phone = await phoneWith({ cases: [withHearings('a', hearing())], dates });
+  phone.setClock(`2031-06-${now}-04:00`);
+  expect(doesHearingLead()).toBe(leads);
 });
 
 it('keeps a passed deadline in view until it is done', async () => {

@@ -1,3 +1,5 @@
+import { useCaseList } from '@/services/court-cases/case-list';
+import { nearStage } from '@/services/court-cases/hearing-stage';
 import { useClock } from '@/services/platform/clock';
 import { useAgenda } from './agenda';
 import { isOverdue, isOwn } from './own-items';
@@ -19,4 +21,14 @@ export function hasSeveralDates(): boolean {
         first && (item.kind !== first.kind || (item.ownerId !== first.ownerId && sharedKey(item) !== sharedKey(first))),
     )
   );
+}
+
+/** Whether the cards come before "Coming up", so that it pushes no directions off the screen. Only a sooner date may. */
+export function doesHearingLead(): boolean {
+  const { isCompact, summaries } = useCaseList();
+  const { now, zone } = useClock();
+  const hearing = summaries[0]?.coming[0];
+  const stage = hearing && !isCompact && nearStage([hearing], now, zone);
+  if (stage !== 'tomorrow') return Boolean(stage);
+  return useAgenda().coming.find(({ source }) => source !== 'estimate')?.day === hearing?.day;
 }

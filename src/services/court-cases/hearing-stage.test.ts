@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { summarizeCase } from './case-summary';
-import { arrivalTime, hearingStage, hearingToAskAbout, stageInCase } from './hearing-stage';
+import { arrivalTime, hearingStage, hearingToAskAbout, leadingAction, stageInCase } from './hearing-stage';
 import { aCase, aHearing, found } from './testing/cases';
 
 const PHONE_ZONE = 'America/Chicago';
@@ -48,4 +48,18 @@ it.each([
   const record = { ...found(), findings: [{ kind, day: '2031-06-17' }], confirmedAt: new Date(now).toISOString() };
   const summary = summarizeCase(aCase({ record, hearings: [aHearing({ source: 'dropped' })] }), [], now);
   expect(stageInCase(summary, summary.coming[0], now, PHONE_ZONE)).toBe(stage);
+});
+
+const notice = aHearing({ source: 'notice', day: '2031-06-20' });
+const answered = { record: { ...found(aHearing()), confirmedAt: '2031-06-01T12:00:00Z' }, hearings: [aHearing()] };
+it.each([
+  ['a plain hearing', '02', answered, undefined],
+  ['a name to confirm', '02', { ...answered, nameToConfirm: 'EXAMPLE, ANA' }, 'name'],
+  ['two dates', '02', { ...answered, hearings: [aHearing(), notice] }, 'call'],
+  ['two dates, one tomorrow', '16', { ...answered, hearings: [aHearing(), notice] }, 'date'],
+  ['a typed hearing and no case', '02', { hearings: [notice], failure: { outcome: 'notFound' } }, 'fix'],
+  ['a case that was found before', '02', { ...answered, failure: { outcome: 'notFound' } }, undefined],
+])('the action that leads with %s', (_, day, parts, action) => {
+  const now = inNewYork(`${day}T12:00`);
+  expect(leadingAction(summarizeCase(aCase(parts), [], now), now, PHONE_ZONE)).toBe(action);
 });

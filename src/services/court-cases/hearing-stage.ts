@@ -1,3 +1,4 @@
+import type { CourtCase } from '@/interfaces/court-case';
 import type { Hearing } from '@/interfaces/hearing';
 import { DAY, daysUntil, HOUR, hourIn } from '@/pipes/dates';
 import { hearingPhase, isPast } from '@/services/family/hearing-phase';
@@ -52,6 +53,16 @@ export function hearingToAskAbout({ courtCase, coming, passed }: CaseSummary, no
 export const arrivalTime = (time: string) =>
   new Date(Date.parse(`2000-01-01T${time}Z`) - HOUR).toISOString().slice(11, 16);
 
-/** Whether the case's main action stands beside its date: the way to a near hearing, or help with a deadline. */
-export const hasActionBesideDate = ({ coming, deadlines }: CaseSummary, now: number, phoneZone: string) =>
-  nearStage(coming, now, phoneZone) !== undefined || deadlines.some((deadline) => !isPast(deadline, now));
+/**
+ * The case's main action, when it stands beside its reason and not at the foot of the card: the way to a near hearing or
+ * help with a deadline, the question about the name, the call about dates in doubt, or mending a number that found nothing.
+ */
+export function leadingAction({ courtCase, coming, deadlines, doubt }: CaseSummary, now: number, phoneZone: string) {
+  if (nearStage(coming, now, phoneZone) || deadlines.some((deadline) => !isPast(deadline, now))) return 'date';
+  if (courtCase.nameToConfirm) return 'name';
+  if (doubt) return 'call';
+  return mayBeMistyped(courtCase) ? 'fix' : undefined;
+}
+
+export const mayBeMistyped = ({ record, failure }: CourtCase) =>
+  !record && (failure?.outcome === 'notFound' || failure?.outcome === 'nationalityRefused');

@@ -7,7 +7,7 @@ import { ROUTES } from '@/interfaces/routes';
 import { useCaseList } from '@/services/court-cases/case-list';
 import { summarizeCase } from '@/services/court-cases/case-summary';
 import { unmuteHearing } from '@/services/court-cases/hearing-choices';
-import { hasActionBesideDate, nearStage } from '@/services/court-cases/hearing-stage';
+import { leadingAction, nearStage } from '@/services/court-cases/hearing-stage';
 import { useFamily } from '@/services/family/family';
 import { t } from '@/services/language/language';
 import { useClock } from '@/services/platform/clock';
@@ -50,7 +50,7 @@ const hearingType = computed(() => summary.value?.coming.find(({ type }) => type
 
 const { news, onSeen } = useNews(id);
 const isNear = computed(() => nearStage(summary.value?.coming ?? [], clock.now, clock.zone) !== undefined);
-const isQuiet = computed(() => summary.value && hasActionBesideDate(summary.value, clock.now, clock.zone));
+const isQuiet = computed(() => summary.value && leadingAction(summary.value, clock.now, clock.zone));
 </script>
 
 <template>

@@ -1,13 +1,17 @@
 <script setup lang="ts">
 import { defineAsyncComponent } from 'vue';
 import { isExample } from '@/interfaces/court-case';
+import { ROUTES } from '@/interfaces/routes';
 import type { CaseSummary } from '@/services/court-cases/case-summary';
+import { mayBeMistyped } from '@/services/court-cases/hearing-stage';
 import { useCheckState } from '@/services/court-checks/check-state';
+import { t } from '@/services/language/language';
+import AppButton from '@/views/shared/AppButton.vue';
 import ConfirmedLine from './ConfirmedLine.vue';
 import FailedCheck from './FailedCheck.vue';
 
 /** How the last check of a case went, and who last confirmed it. */
-defineProps<{ summary: CaseSummary; exact?: boolean; short?: boolean }>();
+defineProps<{ summary: CaseSummary; exact?: boolean; short?: boolean; fixLeads?: boolean }>();
 
 const NationalityOffer = defineAsyncComponent(() => import('./NationalityOffer.vue'));
 const checkState = useCheckState();
@@ -23,6 +27,14 @@ const checkState = useCheckState();
     v-if="summary.courtCase.failure && !checkState.checking.has(summary.courtCase.id)"
     :failure="summary.courtCase.failure"
     :has-hearing="summary.coming.length > 0"
-  />
+  >
+    <AppButton
+      v-if="mayBeMistyped(summary.courtCase)"
+      :kind="fixLeads ? 'primary' : 'soft'"
+      :to="{ name: ROUTES.editCourtCase, params: { id: summary.courtCase.id } }"
+    >
+      {{ t('court.fixCase') }}
+    </AppButton>
+  </FailedCheck>
   <ConfirmedLine v-if="!isExample(summary.courtCase)" :summary="summary" :exact="exact" :short="short" />
 </template>

@@ -9,7 +9,7 @@ import NoticeBox from '@/views/shared/NoticeBox.vue';
 import NameCheck from './NameCheck.vue';
 
 /** Reasons not to trust the date below, so it stands above it. */
-defineProps<{ summary: CaseSummary }>();
+defineProps<{ summary: CaseSummary; nameLeads?: boolean }>();
 </script>
 
 <template>
@@ -20,6 +20,7 @@ defineProps<{ summary: CaseSummary }>();
     v-if="summary.courtCase.nameToConfirm"
     :id="summary.courtCase.id"
     :name="summary.courtCase.nameToConfirm"
+    :primary="nameLeads"
   />
   <p v-if="summary.courtCase.hasMovedRelative && summary.coming.length > 0" class="danger strong">
     {{ t('court.family.relativeMoved') }}

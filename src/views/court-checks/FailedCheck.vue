@@ -17,8 +17,14 @@ function nextStep() {
 
 <template>
   <NoticeBox role="status" :title="t(`court.failure.${failure.outcome}.title`)">
-    <p>{{ nextStep() }}</p>
-    <p v-if="hasHearing">{{ t('court.failure.kept') }}</p>
-    <p class="soft">{{ t('court.lastTried', { when: dateAndTime(failure.at, locale, clock.zone) }) }}</p>
+    <template #actions>
+      <!-- Before the reasons, so that it is in view under a typed hearing too. -->
+      <slot />
+      <div>
+        <p>{{ nextStep() }}</p>
+        <p v-if="hasHearing">{{ t('court.failure.kept') }}</p>
+        <p class="soft">{{ t('court.lastTried', { when: dateAndTime(failure.at, locale, clock.zone) }) }}</p>
+      </div></template
+    >
   </NoticeBox>
 </template>

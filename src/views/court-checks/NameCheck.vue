@@ -4,7 +4,7 @@ import { t } from '@/services/language/language';
 import AppButton from '@/views/shared/AppButton.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
 
-const { id } = defineProps<{ id: string; name: string }>();
+const { id } = defineProps<{ id: string; name: string; primary?: boolean }>();
 const confirm = async () => (await import('@/services/court-cases/case-editing')).confirmName(id);
 </script>
 
@@ -13,7 +13,7 @@ const confirm = async () => (await import('@/services/court-cases/case-editing')
     {{ t('court.whose.text', { name }) }}
     <template #actions>
       <div class="row answers">
-        <AppButton kind="soft" @click="confirm">{{ t('court.whose.yes') }}</AppButton>
+        <AppButton :kind="primary ? 'primary' : 'soft'" @click="confirm">{{ t('court.whose.yes') }}</AppButton>
         <AppButton kind="soft" :to="{ name: ROUTES.editCourtCase, params: { id } }">{{
           t('court.whose.no')
         }}</AppButton>

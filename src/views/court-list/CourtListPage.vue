@@ -4,14 +4,10 @@ import calendarIcon from '@icons/calendar-clear-outline.svg';
 import refreshIcon from '@icons/refresh.svg';
 import { computed, defineAsyncComponent } from 'vue';
 import { ROUTES } from '@/interfaces/routes';
-import { useAgenda } from '@/services/agenda/agenda';
-import { hasSeveralDates } from '@/services/agenda/several-dates';
-import { useCaseList } from '@/services/court-cases/case-list';
-import { nearStage } from '@/services/court-cases/hearing-stage';
+import { doesHearingLead, hasSeveralDates } from '@/services/agenda/several-dates';
 import { useCheckState } from '@/services/court-checks/check-state';
 import { useFamily } from '@/services/family/family';
 import { t } from '@/services/language/language';
-import { useClock } from '@/services/platform/clock';
 import { useScreen } from '@/services/screen/screen';
 import AppButton from '@/views/shared/AppButton.vue';
 import AfterOpening from '@/views/page/AfterOpening.vue';
@@ -25,10 +21,7 @@ import CaseList from './CaseList.vue';
 import OfficialSources from '@/views/court-checks/OfficialSources.vue';
 import { checkOrExplain } from '@/views/court-checks/check-or-explain';
 
-const agenda = useAgenda();
-const caseList = useCaseList();
 const checkState = useCheckState();
-const clock = useClock();
 const family = useFamily();
 const screen = useScreen();
 
@@ -41,11 +34,7 @@ const StorageFailure = defineAsyncComponent(() => import('@/views/court/StorageF
 const ADD = { name: ROUTES.addCourtCase };
 const hasCases = computed(() => family.storage === 'ready' && family.cases.length > 0);
 const showsComingUp = computed(hasSeveralDates);
-/** When the next date is a hearing of today or tomorrow, nothing pushes its directions off the screen. */
-const hearingLeads = computed(() => {
-  const hearings = agenda.coming[0]?.hearing && !caseList.isCompact && caseList.summaries[0]?.coming;
-  return Boolean(hearings && nearStage(hearings, clock.now, clock.zone));
-});
+const hearingLeads = computed(doesHearingLead);
 const checkAll = () => checkOrExplain();
 </script>
 

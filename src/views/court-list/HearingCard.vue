@@ -4,7 +4,7 @@ import { ROUTES } from '@/interfaces/routes';
 import { calendarState } from '@/services/calendar/calendar-state';
 import { useCaseList } from '@/services/court-cases/case-list';
 import { isNewsOfDecision, type CaseSummary } from '@/services/court-cases/case-summary';
-import { hasActionBesideDate } from '@/services/court-cases/hearing-stage';
+import { leadingAction } from '@/services/court-cases/hearing-stage';
 import { useCheckState } from '@/services/court-checks/check-state';
 import { t } from '@/services/language/language';
 import { useClock } from '@/services/platform/clock';
@@ -34,11 +34,11 @@ const nextStep = computed(() => {
   if (caseList.isPaused(id) || summary.unseen.length > 0) return 'details';
   if (summary.passed?.went === 'newDate' || (summary.coming.length === 0 && failure?.outcome === 'withheld'))
     return 'type';
-  if (!courtCase.value.record && (failure?.outcome === 'notFound' || failure?.outcome === 'nationalityRefused'))
-    return 'fix';
   return summary.needsCheck || failure ? 'check' : 'details';
 });
-const isQuiet = computed(() => leader.value !== undefined || hasActionBesideDate(summary, clock.now, clock.zone));
+const isQuiet = computed(
+  () => leader.value !== undefined || leadingAction(summary, clock.now, clock.zone) !== undefined,
+);
 const kind = computed(() => (isQuiet.value ? 'soft' : 'primary'));
 </script>
 
@@ -63,9 +63,6 @@ const kind = computed(() => (isQuiet.value ? 'soft' : 'primary'));
     <p v-if="summary.hasNoReminders" class="danger strong">{{ t('court.noReminders') }}</p>
     <p v-if="calendarState(courtCase.id) === 'outdated'" class="danger strong">{{ t('court.calendarOutdated') }}</p>
 
-    <AppButton v-if="nextStep === 'fix'" :kind="kind" :to="screen(ROUTES.editCourtCase)">{{
-      t('court.fixCase')
-    }}</AppButton>
     <AppButton v-if="nextStep === 'type'" :kind="kind" :to="screen(ROUTES.noticeHearing)">{{
       t('court.typeFromNotice')
     }}</AppButton>
@@ -80,7 +77,7 @@ const kind = computed(() => (isQuiet.value ? 'soft' : 'primary'));
     <SelfCheckButton v-if="!leader && (summary.needsCheck || courtCase.failure)" :id="courtCase.id" />
     <AppButton
       class="details"
-      :kind="nextStep === 'details' && !isQuiet ? 'primary' : 'plain'"
+      :kind="summary.needsChoice ? 'soft' : nextStep === 'details' && !isQuiet ? 'primary' : 'plain'"
       :to="screen(ROUTES.courtCase)"
       :aria-describedby="nameId"
     >

@@ -7,7 +7,7 @@ import { nameList } from '@/pipes/name-list';
 import { useCaseList } from '@/services/court-cases/case-list';
 import type { CaseSummary } from '@/services/court-cases/case-summary';
 import { isMediumInDoubt } from '@/services/court-cases/hearing-doubts';
-import { hearingToAskAbout } from '@/services/court-cases/hearing-stage';
+import { hearingToAskAbout, leadingAction } from '@/services/court-cases/hearing-stage';
 import { locale, t } from '@/services/language/language';
 import { useClock } from '@/services/platform/clock';
 import CheckStatus from '@/views/court-checks/CheckStatus.vue';
@@ -38,6 +38,7 @@ const clock = useClock();
 const courtCase = computed(() => summary.courtCase);
 const relatives = computed(() => caseList.relativesOf(courtCase.value.id));
 const toAskAbout = computed(() => hearingToAskAbout(summary, clock.now, clock.zone));
+const action = computed(() => (sameAs ? undefined : leadingAction(summary, clock.now, clock.zone)));
 const shared = computed(() => {
   const hearing = summary.coming[0] ?? summary.passed;
   return hearing && !isMediumInDoubt(courtCase.value, hearing) ? hearing : undefined;
@@ -48,12 +49,14 @@ const listsNothing = computed(
 </script>
 
 <template>
-  <CheckWarnings :summary="summary" />
+  <CheckWarnings :summary="summary" :name-leads="action === 'name'" />
   <slot name="news" />
   <CaseDecision v-if="summary.decisionLeads" :summary="summary" />
   <NoticeBox v-if="summary.doubt" danger :title="t(`court.${summary.doubt}.title`)">
     {{ t(`court.${summary.doubt}.text`) }}
-    <template #actions><CallCourtButton :phone="summary.coming[0]?.phone ?? courtCase.record?.phone" /></template>
+    <template #actions
+      ><CallCourtButton :primary="action === 'call'" :phone="summary.coming[0]?.phone ?? courtCase.record?.phone"
+    /></template>
   </NoticeBox>
 
   <FactLine v-if="sameAs && shared" :icon="familyIcon">
@@ -92,7 +95,7 @@ const listsNothing = computed(
   <NoticeBox v-if="listsNothing" :title="t('court.outcome.noHearing.title')">
     {{ t('court.outcome.noHearing.next') }}
   </NoticeBox>
-  <CheckStatus :summary="summary" :exact="exact" :short="Boolean(sameAs)" />
+  <CheckStatus :summary="summary" :exact="exact" :short="Boolean(sameAs)" :fix-leads="action === 'fix'" />
   <PausedNotice v-if="caseList.isPaused(courtCase.id)" :created-at="courtCase.createdAt" :short="Boolean(sameAs)" />
 </template>
 
