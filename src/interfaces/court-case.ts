@@ -34,6 +34,8 @@ export const courtCaseSchema = v.object({
   nameToConfirm: v.nullable(v.string()),
   /** What the person found by the hotline or the court's site, until the court next gives the app a record. */
   selfCheck: v.optional(selfCheckSchema),
+  /** The order whose last day to appeal the person does not want to be asked for. */
+  unaskedOrder: v.optional(v.string()),
   /** The other nationality that found the case on the court's page, until the person takes or refuses it. */
   offeredNationality: v.optional(v.string()),
 });

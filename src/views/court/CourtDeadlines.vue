@@ -2,9 +2,9 @@
 import guideIcon from '@icons/book-outline.svg';
 import helpIcon from '@icons/help-buoy-outline.svg';
 import { computed } from 'vue';
-import type { OwnDate } from '@/interfaces/own-date';
 import { countdown } from '@/pipes/countdown';
 import type { CaseSummary } from '@/services/court-cases/case-summary';
+import { asksForOrderDate } from '@/services/court-cases/order-date';
 import { useFamily } from '@/services/family/family';
 import { isPast } from '@/services/family/hearing-phase';
 import { t } from '@/services/language/language';
@@ -12,7 +12,8 @@ import { useClock } from '@/services/platform/clock';
 import AppButton from '@/views/shared/AppButton.vue';
 import LinkRow from '@/views/shared/LinkRow.vue';
 import DateLeaf from './DateLeaf.vue';
-import { filingForm, guide } from './links';
+import { guide } from './links';
+import OrderDateQuestion from './OrderDateQuestion.vue';
 
 /** The days that the court's site gives for filing, or else the question for the one on the order. */
 const { summary } = defineProps<{ summary: CaseSummary }>();
@@ -23,12 +24,7 @@ const family = useFamily();
 const deadlines = computed(() =>
   summary.deadlines.map((deadline) => ({ ...deadline, zone: null, at: null, hasPassed: isPast(deadline, clock.now) })),
 );
-const asksForDate = computed(() => {
-  const { undatedOrder: order, courtCase } = summary;
-  const isItsDate = ({ courtCaseId, kind, day }: OwnDate) =>
-    courtCaseId === courtCase.id && kind === 'filing' && day > (order?.day ?? '');
-  return order && !family.dates.some(isItsDate);
-});
+const order = computed(() => (asksForOrderDate(summary, family.dates) ? summary.undatedOrder : undefined));
 </script>
 
 <template>
@@ -45,11 +41,7 @@ const asksForDate = computed(() => {
       <strong>{{ t(`court.deadline.${deadline.kind}.receive`) }}</strong> {{ t('court.deadline.source') }}
     </p>
   </div>
-  <div v-if="asksForDate" class="stack">
-    <h3>{{ t('court.deadline.ask.title') }}</h3>
-    <p>{{ t('court.deadline.ask.text') }}</p>
-    <AppButton kind="soft" :to="filingForm(summary.courtCase.id)">{{ t('court.deadline.ask.button') }}</AppButton>
-  </div>
+  <OrderDateQuestion v-if="order" :id="summary.courtCase.id" :order="order" />
   <div class="rows">
     <LinkRow :icon="guideIcon" :to="guide('appeals')">{{ t('court.guide.appeals') }}</LinkRow>
     <LinkRow v-if="deadlines.length === 0" :icon="helpIcon" :to="guide('free-help')">{{

@@ -1,0 +1,21 @@
+import type { Finding } from '@/interfaces/court-answer';
+import type { OwnDate } from '@/interfaces/own-date';
+import { useFamily } from '@/services/family/family';
+import type { CaseSummary } from './case-summary';
+
+// With an order and no deadline from the court, the app asks for the one on the order.
+
+const keyOf = ({ kind, day }: Finding) => [kind, day].join(':');
+
+/** Until the person has added it, or said that there is none to add. A date saved before the order is not it. */
+export function asksForOrderDate({ undatedOrder: order, courtCase }: CaseSummary, dates: OwnDate[]): boolean {
+  if (!order || courtCase.unaskedOrder === keyOf(order)) return false;
+  const orderDay = order.day ?? '';
+  const isItsDate = ({ courtCaseId, kind, day, updatedAt }: OwnDate) =>
+    courtCaseId === courtCase.id && kind === 'filing' && day > orderDay && updatedAt >= orderDay;
+  return !dates.some(isItsDate);
+}
+
+/** Another order is asked about again. */
+export const stopAskingForOrderDate = (id: string, order: Finding) =>
+  useFamily().updateCase(id, () => ({ unaskedOrder: keyOf(order) }));
