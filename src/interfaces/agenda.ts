@@ -21,7 +21,7 @@ export interface AgendaItem extends When {
   /** Who says so, and when they last did, if that is known. */
   source: 'court' | 'notice' | 'person' | 'estimate';
   asOf: string | null;
-  /** Whether the sources disagree about it, and the person has yet to choose. */
+  /** Whether the sources disagree about it and the person has yet to choose, or their own check did not bear it out. */
   inDoubt: boolean;
   /** Whether the person has dealt with it. It then has no reminders. */
   isDone: boolean;

@@ -33,3 +33,18 @@ it('a hearing is done once the person has said how it went, but not by a clock t
   expect(courtItems(courtCase, Date.parse('2031-06-17T22:00Z'))).toMatchObject([{ isDone: true }]);
   expect(courtItems(courtCase, NOW)).toMatchObject([{ isDone: false }]);
 });
+
+it.each([
+  ['same', false],
+  ['changed', true],
+  ['none', true],
+])('after the person checked and found "%s", the hearing is reminded of and sent as in doubt: %s', (said, inDoubt) => {
+  const courtCase = { ...answered({}, aHearing()), selfCheck: { said, at: new Date(NOW).toISOString() } };
+  expect(courtItems(courtCase, NOW)).toMatchObject([{ inDoubt }]);
+});
+
+it('a hearing that the notice gives in person is not sent, or put in the calendar, as online', () => {
+  const online = aHearing({ medium: 'online' });
+  const mediumOf = (...hearings) => courtItems(aCase({ hearings }), NOW)[0].hearing.medium;
+  expect([mediumOf(online), mediumOf(online, aHearing({ source: 'notice' }))]).toEqual(['online', null]);
+});

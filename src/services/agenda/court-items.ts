@@ -4,7 +4,8 @@ import type { SavedHearing } from '@/interfaces/hearing';
 import { DAY, MINUTE } from '@/pipes/dates';
 import { clockEstimates } from '@/services/court-cases/asylum-clock';
 import { answerTime, comingHearings, formerHearings, whenKey } from '@/services/court-cases/coming-hearings';
-import { doubtOf, isDecidedAt } from '@/services/court-cases/hearing-doubts';
+import { doubtOf, isDecidedAt, isMediumInDoubt } from '@/services/court-cases/hearing-doubts';
+import { standingSelfCheck } from '@/services/court-cases/self-check';
 
 const DEADLINE_OFFSETS = [14, 7, 3, 1, 0].map((days) => (days * DAY) / MINUTE);
 const ON_THE_DAY = [0];
@@ -41,14 +42,17 @@ function hearingItem(courtCase: CourtCase, hearing: SavedHearing, now: number): 
     source: hearing.source === 'notice' ? 'notice' : 'court',
     asOf: hearing.source === 'listed' ? item.asOf : null,
     reminderOffsets: courtCase.reminderOffsets,
-    hearing,
+    // Until the court confirms it, the person goes in person, and needs the address.
+    hearing:
+      hearing.medium === 'online' && isMediumInDoubt(courtCase, hearing) ? { ...hearing, medium: null } : hearing,
   };
 }
 
 /** A case's hearings, former ones too, the court's deadlines, and the asylum clock's days. */
 export function courtItems(courtCase: CourtCase, now: number): AgendaItem[] {
   const coming = comingHearings(courtCase, now);
-  const inDoubt = doubtOf(courtCase, coming, now) !== undefined;
+  const said = standingSelfCheck(courtCase, now)?.said;
+  const inDoubt = said === 'changed' || said === 'none' || doubtOf(courtCase, coming, now) !== undefined;
   return [
     ...formerHearings(courtCase, now).map((hearing) => ({ ...hearingItem(courtCase, hearing, now), isDone: true })),
     ...coming.map((hearing) => ({
