@@ -24,13 +24,22 @@ function edited(data: FamilyData, old: CourtCase, identity: CaseIdentity): Parti
   const isRenumbered = old.aNumber !== identity.aNumber;
   // With no record, the court never tied the old number to anyone: it was a slip, and what was typed stays.
   const isOtherPerson = isRenumbered && old.record !== null;
+  // Nor was it theirs if its name was never confirmed, so the date from their own notice stays.
+  const typed = old.nameToConfirm ? old.hearings.filter(({ source }) => source === 'notice') : [];
   const next = {
     ...old,
     ...identity,
     ...((isRenumbered || old.nationality !== identity.nationality) && { failure: null, offeredNationality: undefined }),
     // What the person found by the hotline, they found under the old number.
     ...(isRenumbered && { selfCheck: undefined }),
-    ...(isOtherPerson && { ...nothingKnown(), hasMovedRelative: undefined, held: undefined, leftSlots: undefined }),
+    ...(isOtherPerson && {
+      ...nothingKnown(),
+      hearings: typed,
+      hasMovedRelative: undefined,
+      held: undefined,
+      leftSlots: undefined,
+      unaskedOrder: undefined,
+    }),
   };
   return {
     cases: data.cases.map((courtCase) => (courtCase === old ? next : courtCase)),
@@ -38,7 +47,7 @@ function edited(data: FamilyData, old: CourtCase, identity: CaseIdentity): Parti
   };
 }
 
-/** Adds a case, or edits the one with this id. When it becomes another person's, all that was known goes. */
+/** Adds a case, or edits the one with this id. When it becomes another person's, what was known of the old one goes. */
 export async function saveCase(identity: CaseIdentity, id: string = crypto.randomUUID()): Promise<SaveResult> {
   const reminderOffsets = await readDefaultOffsets();
   let result: SaveResult = { kind: 'saved', id };

@@ -83,7 +83,8 @@ async function store(identity: CaseIdentity) {
   const replaced = isNewNumber && saved?.record ? saved : undefined;
   const addsExample = !id && isNewNumber && identity.aNumber === EXAMPLE_A_NUMBER;
   if ((replaced && !(await mayForget())) || (addsExample && !(await wantsExample()))) return;
-  const settleDates = replaced && (await askAboutDates(replaced));
+  // Under a name that was never confirmed the number was a slip, and the dates are still this person's.
+  const settleDates = replaced && !replaced.nameToConfirm ? await askAboutDates(replaced) : undefined;
   if (settleDates === null) return;
   const events = replaced ? eventsOf(replaced.id) : [];
   const result = await saveCase(identity, id);
@@ -97,8 +98,7 @@ async function store(identity: CaseIdentity) {
     return;
   }
   if (addsExample) await makeExample(result.id);
-  await settleDates?.();
-  await offerToRemoveCalendarEvents(events);
+  await offerToRemoveCalendarEvents([...events, ...((await settleDates?.()) ?? [])]);
   navigation.back(LIST);
   const isOnlyRenamed = !isNewNumber && saved?.nationality === identity.nationality;
   if (!isOnlyRenamed) void checkAfterSaving(result.id);
@@ -126,8 +126,7 @@ async function remove({ id: caseId, label }: CourtCase) {
   await save(async () => {
     const events = eventsOf(caseId);
     await deleteCase(caseId);
-    await settleDates();
-    await offerToRemoveCalendarEvents(events);
+    await offerToRemoveCalendarEvents([...events, ...(await settleDates())]);
     navigation.home(LIST);
   });
 }

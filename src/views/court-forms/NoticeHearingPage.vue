@@ -107,6 +107,7 @@ async function remove(hearing: SavedHearing) {
   >
     <NotAHearingLink v-if="family.findCase(id)" :case-id="id" />
     <form v-if="family.findCase(id)" v-focus-first-error class="sheet stack loose" novalidate @submit.prevent="submit">
+      <h2>{{ courtCase?.label }}</h2>
       <p>{{ t('courtCase.notice.intro') }}</p>
       <div class="stack tight">
         <TextField

@@ -37,7 +37,7 @@ const LANGUAGES: { value: Language; label: string; lang: string }[] = [
   { value: 'es', label: 'Español', lang: 'es' },
   { value: 'en', label: 'English', lang: 'en' },
 ];
-const { failure, attempt } = useAttempt((error) => {
+const { isBusy, failure, attempt } = useAttempt((error) => {
   reportFault(error);
   return t('dates.share.failed');
 });
@@ -81,12 +81,13 @@ const send = (share: () => Promise<ShareResult>) =>
       <SelectField v-if="options.length > 1" v-model="chosenId" :label="t('dates.share.which')" :options="options" />
       <ChoiceField v-model="wanted" :label="t('dates.share.language')" :options="LANGUAGES" />
       <p class="sheet message" :lang="loaded.language" data-testid="shared-text">{{ text }}</p>
-      <AppButton :icon="textIcon" @click="send(() => shareSheet.shareText(text))">
+      <AppButton :icon="textIcon" :busy="isBusy" @click="send(() => shareSheet.shareText(text))">
         {{ t('dates.share.asText') }}
       </AppButton>
       <AppButton
         kind="soft"
         :icon="fileIcon"
+        :busy="isBusy"
         @click="send(() => shareSheet.shareFile(dateFile(item!, words, clock.tick())))"
       >
         {{ t('dates.share.asFile') }}

@@ -5,19 +5,18 @@ import { locale, t } from '@/services/language/language';
 import { deleteDates, keepUnderName } from '@/services/own-dates/date-editing';
 import { useOwnDates } from '@/services/own-dates/own-dates';
 import { ask } from '@/services/screen/questions';
-import { offerToRemoveCalendarEvents } from '@/views/reminders/calendar-removal';
 
 const MOST_NAMED = 3;
 
 /**
  * Before a case is deleted or becomes someone else's, asks what becomes of its dates. Gives the work to do once the
- * case has changed, or null when the person backs out.
+ * case has changed, which returns the calendar events that have lost their date, or null when the person backs out.
  */
 export async function askAboutDates({ id, label }: { id: string; label: string }) {
   const ids = useOwnDates()
     .ofCase(id)
     .map((date) => date.id);
-  if (ids.length === 0) return () => Promise.resolve();
+  if (ids.length === 0) return () => Promise.resolve([]);
   const named = useOverview()
     .openOfCase(id)
     .slice(0, MOST_NAMED)
@@ -33,9 +32,9 @@ export async function askAboutDates({ id, label }: { id: string; label: string }
   });
   if (!answer) return null;
   return async () => {
-    if (answer === 'keep') return keepUnderName(ids, label);
+    if (answer === 'keep') return keepUnderName(ids, label).then(() => []);
     const events = [...new Set(ids.flatMap(eventsOf))];
     await deleteDates(ids);
-    await offerToRemoveCalendarEvents(events);
+    return events;
   };
 }

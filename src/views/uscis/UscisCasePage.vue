@@ -11,6 +11,7 @@ import { useUscisBanner } from '@/services/uscis/banner';
 import { changeUscisCase, deleteUscisCase } from '@/services/uscis/case-editing';
 import SignInInvitation from '@/views/account/SignInInvitation.vue';
 import { askAboutDates } from '@/views/dates/ask-about-dates';
+import { offerToRemoveCalendarEvents } from '@/views/reminders/calendar-removal';
 import CaseDates from '@/views/dates/CaseDates.vue';
 import LetterDateOffer from '@/views/dates/LetterDateOffer.vue';
 import AppButton from '@/views/shared/AppButton.vue';
@@ -65,7 +66,7 @@ async function remove(label: string) {
   if (!settleDates) return;
   await attempt(async () => {
     await deleteUscisCase(id);
-    await settleDates();
+    await offerToRemoveCalendarEvents(await settleDates());
     navigation.back(LIST);
   });
 }
