@@ -1,7 +1,8 @@
-import { decidedAnswer, hearingAnswer, midnight, noHearingAnswer } from '../stand-ins/court/answers';
+import { amended, decidedAnswer, hearingAnswer, midnight, noHearingAnswer } from '../stand-ins/court/answers';
 import { expect, expectAccessible, test } from './harness';
 import { goBack, openTab } from './support/account';
 import {
+  ANA,
   hearingCard,
   inNewYork,
   launchWithRosa,
@@ -26,8 +27,9 @@ const pendingDays = (phone, title) =>
 test('one person’s year, from a notice with no date to an appeal @both', async ({ phone, page, court }) => {
   test.slow();
   const rosa = hearingCard(page, 'Rosa');
-  async function reopenOn(dayAndTime) {
+  async function reopenOn(dayAndTime, answer?) {
     await phone.kill();
+    if (answer) await court.answer(answer);
     await phone.setClock(inNewYork(dayAndTime));
     await phone.launch();
   }
@@ -41,8 +43,7 @@ test('one person’s year, from a notice with no date to an appeal @both', async
   });
 
   await test.step('April: the court sets a hearing, and the check-in leads to the next', async () => {
-    await court.answer(hearingAnswer({ aNumber: ROSA.aNumber, day: '2031-09-16' }));
-    await reopenOn('2031-04-12T12:00');
+    await reopenOn('2031-04-12T12:00', hearingAnswer({ aNumber: ROSA.aNumber, day: '2031-09-16' }));
     await expect(comingUp(page)).toContainText(/check-in.*It has passed.*Court hearing.*September 16/);
     await follow(page, /ICE or ISAP check-in/, 'date');
     await tap(page, 'Mark as done');
@@ -64,8 +65,7 @@ test('one person’s year, from a notice with no date to an appeal @both', async
   });
 
   await test.step('November: a reminder opens the deadline', async () => {
-    await court.answer(hearingAnswer({ aNumber: ROSA.aNumber, day: '2032-02-03' }));
-    await reopenOn('2031-11-02T12:00');
+    await reopenOn('2031-11-02T12:00', hearingAnswer({ aNumber: ROSA.aNumber, day: '2032-02-03' }));
     await expect(rosa).toContainText('February 3, 2032');
     await expect.poll(() => pendingDays(phone, 'You have a court hearing')).toContain('02-03');
     await phone.kill();
@@ -78,10 +78,11 @@ test('one person’s year, from a notice with no date to an appeal @both', async
     await expect(screen(page).getByRole('status')).toHaveText('Done');
   });
 
+  const order = { DecisionCode: 'X', CompDate: midnight('2032-02-03'), DateAppealDue: midnight('2032-03-04') };
+  const ordered = decidedAnswer(order, { aNumber: ROSA.aNumber });
+
   await test.step('February: a removal order, and thirty days to appeal', async () => {
-    const order = { DecisionCode: 'X', CompDate: midnight('2032-02-03'), DateAppealDue: midnight('2032-03-04') };
-    await court.answer(decidedAnswer(order, { aNumber: ROSA.aNumber }));
-    await reopenOn('2032-02-04T10:00');
+    await reopenOn('2032-02-04T10:00', ordered);
     await expect(comingUp(page)).toContainText(/Deadline to appeal.*In 29 days.*check-in/);
     await expect
       .poll(() => pendingDays(phone, 'Deadline to appeal'))
@@ -89,14 +90,11 @@ test('one person’s year, from a notice with no date to an appeal @both', async
   });
 
   await test.step('March: the appeal is filed', async () => {
-    const order = { DecisionCode: 'X', CompDate: midnight('2032-02-03'), DateAppealDue: midnight('2032-03-04') };
-    const answer = decidedAnswer(order, { aNumber: ROSA.aNumber });
-    await court.answer({ ...answer, Data: { ...answer.Data, AppealFiled: true, PendingAtBIA: true } });
-    await reopenOn('2032-03-01T10:00');
+    await reopenOn('2032-03-01T10:00', amended(ordered, { Data: { AppealFiled: true, PendingAtBIA: true } }));
     await expect(rosa).toContainText('on appeal');
     await expect.poll(() => pendingDays(phone, 'Deadline to appeal')).toEqual([]);
     await follow(page, 'See all', 'dates');
-    await page.getByRole('tab', { name: 'Past' }).click({ force: true });
+    await page.getByRole('tab', { name: 'Past' }).click();
     await expect(screen(page)).toContainText(/February 2032.*November 2031.*Done.*September 2031.*April 2031.*Done/);
   });
 
@@ -134,7 +132,11 @@ test('a check-in begun as a hearing finds its form, and outlives its case when a
   await expect.poll(() => phone.notifications.pending.length).toBe(4);
 });
 
-test('"Coming up" is there as soon as the first card is', async ({ phone, page, court }) => {
+test('"Coming up" is there as soon as the first card is, and its date outlives a new A-Number', async ({
+  phone,
+  page,
+  court,
+}) => {
   await launchWithRosa(phone, court, june);
   await follow(page, /^Add a date/, 'addDate');
   await tap(page, 'Fingerprints');
@@ -149,6 +151,17 @@ test('"Coming up" is there as soon as the first card is', async ({ phone, page, 
   });
   await phone.relaunch();
   await expect(page.locator('html')).toHaveAttribute('data-rows', '2');
+
+  await test.step('another person’s number asks about the date, which keeps the old name', async () => {
+    await openCourtCase(page, 'Rosa');
+    await follow(page, 'Edit case', 'editCourtCase');
+    await page.getByRole('textbox', { name: 'Name' }).fill(ANA.name);
+    await page.getByRole('textbox', { name: 'A-Number' }).fill(ANA.aNumber);
+    await tap(page, 'Save');
+    await tap(page, 'Change the number');
+    await tap(page, 'Keep the date');
+    await expect.poll(() => storedRows(phone, 'ownDate')).toMatchObject([{ name: 'Rosa', courtCaseId: null }]);
+  });
 });
 
 test('a date with no case is reminded of, and sent in either language or as a file @both', async ({ phone, page }) => {

@@ -49,6 +49,7 @@ test('asks once for exact alarms; without them the last reminder is not held bac
   await tap(page, 'Yes');
   await expect(page.getByRole('dialog')).toContainText('too late');
   await page.getByRole('dialog').getByRole('button', { name: 'Not now' }).click();
+  await expect.poll(() => phone.preferences.values.get('askedForExactAlarms')).toBe('true');
   await phone.relaunch();
   await openCourtCase(page, 'Rosa');
   await expect(screen(page)).toContainText('Reminders may come late');
@@ -111,6 +112,8 @@ test('an iPhone has a Done key, time-sensitive reminders and a way to Settings @
 }) => {
   phone.notifications.permission.answer = 'denied';
   await launchWithRosa(phone, court, june);
+  // The phone's own question covers the app too, and must be over.
+  await expect(screen(page)).toContainText('Reminders are off');
   phone.app.whileCovered = () => (phone.notifications.permission.state = 'granted');
   await tap(page, 'Open Settings');
   await expectJune(phone);
@@ -118,7 +121,7 @@ test('an iPhone has a Done key, time-sensitive reminders and a way to Settings @
   expect(urgent.map(({ firesAt }) => firesAt)).toEqual(
     ['16T08:30', '16T19:00', '17T06:30'].map((time) => inNewYork(`2031-06-${time}`)),
   );
-  expect(phone.keyboard.hasDoneKey).toBe(true);
+  await expect.poll(() => phone.keyboard.hasDoneKey).toBe(true);
 });
 
 test('an unencrypted database is reported and takes no new number, but still updates and reminds @both', async ({
