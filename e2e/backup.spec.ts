@@ -51,9 +51,12 @@ test('a family moves to a phone of the other kind, in another zone, with no netw
   );
   await expect(hearingCard(otherPhone.page, 'Rosa')).toBeVisible();
 
-  expect(await agenda(otherPhone)).toEqual(await agenda(phone));
+  // Either phone may still be reading or planning.
+  await expect(async () => {
+    expect(await agenda(otherPhone)).toEqual(await agenda(phone));
+    expect(reminders(otherPhone)).toEqual(reminders(phone));
+  }).toPass({ timeout: 20_000 });
   expect(reminders(phone).chosen.length).toBeGreaterThan(10);
-  await expect.poll(() => reminders(otherPhone)).toEqual(reminders(phone));
 
   await phone.relaunch();
   await expect.poll(() => phone.files.cached).toEqual([]);

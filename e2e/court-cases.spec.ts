@@ -70,8 +70,9 @@ test('another A-Number is another person: the old hearing, history, reminders an
   court,
 }) => {
   await launchWithRosa(phone, court, hearingAnswer({ aNumber: ROSA.aNumber, day: '2031-07-01' }));
+  await phone.kill();
   await court.answer(june);
-  await phone.relaunch();
+  await phone.launch();
   await expect(hearingCard(page, 'Rosa')).toContainText('Changed');
   await addToCalendarAndEdit(page);
   await court.reply('076543218', REFUSALS.notFound);
@@ -89,6 +90,7 @@ test('another A-Number is another person: the old hearing, history, reminders an
 
 test('deleting asks first, cancels every reminder and offers to remove the event', async ({ phone, page, court }) => {
   await launchWithRosa(phone, court, june);
+  await expect.poll(() => hearingReminders(phone)).toHaveLength(3);
   await addToCalendarAndEdit(page);
   await tap(page, 'Delete this case');
   await tap(page, 'Cancel');

@@ -56,6 +56,7 @@ test('after a page that gave nothing readable, the person’s own check is shown
   court,
 }) => {
   await launchWithRosa(phone, court, hearingAnswer({ aNumber: ROSA.aNumber, day: '2031-06-17' }));
+  await expect.poll(() => hearingReminders(phone)).toHaveLength(3);
   await court.setDirectReply('captcha');
   await court.reply(ROSA.aNumber, { status: 200, body: { newFormat: true } });
   await phone.passTime(9 * DAY);

@@ -1,6 +1,7 @@
 import { hearingAnswer } from '../stand-ins/court/answers';
 import { courtPageOf, expect, test } from './harness';
 import { checkAllCases, hearingCard, launchWithRosa, ROSA, submitCourtCase } from './support/court';
+import { runClockUntil } from './support/interruptions';
 
 const june = hearingAnswer({ aNumber: ROSA.aNumber, day: '2031-06-17' });
 const april = hearingAnswer({ aNumber: ROSA.aNumber, day: '2031-04-22' });
@@ -19,9 +20,10 @@ test('a form that starts late says what to enter, is then filled, and its reply 
   page,
   court,
 }) => {
-  const person = await openForRosa(phone, court, { pageDelayMs: 5500, pageRequests: 'xhr' });
+  const person = await openForRosa(phone, court, { pageDelayMs: null, pageRequests: 'xhr' });
   const note = person.page.locator('#case-tracker-note');
-  await expect(note).toContainText(/087-654-329.*MEXICO \(MX\)/, { timeout: 15_000 });
+  await expect(note).toContainText(/087-654-329.*MEXICO \(MX\)/);
+  await person.takeOver();
   await person.complete();
   await expect(hearingCard(page, 'Rosa')).toContainText('April 22, 2031');
 });
@@ -31,12 +33,13 @@ test('India is found by its code on the Spanish page, and digits typed before Re
   page,
   court,
 }) => {
-  await court.set({ directReply: 'captcha', pageDelayMs: 2000 });
+  await court.set({ directReply: 'captcha', pageDelayMs: null });
   await phone.launch({ language: 'es' });
   await submitCourtCase(page, { name: 'Indira', aNumber: '000000009', nationality: 'india' });
   const person = courtPageOf(await phone.browser.shownPage());
   expect(person.page.url()).toContain('/es/');
   await person.page.locator('.react-code-input input').first().fill('7');
+  await person.takeOver();
   await person.acceptDisclaimer();
   await expect(person.page.locator('[class$="-singleValue"]')).toHaveText('INDIA (IN)');
   await expect(person.page.locator('.react-code-input input').first()).toHaveValue('7');
@@ -91,17 +94,19 @@ test('a plugin that never answers holds up neither this check nor the next', asy
   await court.answer(april);
   phone.bridge.stall('CapacitorHttp', 'get');
   phone.bridge.stall('CapgoInAppBrowser', 'clearAllBrowsingData');
-  const waitFor = (isMet) => expect.poll(() => page.clock.runFor(3000).then(isMet), { intervals: [100] }).toBe(true);
+  const untilBrowserGets = (method, times) =>
+    runClockUntil(phone, () => phone.callsTo('CapgoInAppBrowser', method).length === times);
 
   await checkAllCases(page);
-  await waitFor(() => phone.browser.isOpen);
+  await untilBrowserGets('openWebView', 1);
   await phone.browser.shownPage();
   await phone.browser.closeByHand();
-  await waitFor(() => !phone.browser.isOpen);
+  await untilBrowserGets('close', 1);
+  await expect.poll(() => phone.browser.isOpen).toBe(false);
   await expect(hearingCard(page, 'Rosa')).toContainText('The check was not finished');
 
   await checkAllCases(page);
-  await waitFor(() => phone.browser.isOpen);
+  await untilBrowserGets('openWebView', 2);
   await courtPageOf(await phone.browser.shownPage()).complete();
   await expect(hearingCard(page, 'Rosa')).toContainText('April 22, 2031');
 });

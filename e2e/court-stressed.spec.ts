@@ -94,7 +94,7 @@ test('a network that fails at each step of a check leaves the hearing, and a way
       expect(await card.innerText()).toContain(words);
     }).toPass({ timeout: 20_000 });
     await expect(card).toContainText('June 17, 2031');
-    expect(phone.browser.isOpen).toBe(false);
+    await expect.poll(() => phone.browser.isOpen).toBe(false);
     await expectReminders(phone, JUNE);
   }
 

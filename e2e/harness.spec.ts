@@ -96,6 +96,19 @@ test('a kill in the middle of a transaction leaves none of it @both', async ({ p
   expect(phone.database.select('SELECT value FROM trial')).toEqual([{ value: 1 }]);
 });
 
+test('an ordinary kill lets a chain of writes end', async ({ phone, page }) => {
+  await page.evaluate(() => {
+    const write = (count) =>
+      count <= 50 &&
+      window.Capacitor.nativePromise('Preferences', 'set', { key: 'planted', value: `${count}` }).then(() =>
+        write(count + 1),
+      );
+    void write(1);
+  });
+  await phone.kill();
+  expect(phone.preferences.values.get('planted')).toBe('50');
+});
+
 test("the in-app browser carries the court's page, with its API and check on other hosts @both", async ({
   phone,
   page,

@@ -51,8 +51,8 @@ test('the lock covers screens, dialogs and a tapped reminder, and never costs a 
   });
 
   await test.step('at launch, reminders go on and a tapped one waits', async () => {
-    phone.lock.answer = 'userCancel';
     await phone.kill();
+    phone.lock.answer = 'userCancel';
     const plans = phone.callsTo('LocalNotifications', 'schedule').length;
     const reminder = phone.notifications.pending.find((one) => one.extra?.caseId);
     await phone.launch();
@@ -74,12 +74,13 @@ test('the lock covers screens, dialogs and a tapped reminder, and never costs a 
     await phone.relaunch();
     await tap(page, 'Unlock');
     await expect(page.getByRole('link', { name: /898/ })).toBeVisible();
+    await phone.kill();
     mend();
   });
 
   await test.step("without the phone's own lock, it opens and says so", async () => {
     phone.lock.screenLock = 'none';
-    await phone.relaunch();
+    await phone.launch();
     await expect(page.getByRole('dialog')).toContainText('The app opened without its lock');
     await tap(page, 'Close');
     await expect(hearingCard(page, 'Rosa')).toBeVisible();
@@ -91,6 +92,7 @@ test("the court's page does not trip the lock, and is closed when time away does
   await court.setDirectReply('captcha');
   await openTab(page, 'Account');
   await page.getByRole('switch', { name: 'Lock the app' }).click();
+  await expect.poll(() => phone.privacyScreen.isEnabled).toBe(true);
   await openTab(page, 'Court');
   await openCourtCase(page, 'Rosa');
   await tap(page, 'Check now');

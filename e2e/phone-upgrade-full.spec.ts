@@ -41,7 +41,7 @@ test('opens every state of a busy phone from version 1.0.0', async ({ phone, pag
       await expect(page.getByRole('heading', { level: 1, name })).toBeHidden();
     }
     await expect.poll(() => phone.callsTo('LocalNotifications', 'schedule')).not.toEqual([]);
-    expect(remindedDays(phone)).toEqual(['April 13', 'May 11', 'June 15', 'July 20', 'August 10']);
+    await expect.poll(() => remindedDays(phone)).toEqual(['April 13', 'May 11', 'June 15', 'July 20', 'August 10']);
   });
 
   await test.step('Plus, USCIS, the rates and the draft', async () => {

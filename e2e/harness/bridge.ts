@@ -99,6 +99,22 @@ export class Bridge {
     if (this.isConnected) await this.page.evaluate(script).catch(() => undefined);
   }
 
+  /** For plugins that answer at once: waits until the page has had their replies, and asked them nothing more. */
+  async untilQuiet(...plugins: NativePlugin[]) {
+    const count = () => this.calls.filter(({ pluginId }) => plugins.some(({ name }) => name === pluginId)).length;
+    let before;
+    do {
+      before = count();
+      await this.roundTrip();
+    } while (count() > before);
+  }
+
+  /** Twice, since a reply that is being sent may fall behind the first. */
+  private async roundTrip() {
+    await this.run('0');
+    await this.run('0');
+  }
+
   private listenersOf(pluginId: string, eventName: string) {
     return this.listeners.filter((call) => call.pluginId === pluginId && call.options.eventName === eventName);
   }

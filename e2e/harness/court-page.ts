@@ -15,6 +15,9 @@ export function courtPageOf<View extends Page | Frame>(page: View) {
       await expect(nationality).toContainText(`(${nationalityCode})`);
     },
 
+    /** Lets React start, on a page whose `pageDelayMs` is `null`. */
+    takeOver: () => page.evaluate(() => void dispatchEvent(new Event('takeover'))),
+
     /** The page remembers an accepted disclaimer, so there may be none. */
     async acceptDisclaimer() {
       await page.locator('html[data-react-helmet]').waitFor({ state: 'attached' });

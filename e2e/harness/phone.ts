@@ -71,8 +71,14 @@ class SimulatedPhone implements Device {
     await this.page.goto(path ? `${APP_URL}/#${path}` : APP_URL);
   }
 
-  /** Ends the app without warning, as the system does. */
-  kill() {
+  /** Ends the app without warning, but between its writes: a screen can show what is still being stored. */
+  async kill() {
+    await this.bridge.untilQuiet(this.plugins.database, this.plugins.preferences);
+    await this.killNow();
+  }
+
+  /** Ends the app whatever it is doing. */
+  killNow() {
     this.bridge.disconnect();
     this.killing = this.killing.then(async () => {
       await this.leaks.recordWebStorage(this.page);

@@ -34,7 +34,7 @@ export interface Device {
   readonly zone: string;
   isOnline: boolean;
   now(): number;
-  kill(): Promise<void>;
+  killNow(): Promise<void>;
   /** A web view with its own storage, watched like the app's. */
   newWebViewContext(): Promise<BrowserContext>;
 }

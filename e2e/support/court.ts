@@ -47,12 +47,13 @@ export async function addCourtCase(page: Page, person = ANA) {
   await expect(yes).toBeHidden();
 }
 
-/** Starts on `TODAY` with Rosa saved, and the court giving this answer for her. */
+/** Starts on `TODAY` with Rosa saved, the court giving this answer for her, and the prompt for notifications answered. */
 export async function launchWithRosa(phone: Phone, court: Court, answer) {
   await court.answer(answer);
   await phone.setClock(TODAY);
   await phone.launch();
   await addCourtCase(phone.page, ROSA);
+  await expect.poll(() => phone.notifications.permission.state).not.toBe('prompt');
 }
 
 export async function openCourtCase(page: Page, name: string) {

@@ -28,7 +28,7 @@ export const killAfterCall = (phone: Phone, call: string, about = /./) =>
   new Promise((gone) =>
     onNextCall(phone, call, about, async (proceed) => {
       await proceed();
-      gone(phone.kill());
+      gone(phone.killNow());
     }),
   );
 
@@ -50,3 +50,10 @@ export const holdLookup = (phone: Phone) =>
       return proceed();
     }),
   );
+
+/**
+ * Hurries the app's time limits along. `isMet` must be something that the app itself does next: while a plugin is at
+ * work in real time, its limit would run out too.
+ */
+export const runClockUntil = (phone: Phone, isMet: () => boolean) =>
+  expect.poll(() => isMet() || phone.page.clock.runFor(3000).then(isMet), { intervals: [100] }).toBe(true);

@@ -63,7 +63,7 @@ export const test = base.extend<{ iPhone: IPhone }, { backend: Backend }>({
     const bridge = new Bridge(page, 'ios', leaks);
     const plugins = createPlugins({
       ...{ platform: 'ios', androidVersion: 16, zone: ZONE, isOnline: true, now: Date.now },
-      ...{ page, bridge, leaks, servers: backend, kill: notInWebKit, newWebViewContext: notInWebKit },
+      ...{ page, bridge, leaks, servers: backend, killNow: notInWebKit, newWebViewContext: notInWebKit },
     });
     bridge.plugins = Object.values(plugins);
     const network = await startNetwork(backend, {

@@ -10,8 +10,8 @@ import { sampleCases, type CourtReply } from './samples';
 export const settingsSchema = z.object({
   /** What a request without a CAPTCHA token gets. The real site gives `captcha`, or its gateway `blockPage`. */
   directReply: z.enum(['answer', 'captcha', 'blockPage']),
-  /** How long after the page has loaded React takes it over. */
-  pageDelayMs: z.int().min(0).max(10_000),
+  /** How long after the page has loaded React takes it over. With `null` it waits for the event `takeover`. */
+  pageDelayMs: z.int().min(0).max(10_000).nullable(),
   pageRequests: z.enum(['fetch', 'xhr']),
 });
 export type CourtSettings = z.infer<typeof settingsSchema>;

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { oneAtATime } from '../../../src/services/platform/turns';
 import type { Device, Permission } from '../plugin';
 
 /** A `prompt` asks for a finger or a permission, a `sheet` shares or picks, and Settings is `anotherApp`. */
@@ -8,6 +10,8 @@ const RETURN_MS = 30;
 
 export function app(device: Device) {
   const { bridge, page, platform } = device;
+  /** The app hears of one change whole before the next, so the end of a prompt never falls inside a test's leaving. */
+  const inTurn = oneAtATime();
 
   const setVisible = (isVisible: boolean) =>
     bridge.run(`
@@ -44,18 +48,18 @@ export function app(device: Device) {
   /** Puts a screen of the system over the app. As on a phone, its result comes before the app is told that it is back. */
   async function coverWith<Result>(cover: Cover, act: () => Result | Promise<Result>) {
     const { process } = bridge;
-    await setCovered(cover, true);
+    await inTurn(() => setCovered(cover, true));
     try {
       await plugin.whileCovered?.();
       return await act();
     } finally {
-      setTimeout(() => process === bridge.process && setCovered(cover, false), RETURN_MS);
+      void inTurn(() => sleep(RETURN_MS).then(() => process === bridge.process && setCovered(cover, false)));
     }
   }
 
   const androidOnly = {
-    exitApp: () => void device.kill(),
-    minimizeApp: () => setActive(false),
+    exitApp: () => void device.killNow(),
+    minimizeApp: () => inTurn(() => setActive(false)),
   };
 
   const plugin = {
@@ -84,8 +88,8 @@ export function app(device: Device) {
       await coverWith('sheet', () => picker.setFiles(file));
     },
 
-    sendToBackground: () => setActive(false),
-    resume: () => setActive(true),
+    sendToBackground: () => inTurn(() => setActive(false)),
+    resume: () => inTurn(() => setActive(true)),
 
     /** Android's back button. Ionic hears it only while the app listens to this plugin. */
     async pressBack() {

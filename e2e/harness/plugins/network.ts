@@ -8,8 +8,9 @@ export function network(device: Device) {
 
     /** Also cuts the page's own requests, CapacitorHttp and any page that the in-app browser opens. */
     async setAirplaneMode(isOn: boolean) {
-      device.isOnline = !isOn;
+      // First, so that an app that is told it is online can reach its server.
       await device.page.context().setOffline(isOn);
+      device.isOnline = !isOn;
       await device.bridge.emit('Network', 'networkStatusChange', status());
     },
   };

@@ -19,7 +19,7 @@ export function sqliteWrites(device: Device, openFile: (options: Options) => Sql
     faults.freeBytes -= STATEMENT_BYTES;
     faults.statementsWritten += 1;
     if (faults.kill?.atStatement !== faults.statementsWritten) return;
-    faults.kill.done(device.kill());
+    faults.kill.done(device.killNow());
     throw new Error('killed');
   }
 

@@ -5,7 +5,7 @@ export interface Answer {
 }
 
 /** Set by the control routes, and served as a script of its own. */
-declare const pageSettings: { pageDelayMs: number; pageRequests: 'fetch' | 'xhr' };
+declare const pageSettings: { pageDelayMs: number | null; pageRequests: 'fetch' | 'xhr' };
 
 export const startingDelay = () => pageSettings.pageDelayMs;
 

@@ -7,5 +7,8 @@ import type { Language } from './words';
 addEventListener('load', () => {
   const root = document.getElementById('___gatsby') as HTMLElement;
   const language = document.documentElement.lang as Language;
-  setTimeout(() => hydrateRoot(root, <CourtSite language={language} />), startingDelay());
+  const takeOver = () => hydrateRoot(root, <CourtSite language={language} />);
+  const delay = startingDelay();
+  if (delay === null) addEventListener('takeover', takeOver, { once: true });
+  else setTimeout(takeOver, delay);
 });
