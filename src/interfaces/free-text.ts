@@ -51,17 +51,18 @@ function plainCharacters(text: string): string {
     .replace(/[\p{Pd}\u2212]/gu, '-');
 }
 
-function holdsSaved(text: string, aNumber: string): boolean {
+function holdsSaved(text: string, aNumbers: readonly string[]): boolean {
   const joined = (part: string) => part.replace(/[^\p{L}\d]/gu, '');
+  const whole = joined(text);
   // Without its leading zeros a number is short enough to turn up inside a receipt by chance.
-  const short = aNumber.replace(/^0{1,2}/, '');
-  return joined(text).includes(aNumber) || joined(text.replace(RECEIPT, MASK)).includes(short);
+  const besideReceipts = joined(text.replace(RECEIPT, MASK));
+  return aNumbers.some((aNumber) => whole.includes(aNumber) || besideReceipts.includes(aNumber.replace(/^0{1,2}/, '')));
 }
 
 /** Whether text that is about to leave the phone carries an A-Number. `savedANumbers` have nine digits each. */
 export function judgeFreeText(typed: string, savedANumbers: readonly string[] = []): FreeTextVerdict {
   const text = plainCharacters(typed);
-  if (savedANumbers.some((aNumber) => holdsSaved(text, aNumber))) return 'saved';
+  if (holdsSaved(text, savedANumbers)) return 'saved';
   if (MARKED.some((pattern) => pattern.test(text))) return 'plain';
 
   const rest = text.replace(INTERNATIONAL_PHONE, MASK).replace(RECEIPT, (found) =>

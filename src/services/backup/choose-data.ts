@@ -5,8 +5,8 @@ export const OTHER_DATES = 'otherDates';
 
 /** What can be chosen for a copy. */
 export function choicesIn({ cases, dates }: BackupData): string[] {
-  const ids = cases.map(({ id }) => id);
-  return dates.some(({ courtCaseId }) => !ids.includes(courtCaseId ?? '')) ? [...ids, OTHER_DATES] : ids;
+  const ids = new Set(cases.map(({ id }) => id));
+  return dates.some(({ courtCaseId }) => !ids.has(courtCaseId ?? '')) ? [...ids, OTHER_DATES] : [...ids];
 }
 
 export function chosenData({ cases, changes, dates }: BackupData, chosen: string[]): BackupData {
