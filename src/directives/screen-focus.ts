@@ -10,13 +10,17 @@ export const vScreenFocus: Directive<HTMLElement> = {
     let wasShown = false;
     screen.addEventListener('click', ({ target }) => (leftBy = (target as Element).closest<HTMLElement>('a, button')));
 
+    function takeFocus() {
+      if (screen.contains(document.activeElement)) return;
+      (leftBy?.isConnected ? leftBy : screen.querySelector('h1'))?.focus({ preventScroll: true });
+      leftBy = null;
+    }
+
     // A screen behind the one in front has no size.
     new ResizeObserver(([entry]) => {
       const isShown = Boolean(entry?.contentRect.width);
-      if (isShown && !wasShown && !screen.contains(document.activeElement)) {
-        (leftBy?.isConnected ? leftBy : screen.querySelector('h1'))?.focus({ preventScroll: true });
-        leftBy = null;
-      }
+      // After the frame that reveals the screen, which focusing would hold up.
+      if (isShown && !wasShown) requestAnimationFrame(() => setTimeout(takeFocus));
       wasShown = isShown;
     }).observe(screen);
   },

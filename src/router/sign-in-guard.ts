@@ -13,8 +13,9 @@ declare module 'vue-router' {
   }
 }
 
-// The session's code, with zod, is not needed for the first screen.
-const sessionStore = async () => (await import('@/services/session/session')).useSession();
+// The session's code, with zod, is not needed for the first screen. Importing it anew would cost each tap a frame.
+let sessionCode: Promise<typeof import('@/services/session/session')> | undefined;
+const sessionStore = async () => (await (sessionCode ??= import('@/services/session/session'))).useSession();
 
 /** Sends a person to sign in first where a screen needs an account, and names that screen as the `next` one. */
 export const signInGuard: NavigationGuard = async (to, from) => {

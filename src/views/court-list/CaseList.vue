@@ -31,6 +31,8 @@ const listed = computed(() =>
 );
 const { follow, index: followedIndex, revealOf } = useFollowedCase(() => listed.value);
 
+const drawnAtLeast = computed(() => Math.max(ROWS_ON_FIRST_SCREEN, followedIndex.value + 1));
+
 const lastSavedId = ref(checkState.justSavedId);
 watch(
   () => checkState.justSavedId,
@@ -73,7 +75,7 @@ const isRow = (summary: CaseSummary) =>
     :class="caseList.isCompact ? 'compact' : 'loose'"
     :items="listed"
     :step="caseList.isCompact ? ROWS_ON_FIRST_SCREEN : CARDS_ON_FIRST_SCREEN"
-    :at-least="Math.max(ROWS_ON_FIRST_SCREEN, followedIndex + 1)"
+    :at-least="drawnAtLeast"
     :list-key="filter + query"
   >
     <template v-for="(summary, index) in shown" :key="summary.courtCase.id">

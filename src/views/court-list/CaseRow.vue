@@ -86,9 +86,6 @@ const remark = computed(() => {
   position: relative;
   padding: 12px 44px 12px 16px;
 }
-.case-row:active {
-  opacity: 0.6;
-}
 h2 {
   min-width: 0;
   font-size: 1.125rem;

@@ -37,6 +37,6 @@ export function useFollowedCase(listed: () => CaseSummary[]) {
     follow,
     index: computed(() => state.value.index),
     /** For `v-reveal`. */
-    revealOf: (caseId: string) => caseId === id.value && timesRevealed.value > 0 && timesRevealed.value,
+    revealOf: (caseId: string) => timesRevealed.value > 0 && caseId === id.value && timesRevealed.value,
   };
 }

@@ -1,6 +1,6 @@
 <script setup lang="ts">
 import { IonContent, IonPage, useBackButton, type RefresherCustomEvent } from '@ionic/vue';
-import { defineAsyncComponent, onUnmounted, watchEffect } from 'vue';
+import { computed, defineAsyncComponent, onUnmounted, watchEffect } from 'vue';
 import { useRoute, type RouteLocationRaw } from 'vue-router';
 import { vScreenFocus } from '@/directives/screen-focus';
 import { ROUTES } from '@/interfaces/routes';
@@ -12,6 +12,9 @@ import AfterOpening from './AfterOpening.vue';
 import PageHeader from './PageHeader.vue';
 import { useIsInFront, useNavigation } from './use-page';
 import WhileInFront from './WhileInFront.vue';
+
+// Ionic hands every open screen a new attribute at each navigation. With `v-memo`, that draws none of them again.
+defineOptions({ inheritAttrs: false });
 
 const { back, unsaved, refresh } = defineProps<{
   title: string;
@@ -31,6 +34,8 @@ const OVER_HISTORY = 10;
 const route = useRoute();
 const navigation = useNavigation();
 const inFront = useIsInFront();
+const isTab = computed(() => !back);
+const canRefresh = computed(() => Boolean(refresh));
 
 const mayLoseTyping = () =>
   ask({
@@ -59,19 +64,19 @@ watchEffect(() => {
 </script>
 
 <template>
-  <IonPage v-screen-focus>
-    <PageHeader :title="title" :is-tab="!back" @back="goBack">
+  <IonPage v-screen-focus v-memo="[!$slots.actions, !$slots.pinned]" v-bind="$attrs">
+    <PageHeader :title="title" :is-tab="isTab" @back="goBack">
       <template v-if="$slots.actions" #actions><slot name="actions" /></template>
       <template v-if="$slots.pinned" #pinned><slot name="pinned" /></template>
     </PageHeader>
     <IonContent>
-      <AfterOpening v-if="refresh"
+      <AfterOpening v-if="canRefresh"
         ><ion-refresher slot="fixed" aria-hidden="true" @ionRefresh="pull"> <ion-refresher-content /> </ion-refresher
       ></AfterOpening>
-      <div class="page-body column stack loose" :class="{ 'reaches-edge': back }"><slot /></div>
+      <div class="page-body column stack loose" :class="{ 'reaches-edge': !isTab }"><slot /></div>
     </IonContent>
     <WhileInFront
-      ><AfterOpening><UscisBanner v-if="screen.isFirstShown" :reaches-edge="!!back" /></AfterOpening
+      ><AfterOpening><UscisBanner v-if="screen.isFirstShown" :reaches-edge="!isTab" /></AfterOpening
     ></WhileInFront>
   </IonPage>
 </template>

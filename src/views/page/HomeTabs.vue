@@ -8,6 +8,9 @@ import { IonPage, IonRouterOutlet, IonTabBar, IonTabButton, IonTabs } from '@ion
 import { t } from '@/services/language/language';
 import AppIcon from '@/views/shared/AppIcon.vue';
 
+// As in AppPage.
+defineOptions({ inheritAttrs: false });
+
 const TABS = [
   ['court', courtIcon],
   ['uscis', uscisIcon],
@@ -18,7 +21,7 @@ const TABS = [
 </script>
 
 <template>
-  <IonPage>
+  <IonPage v-memo="[]" v-bind="$attrs">
     <IonTabs>
       <IonRouterOutlet />
       <IonTabBar slot="bottom">

@@ -19,10 +19,15 @@ const DemoMark = import.meta.env.MODE === 'demo' && defineAsyncComponent(() => i
   <ion-header class="ion-no-border">
     <component :is="DemoMark" v-if="DemoMark" />
     <ion-toolbar>
-      <ion-buttons v-if="!isTab" slot="start">
-        <!-- The element, not Ionic's Vue wrapper, which would leave without asking about unsaved work. -->
-        <ion-back-button :key="t('common.back')" text="" :aria-label="t('common.back')" @click="emit('back')" />
-      </ion-buttons>
+      <!-- The element, not Ionic's Vue wrapper, which would leave without asking about unsaved work. -->
+      <ion-back-button
+        v-if="!isTab"
+        :key="t('common.back')"
+        slot="start"
+        text=""
+        :aria-label="t('common.back')"
+        @click="emit('back')"
+      />
       <ion-title>
         <h1 tabindex="-1" :class="{ 'is-tab': isTab }">{{ title }}</h1>
       </ion-title>
@@ -63,7 +68,7 @@ ion-title {
   letter-spacing: 0;
   text-align: start;
 }
-ion-buttons + ion-title {
+ion-back-button + ion-title {
   padding-left: 4px;
 }
 /* The bar never scrolls away, so it grows less than the text beneath it. */

@@ -20,6 +20,7 @@
   --on-accent: #ffffff;
   --danger: #b3261e;
   --danger-wash: #fdeceb;
+  --pressed: #8d6cc440;
 
   --ion-font-family: -apple-system, Roboto, 'Helvetica Neue', sans-serif;
   --heading-font: Nunito, ui-rounded, var(--ion-font-family);
@@ -137,8 +138,9 @@ fieldset {
   outline: 0;
 }
 
-:is(a, button, label.pressable, summary):active {
-  opacity: 0.6;
+/* A tint. Opacity would need a layer of its own, and so hold up the screen that the tap opens. */
+:is(a, button, label.pressable, article.pressable, summary):active {
+  background-image: linear-gradient(var(--pressed) 0 0);
 }
 
 .column {
@@ -147,10 +149,13 @@ fieldset {
   padding-inline: max(16px, var(--ion-safe-area-left, 0px), var(--ion-safe-area-right, 0px));
 }
 
+/* Ionic turns this off on a moving screen, which would restyle all that it holds. The router shields it instead. */
+ion-router-outlet > .ion-page {
+  pointer-events: auto !important;
+}
+
 /* `@container (width < 14rem)` then tells that the text is large for the screen. */
 .page-body {
-  /* Ionic turns this off on a moving screen, which would restyle all that it holds. The router shields it instead. */
-  pointer-events: auto;
   container-type: inline-size;
   padding-block: 4px 24px;
 }
