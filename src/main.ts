@@ -4,13 +4,13 @@ import { createPinia } from 'pinia';
 import { createApp } from 'vue';
 import { createAppRouter } from '@/router';
 import { preloadScreens } from '@/router/preload-screens';
-import { language, loadMessages, t } from '@/services/language/language';
+import { t } from '@/services/language/language';
 import { afterPaint } from '@/services/platform/clock';
 import { catchStrayFaults, reportFault } from '@/services/platform/faults';
 import { useScreen } from '@/services/screen/screen';
 import { showToast } from '@/services/screen/toast';
 import { startBackground } from '@/services/startup/background';
-import { prepareFirstScreen } from '@/services/startup/first-screen';
+import { loadTheRest, prepareFirstScreen } from '@/services/startup/first-screen';
 import App from './App.vue';
 
 async function start() {
@@ -31,7 +31,7 @@ async function start() {
   // Ionic takes a frame to reveal its first page.
   await afterPaint();
   await afterPaint();
-  await loadMessages(language.value);
+  await loadTheRest();
   useScreen().isFirstShown = true;
   startBackground();
   await preloadScreens(router);

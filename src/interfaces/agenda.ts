@@ -32,3 +32,6 @@ export interface AgendaItem extends When {
   /** For a hearing: its judge, medium, link and so on. */
   hearing?: Hearing & Partial<Pick<SavedHearing, 'source'>>;
 }
+
+/** The most rows in "Coming up". */
+export const COMING_UP_ROWS = 3;

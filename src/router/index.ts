@@ -1,6 +1,7 @@
 import { createRouter, createWebHashHistory } from '@ionic/vue-router';
 import { languageGuard } from './language-guard';
 import { limitGuard } from './limit-guard';
+import { loadingGuard } from './loading-guard';
 import { lockGuard } from './lock-guard';
 import { followTappedNotifications } from './notification-targets';
 import { moveOneAtATime } from './one-move-at-a-time';
@@ -14,6 +15,7 @@ export function createAppRouter() {
 
   router.beforeEach(lockGuard);
   moveOneAtATime(router);
+  router.beforeEach(loadingGuard);
   router.beforeEach(languageGuard);
   router.beforeEach(openingGuard);
   router.beforeEach(signInGuard);

@@ -7,9 +7,11 @@ import { withinSeconds } from '@/services/platform/turns';
 const PATIENCE_SECONDS = 2;
 
 async function hasOnlyUscisCases(): Promise<boolean> {
-  const { storage, cases, damaged, dates } = useFamily();
-  if (storage !== 'ready' || cases.length + damaged.length > 0) return false;
-  const openDates = dates.filter(({ doneAt }) => !doneAt);
+  const family = useFamily();
+  if (!family.isOpen || family.cases.length > 0) return false;
+  await family.loadRest();
+  if (family.storage !== 'ready' || family.damaged.length > 0) return false;
+  const openDates = family.dates.filter(({ doneAt }) => !doneAt);
   if (openDates.some(({ uscisCaseId }) => !uscisCaseId)) return false;
   const uscis = (await import('@/services/uscis/cases')).useUscisCases();
   await uscis.load();

@@ -2,13 +2,14 @@ import { defineStore } from 'pinia';
 import { computed, ref, shallowRef, watchSyncEffect } from 'vue';
 import type { CourtCase, HearingChange } from '@/interfaces/court-case';
 import type { FamilyData } from '@/interfaces/family';
-import type { RecordKey } from '@/interfaces/storage';
+import type { RecordKey, Statement } from '@/interfaces/storage';
 import { reportFault } from '@/services/platform/faults';
 import { usePrivateNumbers } from '@/services/platform/private-numbers';
 import { oneAtATime } from '@/services/platform/turns';
 import { useRecords } from '@/services/storage/records';
 import { withReservedRoom } from '@/services/storage/room';
 import { familyFromRecords, recordsBetween } from './family-records';
+import { firstRecords } from './first-records';
 import { FAMILY_KINDS } from './record-kinds';
 
 /** The court cases and dates that this phone keeps, and no server does. */
@@ -16,12 +17,14 @@ export const useFamily = defineStore('family', () => {
   const records = useRecords();
   const privateNumbers = usePrivateNumbers();
   const inTurn = oneAtATime();
-  const storage = ref<'loading' | 'ready' | 'failed'>('loading');
+  /** While `partial`, the lists hold what the first screen shows, and may lack other dates. */
+  const storage = ref<'loading' | 'partial' | 'ready' | 'failed'>('loading');
   const shown = shallowRef(familyFromRecords([]));
   const stored = shallowRef(shown.value);
   /** Records that could not be read. They stay in the database, and so do their reminders on the phone. */
   const damaged = shallowRef<RecordKey[]>([]);
 
+  const isOpen = computed(() => storage.value === 'partial' || storage.value === 'ready');
   const cases = computed(() => shown.value.cases);
   const changes = computed(() => shown.value.changes);
   const dates = computed(() => shown.value.dates);
@@ -38,22 +41,30 @@ export const useFamily = defineStore('family', () => {
 
   watchSyncEffect(() => (privateNumbers.aNumbers = cases.value.map(({ aNumber }) => aNumber)));
 
-  function load(): Promise<void> {
-    return inTurn(async () => {
-      try {
-        const read = await records.read(Object.values(FAMILY_KINDS));
-        shown.value = stored.value = familyFromRecords(read.good);
-        damaged.value = read.damaged;
-        storage.value = 'ready';
-      } catch (error) {
+  async function read(only?: Statement): Promise<void> {
+    const found = await records.read(Object.values(FAMILY_KINDS), only);
+    shown.value = stored.value = familyFromRecords(found.good);
+    damaged.value = found.damaged;
+    storage.value = only ? 'partial' : 'ready';
+  }
+
+  function open(only?: Statement): Promise<void> {
+    return inTurn(() =>
+      read(only).catch((error: unknown) => {
         reportFault(error);
         storage.value = 'failed';
-      }
-    });
+      }),
+    );
+  }
+
+  /** If it fails, the first screen keeps its hearings. */
+  async function readRest(): Promise<void> {
+    if (storage.value === 'partial') await read();
   }
 
   function applyInTurn(edit: Edit, apply: (next: FamilyData) => Promise<void>): Promise<void> {
     return inTurn(async () => {
+      await readRest();
       if (storage.value !== 'ready') throw new Error('The cases are not loaded.');
       const edits = edit(shown.value);
       const next = edits ? { ...shown.value, ...edits } : shown.value;
@@ -83,8 +94,15 @@ export const useFamily = defineStore('family', () => {
     damaged.value = [];
   }
 
+  /** Reads what could not be read, or stores the answer that there was no room for. */
+  function retry(): Promise<void> {
+    if (storage.value === 'partial') return inTurn(readRest).catch(reportFault);
+    return storage.value === 'ready' ? changeWithoutFail(() => null) : open();
+  }
+
   return {
     storage,
+    isOpen,
     damaged,
     cases,
     changes,
@@ -94,13 +112,15 @@ export const useFamily = defineStore('family', () => {
     findCase: (id: string) => cases.value.find((courtCase) => courtCase.id === id),
     /** Newest first. */
     changesOf: (id: string) => changesByCase.value.get(id) ?? [],
-    load,
+    load: () => open(),
+    /** So that years of dates do not hold up the first hearing. A change reads the rest by itself. */
+    loadFirst: (now: number) => open(firstRecords(now)),
+    loadRest: () => inTurn(readRest),
     change,
     changeWithoutFail,
     updateCase,
     removeDamaged,
-    /** Opens the database again after a failure, or stores the answer that there was no room for. */
-    retry: () => (storage.value === 'ready' ? changeWithoutFail(() => null) : load()),
+    retry,
   };
 });
 

@@ -75,7 +75,7 @@ export const useLock = defineStore('lock', () => {
     );
     // A database that opens late keeps its cases covered until it has said whether there is a lock.
     watch(
-      () => useFamily().storage === 'ready',
+      () => useFamily().isOpen,
       async () => {
         if (isKnown) return;
         isLocked.value = true;

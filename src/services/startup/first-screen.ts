@@ -1,5 +1,5 @@
 import { useFamily } from '@/services/family/family';
-import { useLanguageChoice } from '@/services/language/language';
+import { language, loadMessages, useLanguageChoice } from '@/services/language/language';
 import { useLock } from '@/services/lock/lock';
 import { usePlus } from '@/services/plan/plus';
 import { useClock } from '@/services/platform/clock';
@@ -15,9 +15,21 @@ export async function prepareFirstScreen(): Promise<void> {
   useClock().start();
   useNetwork().start().catch(reportFault);
   const steps = [
-    withinSeconds(DATABASE_PATIENCE_SECONDS, Promise.all([useLock().start().catch(reportFault), useFamily().load()])),
+    withinSeconds(
+      DATABASE_PATIENCE_SECONDS,
+      Promise.all([useLock().start().catch(reportFault), useFamily().loadFirst(useClock().now)]),
+    ),
     useLanguageChoice().load(),
     usePlus().load(),
   ];
   await Promise.all(steps.map((step) => step.catch(reportFault)));
+}
+
+/** What the first screen did without. Any other screen, and all background work, waits for this. */
+export async function loadTheRest(): Promise<void> {
+  const family = useFamily();
+  await Promise.all([
+    loadMessages(language.value),
+    family.storage === 'partial' && withinSeconds(DATABASE_PATIENCE_SECONDS, family.loadRest()).catch(reportFault),
+  ]);
 }

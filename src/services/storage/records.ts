@@ -53,11 +53,12 @@ export const useRecords = defineStore('records', () => {
   }
 
   /** In the order of their making, and in one query. A damaged record is named, and left in the database as it is. */
-  function read(kinds: RecordKind<unknown>[]) {
+  function read(kinds: RecordKind<unknown>[], where: Statement = { statement: 'TRUE', values: [] }) {
     return inTurn(async () => {
       const rows = await database.query<Row>(
-        `SELECT kind, id, version, body FROM records WHERE kind IN (${kinds.map(() => '?').join()}) ORDER BY rowid`,
-        kinds.map(({ name }) => name),
+        `SELECT kind, id, version, body FROM records
+          WHERE kind IN (${kinds.map(() => '?').join()}) AND ${where.statement} ORDER BY rowid`,
+        [...kinds.map(({ name }) => name), ...where.values],
       );
       const { good, upgraded, damaged } = checkRecords(await decode(rows), kinds);
       unwritten.push(...upgraded);

@@ -32,7 +32,8 @@ const DamagedRecords = defineAsyncComponent(() => import('@/views/court/DamagedR
 const StorageFailure = defineAsyncComponent(() => import('@/views/court/StorageFailure.vue'));
 
 const ADD = { name: ROUTES.addCourtCase };
-const hasCases = computed(() => family.storage === 'ready' && family.cases.length > 0);
+const hasCases = computed(() => family.isOpen && family.cases.length > 0);
+const hasFailed = computed(() => !family.isOpen || (family.storage === 'partial' && screen.isFirstShown));
 const showsComingUp = computed(hasSeveralDates);
 const hearingLeads = computed(doesHearingLead);
 const checkAll = () => checkOrExplain();
@@ -52,10 +53,10 @@ const checkAll = () => checkOrExplain();
     <CheckRound v-if="hasCases && checkState.round" :round="checkState.round" />
     <DamagedRecords v-if="family.damaged.length > 0" />
     <ComingUp v-if="showsComingUp && !hearingLeads" />
-    <StorageFailure v-if="family.storage !== 'ready'" />
-    <CaseList v-else-if="hasCases" />
+    <StorageFailure v-if="hasFailed" />
+    <CaseList v-if="hasCases" />
     <EmptyState
-      v-else-if="family.damaged.length === 0"
+      v-else-if="!hasFailed && family.damaged.length === 0"
       :icon="calendarIcon"
       :title="t('court.empty.title')"
       :text="t('court.empty.text')"

@@ -24,7 +24,9 @@ const family = useFamily();
 const deadlines = computed(() =>
   summary.deadlines.map((deadline) => ({ ...deadline, zone: null, at: null, hasPassed: isPast(deadline, clock.now) })),
 );
-const order = computed(() => (asksForOrderDate(summary, family.dates) ? summary.undatedOrder : undefined));
+const order = computed(() =>
+  family.storage === 'ready' && asksForOrderDate(summary, family.dates) ? summary.undatedOrder : undefined,
+);
 </script>
 
 <template>

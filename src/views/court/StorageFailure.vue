@@ -21,7 +21,7 @@ async function confirmAfresh() {
     {{ t('court.storage.text') }}
     <template #actions>
       <CallCourtButton />
-      <AppButton @click="family.load()">{{ t('common.retry') }}</AppButton>
+      <AppButton @click="family.retry()">{{ t('common.retry') }}</AppButton>
       <AppButton v-if="family.storage === 'failed'" kind="danger" @click="confirmAfresh">{{
         t('court.storage.afresh')
       }}</AppButton>

@@ -1,7 +1,7 @@
 <script setup lang="ts">
 import alertIcon from '@icons/alert-circle.svg';
 import { computed, useId } from 'vue';
-import type { AgendaItem } from '@/interfaces/agenda';
+import { COMING_UP_ROWS, type AgendaItem } from '@/interfaces/agenda';
 import { ROUTES } from '@/interfaces/routes';
 import { useOverview } from '@/services/agenda/overview';
 import { groupShared } from '@/services/agenda/shared-key';
@@ -12,12 +12,11 @@ import ScreenLink from '@/views/shared/ScreenLink.vue';
 
 const overview = useOverview();
 
-const MOST_ROWS = 3;
 const titleId = useId();
 
 /** Relatives share a hearing's row. Each has their own for any other date, which they mark done themselves. */
 const next = computed(() => {
-  const count = MOST_ROWS - Math.sign(overview.overdue.length);
+  const count = COMING_UP_ROWS - Math.sign(overview.overdue.length);
   const rows: [AgendaItem, ...AgendaItem[]][] = [];
   for (const day of new Set(overview.ahead.map((item) => item.day))) {
     if (rows.length >= count) break;

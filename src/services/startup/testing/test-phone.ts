@@ -38,14 +38,24 @@ export class TestPhone {
 
   /** Starts the app afresh. `prepare` can change the adapters before anything is read. */
   async launch(prepare = () => undefined) {
+    await this.launchToFirstScreen(prepare);
+    await useFamily().loadRest();
+    return this;
+  }
+
+  async launchToFirstScreen(prepare = () => undefined) {
     if (this.pinia) disposePinia(this.pinia);
     this.pinia = setActivePinia(createPinia());
     this.resumeListeners = [];
     this.giveAdapters();
     prepare();
     useFaults().onFault((error) => this.faults.push(error));
-    await Promise.all([useFamily().load(), useLanguageChoice().load(), usePlus().load(), loadMessages('en')]);
-    return this;
+    await Promise.all([
+      useFamily().loadFirst(this.now),
+      useLanguageChoice().load(),
+      usePlus().load(),
+      loadMessages('en'),
+    ]);
   }
 
   setClock(time) {
