@@ -5,14 +5,16 @@ import swagger from '@fastify/swagger';
 import view from '@fastify/view';
 import { Eta } from 'eta';
 import fastify, { type FastifyError } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { constants as zlib } from 'node:zlib';
+import type { ZodType } from 'zod';
 import { version } from '../../package.json';
 import type { App } from '../interfaces/http';
 import { Refusal } from '../services/errors';
 import { packageFile } from '../services/package-files';
 import type { Services } from '../services/service-list';
 import { limitCallers, trustedProxies } from './caller-limits';
+import { CONTENT_POLICY } from './content-policy';
 import { replyWithError } from './error-replies';
 import { ROUTES } from './route-list';
 
@@ -53,14 +55,19 @@ export async function createApp(services: Services): Promise<App> {
   });
 
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  // The type provider's own would `encode`, which no reply needs, and which takes zod's slow path.
+  app.setSerializerCompiler<ZodType>(
+    ({ schema }) =>
+      (reply) =>
+        JSON.stringify(schema.parse(reply)),
+  );
   app.setErrorHandler<FastifyError>((error, _request, reply) => replyWithError(error, reply, log));
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found', 'There is nothing here.');
   });
   readJsonBodies(app);
 
-  await app.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
+  await app.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY } });
   await app.register(cors, {
     origin: [...PHONE_ORIGINS, ...settings.CORS_ORIGINS],
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

@@ -8,6 +8,7 @@ import { packageFile } from '../../services/package-files';
 import type { Services } from '../../services/service-list';
 import { consoleHelpers } from '../../views/console/helpers';
 import { CLOSED, errorMessage, SESSION_ENDED } from '../../views/console/messages';
+import { CONTENT_POLICY } from '../content-policy';
 import { startErrorReply } from '../error-replies';
 import { articlePages } from './articles';
 import { noticePages } from './notice';
@@ -15,8 +16,9 @@ import { requestPages } from './requests';
 import { COOKIE_OPTIONS, SESSION_COOKIE, signInPages } from './sign-in';
 
 /** No script runs, and nothing loads from elsewhere. */
-const CONTENT_POLICY =
-  "default-src 'none'; style-src 'self'; img-src data:; form-action 'self'; frame-ancestors 'none'; base-uri 'none'";
+const CONSOLE_POLICY = Object.entries({ ...CONTENT_POLICY, 'style-src': "'self'" })
+  .map((rule) => rule.join(' '))
+  .join('; ');
 
 const STYLE_SHEETS = ['layout', 'controls', 'content'];
 
@@ -50,7 +52,7 @@ export async function consoleRoutes(app: App, services: Services): Promise<void>
   app.decorateReply('consolePage', function (this: FastifyReply, template: string, data?: object) {
     this.type('text/html; charset=utf-8').headers({
       'cache-control': WRITING_PAGES.includes(template) ? 'private, no-cache' : 'no-store',
-      'content-security-policy': CONTENT_POLICY,
+      'content-security-policy': CONSOLE_POLICY,
     });
     // An error page can come before the cookies are read, and then has no editor and no form.
     const csrfToken = template === 'message' && !this.request.editor ? '' : this.generateCsrf();

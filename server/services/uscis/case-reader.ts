@@ -1,7 +1,8 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { UscisCase, UscisCaseDetail } from '../../../src/interfaces/api/uscis';
 import type { Core } from '../../interfaces/core';
 import type { Caller } from '../../interfaces/http';
+import type { HistoryEntry } from '../../interfaces/uscis';
 import { profiles } from '../database/schema/accounts';
 import { uscisCases, uscisEvents, uscisMarks } from '../database/schema/uscis';
 import { Refusal } from '../errors';
@@ -18,11 +19,15 @@ const GRACE_MS = 5 * 60_000;
 export function createCaseReader({ db, settings }: Core, queue: ReceiptQueue) {
   const isOwn = eq(uscisCases.userId, sql.placeholder('userId'));
   const ofThisPhone = eq(uscisMarks.sessionId, sql.placeholder('sessionId'));
-  const selectCases = (which: SQL | undefined) =>
+  const { position, quietUntil, refusedAt, history, ...shown } = getTableColumns(uscisCases);
+  const { sessionId, unseenEventId, alertEventId } = uscisMarks;
+  const selectCases = (which: SQL | undefined, historyOrNone: SQL<HistoryEntry[]>) =>
     db
       .select({
-        stored: uscisCases,
-        ownMarks: uscisMarks,
+        stored: shown,
+        refusedAt,
+        history: historyOrNone,
+        ownMarks: { sessionId, unseenEventId, alertEventId },
         uscisAlerts: profiles.uscisAlerts,
         plusUntil: profiles.plusUntil,
         isPaused: sql<boolean>`${IS_PAUSED}`,
@@ -31,9 +36,13 @@ export function createCaseReader({ db, settings }: Core, queue: ReceiptQueue) {
       .innerJoin(profiles, eq(profiles.userId, uscisCases.userId))
       .leftJoin(uscisMarks, and(eq(uscisMarks.uscisCaseId, uscisCases.id), ofThisPhone))
       .where(which)
-      .orderBy(uscisCases.position);
-  const findAll = selectCases(isOwn).prepare('uscis-cases');
-  const findOne = selectCases(and(isOwn, eq(uscisCases.id, sql.placeholder('id')))).prepare('uscis-case');
+      .orderBy(position);
+  // The list has no use for USCIS's history, which can be most of a row.
+  const findAll = selectCases(isOwn, sql`'[]'::jsonb`).prepare('uscis-cases');
+  const findOne = selectCases(and(isOwn, eq(uscisCases.id, sql.placeholder('id'))), sql`${history}`).prepare(
+    'uscis-case',
+  );
+  type Row = Awaited<ReturnType<typeof findAll.execute>>[number];
   const findEvents = db
     .select()
     .from(uscisEvents)
@@ -41,14 +50,14 @@ export function createCaseReader({ db, settings }: Core, queue: ReceiptQueue) {
     .orderBy(uscisEvents.position)
     .prepare('uscis-events');
 
-  function isLate(stored: typeof uscisCases.$inferSelect, now: number): boolean {
-    const answeredAt = stored.refusedAt ?? stored.lastCheckedAt;
+  function isLate({ stored, refusedAt }: Row, now: number): boolean {
+    const answeredAt = refusedAt ?? stored.lastCheckedAt;
     const dueAt = answeredAt ? +answeredAt + settings.USCIS_CHECK_HOURS * 3_600_000 : +stored.createdAt;
     return settings.USCIS_URL !== undefined && now > dueAt + GRACE_MS && !isFinished(stored, now);
   }
 
-  function describe(row: Awaited<ReturnType<typeof findAll.execute>>[number]): UscisCase {
-    const { position, quietUntil, refusedAt, history, ...stored } = row.stored;
+  function describe(row: Row): UscisCase {
+    const { stored } = row;
     const marks = row.ownMarks ?? stored;
     const pausedSince = row.plusUntil && row.plusUntil > stored.createdAt ? row.plusUntil : stored.createdAt;
     return {
@@ -56,7 +65,7 @@ export function createCaseReader({ db, settings }: Core, queue: ReceiptQueue) {
       statusChangedAt: stored.statusChangedAt?.toISOString() ?? null,
       lastCheckedAt: stored.lastCheckedAt?.toISOString() ?? null,
       wasAsked: stored.wasAsked || stored.checkState !== 'pending',
-      isLate: !row.isPaused && isLate(row.stored, Date.now()),
+      isLate: !row.isPaused && isLate(row, Date.now()),
       unseenEventId: marks.unseenEventId,
       alertEventId: stored.alertsOn && row.uscisAlerts && !row.isPaused ? marks.alertEventId : null,
       pausedSince: row.isPaused ? pausedSince.toISOString() : null,
@@ -79,7 +88,7 @@ export function createCaseReader({ db, settings }: Core, queue: ReceiptQueue) {
       const events = stored
         .reverse()
         .map(({ position, ...event }) => ({ ...event, seenAt: event.seenAt.toISOString() }));
-      return { ...describe(found), events, timeline: buildTimeline(events, found.stored.history) };
+      return { ...describe(found), events, timeline: buildTimeline(events, found.history) };
     },
   };
 }

@@ -37,7 +37,8 @@ export function buildTimeline(events: UscisEvent[], history: HistoryEntry[]): Ti
     const ownDay = isDated(event.body) ? event.statusDate : null;
     const earliest = ownDay ?? events[at + 1]?.statusDate ?? '';
     const latest = ownDay ?? ours.at(-1)?.date ?? '9999';
-    const line = untold.filter(({ date }) => date >= earliest && date <= latest).find(retelling(event));
+    const near = untold.filter(({ date }) => date >= earliest && date <= latest);
+    const line = near.length > 0 ? near.find(retelling(event)) : undefined;
     untold = untold.filter((entry) => entry !== line);
 
     const day = line?.date ?? event.statusDate ?? seenDay(event);
