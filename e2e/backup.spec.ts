@@ -12,6 +12,12 @@ const reminders = (phone) => ({
   all: phone.notifications.pending.map(({ body, extra }) => `${extra.caseId} ${body}`).sort(),
 });
 
+async function launchOffline(phone) {
+  await phone.network.setAirplaneMode(true);
+  await phone.setClock(NOW);
+  await phone.launch();
+}
+
 async function agenda({ page }) {
   return page.evaluate(
     `document.querySelector('#app').__vue_app__.config.globalProperties.$pinia._s.get('agenda').items`,
@@ -25,12 +31,8 @@ test('a family moves to a phone of the other kind, in another zone, with no netw
   installFixture(phone, 'phone-1.0.0-full/signed-in');
   await otherPhone.setZone('America/Los_Angeles');
   otherPhone.notifications.permission.state = 'granted';
-  for (const one of [phone, otherPhone]) {
-    await one.network.setAirplaneMode(true);
-    await one.setClock(NOW);
-    await one.launch();
-  }
 
+  await launchOffline(phone);
   await openTab(phone.page, 'Account');
   const words = await saveCopy(phone.page);
   const [{ name, bytes }] = phone.share.sent[0].files;
@@ -38,6 +40,7 @@ test('a family moves to a phone of the other kind, in another zone, with no netw
   phone.leaks.record('the backup file', bytes.toString('latin1'));
   await expect(screen(phone.page)).toContainText('Last copy: January 7, 2027. Nothing has changed since.');
 
+  await launchOffline(otherPhone);
   await otherPhone.page.getByRole('link', { name: 'Restore a copy' }).click();
   await otherPhone.app.pickFile(
     () => otherPhone.page.getByRole('button', { name: 'Choose the file' }).click(),
