@@ -28,7 +28,8 @@ export const reportFault = (error: unknown): void => useFaults().report(error);
 export function catchStrayFaults(): void {
   addEventListener('error', (event) => {
     event.preventDefault();
-    reportFault(event.error ?? event.message);
+    // This notice is no fault: the browser delivers those sizes in the next frame.
+    if (!event.message.startsWith('ResizeObserver loop')) reportFault(event.error ?? event.message);
   });
   addEventListener('unhandledrejection', (event) => {
     event.preventDefault();
