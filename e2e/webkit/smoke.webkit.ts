@@ -10,10 +10,10 @@ const shownText = (driver) => driver.executeScript('return document.body.innerTe
 const expectText = (driver, words) => expect.poll(() => shownText(driver)).toContain(words);
 
 /** WebDriver does not wait for the layout to settle, so a click can miss. */
-const clickUntil = (driver, xpath, words) =>
+const clickUntil = (driver, xpath, text) =>
   expect(async () => {
     await driver.findElement(By.xpath(xpath)).click();
-    await expect.poll(() => shownText(driver), { timeout: 3000 }).toContain(words);
+    await expect.poll(() => shownText(driver), { timeout: 3000 }).toEqual(text);
   }).toPass({ timeout: 30_000 });
 
 test('asks the court over the bridge, shows the new hearing, and sets its reminders', async ({ iPhone, backend }) => {
@@ -35,10 +35,15 @@ test('asks the court over the bridge, shows the new hearing, and sets its remind
 
 test('opens a stored case and its history', async ({ iPhone }) => {
   installFixture(iPhone, 'phone-1.0.0');
-  await iPhone.driver.get(ORIGIN);
-  const link =
-    '//*[@id="app"]//*[@data-testid="hearing-card"][contains(., "Marco")]//a[contains(@href, "/court/case/")]';
-  await clickUntil(iPhone.driver, link, 'Was: In person');
+  const { driver } = iPhone;
+  await driver.get(ORIGIN);
+  // This server does not know the stored account, so a question soon covers the list.
+  const keep = 'Keep my court cases';
+  await expectText(driver, keep);
+  await clickUntil(driver, `//button[contains(., "${keep}")]`, expect.not.stringContaining(keep));
+
+  const link = '//*[@data-testid="hearing-card"][contains(., "Marco")]//a[contains(., "See details")]';
+  await clickUntil(driver, link, expect.stringContaining('Was: In person'));
 });
 
 test('shows each tab in Spanish, no wider than the phone', async ({ iPhone: { driver, preferences } }) => {
@@ -47,7 +52,7 @@ test('shows each tab in Spanish, no wider than the phone', async ({ iPhone: { dr
   await expectText(driver, 'Número A');
   const tabs = { USCIS: 'Casos de USCIS', Jueces: 'decisiones', Aprender: 'audiencia', Cuenta: 'Idioma' };
   for (const [tab, words] of Object.entries(tabs)) {
-    await clickUntil(driver, `//ion-tab-button[contains(., "${tab}")]`, words);
+    await clickUntil(driver, `//ion-tab-button[contains(., "${tab}")]`, expect.stringContaining(words));
     expect(await driver.executeScript('return [innerWidth, document.documentElement.scrollWidth]')).toEqual([360, 360]);
   }
 });
