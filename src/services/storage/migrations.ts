@@ -4,6 +4,13 @@ export const FIRST_VERSION_RECORDS = `SELECT 'courtCase' AS kind, id, 1 AS versi
   UNION ALL SELECT name, '', 1, sealed, rowid FROM stored_values`;
 
 /**
+ * Orders the records by when the first screen needs them: the day of a person's open date, `done` for one that is done,
+ * and empty for all else. That takes in what SQLite cannot read, which is a damaged record or the demo's encrypted ones.
+ */
+export const NEEDED_BY = `CASE WHEN kind = 'ownDate' AND json_valid(body)
+  THEN iif(json_extract(body, '$.doneAt') IS NULL, ifnull(json_extract(body, '$.day'), ''), 'done') ELSE '' END`;
+
+/**
  * Step N takes the tables from version N to N + 1. A released step never changes. A new kind of record needs no step,
  * and neither does a new shape: see `RecordKind`.
  */
@@ -28,4 +35,5 @@ export const MIGRATIONS: string[][] = [
     'DROP TABLE hearing_changes',
     'DROP TABLE stored_values',
   ],
+  [`CREATE INDEX records_by_need ON records (${NEEDED_BY})`],
 ];
