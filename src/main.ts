@@ -1,40 +1,9 @@
-import '@/views/theme/theme.css';
-import { IonicVue } from '@ionic/vue';
-import { createPinia } from 'pinia';
-import { createApp } from 'vue';
-import { createAppRouter } from '@/router';
-import { preloadScreens } from '@/router/preload-screens';
-import { t } from '@/services/language/language';
-import { afterPaint } from '@/services/platform/clock';
-import { catchStrayFaults, reportFault } from '@/services/platform/faults';
-import { useScreen } from '@/services/screen/screen';
-import { showToast } from '@/services/screen/toast';
-import { startBackground } from '@/services/startup/background';
-import { loadTheRest, prepareFirstScreen } from '@/services/startup/first-screen';
-import App from './App.vue';
+import { createPinia, setActivePinia } from 'pinia';
+import { catchStrayFaults } from '@/services/platform/faults';
+import { prepareFirstScreen } from '@/services/startup/first-screen';
 
-async function start() {
-  const app = createApp(App).use(createPinia());
-  app.config.errorHandler = (error) => {
-    reportFault(error);
-    showToast(t('common.failed'));
-  };
-  catchStrayFaults();
-  const prepared = prepareFirstScreen();
-  app.use(IonicVue, { animated: !matchMedia('(prefers-reduced-motion: reduce)').matches });
-  const router = createAppRouter();
-  await prepared;
-  app.use(router);
-  await router.isReady();
-  app.mount('#app');
-
-  // Ionic takes a frame to reveal its first page.
-  await afterPaint();
-  await afterPaint();
-  await loadTheRest();
-  useScreen().isFirstShown = true;
-  startBackground();
-  await preloadScreens(router);
-}
-
-void start();
+const pinia = setActivePinia(createPinia());
+catchStrayFaults();
+// The phone opens the database while the screens' code, which is the larger part, is still being compiled.
+const prepared = prepareFirstScreen();
+void import('./show-app').then(({ showApp }) => showApp(pinia, prepared));

@@ -1,0 +1,36 @@
+import '@/views/theme/theme.css';
+import { IonicVue } from '@ionic/vue';
+import type { Pinia } from 'pinia';
+import { createApp } from 'vue';
+import { createAppRouter } from '@/router';
+import { preloadScreens } from '@/router/preload-screens';
+import { t } from '@/services/language/language';
+import { afterPaint } from '@/services/platform/clock';
+import { reportFault } from '@/services/platform/faults';
+import { useScreen } from '@/services/screen/screen';
+import { showToast } from '@/services/screen/toast';
+import { startBackground } from '@/services/startup/background';
+import { loadTheRest } from '@/services/startup/first-screen';
+import App from './App.vue';
+
+export async function showApp(pinia: Pinia, prepared: Promise<void>): Promise<void> {
+  const app = createApp(App).use(pinia);
+  app.config.errorHandler = (error) => {
+    reportFault(error);
+    showToast(t('common.failed'));
+  };
+  app.use(IonicVue, { animated: !matchMedia('(prefers-reduced-motion: reduce)').matches });
+  const router = createAppRouter();
+  await prepared;
+  app.use(router);
+  await router.isReady();
+  app.mount('#app');
+
+  // Ionic takes a frame to reveal its first page.
+  await afterPaint();
+  await afterPaint();
+  await loadTheRest();
+  useScreen().isFirstShown = true;
+  startBackground();
+  await preloadScreens(router);
+}
