@@ -1,4 +1,5 @@
 import type { Router } from 'vue-router';
+import { createTapShield } from '@/views/overlays/tap-shield';
 
 /** Ionic never reports the end of a transition that failed, and that must not lock the app. */
 const LONGEST_MOVE_MS = 10_000;
@@ -10,7 +11,7 @@ const LONGEST_MOVE_MS = 10_000;
 export function moveOneAtATime(router: Router): void {
   let transitions = 0;
   let moving: Promise<void> | undefined;
-  const shield = Object.assign(document.createElement('div'), { className: 'tap-shield' });
+  const shield = createTapShield();
 
   async function untilStill() {
     const limit = performance.now() + LONGEST_MOVE_MS;
@@ -24,7 +25,7 @@ export function moveOneAtATime(router: Router): void {
 
   function count(change: number) {
     transitions = Math.max(0, transitions + change);
-    if (transitions > 0) document.querySelector('ion-app')?.append(shield);
+    if (transitions > 0) shield.raise();
     else shield.remove();
     moving ??= untilStill();
   }

@@ -1,5 +1,6 @@
 import { useBackButton } from '@ionic/vue';
 import { onBeforeUnmount } from 'vue';
+import { createTapShield } from './tap-shield';
 
 type Overlay = HTMLIonAlertElement | HTMLIonModalElement | HTMLIonToastElement;
 
@@ -9,14 +10,14 @@ const OVER_PAGES = 101;
 
 /** Covers the screen at once, and swallows taps until the overlay is open and the finger has paused. */
 function shieldFromTaps(opened: Promise<unknown>) {
-  const shield = Object.assign(document.createElement('div'), { className: 'tap-shield' });
+  const shield = createTapShield();
   let timer: ReturnType<typeof setTimeout> | undefined;
   function waitForPause() {
     clearTimeout(timer);
     timer = setTimeout(() => void opened.finally(() => shield.remove()), DOUBLE_TAP_MS);
   }
-  shield.addEventListener('pointerdown', waitForPause);
-  document.querySelector('ion-app')?.append(shield);
+  shield.element.addEventListener('pointerdown', waitForPause);
+  shield.raise();
   waitForPause();
   return shield;
 }
