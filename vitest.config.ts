@@ -10,6 +10,8 @@ export default defineConfig({
     // Optimising the embedded database's WebAssembly costs more than a test file gains by it.
     execArgv: ['--liftoff-only'],
     maxWorkers: '100%',
+    // Only a failing test waits this long.
+    expect: { poll: { timeout: 20_000 } },
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },
