@@ -12,8 +12,9 @@ export function clockEstimates(courtCase: CourtCase, now: number) {
   const clock = courtCase.record?.asylumClock;
   const answeredAt = answerTime(courtCase, now);
   if (!clock?.running || !answeredAt) return [];
-  return MILESTONES.filter((milestone) => milestone > clock.days).map((milestone) => {
-    const midnight = Date.parse(dayIn(RECORD_ZONE, Date.parse(answeredAt))) + (milestone - clock.days) * DAY;
-    return { milestone, day: new Date(midnight).toISOString().slice(0, 10) };
-  });
+  const dayZero = Date.parse(dayIn(RECORD_ZONE, Date.parse(answeredAt))) - clock.days * DAY;
+  return MILESTONES.filter((milestone) => milestone > clock.days).map((milestone) => ({
+    milestone,
+    day: new Date(dayZero + milestone * DAY).toISOString().slice(0, 10),
+  }));
 }

@@ -1,6 +1,6 @@
 import { defineStore } from 'pinia';
 import { picklist } from 'valibot';
-import { computed, ref } from 'vue';
+import { computed, markRaw, ref } from 'vue';
 import { createI18n } from 'vue-i18n';
 import { LANGUAGES, type Language, type Translate } from '@/interfaces/language';
 import { reportFault } from '@/services/platform/faults';
@@ -38,7 +38,8 @@ export async function loadMessages(wanted: Language, subjects?: string[]): Promi
   });
   if (missing.length === 0) return;
   const added = Object.fromEntries(await Promise.all(missing));
-  composer.setLocaleMessage(wanted, { ...composer.getLocaleMessage(wanted), ...added });
+  // Raw, or Vue would watch every part of each message that is shown.
+  composer.setLocaleMessage(wanted, markRaw({ ...composer.getLocaleMessage(wanted), ...added }));
 }
 
 export const useLanguageChoice = defineStore('languageChoice', () => {
