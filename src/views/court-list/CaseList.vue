@@ -21,8 +21,9 @@ const screen = useScreen();
 const CaseSearch = defineAsyncComponent(() => import('./CaseSearch.vue'));
 const ListAdvice = defineAsyncComponent(() => import('./ListAdvice.vue'));
 
-const CARDS_ON_FIRST_SCREEN = 1;
-const ROWS_ON_FIRST_SCREEN = 6;
+const CARDS_ON_SCREEN = 1;
+const ROWS_ON_SCREEN = 6;
+const ROWS_BELOW_COMING_UP = 2;
 
 const query = ref('');
 const filter = ref<CaseFilter>('all');
@@ -31,7 +32,7 @@ const listed = computed(() =>
 );
 const { follow, index: followedIndex, revealOf } = useFollowedCase(() => listed.value);
 
-const drawnAtLeast = computed(() => Math.max(ROWS_ON_FIRST_SCREEN, followedIndex.value + 1));
+const drawnAtLeast = computed(() => Math.max(ROWS_ON_SCREEN, followedIndex.value + 1));
 
 const lastSavedId = ref(checkState.justSavedId);
 watch(
@@ -74,7 +75,8 @@ const isRow = (summary: CaseSummary) =>
     class="stack"
     :class="caseList.isCompact ? 'compact' : 'loose'"
     :items="listed"
-    :step="caseList.isCompact ? ROWS_ON_FIRST_SCREEN : CARDS_ON_FIRST_SCREEN"
+    :first="caseList.isCompact ? ROWS_BELOW_COMING_UP : CARDS_ON_SCREEN"
+    :step="caseList.isCompact ? ROWS_ON_SCREEN : CARDS_ON_SCREEN"
     :at-least="drawnAtLeast"
     :list-key="filter + query"
   >

@@ -42,8 +42,10 @@ const checkAll = () => checkOrExplain();
 <template>
   <AppPage :title="t('court.title')" :refresh="checkAll">
     <template v-if="hasCases" #actions>
-      <IconButton :icon="refreshIcon" :label="t('court.checkAll')" @click="checkAll" />
-      <IconButton :icon="addIcon" :label="t('court.add')" :to="ADD" />
+      <AfterOpening>
+        <IconButton :icon="refreshIcon" :label="t('court.checkAll')" @click="checkAll" />
+        <IconButton :icon="addIcon" :label="t('court.add')" :to="ADD" />
+      </AfterOpening>
     </template>
 
     <OfflineNotice />

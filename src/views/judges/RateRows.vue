@@ -1,5 +1,4 @@
 <script setup lang="ts">
-import { onMounted, ref } from 'vue';
 import type { SubjectRate } from '@/interfaces/api/grant-rates';
 import type { RateFilters, RateSubjectKind } from '@/interfaces/grant-rate';
 import { t } from '@/services/language/language';
@@ -16,9 +15,6 @@ defineProps<{
 }>();
 
 const BATCH = 3;
-// One batch fills the first screen. Scrolling then needs more at a time.
-const step = ref(BATCH);
-onMounted(() => (step.value = 4 * BATCH));
 
 // A batch out of view costs the browser nothing.
 const inBatches = (rows: SubjectRate[]) =>
@@ -35,7 +31,8 @@ const inBatches = (rows: SubjectRate[]) =>
     <GrowingList
       v-slot="{ shown }"
       :items="subjects"
-      :step="step"
+      :first="BATCH"
+      :step="4 * BATCH"
       :at-least="kind === 'courts' ? subjects.length : 0"
       :list-key="listKey"
       class="sheet rows list"

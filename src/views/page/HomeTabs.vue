@@ -6,7 +6,9 @@ import accountIcon from '@icons/person-outline.svg';
 import judgesIcon from '@icons/stats-chart-outline.svg';
 import { IonPage, IonRouterOutlet, IonTabBar, IonTabButton, IonTabs } from '@ionic/vue';
 import { t } from '@/services/language/language';
+import { useScreen } from '@/services/screen/screen';
 import AppIcon from '@/views/shared/AppIcon.vue';
+import { useHasOpened } from './use-page';
 
 // As in AppPage.
 defineOptions({ inheritAttrs: false });
@@ -18,25 +20,36 @@ const TABS = [
   ['learn', learnIcon],
   ['account', accountIcon],
 ] as const;
+
+// At launch the tabs take longer to draw than the hearing does, so they follow it.
+const screen = useScreen();
+const hasOpened = useHasOpened();
 </script>
 
 <template>
   <IonPage v-memo="[]" v-bind="$attrs">
     <IonTabs>
       <IonRouterOutlet />
-      <IonTabBar slot="bottom">
+      <IonTabBar v-if="screen.isFirstShown || hasOpened" slot="bottom" class="bar">
         <IonTabButton v-for="[tab, icon] in TABS" :key="tab" :tab="tab" :href="`/home/${tab}`">
           <span class="pill"><AppIcon :icon="icon" /></span>
           <span>{{ t(`common.tabs.${tab}`) }}</span>
         </IonTabButton>
       </IonTabBar>
+      <div v-else slot="bottom" class="bar room" />
     </IonTabs>
   </IonPage>
 </template>
 
 <style scoped>
-ion-tab-bar {
+.bar {
   height: 60px;
+}
+.room {
+  box-sizing: content-box;
+  padding-bottom: var(--ion-safe-area-bottom, 0px);
+  border-top: 1px solid var(--line);
+  background: var(--sheet);
 }
 /* Five labels must fit side by side, so these grow only a little with the phone's text size. */
 ion-tab-button {

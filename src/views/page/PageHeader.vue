@@ -1,13 +1,13 @@
 <script setup lang="ts">
-import { defineCustomElement as defineButtons } from '@ionic/core/components/ion-buttons.js';
 import { defineCustomElement as defineHeader } from '@ionic/core/components/ion-header.js';
 import { defineCustomElement as defineTitle } from '@ionic/core/components/ion-title.js';
 import { defineCustomElement as defineToolbar } from '@ionic/core/components/ion-toolbar.js';
 import { defineAsyncComponent } from 'vue';
 import { t } from '@/services/language/language';
+import AfterOpening from './AfterOpening.vue';
 
 // The elements alone: every screen opens sooner without Ionic's Vue wrappers around them.
-for (const define of [defineButtons, defineHeader, defineTitle, defineToolbar]) define();
+for (const define of [defineHeader, defineTitle, defineToolbar]) define();
 
 defineProps<{ title: string; isTab: boolean }>();
 const emit = defineEmits<{ back: [] }>();
@@ -19,19 +19,16 @@ const DemoMark = import.meta.env.MODE === 'demo' && defineAsyncComponent(() => i
   <ion-header class="ion-no-border">
     <component :is="DemoMark" v-if="DemoMark" />
     <ion-toolbar>
-      <!-- The element, not Ionic's Vue wrapper, which would leave without asking about unsaved work. -->
-      <ion-back-button
-        v-if="!isTab"
-        :key="t('common.back')"
-        slot="start"
-        text=""
-        :aria-label="t('common.back')"
-        @click="emit('back')"
-      />
+      <div v-if="!isTab" slot="start" class="back">
+        <!-- The element, not Ionic's Vue wrapper, which would leave without asking about unsaved work. -->
+        <AfterOpening
+          ><ion-back-button :key="t('common.back')" text="" :aria-label="t('common.back')" @click="emit('back')"
+        /></AfterOpening>
+      </div>
       <ion-title>
         <h1 tabindex="-1" :class="{ 'is-tab': isTab }">{{ title }}</h1>
       </ion-title>
-      <ion-buttons v-if="$slots.actions" slot="end"><slot name="actions" /></ion-buttons>
+      <div v-if="$slots.actions" slot="end" class="actions"><slot name="actions" /></div>
     </ion-toolbar>
     <div v-if="$slots.pinned" class="pinned">
       <div class="column stack"><slot name="pinned" /></div>
@@ -47,6 +44,10 @@ ion-toolbar {
   --padding-start: max(4px, 50vw - 316px);
   --padding-end: var(--padding-start);
 }
+.back {
+  width: var(--target);
+  height: var(--target);
+}
 ion-back-button {
   --color: var(--accent);
   --icon-font-size: 26px;
@@ -57,7 +58,9 @@ ion-back-button {
   height: var(--target);
   margin: 0;
 }
-ion-buttons {
+.actions {
+  display: flex;
+  align-items: center;
   max-width: 50%;
   margin: 0;
 }
@@ -68,7 +71,7 @@ ion-title {
   letter-spacing: 0;
   text-align: start;
 }
-ion-back-button + ion-title {
+.back + ion-title {
   padding-left: 4px;
 }
 /* The bar never scrolls away, so it grows less than the text beneath it. */

@@ -7,12 +7,15 @@ import { useHasOpened } from '@/views/page/use-page';
 const {
   items,
   step,
+  first,
   atLeast = 0,
   listKey,
 } = defineProps<{
   items: Item[];
   /** How many items fill the screen. */
   step: number;
+  /** How many the screen opens with, where other things take up part of it. */
+  first?: number;
   /** So many are drawn without any scrolling. */
   atLeast?: number;
   /** When this changes, the list starts over from one step. */
@@ -20,7 +23,7 @@ const {
 }>();
 defineSlots<{ default: (props: { shown: Item[] }) => unknown }>();
 
-const count = ref(step);
+const count = ref(first ?? step);
 const shown = computed(() => items.slice(0, count.value));
 const hasMore = computed(() => count.value < items.length);
 const grow = () => (count.value += step);

@@ -20,7 +20,6 @@
   --on-accent: #ffffff;
   --danger: #b3261e;
   --danger-wash: #fdeceb;
-  --pressed: #8d6cc440;
 
   --ion-font-family: -apple-system, Roboto, 'Helvetica Neue', sans-serif;
   --heading-font: Nunito, ui-rounded, var(--ion-font-family);
@@ -139,8 +138,8 @@ fieldset {
 }
 
 /* A tint. Opacity would need a layer of its own, and so hold up the screen that the tap opens. */
-:is(a, button, label.pressable, article.pressable, summary):active {
-  background-image: linear-gradient(var(--pressed) 0 0);
+:is(a, button, label.pressable, summary):active {
+  background-image: linear-gradient(color-mix(in srgb, currentColor 20%, transparent) 0 0);
 }
 
 .column {
