@@ -1,4 +1,5 @@
 <script setup lang="ts">
+import { defineCustomElement as defineButtons } from '@ionic/core/components/ion-buttons.js';
 import { defineCustomElement as defineHeader } from '@ionic/core/components/ion-header.js';
 import { defineCustomElement as defineTitle } from '@ionic/core/components/ion-title.js';
 import { defineCustomElement as defineToolbar } from '@ionic/core/components/ion-toolbar.js';
@@ -7,7 +8,7 @@ import { t } from '@/services/language/language';
 import AfterOpening from './AfterOpening.vue';
 
 // The elements alone: every screen opens sooner without Ionic's Vue wrappers around them.
-for (const define of [defineHeader, defineTitle, defineToolbar]) define();
+for (const define of [defineButtons, defineHeader, defineTitle, defineToolbar]) define();
 
 defineProps<{ title: string; isTab: boolean }>();
 const emit = defineEmits<{ back: [] }>();
@@ -28,7 +29,7 @@ const DemoMark = import.meta.env.MODE === 'demo' && defineAsyncComponent(() => i
       <ion-title>
         <h1 tabindex="-1" :class="{ 'is-tab': isTab }">{{ title }}</h1>
       </ion-title>
-      <div v-if="$slots.actions" slot="end" class="actions"><slot name="actions" /></div>
+      <ion-buttons v-if="$slots.actions" slot="end"><slot name="actions" /></ion-buttons>
     </ion-toolbar>
     <div v-if="$slots.pinned" class="pinned">
       <div class="column stack"><slot name="pinned" /></div>
@@ -58,9 +59,7 @@ ion-back-button {
   height: var(--target);
   margin: 0;
 }
-.actions {
-  display: flex;
-  align-items: center;
+ion-buttons {
   max-width: 50%;
   margin: 0;
 }
