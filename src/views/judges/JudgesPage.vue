@@ -8,6 +8,7 @@ import { useRateSearch } from '@/services/judges/use-rate-search';
 import { useRateList } from '@/services/judges/use-rates';
 import { t } from '@/services/language/language';
 import AppButton from '@/views/shared/AppButton.vue';
+import AfterOpening from '@/views/page/AfterOpening.vue';
 import AppPage from '@/views/page/AppPage.vue';
 import SegmentField from '@/views/forms/SegmentField.vue';
 import EmptyState from '@/views/shared/EmptyState.vue';
@@ -70,7 +71,9 @@ const found = computed(() => lists.value.reduce((sum, { subjects }) => sum + sub
     <template v-if="rates && !isWaiting">
       <p v-if="found > 0 && matches?.isExact === false" class="soft">{{ t('judges.nearest') }}</p>
       <NationSheet v-if="!isSearching" :rates="rates" />
-      <SegmentField v-if="showsOneKind" v-model="browsing" :label="t('judges.show')" :options="kinds" />
+      <div v-if="showsOneKind" class="kinds">
+        <AfterOpening><SegmentField v-model="browsing" :label="t('judges.show')" :options="kinds" /></AfterOpening>
+      </div>
       <RateRows
         v-for="{ kind, subjects } in lists"
         :key="kind"
@@ -99,6 +102,10 @@ const found = computed(() => lists.value.reduce((sum, { subjects }) => sum + sub
 </template>
 
 <style scoped>
+/* Its switch is drawn later, and must not push a row from under a finger. */
+.kinds {
+  min-height: var(--target);
+}
 /* Above an open keyboard, the results need this room. */
 @media (max-height: 480px) and (max-width: 480px) {
   .stack > .gives-way {

@@ -14,7 +14,7 @@ defineProps<{
   listKey: string;
 }>();
 
-const BATCH = 3;
+const BATCH = 2;
 
 // A batch out of view costs the browser nothing.
 const inBatches = (rows: SubjectRate[]) =>
@@ -32,7 +32,7 @@ const inBatches = (rows: SubjectRate[]) =>
       v-slot="{ shown }"
       :items="subjects"
       :first="BATCH"
-      :step="4 * BATCH"
+      :step="6 * BATCH"
       :at-least="kind === 'courts' ? subjects.length : 0"
       :list-key="listKey"
       class="sheet rows list"
@@ -64,6 +64,6 @@ const inBatches = (rows: SubjectRate[]) =>
 }
 .later {
   content-visibility: auto;
-  contain-intrinsic-size: auto 26rem;
+  contain-intrinsic-size: auto 17rem;
 }
 </style>
