@@ -1,7 +1,9 @@
 import { hearingAnswer } from '../stand-ins/court/answers';
 import { expect, test } from './harness';
+import { goBack, openTab } from './support/account';
 import { hearingCard, launchWithRosa, openCourtCase, ROSA, screen, tap } from './support/court';
 import { installFixture } from './support/released-phone';
+import { expectMove, expectScreen } from './support/screens';
 
 const AT_LAUNCH = [
   ['Preferences', 'get'],
@@ -42,6 +44,42 @@ test.describe('with saved hearings', () => {
     await expect(notice).not.toContainText('Start afresh');
     mend();
     await tap(page, 'Try again');
+    await expect(hearingCard(page, 'Rosa')).toBeVisible();
+  });
+
+  test('hearings stay when only the first read of the database works, and that is said', async ({ phone, page }) => {
+    phone.crashReports.expected.push(/disk I\/O error/);
+    const mend = phone.bridge.intercept('CapacitorSQLite', 'query', ({ statement, values }, proceed) =>
+      values.includes('ownDate') && !statement.includes('rowid IN')
+        ? Promise.reject(new Error('disk I/O error'))
+        : proceed(),
+    );
+    await phone.launch({ language: null });
+    const notice = screen(page).getByRole('alert').filter({ hasText: 'could not be opened' });
+    await expect(notice).toBeVisible();
+    await expect(notice).not.toContainText('Start afresh');
+    await expect(hearingCard(page, 'Rosa')).toContainText('2027');
+    mend();
+    await phone.app.sendToBackground();
+    await phone.app.resume();
+    await expect(notice).toBeHidden();
+  });
+
+  test('a case tapped before the tabs are drawn opens, and the tabs work after it', async ({ phone, page }) => {
+    await page.addInitScript(() => {
+      const observer = new MutationObserver(() => {
+        const link = document.querySelector<HTMLElement>('[data-testid=hearing-card] a[href*="/court/case/"]');
+        if (!link) return;
+        observer.disconnect();
+        link.click();
+      });
+      observer.observe(document, { childList: true, subtree: true });
+    });
+    await phone.launch({ language: null });
+    await expectScreen(page, 'courtCase');
+    await expectMove(page, 'court', () => goBack(page));
+    await openTab(page, 'Learn');
+    await openTab(page, 'Court');
     await expect(hearingCard(page, 'Rosa')).toBeVisible();
   });
 
