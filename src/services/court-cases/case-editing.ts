@@ -5,6 +5,7 @@ import { usePlus } from '@/services/plan/plus';
 import { useClock } from '@/services/platform/clock';
 import { readDefaultOffsets } from '@/services/settings/default-offsets';
 import { eventsWithout } from '@/services/family/calendar-notes';
+import { isSameText } from './coming-hearings';
 
 export type SaveResult = { kind: 'saved' | 'duplicate'; id: string } | { kind: 'overLimit' };
 
@@ -20,12 +21,15 @@ const withoutPastOf = ({ changes, events }: FamilyData, id: string) => ({
   events: eventsWithout(events, id),
 });
 
+/** Whether a new number mends one that found a stranger: the court's name was never confirmed, and the person's stays. */
+export const mendsSlip = (old: CourtCase, { label }: CaseIdentity) =>
+  old.nameToConfirm !== null && isSameText(old.label, label);
+
 function edited(data: FamilyData, old: CourtCase, identity: CaseIdentity): Partial<FamilyData> {
   const isRenumbered = old.aNumber !== identity.aNumber;
   // With no record, the court never tied the old number to anyone: it was a slip, and what was typed stays.
   const isOtherPerson = isRenumbered && old.record !== null;
-  // Nor was it theirs if its name was never confirmed, so the date from their own notice stays.
-  const typed = old.nameToConfirm ? old.hearings.filter(({ source }) => source === 'notice') : [];
+  const typed = mendsSlip(old, identity) ? old.hearings.filter(({ source }) => source === 'notice') : [];
   const next = {
     ...old,
     ...identity,

@@ -5,7 +5,7 @@ import { useRoute } from 'vue-router';
 import { vFocusFirstError } from '@/directives/reveal';
 import { EXAMPLE_A_NUMBER, isExample, type CaseIdentity, type CourtCase } from '@/interfaces/court-case';
 import { eventsOf } from '@/services/calendar/calendar-state';
-import { deleteCase, saveCase } from '@/services/court-cases/case-editing';
+import { deleteCase, mendsSlip, saveCase } from '@/services/court-cases/case-editing';
 import { readCaseForm } from '@/services/court-cases/court-forms';
 import { makeExample } from '@/services/court-checks/example-case';
 import { checkAfterSaving } from '@/services/court-checks/request-check';
@@ -61,10 +61,10 @@ const { errorOf, validate } = useProblems(
   (problem) => t(`courtCase.problem.${problem}`),
 );
 
-const mayForget = () =>
+const mayForget = (isSlip: boolean) =>
   ask({
     title: t('courtCase.form.otherPerson.title'),
-    lines: [t('courtCase.form.otherPerson.text')],
+    lines: [t(`courtCase.form.otherPerson.${isSlip ? 'slip' : 'text'}`)],
     choices: [{ value: 'change', label: t('courtCase.form.otherPerson.yes'), kind: 'danger' }],
   });
 
@@ -81,10 +81,10 @@ async function store(identity: CaseIdentity) {
   isNumberRefused.value = isNewNumber && !(await encryption.check());
   if (isNumberRefused.value) return;
   const replaced = isNewNumber && saved?.record ? saved : undefined;
+  const isSlip = replaced !== undefined && mendsSlip(replaced, identity);
   const addsExample = !id && isNewNumber && identity.aNumber === EXAMPLE_A_NUMBER;
-  if ((replaced && !(await mayForget())) || (addsExample && !(await wantsExample()))) return;
-  // Under a name that was never confirmed the number was a slip, and the dates are still this person's.
-  const settleDates = replaced && !replaced.nameToConfirm ? await askAboutDates(replaced) : undefined;
+  if ((replaced && !(await mayForget(isSlip))) || (addsExample && !(await wantsExample()))) return;
+  const settleDates = replaced && !isSlip ? await askAboutDates(replaced) : undefined;
   if (settleDates === null) return;
   const events = replaced ? eventsOf(replaced.id) : [];
   const result = await saveCase(identity, id);
