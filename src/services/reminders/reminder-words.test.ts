@@ -64,3 +64,10 @@ it.each([
   const wording = { t: await translatorFor('en'), locale: 'en-US', isDiscreet };
   expect(notificationFor({ ...reminder, also }, wording).body).toMatch(expected);
 });
+
+it('a discreet reminder gives no day for an estimate that it carries', async () => {
+  const [reminder] = planReminders([anItem()], { now: NOW, phoneZone: 'America/New_York' });
+  const also = [anItem({ kind: 'clock150', source: 'estimate', time: null })];
+  const wording = { t: await translatorFor('en'), locale: 'en-US', isDiscreet: true };
+  expect(notificationFor({ ...reminder, also }, wording).body).toMatch(/details.\nAnd 1 more date: open the app.$/);
+});

@@ -43,11 +43,13 @@ function itemWords({ kind, item }: ItemReminder, { t, locale, isDiscreet }: Word
 
 /** A line for each of the first few other dates, and a count of the rest. */
 function alsoLines(items: AgendaItem[], { t, locale, isDiscreet }: Wording): string[] {
-  const lines = items.slice(0, MOST_NAMED).map((item) => {
+  // Without its kind, an estimate's day would read as a sure one.
+  const named = items.filter(({ source }) => !isDiscreet || source !== 'estimate').slice(0, MOST_NAMED);
+  const lines = named.map((item) => {
     const what = isDiscreet || item.kind === 'hearing' ? [] : [t(`reminders.kinds.${item.kind}`)];
     return t('reminders.also.one', { date: [...what, plainWhen(item, locale, t)].join(': ') });
   });
-  const count = items.length - MOST_NAMED;
+  const count = items.length - named.length;
   return [...new Set(lines), ...(count > 0 ? [t('reminders.also.more', { count })] : [])];
 }
 
