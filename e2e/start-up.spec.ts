@@ -47,24 +47,6 @@ test.describe('with saved hearings', () => {
     await expect(hearingCard(page, 'Rosa')).toBeVisible();
   });
 
-  test('hearings stay when only the first read of the database works, and that is said', async ({ phone, page }) => {
-    phone.crashReports.expected.push(/disk I\/O error/);
-    const mend = phone.bridge.intercept('CapacitorSQLite', 'query', ({ statement, values }, proceed) =>
-      values.includes('ownDate') && !statement.includes('rowid IN')
-        ? Promise.reject(new Error('disk I/O error'))
-        : proceed(),
-    );
-    await phone.launch({ language: null });
-    const notice = screen(page).getByRole('alert').filter({ hasText: 'could not be opened' });
-    await expect(notice).toBeVisible();
-    await expect(notice).not.toContainText('Start afresh');
-    await expect(hearingCard(page, 'Rosa')).toContainText('2027');
-    mend();
-    await phone.app.sendToBackground();
-    await phone.app.resume();
-    await expect(notice).toBeHidden();
-  });
-
   test('a case tapped before the tabs are drawn opens, and the tabs work after it', async ({ phone, page }) => {
     await page.addInitScript(() => {
       const observer = new MutationObserver(() => {

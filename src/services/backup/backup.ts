@@ -16,7 +16,6 @@ import { agePassphrase } from './passphrase';
 
 export async function saveCopy(chosen: string[], passphrase: string): Promise<ShareResult> {
   const clock = useClock();
-  await useFamily().loadRest();
   const data = chosenData(useFamily(), chosen);
   const madeAt = new Date(clock.tick()).toISOString();
   const made = await useAge().run({ text: writeBackup({ ...data, madeAt }), passphrase: agePassphrase(passphrase) });

@@ -41,26 +41,17 @@ export const useFamily = defineStore('family', () => {
 
   watchSyncEffect(() => (privateNumbers.aNumbers = cases.value.map(({ aNumber }) => aNumber)));
 
+  /** After a failure the lists are empty, so that no screen takes a part of them for the whole. */
   async function read(only?: Statement): Promise<void> {
-    const found = await records.read(Object.values(FAMILY_KINDS), only);
-    shown.value = stored.value = familyFromRecords(found.good);
-    damaged.value = found.damaged;
-    storage.value = only ? 'partial' : 'ready';
+    const found = await records.read(Object.values(FAMILY_KINDS), only).catch(reportFault);
+    shown.value = stored.value = familyFromRecords(found?.good ?? []);
+    damaged.value = found?.damaged ?? [];
+    if (found) storage.value = only ? 'partial' : 'ready';
+    else storage.value = 'failed';
   }
 
-  function open(only?: Statement): Promise<void> {
-    return inTurn(() =>
-      read(only).catch((error: unknown) => {
-        reportFault(error);
-        storage.value = 'failed';
-      }),
-    );
-  }
-
-  /** If it fails, the first screen keeps its hearings. */
-  async function readRest(): Promise<void> {
-    if (storage.value === 'partial') await read();
-  }
+  const load = () => inTurn(() => read());
+  const readRest = async () => (storage.value === 'partial' ? read() : undefined);
 
   function applyInTurn(edit: Edit, apply: (next: FamilyData) => Promise<void>): Promise<void> {
     return inTurn(async () => {
@@ -94,12 +85,6 @@ export const useFamily = defineStore('family', () => {
     damaged.value = [];
   }
 
-  /** Reads what could not be read, or stores the answer that there was no room for. */
-  function retry(): Promise<void> {
-    if (storage.value === 'partial') return inTurn(readRest).catch(reportFault);
-    return storage.value === 'ready' ? changeWithoutFail(() => null) : open();
-  }
-
   return {
     storage,
     isOpen,
@@ -113,15 +98,16 @@ export const useFamily = defineStore('family', () => {
     /** Newest first. */
     changesByCase,
     changesOf: (id: string) => changesByCase.value.get(id) ?? [],
-    load: () => open(),
+    load,
     /** So that years of dates do not hold up the first hearing. A change reads the rest by itself. */
-    loadFirst: (now: number) => open(firstRecords(now)),
+    loadFirst: (now: number) => inTurn(() => read(firstRecords(now))),
     loadRest: () => inTurn(readRest),
     change,
     changeWithoutFail,
     updateCase,
     removeDamaged,
-    retry,
+    /** Opens the database again after a failure, or stores the answer that there was no room for. */
+    retry: () => (storage.value === 'ready' ? changeWithoutFail(() => null) : load()),
   };
 });
 

@@ -75,15 +75,27 @@ it('names a damaged date at once, and lets it hide no other', async () => {
   expect([ids(useFamily().damaged), ids(useFamily().dates)]).toEqual([['2'], ['1', '3', '4', '5']]);
 });
 
-it('keeps its hearings, and changes nothing, until the rest can be read', async () => {
+it('says so when the rest cannot be read, keeps no part as the whole, and loses nothing', async () => {
   await atFirstScreen();
   const { select } = useSqlite();
   useSqlite().select = () => Promise.reject(new Error('disk I/O error'));
-  await loadTheRest();
-  await useFamily().retry();
   await expect(useFamily().change(() => ({ cases: [] }))).rejects.toThrow();
-  expect([useFamily().storage, useFamily().cases]).toEqual(['partial', cases]);
+  expect([useFamily().storage, useFamily().dates]).toEqual(['failed', []]);
   useSqlite().select = select;
   await useFamily().retry();
-  expect([useFamily().storage, useFamily().dates]).toEqual(['ready', dates]);
+  expect([useFamily().storage, useFamily().cases, useFamily().dates]).toEqual(['ready', cases, dates]);
+});
+
+it('does not wait for a database that opens late, and still reads all of it', async () => {
+  const phone = await phoneWith({ cases, dates });
+  let answer;
+  const launched = phone.launchToFirstScreen(() => {
+    useSqlite().open = () => new Promise((resolve) => (answer = resolve));
+  });
+  await loadTheRest();
+  await expect.poll(() => answer).toBeDefined();
+  expect(useFamily().storage).toBe('loading');
+  answer();
+  await launched;
+  await expect.poll(() => useFamily().dates).toEqual(dates);
 });

@@ -28,8 +28,7 @@ export async function prepareFirstScreen(): Promise<void> {
 /** What the first screen did without. Any other screen, and all background work, waits for this. */
 export async function loadTheRest(): Promise<void> {
   const family = useFamily();
-  await Promise.all([
-    loadMessages(language.value),
-    family.storage === 'partial' && withinSeconds(DATABASE_PATIENCE_SECONDS, family.loadRest()).catch(reportFault),
-  ]);
+  const rest = family.loadRest();
+  // A database that has not answered yet holds up nothing. Its rest follows its first read.
+  await Promise.all([loadMessages(language.value), family.isOpen && rest]);
 }

@@ -11,6 +11,7 @@ import { useFamily } from '@/services/family/family';
 import { language, t } from '@/services/language/language';
 import CheckField from '@/views/forms/CheckField.vue';
 import { useSaving } from '@/views/forms/use-saving';
+import StorageFailure from '@/views/court/StorageFailure.vue';
 import AppPage from '@/views/page/AppPage.vue';
 import { useNavigation } from '@/views/page/use-page';
 import AppButton from '@/views/shared/AppButton.vue';
@@ -51,7 +52,8 @@ async function save() {
 
 <template>
   <AppPage :title="t('backup.save.title')" :back="BACK">
-    <EmptyState v-if="choices.length === 0" :icon="copyIcon" :title="t('backup.save.nothing')" />
+    <StorageFailure v-if="family.storage !== 'ready'" />
+    <EmptyState v-else-if="choices.length === 0" :icon="copyIcon" :title="t('backup.save.nothing')" />
 
     <section v-else-if="done" v-reveal="true" class="sheet stack">
       <NoticeBox role="status" :icon="doneIcon" :title="t('backup.save.done')">{{

@@ -32,8 +32,7 @@ const DamagedRecords = defineAsyncComponent(() => import('@/views/court/DamagedR
 const StorageFailure = defineAsyncComponent(() => import('@/views/court/StorageFailure.vue'));
 
 const ADD = { name: ROUTES.addCourtCase };
-const hasCases = computed(() => family.isOpen && family.cases.length > 0);
-const hasFailed = computed(() => !family.isOpen || (family.storage === 'partial' && screen.isFirstShown));
+const hasCases = computed(() => family.cases.length > 0);
 const showsComingUp = computed(hasSeveralDates);
 const hearingLeads = computed(doesHearingLead);
 const checkAll = () => checkOrExplain();
@@ -55,10 +54,10 @@ const checkAll = () => checkOrExplain();
     <CheckRound v-if="hasCases && checkState.round" :round="checkState.round" />
     <DamagedRecords v-if="family.damaged.length > 0" />
     <ComingUp v-if="showsComingUp && !hearingLeads" />
-    <StorageFailure v-if="hasFailed" />
-    <CaseList v-if="hasCases" />
+    <StorageFailure v-if="!family.isOpen" />
+    <CaseList v-else-if="hasCases" />
     <EmptyState
-      v-else-if="!hasFailed && family.damaged.length === 0"
+      v-else-if="family.damaged.length === 0"
       :icon="calendarIcon"
       :title="t('court.empty.title')"
       :text="t('court.empty.text')"
