@@ -6,7 +6,7 @@ import { whenKey } from '@/services/court-cases/coming-hearings';
 import { useFamily } from '@/services/family/family';
 import { isPast } from '@/services/family/hearing-phase';
 import { useClock } from '@/services/platform/clock';
-import { courtItems } from './court-items';
+import { courtItems, estimateItems } from './court-items';
 import { ownItems } from './own-items';
 import { steadyList } from './steady-list';
 
@@ -22,14 +22,28 @@ export const useAgenda = defineStore('agenda', () => {
   const family = useFamily();
   const known = new WeakMap<OwnDate, AgendaItem>();
 
-  const court = steadyList(
-    () => family.cases.flatMap((courtCase) => courtItems(courtCase, clock.now)),
-    (a, b) => JSON.stringify(a) === JSON.stringify(b),
-  );
+  const ofCases = (itemsOf: typeof courtItems) =>
+    steadyList(
+      () => family.cases.flatMap((courtCase) => itemsOf(courtCase, clock.now)),
+      (a, b) => JSON.stringify(a) === JSON.stringify(b),
+    );
+  const court = ofCases(courtItems);
+  const estimates = ofCases(estimateItems);
   const own = steadyList(() => ownItems(family, known));
-  const items = computed(() => soonestFirst([...court.value, ...own.value]));
-  /** Those that are not done, and whose day is not over. */
-  const coming = steadyList(() => items.value.filter((item) => !item.isDone && !isPast(item, clock.now)));
+  const isComing = (item: AgendaItem) => !item.isDone && !isPast(item, clock.now);
 
-  return { items, coming, comingOf: (ownerId: string) => coming.value.filter((item) => item.ownerId === ownerId) };
+  /** All but the estimates, which are nothing to act on. The first screen needs only these. */
+  const firm = computed(() => soonestFirst([...court.value, ...own.value]));
+  const items = computed(() => soonestFirst([...firm.value, ...estimates.value]));
+  /** Those that are not done, and whose day is not over. */
+  const coming = steadyList(() => items.value.filter(isComing));
+
+  return {
+    items,
+    firm,
+    coming,
+    /** The firm ones that are coming. */
+    ahead: steadyList(() => firm.value.filter(isComing)),
+    comingOf: (ownerId: string) => coming.value.filter((item) => item.ownerId === ownerId),
+  };
 });

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { applyAnswer } from '@/services/court-cases/apply-answer';
 import { aCase, aHearing, found, NOW } from '@/services/court-cases/testing/cases';
-import { courtItems } from './court-items';
+import { courtItems, estimateItems } from './court-items';
 
 const DAY = 86_400_000;
 const answered = (parts, hearing?) => applyAnswer(aCase(), found(hearing, parts), NOW).courtCase;
@@ -23,7 +23,7 @@ it.each([
   [{ days: 100, running: false }, []],
   [{ days: 100, running: null }, []],
 ])('the asylum clock %j is estimated from the day of the answer', (asylumClock, expected) => {
-  const items = courtItems(answered({ asylumClock }), NOW + 9 * DAY);
+  const items = estimateItems(answered({ asylumClock }), NOW + 9 * DAY);
   expect(items.map(({ kind, day }) => `${kind} ${day}`)).toEqual(expected);
   expect(items.filter(({ source }) => source !== 'estimate')).toEqual([]);
 });

@@ -48,7 +48,7 @@ function hearingItem(courtCase: CourtCase, hearing: SavedHearing, now: number): 
   };
 }
 
-/** A case's hearings, former ones too, the court's deadlines, and the asylum clock's days. */
+/** A case's hearings, former ones too, and the court's deadlines. */
 export function courtItems(courtCase: CourtCase, now: number): AgendaItem[] {
   const coming = comingHearings(courtCase, now);
   const said = standingSelfCheck(courtCase, now)?.said;
@@ -61,10 +61,13 @@ export function courtItems(courtCase: CourtCase, now: number): AgendaItem[] {
       isDone: isDecidedAt(courtCase, hearing, now),
     })),
     ...(courtCase.record?.deadlines ?? []).map(({ kind, day }) => dayItem(courtCase, kind, day, now)),
-    ...clockEstimates(courtCase, now).map(({ milestone, day }): AgendaItem => ({
-      ...dayItem(courtCase, `clock${milestone}`, day, now),
-      source: 'estimate',
-      reminderOffsets: ON_THE_DAY,
-    })),
   ];
 }
+
+/** The asylum clock's days. */
+export const estimateItems = (courtCase: CourtCase, now: number) =>
+  clockEstimates(courtCase, now).map(({ milestone, day }): AgendaItem => ({
+    ...dayItem(courtCase, `clock${milestone}`, day, now),
+    source: 'estimate',
+    reminderOffsets: ON_THE_DAY,
+  }));

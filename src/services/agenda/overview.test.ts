@@ -78,7 +78,7 @@ it('with 200 cases and 2,000 dates, a tick remakes no list, and an edit one item
   const cases = Array.from({ length: 200 }, (_, at) => withHearings(`c${at}`, hearing({ day: dayFromNow(at + 5) })));
   const dates = Array.from({ length: 2000 }, (_, at) => aDate({ id: `d${at}`, day: dayFromNow((at % 700) - 300) }));
   const phone = await phoneWith({ cases, dates });
-  const lists = () => [useAgenda().items, useAgenda().coming, useOverview().overdue, useOverview().ahead];
+  const lists = () => [useAgenda().items, useAgenda().coming, useOverview().overdue, useAgenda().ahead];
   const before = lists();
   phone.setClock(NOW + 20_000);
   lists().forEach((list, at) => expect(list === before[at]).toBe(true));

@@ -25,16 +25,14 @@ export const useOverview = defineStore('overview', () => {
   const clock = useClock();
   const ownDates = useOwnDates();
 
-  const overdue = steadyList(() => agenda.items.filter((item) => isOverdue(item, clock.now)));
-  /** An estimate is nothing to act on. */
-  const ahead = computed(() => agenda.coming.filter(({ source }) => source !== 'estimate'));
+  const overdue = steadyList(() => agenda.firm.filter((item) => isOverdue(item, clock.now)));
   const summaries = computed(() => new Map(caseList.summaries.map((summary) => [summary.courtCase.id, summary])));
   const openById = computed(
-    () => new Map([...overdue.value, ...ahead.value].filter(isOwn).map((item, place) => [item.id, { item, place }])),
+    () => new Map([...overdue.value, ...agenda.ahead].filter(isOwn).map((item, place) => [item.id, { item, place }])),
   );
   const timedByDay = computed(() => {
     const days = new Map<string, AgendaItem[]>();
-    for (const item of ahead.value) if (item.time && !days.get(item.day)?.push(item)) days.set(item.day, [item]);
+    for (const item of agenda.ahead) if (item.time && !days.get(item.day)?.push(item)) days.set(item.day, [item]);
     return days;
   });
 
@@ -70,7 +68,6 @@ export const useOverview = defineStore('overview', () => {
 
   return {
     overdue,
-    ahead,
     stateOf,
     clashOf,
     openOfCase,

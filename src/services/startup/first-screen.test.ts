@@ -4,6 +4,7 @@ import { COMING_UP_ROWS } from '@/interfaces/agenda';
 import { COURT_ZONES } from '@/interfaces/hearing';
 import { OWN_DATE_KINDS } from '@/interfaces/own-date';
 import { HOUR } from '@/pipes/dates';
+import { useAgenda } from '@/services/agenda/agenda';
 import { useOverview } from '@/services/agenda/overview';
 import { hasSeveralDates } from '@/services/agenda/several-dates';
 import { aCase, aHearing, dayFromNow, NOW } from '@/services/court-cases/testing/cases';
@@ -43,8 +44,8 @@ it('shows the same first screen before the rest is read as after', async () => {
     doneAt: fc.constantFrom(null, null, DONE),
   });
   function firstScreen() {
-    const { overdue, ahead, clashOf } = useOverview();
-    const rows = ahead.slice(0, COMING_UP_ROWS);
+    const { overdue, clashOf } = useOverview();
+    const rows = useAgenda().ahead.slice(0, COMING_UP_ROWS);
     return { overdue, rows, clashes: rows.map(clashOf), hasSeveral: hasSeveralDates() };
   }
 

@@ -4,6 +4,7 @@ import { ROUTES } from '@/interfaces/routes';
 import { placeText } from '@/pipes/court-place';
 import { hearingWhen } from '@/pipes/court-time';
 import { plainWhen } from '@/pipes/plain-when';
+import { useAgenda } from '@/services/agenda/agenda';
 import { useOverview } from '@/services/agenda/overview';
 import { locale, t } from '@/services/language/language';
 import { useSession } from '@/services/session/session';
@@ -18,6 +19,7 @@ import { useNavigation } from '@/views/page/use-page';
 import SignInInvitation from './SignInInvitation.vue';
 import StoreBillingNotice from './StoreBillingNotice.vue';
 
+const agenda = useAgenda();
 const overview = useOverview();
 const session = useSession();
 
@@ -26,7 +28,7 @@ const DATES_ON_SCREEN = 5;
 const navigation = useNavigation();
 const { isBusy, failure, attempt } = useAttempt();
 
-const dates = computed(() => [...overview.overdue, ...overview.ahead]);
+const dates = computed(() => [...overview.overdue, ...agenda.ahead]);
 
 watch(
   () => session.state,

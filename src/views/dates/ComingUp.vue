@@ -3,6 +3,7 @@ import alertIcon from '@icons/alert-circle.svg';
 import { computed, useId } from 'vue';
 import { COMING_UP_ROWS, type AgendaItem } from '@/interfaces/agenda';
 import { ROUTES } from '@/interfaces/routes';
+import { useAgenda } from '@/services/agenda/agenda';
 import { useOverview } from '@/services/agenda/overview';
 import { groupShared } from '@/services/agenda/shared-key';
 import { t } from '@/services/language/language';
@@ -10,6 +11,7 @@ import LinkRow from '@/views/shared/LinkRow.vue';
 import DateRow from './DateRow.vue';
 import ScreenLink from '@/views/shared/ScreenLink.vue';
 
+const agenda = useAgenda();
 const overview = useOverview();
 
 const titleId = useId();
@@ -18,9 +20,9 @@ const titleId = useId();
 const next = computed(() => {
   const count = COMING_UP_ROWS - Math.sign(overview.overdue.length);
   const rows: [AgendaItem, ...AgendaItem[]][] = [];
-  for (const day of new Set(overview.ahead.map((item) => item.day))) {
+  for (const day of new Set(agenda.ahead.map((item) => item.day))) {
     if (rows.length >= count) break;
-    const groups = groupShared(overview.ahead.filter((item) => item.day === day));
+    const groups = groupShared(agenda.ahead.filter((item) => item.day === day));
     rows.push(...groups.flatMap((group) => (group[0].hearing ? [group] : group.map((item): [AgendaItem] => [item]))));
   }
   return rows.slice(0, count).map((group) => ({
