@@ -71,6 +71,8 @@ export default defineConfig(({ mode }) => {
     },
     build: {
       outDir: `dist/${mode}`,
+      // The files are on the phone, and making a link for each costs more than it saves.
+      modulePreload: false,
       target: ['chrome111', 'ios16.4'],
       rolldownOptions: {
         // Otherwise every Ionic component is bundled, used or not.

@@ -20,19 +20,20 @@ export const onlyUsedVue: Plugin = {
 /** The chunk of src/show-app.ts. */
 const APP_CHUNK = 'show-app';
 
-const headLink = (rel: string, file: string) =>
-  ({ tag: 'link', attrs: { rel, crossorigin: true, href: `/${file}` }, injectTo: 'head' }) as const;
+const headLink = (file: string, attrs: Record<string, string>) =>
+  ({ tag: 'link', attrs: { ...attrs, crossorigin: true, href: `/${file}` }, injectTo: 'head' }) as const;
 
-// Vite would fetch the app's script and styles only once main.ts has run.
+// Vite would fetch the app's script and styles only once main.ts has run. The browser would fetch the headings' font
+// only once they are laid out, and then lay them out again.
 export const preloadApp: Plugin = {
   name: 'preload-app',
   transformIndexHtml: (_, { bundle = {} }) =>
-    Object.values(bundle)
-      .filter((file) => file.type === 'chunk' && file.name === APP_CHUNK)
-      .flatMap(({ fileName, viteMetadata }) => [
-        headLink('modulepreload', fileName),
-        ...[...(viteMetadata?.importedCss ?? [])].map((file) => headLink('stylesheet', file)),
-      ]),
+    Object.values(bundle).flatMap((file) => {
+      if (file.fileName.endsWith('.woff2')) return [headLink(file.fileName, { rel: 'preload', as: 'font' })];
+      if (file.type !== 'chunk' || file.name !== APP_CHUNK) return [];
+      const styles = [...(file.viteMetadata?.importedCss ?? [])].map((css) => headLink(css, { rel: 'stylesheet' }));
+      return [headLink(file.fileName, { rel: 'modulepreload' }), ...styles];
+    }),
 };
 
 // Screens load ahead of their first tap. This first line has Android's web view compile them then too, on another

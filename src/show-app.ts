@@ -20,8 +20,7 @@ export async function showApp(pinia: Pinia, prepared: Promise<void>): Promise<vo
     showToast(t('common.failed'));
   };
   app.use(IonicVue, { animated: !matchMedia('(prefers-reduced-motion: reduce)').matches });
-  const router = createAppRouter();
-  await prepared;
+  const router = createAppRouter(prepared);
   app.use(router);
   await router.isReady();
   app.mount('#app');

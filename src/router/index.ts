@@ -9,10 +9,12 @@ import { openingGuard } from './opening-guard';
 import { routes } from './routes';
 import { followLostSession, signInGuard } from './sign-in-guard';
 
-export function createAppRouter() {
+/** No screen opens before the first one is `prepared`. */
+export function createAppRouter(prepared: Promise<void>) {
   // Hash addresses never reach a server, and cannot collide with the API's paths in the demo.
   const router = createRouter({ history: createWebHashHistory(), routes });
 
+  router.beforeEach(() => prepared);
   router.beforeEach(lockGuard);
   moveOneAtATime(router);
   router.beforeEach(loadingGuard);
