@@ -28,10 +28,8 @@ export const useCaseList = defineStore('caseList', () => {
   const plus = usePlus();
 
   const groups = computed(() => {
-    const { now } = clock;
-    const { cases, changesByCase } = family;
-    const all = cases.map((courtCase) => summarizeCase(courtCase, changesByCase.get(courtCase.id) ?? [], now));
-    return groupByHearing(byUrgency(all, now));
+    const all = family.cases.map((courtCase) => summarizeCase(courtCase, family.changesOf(courtCase.id), clock.now));
+    return groupByHearing(byUrgency(all, clock.now));
   });
   const relatives = computed(() => findRelatives(groups.value));
 

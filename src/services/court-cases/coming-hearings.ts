@@ -37,7 +37,6 @@ const SOURCES: SavedHearing['source'][] = ['listed', 'dropped', 'notice'];
 
 /** One hearing for each that the sources agree on, with the gaps in the court's filled from the notice. */
 function distinct(hearings: SavedHearing[]): SavedHearing[] {
-  if (hearings.length < 2) return hearings;
   const merged: SavedHearing[] = [];
   for (const hearing of hearings.toSorted((a, b) => SOURCES.indexOf(a.source) - SOURCES.indexOf(b.source))) {
     const same = merged.find((other) => agree(other, hearing));

@@ -96,7 +96,6 @@ export const useFamily = defineStore('family', () => {
     hasUnstoredAnswer,
     findCase: (id: string) => cases.value.find((courtCase) => courtCase.id === id),
     /** Newest first. */
-    changesByCase,
     changesOf: (id: string) => changesByCase.value.get(id) ?? [],
     load,
     /** So that years of dates do not hold up the first hearing. A change reads the rest by itself. */
