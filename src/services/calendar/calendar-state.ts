@@ -15,7 +15,7 @@ export function eventStamp(item: AgendaItem): string {
 }
 
 /** An estimate can move by a day with each answer, so it stays out of the calendar. */
-export const forCalendar = (items: AgendaItem[]) => items.filter(({ source }) => source !== 'estimate');
+export const forCalendar = (ownerId: string) => useAgenda().ahead.filter((item) => item.ownerId === ownerId);
 
 /** The item's relatives at the same date, itself included. */
 export const sharing = (item: AgendaItem) =>
@@ -41,7 +41,7 @@ export function calendarState(ownerId: string): 'none' | 'current' | 'outdated' 
   const { events } = useFamily();
   if (events.length === 0) return 'none';
   const own = stillToCome(eventsOf(ownerId));
-  const items = forCalendar(useAgenda().comingOf(ownerId));
+  const items = forCalendar(ownerId);
   // A relative's event counts too.
   const isAllThere = items.every((item) => events.some((event) => isTrueOf(event, item)));
   if (own.length === 0) return isAllThere && items.length > 0 ? 'current' : 'none';

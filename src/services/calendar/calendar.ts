@@ -28,8 +28,6 @@ export const useCalendar = defineStore('calendar', () => {
   const phoneCalendar = usePhoneCalendar();
   const inTurn = oneAtATime();
 
-  const itemsOf = (ownerId: string) => forCalendar(agenda.comingOf(ownerId));
-
   /** Removes each event by its id, and any twin of it that no saved event accounts for. */
   async function removeEvents(events: SavedCalendarEvent[], spared: SavedCalendarEvent[] = []): Promise<void> {
     const others = family.events.filter((event) => !events.some(({ id }) => id === event.id));
@@ -55,7 +53,8 @@ export const useCalendar = defineStore('calendar', () => {
     const owners = new Set(ownerIds);
     for (const ownerId of owners) {
       const throughEvents = stillToCome(eventsOf(ownerId)).flatMap((event) => event.ownerIds);
-      for (const relative of [...ownersOf(itemsOf(ownerId).flatMap(sharing)), ...throughEvents]) owners.add(relative);
+      for (const relative of [...ownersOf(forCalendar(ownerId).flatMap(sharing)), ...throughEvents])
+        owners.add(relative);
     }
     return owners;
   }
@@ -66,7 +65,7 @@ export const useCalendar = defineStore('calendar', () => {
     const isDiscreet = await discreetWording.load();
     const owners = withRelatives(ownerIds);
     const old = stillToCome(family.events.filter((event) => event.ownerIds.some((id) => owners.has(id))));
-    const plans = groupShared(forCalendar(agenda.coming).filter(({ ownerId }) => owners.has(ownerId))).map((items) => {
+    const plans = groupShared(agenda.ahead.filter(({ ownerId }) => owners.has(ownerId))).map((items) => {
       const [item] = items;
       const choices = eventChoices(items, isDiscreet);
       const entry = calendarEntry(item, choices, locale.value, t);
@@ -128,7 +127,7 @@ export const useCalendar = defineStore('calendar', () => {
 
   /** Whether its events are true, but were made with other names, alarms or wording, or one for each relative. */
   function hasOldChoices(ownerId: string): boolean {
-    return itemsOf(ownerId).some((item) => {
+    return forCalendar(ownerId).some((item) => {
       const wanted = eventChoices(sharing(item), discreetWording.isOn ?? false);
       return family.events.some(
         (event) => isTrueOf(event, item) && JSON.stringify({ ...event, ...wanted }) !== JSON.stringify(event),
@@ -149,7 +148,7 @@ export const useCalendar = defineStore('calendar', () => {
 
   return {
     keepsEvents: phoneCalendar.keepsEvents,
-    itemsOf,
+    itemsOf: forCalendar,
     sync,
     hasOldChoices,
     handOver,
