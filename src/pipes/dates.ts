@@ -42,3 +42,6 @@ export const hourIn = (timeZone: string, instant: number) =>
 /** How many days on a zone's calendar lie between now and a day. */
 export const daysUntil = (day: string, timeZone: string, now: number) =>
   (Date.parse(day) - Date.parse(dayIn(timeZone, now))) / DAY;
+
+export const daysAfter = (day: string, days: number) =>
+  new Date(Date.parse(day) + days * DAY).toISOString().slice(0, 10);

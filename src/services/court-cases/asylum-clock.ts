@@ -1,5 +1,5 @@
 import type { CourtCase } from '@/interfaces/court-case';
-import { DAY, dayIn } from '@/pipes/dates';
+import { dayIn, daysAfter } from '@/pipes/dates';
 import { answerTime } from './coming-hearings';
 
 /** A work permit may be requested on day 150, and issued from day 180: 8 CFR 208.7(a). */
@@ -12,9 +12,9 @@ export function clockEstimates(courtCase: CourtCase, now: number) {
   const clock = courtCase.record?.asylumClock;
   const answeredAt = answerTime(courtCase, now);
   if (!clock?.running || !answeredAt) return [];
-  const dayZero = Date.parse(dayIn(RECORD_ZONE, Date.parse(answeredAt))) - clock.days * DAY;
+  const answeredOn = dayIn(RECORD_ZONE, Date.parse(answeredAt));
   return MILESTONES.filter((milestone) => milestone > clock.days).map((milestone) => ({
     milestone,
-    day: new Date(dayZero + milestone * DAY).toISOString().slice(0, 10),
+    day: daysAfter(answeredOn, milestone - clock.days),
   }));
 }

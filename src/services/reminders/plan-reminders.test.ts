@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { DateTime } from 'luxon';
 import { describe, expect, it } from 'vitest';
-import { DAY, dayIn } from '@/pipes/dates';
+import { DAY, dayIn, daysAfter } from '@/pipes/dates';
 import { ownItem } from '@/services/agenda/own-items';
 import { anItem, anyItem, anyOwnItem, days } from '@/services/agenda/testing/items';
 import { anyPhoneZone, dayFromNow, NOW } from '@/services/court-cases/testing/cases';
 import { aDate } from '@/services/own-dates/testing/dates';
 import { MOST_PLANNED, planReminders } from './plan-reminders';
-import { daysAfter, hourFinder } from './reminder-times';
+import { hourFinder } from './reminder-times';
 
 const plan = (items, parts = {}) => planReminders(items, { now: NOW, phoneZone: 'America/New_York', ...parts });
 const ofItems = (reminders) => reminders.filter(({ item }) => item);

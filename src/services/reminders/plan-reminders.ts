@@ -1,7 +1,7 @@
 import type { AgendaItem, AgendaKind } from '@/interfaces/agenda';
 import type { ItemReminder, PlannedReminder } from '@/interfaces/reminder';
-import { dayIn, HOUR } from '@/pipes/dates';
-import { daysAfter, hourFinder, remindersByDate } from './reminder-times';
+import { dayIn, HOUR, daysAfter } from '@/pipes/dates';
+import { hourFinder, remindersByDate } from './reminder-times';
 import { Spacing, spreadOut } from './spread-out';
 
 /** iOS keeps 64 pending notifications. The weekly check and the test reminder take one each. */

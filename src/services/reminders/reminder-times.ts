@@ -1,13 +1,10 @@
 import { DateTime } from 'luxon';
 import type { AgendaItem } from '@/interfaces/agenda';
 import type { ItemReminder } from '@/interfaces/reminder';
-import { DAY, dayIn, HOUR, MINUTE } from '@/pipes/dates';
+import { DAY, dayIn, daysAfter, HOUR, MINUTE } from '@/pipes/dates';
 import { groupShared } from '@/services/agenda/shared-key';
 
 const HOURS = { daysBefore: 9, onTheDay: 8, beforeAnyCourtOpens: 5, evening: 19 };
-
-export const daysAfter = (day: string, days: number) =>
-  new Date(Date.parse(day) + days * DAY).toISOString().slice(0, 10);
 
 export type AtHour = (day: string, hour: number, zone?: string | null) => number;
 
