@@ -35,3 +35,5 @@ export interface AgendaItem extends When {
 
 /** The most rows in "Coming up". */
 export const COMING_UP_ROWS = 3;
+/** With more cases than this, the court list has a short row for each. */
+export const MOST_FULL_CARDS = 5;

@@ -1,5 +1,6 @@
 import { defineStore } from 'pinia';
 import { computed } from 'vue';
+import { MOST_FULL_CARDS } from '@/interfaces/agenda';
 import { foldText } from '@/interfaces/typed-text';
 import { useFamily } from '@/services/family/family';
 import { usePlus } from '@/services/plan/plus';
@@ -7,8 +8,6 @@ import { useClock } from '@/services/platform/clock';
 import { matchesSearch } from '@/services/search/matches-search';
 import { byUrgency, summarizeCase, type CaseSummary } from './case-summary';
 import { findRelatives, groupByHearing, type Relatives } from './relatives';
-
-const MOST_FULL_CARDS = 5;
 
 export const CASE_FILTERS = {
   all: () => true,
@@ -31,11 +30,14 @@ export const useCaseList = defineStore('caseList', () => {
     const all = family.cases.map((courtCase) => summarizeCase(courtCase, family.changesOf(courtCase.id), clock.now));
     return groupByHearing(byUrgency(all, clock.now));
   });
+  const summaries = computed(() => groups.value.flat());
   const relatives = computed(() => findRelatives(groups.value));
 
   return {
     /** Every case, in the court list's order. */
-    summaries: computed(() => groups.value.flat()),
+    summaries,
+    /** For a long list. Only its first place is certain until the rest is read, which may hold that case's relatives. */
+    inKnownOrder: computed(() => (family.storage === 'partial' ? summaries.value.slice(0, 1) : summaries.value)),
     isCompact: computed(() => family.cases.length > MOST_FULL_CARDS),
     relativesOf: (id: string): Relatives => relatives.value.get(id) ?? { together: [] },
     isPaused: (id: string) => plus.pausedAmong(family.cases).some((courtCase) => courtCase.id === id),

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { aCase, NOW } from '@/services/court-cases/testing/cases';
+import { aCase, aHearing, dayFromNow, NOW } from '@/services/court-cases/testing/cases';
 import { useFamily } from '@/services/family/family';
 import { usePlus } from '@/services/plan/plus';
 import { useCheckRound } from './check-round';
@@ -92,4 +92,15 @@ it('is no round for one case, which is checked whenever the person asks', async 
   court.person = [onPage.gets(JUNE)];
   await checkAll();
   expect([turns(court), round()]).toEqual([[undefined], undefined]);
+});
+
+it('takes in every case of a long list, though asked for on the first screen', async () => {
+  const many = Array.from({ length: 12 }, (_, at) =>
+    confirmedCase(`${at}`, 3, { hearings: [aHearing({ day: dayFromNow(10 + at) })] }),
+  );
+  const { phone, court, connect } = await phoneWithCourt(...many);
+  court.person = many.map(() => onPage.skips);
+  await phone.launchToFirstScreen(connect);
+  await checkAll();
+  expect(Object.keys(round().results)).toHaveLength(12);
 });

@@ -59,6 +59,7 @@ export const useCheckRound = defineStore('checkRound', () => {
 
   /** Goes on with a round that was left today, or starts one. */
   async function checkAll(): Promise<void> {
+    await family.loadRest();
     const { round } = state;
     const [only, second] = family.cases;
     if (!only || round?.status === 'running') return;

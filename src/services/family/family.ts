@@ -17,7 +17,7 @@ export const useFamily = defineStore('family', () => {
   const records = useRecords();
   const privateNumbers = usePrivateNumbers();
   const inTurn = oneAtATime();
-  /** While `partial`, the lists hold what the first screen shows, and may lack other dates. */
+  /** While `partial`, the lists hold what the first screen shows, and may lack other cases, dates and changes. */
   const storage = ref<'loading' | 'partial' | 'ready' | 'failed'>('loading');
   const shown = shallowRef(familyFromRecords([]));
   const stored = shallowRef(shown.value);
@@ -44,6 +44,8 @@ export const useFamily = defineStore('family', () => {
   /** After a failure the lists are empty, so that no screen takes a part of them for the whole. */
   async function read(only?: Statement): Promise<void> {
     const found = await records.read(Object.values(FAMILY_KINDS), only).catch(reportFault);
+    // A damaged record may have taken the place of one that the first screen needs.
+    if (only && found?.damaged.length) return read();
     shown.value = stored.value = familyFromRecords(found?.good ?? []);
     damaged.value = found?.damaged ?? [];
     if (found) storage.value = only ? 'partial' : 'ready';
@@ -98,7 +100,7 @@ export const useFamily = defineStore('family', () => {
     /** Newest first. */
     changesOf: (id: string) => changesByCase.value.get(id) ?? [],
     load,
-    /** So that years of dates do not hold up the first hearing. A change reads the rest by itself. */
+    /** So that many cases and years of dates do not hold up the first hearing. A change reads the rest by itself. */
     loadFirst: (now: number) => inTurn(() => read(firstRecords(now))),
     loadRest: () => inTurn(readRest),
     change,

@@ -55,5 +55,5 @@ export async function phoneWithCourt(...cases) {
   const phone = await new TestPhone().launch(connect);
   await usePlus().keepUntil('2040-01-01T00:00:00.000Z');
   await useFamily().change(() => ({ cases }));
-  return { phone, court, relaunch: () => phone.launch(connect) };
+  return { phone, court, connect, relaunch: () => phone.launch(connect) };
 }
