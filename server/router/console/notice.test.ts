@@ -1,10 +1,14 @@
-import { DateTime } from 'luxon';
+import { DateTime, Settings } from 'luxon';
 import { expect, it } from 'vitest';
 import { signInAsEditor } from '../../testing/console-visitor';
 import { startTestServer } from '../../testing/test-server';
 
 const server = await startTestServer();
 const editor = await signInAsEditor(server);
+
+// Otherwise a run across midnight in New York would see two days.
+const startedAt = Date.now();
+Settings.now = () => startedAt;
 
 const day = (days) => DateTime.now().setZone('America/New_York').plus({ days }).toISODate();
 const send = async (typed) => (await editor.open('/admin/notice')).submit({ action: 'pin', ...typed });
