@@ -62,6 +62,14 @@ describe('other dates', () => {
     expect(plan([checkIn])).toMatchObject([{ at: Date.parse('2031-06-17T05:30-04:00') }]);
   });
 
+  it('come two hours before an appointment that was typed after that morning’s reminder', () => {
+    const typedAt = '2031-04-10T13:30:00.000Z';
+    const date = aDate({ time: '15:00' });
+    const from = (updatedAt) => plan([ownItem({ ...date, updatedAt })], { now: Date.parse(typedAt) });
+    expect(times(from(typedAt), 'chosen')).toEqual(['04-10T17:00']);
+    expect(times(from(date.updatedAt), 'chosen')).toEqual([]);
+  });
+
   it("begin 180 days ahead for a permit's expiry", () => {
     const permit = ownItem(aDate({ kind: 'permitExpiry', day: '2031-12-01' }));
     expect(times(plan([permit]), 'chosen').at(0)).toBe('06-04T13:00');

@@ -27,9 +27,18 @@ export function hourFinder(phoneZone: string): AtHour {
   };
 }
 
+/** That morning, and at least two hours ahead. An appointment that was typed later than that still gets its two hours. */
+function onTheDay({ day, zone, at, source, asOf }: AgendaItem, atHour: AtHour): number {
+  const morning = atHour(day, HOURS.onTheDay, zone);
+  if (!at) return morning;
+  const latest = Date.parse(at) - 2 * HOUR;
+  return source === 'person' && Date.parse(asOf ?? '') >= morning ? latest : Math.min(morning, latest);
+}
+
 /** With no instant to count back from, a reminder comes on the morning of the right day. */
-function chosenTime({ day, zone, at }: AgendaItem, offset: number, atHour: AtHour): number {
-  if (offset === 0) return Math.min(atHour(day, HOURS.onTheDay, zone), at ? Date.parse(at) - 2 * HOUR : Infinity);
+function chosenTime(item: AgendaItem, offset: number, atHour: AtHour): number {
+  const { day, zone, at } = item;
+  if (offset === 0) return onTheDay(item, atHour);
   if (at) return Date.parse(at) - offset * MINUTE;
   const days = Math.floor((offset * MINUTE) / DAY);
   return atHour(daysAfter(day, -days), days > 0 ? HOURS.daysBefore : HOURS.beforeAnyCourtOpens, zone);
