@@ -32,5 +32,7 @@ export const ownDateSchema = v.object({
   note: v.nullable(v.string()),
   doneAt: v.nullable(instantSchema),
   updatedAt: instantSchema,
+  /** When the day was typed, if the date has been edited since. */
+  daySavedAt: v.optional(instantSchema),
 });
 export type OwnDate = v.InferOutput<typeof ownDateSchema>;

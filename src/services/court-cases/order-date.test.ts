@@ -15,6 +15,7 @@ const asks = (courtCase, dates = []) => asksForOrderDate(summarizeCase(courtCase
 it.each([
   ['a filing date saved since', {}, false],
   ['a filing date saved before the order', { updatedAt: '2031-01-10T12:00:00Z' }, true],
+  ['a filing date saved before the order and edited since', { daySavedAt: '2031-01-10T12:00:00Z' }, true],
   ["a relative's filing date", { courtCaseId: 'luis' }, true],
   ['a check-in', { kind: 'checkIn' }, true],
 ])('with %s', (_, parts, expected) => {

@@ -1,5 +1,6 @@
 import type { Finding } from '@/interfaces/court-answer';
 import type { OwnDate } from '@/interfaces/own-date';
+import { isSavedSince } from '@/services/family/day-saved';
 import { useFamily } from '@/services/family/family';
 import type { CaseSummary } from './case-summary';
 
@@ -11,8 +12,8 @@ const keyOf = ({ kind, day }: Finding) => [kind, day].join(':');
 export function asksForOrderDate({ undatedOrder: order, courtCase }: CaseSummary, dates: OwnDate[]): boolean {
   if (!order || courtCase.unaskedOrder === keyOf(order)) return false;
   const orderDay = order.day ?? '';
-  const isItsDate = ({ courtCaseId, kind, day, updatedAt }: OwnDate) =>
-    courtCaseId === courtCase.id && kind === 'filing' && day > orderDay && updatedAt >= orderDay;
+  const isItsDate = (date: OwnDate) =>
+    date.courtCaseId === courtCase.id && date.kind === 'filing' && date.day > orderDay && isSavedSince(date, orderDay);
   return !dates.some(isItsDate);
 }
 

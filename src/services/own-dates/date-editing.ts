@@ -1,5 +1,6 @@
 import { eventsWithout } from '@/services/family/calendar-notes';
 import type { OwnDate } from '@/interfaces/own-date';
+import { daySavedAt } from '@/services/family/day-saved';
 import { useFamily } from '@/services/family/family';
 import { useClock } from '@/services/platform/clock';
 import type { DateFacts } from './date-form';
@@ -9,10 +10,12 @@ const present = () => new Date(useClock().tick()).toISOString();
 /** A backup keeps the copy with the later `updatedAt`, so it grows with each edit even if the clock was set back. */
 const nextUpdate = (old: OwnDate) => new Date(Math.max(useClock().tick(), Date.parse(old.updatedAt) + 1)).toISOString();
 
+const keepingDay = (old: OwnDate) => ({ updatedAt: nextUpdate(old), daySavedAt: daySavedAt(old) });
+
 function updateDates(ids: string[], edit: (date: OwnDate) => Partial<OwnDate>): Promise<void> {
   const chosen = new Set(ids);
   return useFamily().change(({ dates }) => ({
-    dates: dates.map((date) => (chosen.has(date.id) ? { ...date, ...edit(date), updatedAt: nextUpdate(date) } : date)),
+    dates: dates.map((date) => (chosen.has(date.id) ? { ...date, ...edit(date), ...keepingDay(date) } : date)),
   }));
 }
 
@@ -20,8 +23,10 @@ function updateDates(ids: string[], edit: (date: OwnDate) => Partial<OwnDate>): 
 export function saveDate(facts: DateFacts, id: string): Promise<void> {
   return useFamily().change(({ dates }) => {
     const old = dates.find((date) => date.id === id);
-    const doneAt = old?.day === facts.day ? old.doneAt : null;
-    const saved = { id, ...facts, doneAt, updatedAt: old ? nextUpdate(old) : present() };
+    const saved =
+      old?.day === facts.day
+        ? { id, ...facts, doneAt: old.doneAt, ...keepingDay(old) }
+        : { id, ...facts, doneAt: null, updatedAt: old ? nextUpdate(old) : present() };
     return { dates: old ? dates.map((date) => (date === old ? saved : date)) : [...dates, saved] };
   });
 }

@@ -11,7 +11,7 @@ const MOST_CHARACTERS = { name: 60, place: 300, note: 1000 };
 const MOST_YEARS_AHEAD = 15;
 
 export type DateOwner = Pick<OwnDate, 'name' | 'courtCaseId' | 'uscisCaseId'>;
-export type DateFacts = Omit<OwnDate, 'id' | 'doneAt' | 'updatedAt'>;
+export type DateFacts = Omit<OwnDate, 'id' | 'doneAt' | 'updatedAt' | 'daySavedAt'>;
 export type DateProblem = 'noName' | 'noDay' | 'pastDay' | 'farDay' | 'tooMuch' | 'holdsANumber';
 
 export interface DateForm {

@@ -6,13 +6,20 @@ import { ROUTES } from '@/interfaces/routes';
 import type { explainStatus } from '@/pipes/uscis-status';
 import { useOverview } from '@/services/agenda/overview';
 import { t } from '@/services/language/language';
+import { hasLetterDate } from '@/services/own-dates/letter-date';
+import { useOwnDates } from '@/services/own-dates/own-dates';
 import AppButton from '@/views/shared/AppButton.vue';
 import DateRow from './DateRow.vue';
 
-/** For a USCIS status that asks for an answer or a visit: the date from the letter, or else the offer to add it. */
-const { caseId, explained } = defineProps<{ caseId: string; explained: ReturnType<typeof explainStatus> }>();
+/** For a USCIS status that asks for an answer or a visit: its date, and the offer to add the letter's. */
+const { caseId, explained, letterDay } = defineProps<{
+  caseId: string;
+  explained: ReturnType<typeof explainStatus>;
+  letterDay: string | null;
+}>();
 
 const overview = useOverview();
+const ownDates = useOwnDates();
 
 const VISITS: Partial<Record<string, OwnDateKind>> = { biometrics: 'fingerprints', interview: 'interview' };
 const kind = computed(() => {
@@ -22,11 +29,12 @@ const kind = computed(() => {
 const saved = computed(() =>
   overview.openOfCase(caseId).find((item) => item.kind === kind.value && !overview.overdue.includes(item)),
 );
+const isWanted = computed(() => kind.value && !hasLetterDate(ownDates.ofCase(caseId), kind.value, letterDay));
 </script>
 
 <template>
   <DateRow v-if="saved" :item="saved" />
-  <AppButton v-else-if="kind" :icon="addIcon" :to="{ name: ROUTES.addDate, query: { kind, uscisCase: caseId } }">
+  <AppButton v-if="isWanted" :icon="addIcon" :to="{ name: ROUTES.addDate, query: { kind, uscisCase: caseId } }">
     {{ t('dates.fromLetter') }}
   </AppButton>
 </template>

@@ -96,7 +96,7 @@ async function remove(label: string) {
           <AppButton v-if="explained.advice === 'check_court'" kind="soft" :to="{ name: ROUTES.addCourtCase }">
             {{ t('uscis.todo.court') }}
           </AppButton>
-          <LetterDateOffer :case-id="id" :explained="explained" />
+          <LetterDateOffer :case-id="id" :explained="explained" :letter-day="uscisCase.statusDate" />
         </WhatToDo>
         <LastCheck v-if="uscisCase.lastCheckedAt" :at="uscisCase.lastCheckedAt" />
         <PausedNotice v-if="uscisCase.pausedSince" :since="uscisCase.pausedSince" />
