@@ -1,7 +1,7 @@
 import { hearingAnswer } from '../stand-ins/court/answers';
 import { expect, test } from './harness';
 import { goBack, openTab } from './support/account';
-import { hearingCard, launchWithRosa, openCourtCase, ROSA, screen, tap } from './support/court';
+import { copyFirstCase, hearingCard, launchWithRosa, openCourtCase, ROSA, screen, tap } from './support/court';
 import { installFixture } from './support/released-phone';
 import { expectMove, expectScreen } from './support/screens';
 
@@ -96,4 +96,34 @@ test('on a full phone, a hearing that moved earlier is still there after a resta
   await phone.network.setAirplaneMode(true);
   await phone.relaunch();
   await expect(hearingCard(page, 'Rosa').getByTestId('hearing')).toContainText('April 8, 2031');
+});
+
+test('a long list opens on its nearest hearing, and shows no end until the rest is read', async ({
+  phone,
+  page,
+  court,
+}) => {
+  await launchWithRosa(phone, court, hearingAnswer({ aNumber: ROSA.aNumber, day: '2031-06-17' }));
+  await phone.kill();
+  for (let at = 1; at <= 12; at++)
+    copyFirstCase(phone, {
+      name: `Relative ${at}`,
+      aNumber: `0${Number(ROSA.aNumber) + at}`,
+      day: `2031-05-${28 - at}`,
+    });
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  let reads = 0;
+  phone.bridge.intercept('CapacitorSQLite', 'query', async ({ values }, proceed) => {
+    if (values.includes('courtCase') && ++reads > 1) await released;
+    return proceed();
+  });
+  await phone.launch();
+  const addAnother = screen(page).getByRole('link', { name: 'Add another case' });
+  await expect(page.getByRole('button', { name: 'Check all cases' })).toBeVisible();
+  await expect(page.getByTestId('hearing-card')).toHaveText([/Relative 12/]);
+  await expect(addAnother).toHaveCount(0);
+  release();
+  await expect(page.getByTestId('hearing-card').nth(1)).toContainText('Relative 11');
+  await expect(addAnother).toHaveCount(1);
 });

@@ -68,12 +68,15 @@ const checkAll = () => checkOrExplain();
 
     <AfterOpening>
       <ComingUp v-if="showsComingUp && hearingLeads" />
-      <AppButton v-if="hasCases || family.damaged.length > 0" kind="soft" :to="ADD" :icon="addIcon">{{
-        t('common.addAnother')
-      }}</AppButton>
-      <DateLinks v-if="screen.isFirstShown && family.storage === 'ready'" />
-      <div class="sheet rows"><OfficialSources /></div>
-      <p class="soft">{{ t('common.notGovernment') }}</p>
+      <!-- Not before the whole list, which would push these from under a finger. -->
+      <template v-if="family.storage !== 'partial'">
+        <AppButton v-if="hasCases || family.damaged.length > 0" kind="soft" :to="ADD" :icon="addIcon">{{
+          t('common.addAnother')
+        }}</AppButton>
+        <DateLinks v-if="screen.isFirstShown && family.storage === 'ready'" />
+        <div class="sheet rows"><OfficialSources /></div>
+        <p class="soft">{{ t('common.notGovernment') }}</p>
+      </template>
     </AfterOpening>
   </AppPage>
 </template>
