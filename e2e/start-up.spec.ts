@@ -122,7 +122,8 @@ test('a long list opens on its nearest hearing, and shows no end until the rest 
   const addAnother = screen(page).getByRole('link', { name: 'Add another case' });
   await expect(page.getByRole('button', { name: 'Check all cases' })).toBeVisible();
   await expect(page.getByTestId('hearing-card')).toHaveText([/Relative 12/]);
-  await expect(addAnother).toHaveCount(0);
+  // At once: a wait would outlast the database's time limit, which takes the button away too.
+  expect(await addAnother.count()).toBe(0);
   release();
   await expect(page.getByTestId('hearing-card').nth(1)).toContainText('Relative 11');
   await expect(addAnother).toHaveCount(1);
