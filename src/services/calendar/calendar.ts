@@ -148,7 +148,6 @@ export const useCalendar = defineStore('calendar', () => {
 
   return {
     keepsEvents: phoneCalendar.keepsEvents,
-    itemsOf: forCalendar,
     sync,
     hasOldChoices,
     handOver,

@@ -2,7 +2,7 @@
 import calendarIcon from '@icons/calendar-outline.svg';
 import { computed } from 'vue';
 import { useCalendar } from '@/services/calendar/calendar';
-import { calendarState } from '@/services/calendar/calendar-state';
+import { calendarState, forCalendar } from '@/services/calendar/calendar-state';
 import { t } from '@/services/language/language';
 import AppButton from '@/views/shared/AppButton.vue';
 import NoticeBox from '@/views/shared/NoticeBox.vue';
@@ -15,7 +15,7 @@ const { ownerId } = defineProps<{ ownerId: string; primary?: boolean }>();
 const calendar = useCalendar();
 const { isBusy, result, sync } = useCalendarSync();
 
-const hasDates = computed(() => calendar.itemsOf(ownerId).length > 0);
+const hasDates = computed(() => forCalendar(ownerId).length > 0);
 const state = computed(() => {
   const facts = calendarState(ownerId);
   return facts === 'current' && calendar.hasOldChoices(ownerId) ? 'differs' : facts;
